@@ -1,0 +1,60 @@
+import { array, object } from 'yup';
+import { editAction } from '../actions.js';
+import * as field from '../fields.js';
+import { isDeskStaff } from '../roles.js';
+
+export const MOST_CONTACTS = 20;
+
+export const contactSchema = object({
+  name: field.title(),
+  position: field.text(field.TITLE_LENGTH),
+  phone: field.phone(),
+  email: field.email(),
+}).noUnknown();
+
+const clientDetails = object({
+  name: field.title(),
+  contact_name: field.text(field.TITLE_LENGTH),
+  phone: field.phone(),
+  email: field.email(),
+  notes: field.text(field.NOTE_LENGTH),
+});
+
+const pairedWith = (other) => ({
+  name: 'pair',
+  message: { key: 'coordinatePair' },
+  test: (value, { parent }) => value != null || parent[other] == null,
+});
+
+const siteDetails = object({
+  name: field.title(),
+  address: field.requiredText(300),
+  notes: field.text(field.NOTE_LENGTH),
+  lat: field.coordinate(90).test(pairedWith('lng')),
+  lng: field.coordinate(180).test(pairedWith('lat')),
+});
+
+const deskEdit = (schema, linked) => editAction({ schema, linked, allowed: isDeskStaff });
+const archive = deskEdit(object({ archived: field.flag() }));
+
+export const clients = {
+  owner: 'created_by',
+  schema: clientDetails,
+  initial: () => ({ contacts: [], archived: false }),
+  canRead: () => true,
+  actions: {
+    edit: deskEdit(clientDetails),
+    setContacts: deskEdit(
+      object({ contacts: array(contactSchema.required()).required().max(MOST_CONTACTS) }),
+    ),
+    archive,
+  },
+};
+
+export const sites = {
+  owner: 'created_by',
+  schema: siteDetails.shape({ client_id: field.reference().required(field.REQUIRED) }),
+  initial: () => ({ archived: false }),
+  canRead: () => true,
+  actions: { edit: deskEdit(siteDetails, ['lat', 'lng']), archive },
+};

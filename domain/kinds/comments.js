@@ -1,0 +1,8 @@
+import { object } from 'yup';
+import { NOTE_LENGTH, requiredText } from '../fields.js';
+
+export const comments = {
+  parents: ['tickets', 'workOrders'],
+  owner: 'author_id',
+  schema: object({ body: requiredText(NOTE_LENGTH) }),
+};

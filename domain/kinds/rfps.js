@@ -1,0 +1,62 @@
+import { object } from 'yup';
+import { editAction } from '../actions.js';
+import * as field from '../fields.js';
+import { applied } from '../outcomes.js';
+import { isDeskStaff } from '../roles.js';
+
+export const RFP_STAGES = ['identified', 'preparing', 'submitted', 'won', 'lost', 'withdrawn'];
+export const OPEN_RFP_STAGES = ['identified', 'preparing'];
+export const BID_STATUSES = ['draft', 'submitted', 'accepted', 'rejected'];
+
+const rfpDetails = object({
+  title: field.title(),
+  client_id: field.reference(),
+  prospect_name: field
+    .text(field.TITLE_LENGTH)
+    .test('buyer', { key: 'clientOrProspect' }, (name, { parent }) => !!(name || parent.client_id)),
+  issued_on: field.calendarDate(),
+  due_at: field.time().required(field.REQUIRED),
+  est_value: field.amount(),
+  stage: field.choice(RFP_STAGES, 'identified'),
+  owner_id: field.reference().required(field.REQUIRED),
+});
+
+const bidDetails = object({
+  amount: field.amount().required(field.REQUIRED),
+  submitted_on: field.calendarDate(),
+  status: field.choice(BID_STATUSES, 'draft'),
+  notes: field.text(field.NOTE_LENGTH),
+});
+
+/** The stage that a bid's status suggests for its RFP, or null when the RFP is already there. */
+export const stageSuggestedBy = (bids, { stage }) => {
+  const has = (status) => bids.some((bid) => bid.status === status);
+  const isOpen = OPEN_RFP_STAGES.includes(stage);
+  if (has('accepted') && (isOpen || stage === 'submitted')) return 'won';
+  return has('submitted') && isOpen ? 'submitted' : null;
+};
+
+export const winRateOf = ({ won, lost }) => (won + lost > 0 ? won / (won + lost) : null);
+
+export const rfps = {
+  owner: 'created_by',
+  schema: rfpDetails,
+  canRead: isDeskStaff,
+  isOpen: ({ stage }) => OPEN_RFP_STAGES.includes(stage),
+  responsibleFor: ({ owner_id }) => [owner_id],
+  actions: {
+    edit: editAction({
+      schema: rfpDetails,
+      allowed: isDeskStaff,
+      linked: ['client_id', 'prospect_name'],
+      finish: (patch) => applied(patch, { mustBeActive: [patch.owner_id].filter(Boolean) }),
+    }),
+  },
+};
+
+export const bids = {
+  parents: ['rfps'],
+  owner: 'created_by',
+  schema: bidDetails,
+  actions: { edit: editAction({ schema: bidDetails, allowed: isDeskStaff }) },
+};

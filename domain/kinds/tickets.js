@@ -1,0 +1,125 @@
+import { object } from 'yup';
+import { canMove, editAction, loggedEdit } from '../actions.js';
+import * as field from '../fields.js';
+import { UNCHANGED, applied, conflict, refused } from '../outcomes.js';
+import { isDeskStaff, isManager } from '../roles.js';
+import { pick, unique } from '../values.js';
+
+export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
+
+const MOVES = {
+  open: ['in_progress', 'on_hold', 'resolved'],
+  in_progress: ['resolved'],
+  on_hold: ['in_progress'],
+  resolved: ['closed', 'open'],
+  closed: [],
+};
+
+export const TICKET_STATUSES = Object.keys(MOVES);
+export const UNFINISHED_TICKET_STATUSES = ['open', 'in_progress', 'on_hold'];
+
+const details = object({
+  title: field.title(),
+  description: field.text(field.LONG_TEXT_LENGTH),
+  client_id: field.reference(),
+  site_id: field.reference(),
+  priority: field.choice(TICKET_PRIORITIES, 'normal'),
+  due_at: field.time(),
+});
+const assignment = object({ assignee_id: field.reference() });
+
+export const resolutionSchema = object({
+  resolution_note: field.text(field.NOTE_LENGTH).required({ key: 'resolutionNote' }),
+});
+
+const statusChange = object({
+  status: field.choice(TICKET_STATUSES),
+  resolution_note: field
+    .text(field.NOTE_LENGTH)
+    .when('status', { is: 'resolved', then: () => resolutionSchema.fields.resolution_note }),
+});
+
+const isFinal = ({ status }) => status === 'closed';
+const isInvolved = ({ id }, ticket) => ticket.created_by === id || ticket.assignee_id === id;
+const canWorkOn = (person, ticket) => isManager(person) || isInvolved(person, ticket);
+const mayEnter = (person, status) => status !== 'closed' || isManager(person);
+
+export const canEditTicket = (person, ticket) => canWorkOn(person, ticket) && !isFinal(ticket);
+export const canAssignTicket = (person, ticket) => isManager(person) && !isFinal(ticket);
+
+export const ticketMovesFor = (person, ticket) =>
+  canWorkOn(person, ticket) ? MOVES[ticket.status].filter((to) => mayEnter(person, to)) : [];
+
+const effectsOfMove = ({ record, values, at }) => {
+  if (values.status === 'resolved') return { ...values, resolved_at: at };
+  if (values.status !== 'open') return { status: values.status };
+  const reopen_count = record.reopen_count + 1;
+  return { status: 'open', resolution_note: null, resolved_at: null, reopen_count };
+};
+
+const move = {
+  schema: statusChange,
+  allowed: (person, ticket, { values }) =>
+    canWorkOn(person, ticket) && mayEnter(person, values.status),
+  describe: (ticket, input) => ({
+    fields: ['status'],
+    values: statusChange.validateSync(input),
+    // The count tells a stale change from a fresh one after a resolve and a reopen.
+    seen: pick(ticket, ['status', 'reopen_count']),
+  }),
+  plan: (change) => {
+    const { record, values, seen } = change;
+    const note = values.status === 'resolved' ? values.resolution_note : null;
+    if (!canMove(MOVES, seen.status, values.status)) return refused('move');
+    if (record.status === values.status && (!note || note === record.resolution_note)) {
+      return UNCHANGED;
+    }
+    if (record.status !== seen.status || record.reopen_count !== seen.reopen_count) {
+      return conflict(record, ['status']);
+    }
+    const activity = { type: 'status', from: record.status, to: values.status, note };
+    return applied(effectsOfMove(change), { activity });
+  },
+};
+
+const assign = editAction({
+  schema: assignment,
+  allowed: isManager,
+  isFinal,
+  finish: ({ assignee_id }, { record }) => {
+    const added = [assignee_id].filter(Boolean);
+    const removed = [record.assignee_id].filter(Boolean);
+    return applied(
+      { assignee_id, past_assignee_ids: unique([...record.past_assignee_ids, ...removed]) },
+      { activity: { type: 'assigned', added, removed }, mustBeActive: added },
+    );
+  },
+});
+
+export const tickets = {
+  owner: 'created_by',
+  schema: details.concat(assignment),
+  initial: () => ({
+    status: 'open',
+    number: null,
+    resolution_note: null,
+    resolved_at: null,
+    reopen_count: 0,
+    past_assignee_ids: [],
+  }),
+  canRead: (person, ticket) => isDeskStaff(person) || isInvolved(person, ticket),
+  isOpen: ({ status }) => UNFINISHED_TICKET_STATUSES.includes(status),
+  isFinal,
+  responsibleFor: ({ assignee_id }) => [assignee_id].filter(Boolean),
+  actions: {
+    move,
+    assign,
+    edit: editAction({
+      schema: details,
+      allowed: canWorkOn,
+      linked: ['client_id', 'site_id'],
+      isFinal,
+      finish: loggedEdit,
+    }),
+  },
+};

@@ -1,0 +1,68 @@
+import { number, string } from 'yup';
+import { Problem } from './Problem.js';
+
+export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
+export const PHOTO_TYPE = 'image/jpeg';
+export const PDF_TYPE = 'application/pdf';
+
+const PHOTO_SIDE = 1600;
+const MIME_PATTERN = /^[a-z0-9.+-]{1,40}\/[a-z0-9.+_-]{1,100}$/;
+const OFFICE = 'application/vnd.openxmlformats-officedocument';
+const TYPES = new Map([
+  ['pdf', PDF_TYPE],
+  ['jpg', PHOTO_TYPE],
+  ['jpeg', PHOTO_TYPE],
+  ['png', 'image/png'],
+  ['heic', 'image/heic'],
+  ['webp', 'image/webp'],
+  ['gif', 'image/gif'],
+  ['txt', 'text/plain'],
+  ['csv', 'text/csv'],
+  ['zip', 'application/zip'],
+  ['doc', 'application/msword'],
+  ['xls', 'application/vnd.ms-excel'],
+  ['docx', `${OFFICE}.wordprocessingml.document`],
+  ['xlsx', `${OFFICE}.spreadsheetml.sheet`],
+  ['pptx', `${OFFICE}.presentationml.presentation`],
+]);
+
+export const mediaFields = {
+  mime: string().required().matches(MIME_PATTERN),
+  size_bytes: number().required().integer().min(1).max(MAX_UPLOAD_BYTES),
+};
+
+/** A key is its record's path, so no record can claim another's bytes. */
+export const pendingMediaAt = (path) => ({ storage_key: path, upload_state: 'pending' });
+
+export const checkUploadSize = (size) => {
+  if (size === 0) throw new Problem('emptyFile');
+  if (size > MAX_UPLOAD_BYTES) throw new Problem('fileTooLarge', { size, limit: MAX_UPLOAD_BYTES });
+};
+
+/** The one side to set when shrinking a photo, or null when it is small enough. */
+export const photoResizeFor = ({ width, height }) => {
+  if (Math.max(width, height) <= PHOTO_SIDE) return null;
+  return width >= height ? { width: PHOTO_SIDE } : { height: PHOTO_SIDE };
+};
+
+const extensionIn = (name) => /\.([a-z][a-z0-9]{1,4})$/i.exec(name)?.[1].toLowerCase();
+
+export const mimeFor = (name, reported) => {
+  const mime = reported?.toLowerCase() ?? '';
+  if (MIME_PATTERN.test(mime) && mime !== 'application/octet-stream') return mime;
+  return TYPES.get(extensionIn(name)) ?? 'application/octet-stream';
+};
+
+/** A name for the disk and the share sheet that holds only letters, digits and dashes. */
+export const safeFileName = ({ name, mime }) => {
+  const extension = [...TYPES].find(([, type]) => type === mime)?.[0] ?? extensionIn(name) ?? 'bin';
+  const stem = extensionIn(name) ? name.slice(0, name.lastIndexOf('.')) : name;
+  const words = stem
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .match(/[A-Za-z0-9]+/g);
+  return `${words?.join('-').slice(0, 80) ?? 'file'}.${extension}`;
+};
+
+// SVG is left out: it can carry scripts.
+export const isPicture = ({ mime }) => /^image\/(jpeg|png|heic|webp|gif)$/.test(mime);

@@ -1,0 +1,68 @@
+import { shiftCalendarDate } from '../calendar.js';
+import { DAY } from '../durations.js';
+import { EXPIRY_WARNING_DAYS } from '../expiry.js';
+import { kindNameOf } from '../paths.js';
+import { kindOf } from '../records.js';
+import { OFFICE_ROLES } from '../roles.js';
+import { momentIn } from '../zones.js';
+
+/*
+ * A step is news that may be sent once, from `at` up to `until`. Its key holds the date that it
+ * warns of, so moving that date arms it again.
+ */
+
+const dueSteps = (record) => {
+  const kind = kindOf(record.path);
+  if (record.due_at == null || !kind.isOpen(record)) return [];
+  const { due_at } = record;
+  const responsible = kind.responsibleFor(record);
+  const to = responsible.length > 0 ? responsible : [record.created_by];
+  return [
+    {
+      key: `soon ${due_at}`,
+      at: due_at - DAY,
+      until: due_at,
+      type: 'due_soon',
+      event: 'dueSoon',
+      to,
+    },
+    { key: 'overdue', at: due_at, until: Infinity, type: 'overdue', event: 'overdue', to },
+  ];
+};
+
+const expirySteps = ({ expires_on, superseded, uploaded_by }, zone) => {
+  if (!expires_on || superseded) return [];
+  const starts = [-EXPIRY_WARNING_DAYS, -7, 1].map((days) =>
+    momentIn(zone, shiftCalendarDate(expires_on, days), '00:00'),
+  );
+  return starts.map((at, index) => ({
+    key: `expiry ${index} ${expires_on}`,
+    at,
+    until: starts[index + 1] ?? Infinity,
+    ...(index < 2
+      ? { type: 'due_soon', event: 'expiring' }
+      : { type: 'overdue', event: 'expired' }),
+    to: [uploaded_by],
+    toRoles: OFFICE_ROLES,
+  }));
+};
+
+export const reminderStepsOf = (record, zone) => {
+  if (!record || record.deleted) return [];
+  return kindNameOf(record.path) === 'files' ? expirySteps(record, zone) : dueSteps(record);
+};
+
+/** Which steps to send at `now`, and when to look again. */
+export const planReminders = (steps, sentKeys, now) => {
+  // "Overdue" is remembered through a moved date or a reopening: it goes once an item.
+  const sent = sentKeys.filter(
+    (key) => key === 'overdue' || steps.some((step) => step.key === key),
+  );
+  const waiting = steps.filter((step) => !sent.includes(step.key) && now < step.until);
+  const later = waiting.filter((step) => step.at > now).map((step) => step.at);
+  return {
+    sent,
+    due: waiting.filter((step) => step.at <= now),
+    nextAt: later.length > 0 ? Math.min(...later) : null,
+  };
+};

@@ -1,0 +1,29 @@
+export const pick = (object, keys) =>
+  Object.fromEntries(keys.map((key) => [key, object[key] ?? null]));
+
+export const mapValues = (object, convert) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
+
+export const unique = (items) => [...new Set(items)];
+
+export const isObject = (value) => typeof value === 'object' && value !== null;
+
+/** Deep equality for JSON values, where a missing field equals null. */
+export const same = (a = null, b = null) => {
+  if (a === b) return true;
+  if (!isObject(a) || !isObject(b)) return false;
+  return Object.keys({ ...a, ...b }).every((key) => same(a[key], b[key]));
+};
+
+export const differingFields = (record, values) =>
+  Object.keys(values).filter((field) => !same(record[field], values[field]));
+
+export const groupBy = (items, keyOf) => {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};
