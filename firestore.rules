@@ -1,0 +1,342 @@
+rules_version = '2';
+
+// A phone writes only documents that its user owns, and almost only to create them. Later changes
+// go through the `change` function. What no rule here allows is denied.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function stored(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    // Who is asking
+
+    function isMe(id) { return request.auth != null && request.auth.uid == id; }
+    function hasRole(person, roles) { return person.active == true && person.role in roles; }
+    function iAm(roles) {
+      return request.auth != null && hasRole(stored('profiles', request.auth.uid), roles);
+    }
+    function isStaff() { return iAm(['field', 'supervisor', 'office', 'admin']); }
+    function isDeskStaff() { return iAm(['supervisor', 'office', 'admin']); }
+    function isManager() { return iAm(['supervisor', 'admin']); }
+
+    // Values. These mirror domain/fields.js.
+
+    function isText(value, max) {
+      return value is string && value.size() >= 1 && value.size() <= max
+        && !value.matches('(?s)[\\s\\p{Z}].*|.*[\\s\\p{Z}]');
+    }
+    function maybeText(value, max) { return value == null || isText(value, max); }
+    function isId(value) { return value.matches('[A-Za-z0-9-]{1,64}'); }
+    function maybeId(value) { return value == null || isId(value); }
+    function isTime(value) {
+      return value >= timestamp.value(0) && value <= timestamp.date(2100, 1, 1);
+    }
+    function maybeTime(value) { return value == null || isTime(value); }
+    function maybeDay(value) {
+      return value == null || (value.matches('(19|20)\\d\\d-\\d\\d-\\d\\d')
+        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]));
+    }
+    function maybeEmail(value) {
+      return value == null
+        || (value.size() <= 254 && value.matches("[a-z0-9._%+'-]+@[a-z0-9-]+(\\.[a-z0-9-]+)+"));
+    }
+    function maybePhone(value) {
+      return value == null || (isText(value, 40)
+        && value.matches('(?i)\\+?[ ().-]*([0-9][ ().-]*){7,15}(,? ?(x|ext\\.?) ?[0-9]{1,6})?'));
+    }
+    function isAmount(value) {
+      return value is number && value > 0 && value <= 1000000000
+        && math.round(value * 100.0) / 100.0 == value;
+    }
+
+    // New records
+
+    function isNew(data, id, owner, fields) {
+      let expected = fields.concat([owner, 'tapped_at', 'created_at', 'updated_at']);
+      return isId(id) && isMe(data[owner])
+        && data.keys().toSet() == expected.toSet()
+        && data.tapped_at is timestamp
+        && data.created_at == request.time && data.updated_at == request.time;
+    }
+
+    function isPendingMedia(data, key) {
+      return data.storage_key == key && data.upload_state == 'pending'
+        && data.size_bytes is int && data.size_bytes >= 1 && data.size_bytes <= 25 * 1024 * 1024
+        && data.mime.matches('[a-z0-9.+-]{1,40}/[a-z0-9.+_-]{1,100}');
+    }
+
+    function isNewTicket(data, id) {
+      return isNew(data, id, 'created_by', ['title', 'description', 'client_id', 'site_id', 'priority',
+          'due_at', 'assignee_id', 'status', 'number', 'resolution_note', 'resolved_at',
+          'reopen_count', 'past_assignee_ids'])
+        && isText(data.title, 120) && maybeText(data.description, 4000)
+        && maybeId(data.client_id) && maybeId(data.site_id) && maybeTime(data.due_at)
+        && data.priority in ['low', 'normal', 'high', 'urgent']
+        && (data.assignee_id == null
+          || (isManager() && isId(data.assignee_id) && stored('profiles', data.assignee_id).active == true))
+        && [data.status, data.number, data.resolution_note, data.resolved_at, data.reopen_count,
+          data.past_assignee_ids] == ['open', null, null, null, 0, []];
+    }
+
+    function isCrew(ids) {
+      return ids is list && ids.size() <= 20 && ids.toSet().size() == ids.size()
+        && (ids == [] || (ids.join(' ').split(' ') == ids
+          && ids.join(' ').matches('[A-Za-z0-9-]{1,64}( [A-Za-z0-9-]{1,64})*')));
+    }
+
+    function isNewOrder(data, id) {
+      let start = data.scheduled_start;
+      let end = data.scheduled_end;
+      return isNew(data, id, 'created_by', ['title', 'client_id', 'site_id', 'checklist',
+          'scheduled_start', 'scheduled_end', 'assignee_ids', 'status', 'number', 'due_at',
+          'started_at', 'completed_at', 'start_lat', 'start_lng', 'ticks', 'past_assignee_ids'])
+        && isText(data.title, 120) && maybeText(data.checklist, 4000)
+        && isId(data.client_id) && maybeId(data.site_id) && isTime(start)
+        && (end == null
+          ? data.due_at == start + duration.value(8, 'h')
+          : data.due_at == end && end >= start && end <= start + duration.value(31, 'd'))
+        && isCrew(data.assignee_ids)
+        && (data.assignee_ids.hasOnly([request.auth.uid]) || isManager())
+        && [data.status, data.number, data.started_at, data.completed_at, data.start_lat,
+          data.start_lng, data.ticks, data.past_assignee_ids]
+          == ['scheduled', null, null, null, null, null, [], []];
+    }
+
+    function isNewPhoto(data, id, parentPath, phases) {
+      return isNew(data, id, 'uploaded_by', ['caption', 'phase', 'taken_at', 'mime', 'size_bytes',
+          'storage_key', 'upload_state'])
+        && isPendingMedia(data, parentPath + '/photos/' + id) && data.mime == 'image/jpeg'
+        && maybeText(data.caption, 200) && data.phase in phases && isTime(data.taken_at);
+    }
+
+    function isNewTask(data, id) {
+      return isNew(data, id, 'owner_id', ['title', 'notes', 'due_at', 'priority', 'done', 'done_at'])
+        && isText(data.title, 120) && maybeText(data.notes, 2000) && maybeTime(data.due_at)
+        && data.priority in ['low', 'normal', 'high'] && data.done == false && data.done_at == null;
+    }
+
+    function isNewClient(data, id) {
+      return isNew(data, id, 'created_by', ['name', 'contact_name', 'phone', 'email', 'notes',
+          'contacts', 'archived'])
+        && isText(data.name, 120) && maybeText(data.contact_name, 120) && maybeText(data.notes, 2000)
+        && maybePhone(data.phone) && maybeEmail(data.email)
+        && data.contacts == [] && data.archived == false;
+    }
+
+    function isNewSite(data, id) {
+      return isNew(data, id, 'created_by', ['client_id', 'name', 'address', 'notes', 'lat', 'lng', 'archived'])
+        && isId(data.client_id) && isText(data.name, 120) && isText(data.address, 300)
+        && maybeText(data.notes, 2000) && data.archived == false
+        && ((data.lat == null && data.lng == null)
+          || (data.lat >= -90 && data.lat <= 90 && data.lng >= -180 && data.lng <= 180));
+    }
+
+    function isNewRfp(data, id) {
+      return isNew(data, id, 'created_by', ['title', 'client_id', 'prospect_name', 'issued_on', 'due_at',
+          'est_value', 'stage', 'owner_id'])
+        && isText(data.title, 120) && maybeId(data.client_id) && maybeText(data.prospect_name, 120)
+        && (data.client_id != null || data.prospect_name != null)
+        && maybeDay(data.issued_on) && isTime(data.due_at)
+        && (data.est_value == null || isAmount(data.est_value))
+        && data.stage in ['identified', 'preparing', 'submitted', 'won', 'lost', 'withdrawn']
+        && isId(data.owner_id)
+        && hasRole(stored('profiles', data.owner_id), ['supervisor', 'office', 'admin']);
+    }
+
+    function isNewBid(data, id) {
+      return isNew(data, id, 'created_by', ['amount', 'submitted_on', 'status', 'notes'])
+        && isAmount(data.amount) && maybeDay(data.submitted_on) && maybeText(data.notes, 2000)
+        && data.status in ['draft', 'submitted', 'accepted', 'rejected'];
+    }
+
+    function isNewFile(data, id) {
+      return isNew(data, id, 'uploaded_by', ['name', 'category', 'client_id', 'expires_on',
+          'field_visible', 'rfp_id', 'bid_id', 'replaces_id', 'mime', 'size_bytes', 'storage_key',
+          'upload_state', 'from_field', 'successor_id', 'superseded'])
+        && isPendingMedia(data, 'files/' + id) && isText(data.name, 255)
+        && data.category in ['contract', 'certificate', 'document'] && maybeDay(data.expires_on)
+        && maybeId(data.client_id) && maybeId(data.replaces_id)
+        && data.field_visible is bool && data.from_field == iAm(['field'])
+        && (data.field_visible || !data.from_field)
+        && (data.rfp_id == null
+          ? data.bid_id == null
+          : isId(data.rfp_id) && maybeId(data.bid_id) && !data.field_visible)
+        && data.successor_id == null && data.superseded == false;
+    }
+
+    // Owners' own updates
+
+    function changesOnly(fields) {
+      return request.resource.data.updated_at == request.time
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields.concat(['updated_at']));
+    }
+
+    // An upload never goes back, and a tombstone has no state to move.
+    function isOwnUpload() {
+      let before = resource.data.upload_state;
+      let after = request.resource.data.upload_state;
+      return isStaff() && isMe(resource.data.uploaded_by)
+        && (after == before || (before in ['pending', 'failed'] && after in ['uploaded', 'failed']));
+    }
+
+    function isClockTime(value) { return value.matches('([01]\\d|2[0-3]):[0-5]\\d'); }
+
+    function isOwnProfile(data, id) {
+      let quiet = data.quiet_hours;
+      return changesOnly(['full_name', 'phone', 'language', 'avatar_path', 'muted_types', 'quiet_hours',
+          'notifications_read_at'])
+        && isText(data.full_name, 120) && maybePhone(data.phone) && data.language in ['en', 'es', null]
+        && (data.avatar_path == null
+          || data.avatar_path.matches('profiles/' + id + '/photos/[A-Za-z0-9-]{1,64}'))
+        && data.muted_types is list && data.muted_types.size() <= 4
+        && data.muted_types.hasOnly(['assignment', 'ticket_update', 'due_soon', 'overdue'])
+        && (quiet == null || (quiet.size() == 3 && isClockTime(quiet.from) && isClockTime(quiet.to)
+          && isText(quiet.zone, 64)))
+        && maybeTime(data.notifications_read_at);
+    }
+
+    // Tickets and work orders
+
+    function seesTicket(ticket) {
+      return isDeskStaff() || (isStaff() && (isMe(ticket.assignee_id) || isMe(ticket.created_by)));
+    }
+    function seesOrder(order) {
+      return isDeskStaff()
+        || (isStaff() && (request.auth.uid in order.assignee_ids || isMe(order.created_by)));
+    }
+    function sees(jobs, id) {
+      return (jobs == 'tickets' && seesTicket(stored(jobs, id)))
+        || (jobs == 'workOrders' && seesOrder(stored(jobs, id)));
+    }
+    // What was done offline still lands after its author was taken off the job.
+    function wasAssigned(jobs, id) {
+      return isStaff() && request.auth.uid in stored(jobs, id).past_assignee_ids;
+    }
+
+    match /tickets/{id} {
+      allow read: if seesTicket(resource.data);
+      allow create: if isStaff() && isNewTicket(request.resource.data, id);
+
+      match /photos/{photoId} {
+        allow create: if (sees('tickets', id) || wasAssigned('tickets', id))
+          && isNewPhoto(request.resource.data, photoId, 'tickets/' + id, [null]);
+      }
+    }
+
+    match /workOrders/{id} {
+      allow read: if seesOrder(resource.data);
+      allow create: if isStaff() && isNewOrder(request.resource.data, id);
+
+      match /photos/{photoId} {
+        allow create: if (wasAssigned('workOrders', id) || (sees('workOrders', id)
+            && (isManager() || request.auth.uid in stored('workOrders', id).assignee_ids)))
+          && isNewPhoto(request.resource.data, photoId, 'workOrders/' + id, ['before', 'after']);
+      }
+    }
+
+    // Authors may always get their own, which is how a phone confirms a write whose reply was lost.
+    match /{jobs}/{id}/comments/{commentId} {
+      allow read: if sees(jobs, id);
+      allow get: if isStaff() && isMe(resource.data.author_id);
+      allow create: if (sees(jobs, id) || wasAssigned(jobs, id))
+        && isNew(request.resource.data, commentId, 'author_id', ['body'])
+        && isText(request.resource.data.body, 2000);
+    }
+
+    match /{jobs}/{id}/photos/{photoId} {
+      allow read: if sees(jobs, id);
+      allow get: if isStaff() && isMe(resource.data.uploaded_by);
+      allow update: if isOwnUpload() && changesOnly(['caption', 'upload_state'])
+        && maybeText(request.resource.data.caption, 200);
+    }
+
+    match /{jobs}/{id}/activity/{entryId} {
+      allow read: if sees(jobs, id);
+    }
+
+    // Everything else
+
+    match /profiles/{id} {
+      allow read: if isStaff();
+      // So that a phone can learn that its account is not active.
+      allow get: if isMe(id);
+      allow update: if isStaff() && isMe(id) && isOwnProfile(request.resource.data, id);
+
+      match /photos/{photoId} {
+        allow create: if isStaff() && isMe(id)
+          && isNewPhoto(request.resource.data, photoId, 'profiles/' + id, [null]);
+      }
+    }
+
+    match /tasks/{id} {
+      allow read: if isStaff() && isMe(resource.data.owner_id);
+      allow create: if isStaff() && isNewTask(request.resource.data, id);
+    }
+
+    match /clients/{id} {
+      allow read: if isStaff();
+      allow create: if isDeskStaff() && isNewClient(request.resource.data, id);
+    }
+
+    match /sites/{id} {
+      allow read: if isStaff();
+      allow create: if isDeskStaff() && isNewSite(request.resource.data, id);
+    }
+
+    match /rfps/{id} {
+      allow read: if isDeskStaff();
+      allow create: if isDeskStaff() && isNewRfp(request.resource.data, id);
+
+      match /bids/{bidId} {
+        allow read: if isDeskStaff();
+        allow create: if isDeskStaff() && stored('rfps', id) != null
+          && isNewBid(request.resource.data, bidId);
+      }
+    }
+
+    match /files/{id} {
+      allow read: if isDeskStaff() || (isStaff() && resource.data.field_visible == true);
+      allow create: if isStaff() && isNewFile(request.resource.data, id);
+      allow update: if isOwnUpload() && changesOnly(['upload_state']);
+    }
+
+    match /folders/{id} {
+      allow read: if isDeskStaff() || (isStaff() && resource.data.audience == 'field');
+    }
+
+    match /notifications/{id} {
+      allow read: if isStaff() && isMe(resource.data.user_id);
+      allow update: if isStaff() && isMe(resource.data.user_id)
+        && changesOnly(['read']) && request.resource.data.read is bool;
+    }
+
+    match /deviceTokens/{id} {
+      function isOwnToken(data) {
+        return isMe(data.user_id) && id.matches(request.auth.uid + '_[A-Za-z0-9-]{1,64}')
+          && data.keys().toSet() == ['user_id', 'token', 'platform', 'secret', 'updated_at'].toSet()
+          && isText(data.token, 1024) && data.platform in ['ios', 'android']
+          && isId(data.secret) && data.secret.size() >= 32 && data.updated_at == request.time;
+      }
+      allow get: if isStaff() && isMe(resource.data.user_id);
+      allow create, update: if isStaff() && isOwnToken(request.resource.data);
+    }
+
+    // The id is the user's, and only a rejected request may be made again: one pending at most.
+    match /deletionRequests/{id} {
+      function isOwnRequest() {
+        return isStaff() && isMe(id) && request.resource.data == {
+          'user_id': id, 'status': 'pending', 'processed_at': null, 'reason': null,
+          'requested_at': request.time, 'updated_at': request.time
+        };
+      }
+      allow read: if iAm(['admin']);
+      allow get: if isStaff() && isMe(id);
+      allow create: if isOwnRequest();
+      allow update: if isOwnRequest() && resource.data.status == 'rejected';
+    }
+
+    match /adminLog/{id} {
+      allow read: if iAm(['admin']);
+    }
+  }
+}

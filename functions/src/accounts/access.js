@@ -1,0 +1,47 @@
+import { object } from 'yup';
+import { choice } from '../../../domain/fields.js';
+import { staffDetailsSchema } from '../../../domain/kinds/profiles.js';
+import { Problem } from '../../../domain/Problem.js';
+import { ROLES, isAdmin } from '../../../domain/roles.js';
+import { devicesOf } from '../notifications/devices.js';
+import { deleteAll, stamped } from '../shared/store.js';
+import { setLoginEnabled } from './logins.js';
+
+const roleSchema = object({ role: choice(ROLES) });
+
+/** In one transaction, so that two admins cannot remove each other at the same moment. */
+export const updateKeepingAnAdmin = ({ db }, person, patch) =>
+  db.runTransaction(async (transaction) => {
+    const admins = db
+      .collection('profiles')
+      .where('role', '==', 'admin')
+      .where('active', '==', true);
+    const { docs } = await transaction.get(admins.limit(2));
+    const remaining = docs.map((doc) => ({ ...doc.data(), ...(doc.id === person.id && patch) }));
+    if (!remaining.some((admin) => admin.active && isAdmin(admin))) throw new Problem('lastAdmin');
+    transaction.update(db.doc(person.path), stamped(patch));
+  });
+
+export const editDetails = async ({ db }, person, values) => {
+  const details = staffDetailsSchema.validateSync(values, { stripUnknown: true });
+  await db.doc(person.path).update(stamped(details));
+};
+
+export const setRole = async (server, person, values) => {
+  const { role } = roleSchema.validateSync(values);
+  await updateKeepingAnAdmin(server, person, { role });
+  return { role };
+};
+
+export const deactivate = async (server, person) => {
+  await updateKeepingAnAdmin(server, person, { active: false });
+  await Promise.all([
+    setLoginEnabled(server, person.id, false),
+    deleteAll(devicesOf(server.db, person.id)),
+  ]);
+};
+
+export const reactivate = async (server, person) => {
+  await setLoginEnabled(server, person.id, true);
+  await server.db.doc(person.path).update(stamped({ active: true }));
+};

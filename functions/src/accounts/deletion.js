@@ -1,0 +1,61 @@
+import { rejectionSchema } from '../../../domain/kinds/profiles.js';
+import { Problem } from '../../../domain/Problem.js';
+import { devicesOf } from '../notifications/devices.js';
+import { deleteAll, readAll, serverTime, stamped } from '../shared/store.js';
+import { updateKeepingAnAdmin } from './access.js';
+import { removeLogin } from './logins.js';
+
+const ERASED = {
+  active: false,
+  erased: true,
+  full_name: 'Former employee',
+  email: null,
+  phone: null,
+  position: null,
+  avatar_path: null,
+  quiet_hours: null,
+};
+
+const erase = async (server, person) => {
+  const { db } = server;
+  const theirs = (collection, field) => db.collection(collection).where(field, '==', person.id);
+
+  await updateKeepingAnAdmin(server, person, ERASED);
+  await removeLogin(server, person.id);
+
+  const avatars = await readAll(db.collection(`${person.path}/photos`));
+  await Promise.all(avatars.map(({ path }) => server.mediaRemover(path)));
+
+  const located = await readAll(theirs('workOrders', 'located_by'));
+  const nowhere = { start_lat: null, start_lng: null, located_by: null };
+  await Promise.all(located.map(({ path }) => db.doc(path).update(stamped(nowhere))));
+
+  await Promise.all(
+    [
+      ...(await db.doc(person.path).listCollections()),
+      theirs('tasks', 'owner_id'),
+      theirs('notifications', 'user_id'),
+      theirs('notifications', 'actor_id'),
+      devicesOf(db, person.id),
+    ].map(deleteAll),
+  );
+};
+
+// The request is closed last, so one that fails halfway is still pending and can be run again.
+const processRequest = async ({ db }, person, work) => {
+  const request = await db.doc(`deletionRequests/${person.id}`).get();
+  if (request.get('status') !== 'pending') throw new Problem('notPending');
+  await request.ref.update({ ...stamped(await work()), processed_at: serverTime() });
+};
+
+export const completeDeletion = (server, person) =>
+  processRequest(server, person, async () => {
+    await erase(server, person);
+    return { status: 'completed' };
+  });
+
+export const rejectDeletion = (server, person, values) =>
+  processRequest(server, person, () => ({
+    status: 'rejected',
+    reason: rejectionSchema.validateSync(values).reason,
+  }));

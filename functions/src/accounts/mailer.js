@@ -1,0 +1,19 @@
+import { createTransport } from 'nodemailer';
+import { SECOND } from '../../../domain/durations.js';
+
+/** Sends plain text through the server at `smtp://user:password@host:587` or `smtps://…:465`. */
+export const createMailer = ({ url, from, requireTLS }) => {
+  // Taken apart here so that no option in the address can switch TLS off.
+  const { protocol, hostname, port, username, password } = new URL(url);
+  const transport = createTransport({
+    host: hostname,
+    port: Number(port) || undefined,
+    secure: protocol === 'smtps:',
+    requireTLS,
+    auth: username && { user: decodeURIComponent(username), pass: decodeURIComponent(password) },
+    connectionTimeout: 10 * SECOND,
+    greetingTimeout: 10 * SECOND,
+    socketTimeout: 20 * SECOND,
+  });
+  return { send: ({ to, subject, text }) => transport.sendMail({ from, to, subject, text }) };
+};

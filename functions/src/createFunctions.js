@@ -1,0 +1,61 @@
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onCall } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { recordOf } from '../../domain/stored.js';
+import { administer } from './accounts/administer.js';
+import { redeemCode, requestCode } from './accounts/signInCodes.js';
+import { signMedia } from './media/signMedia.js';
+import { sendTestNotification } from './notifications/announce.js';
+import { releaseToken } from './notifications/devices.js';
+import { sweep } from './notifications/sweep.js';
+import { applyChange } from './records/applyChange.js';
+import { giveNumber } from './records/numbering.js';
+import { reactToWrite } from './records/reactions.js';
+import { activeCaller, answer } from './shared/calls.js';
+import { openServer } from './shared/server.js';
+
+/** Every Cloud Function, bound to the outside services that the entry hands in. */
+export const createFunctions = ({
+  services,
+  secrets: { mail = [], media = [], push = [] } = {},
+}) => {
+  const server = openServer(services);
+
+  const forAnyone = (handle, secrets = []) =>
+    onCall({ secrets }, ({ data }) => answer(() => handle(server, data)));
+
+  const forStaff = (handle, secrets = []) =>
+    onCall({ secrets }, ({ auth, data }) =>
+      answer(async () => handle(server, data, await activeCaller(server, auth))),
+    );
+
+  const afterWrite = (document, secrets = []) =>
+    onDocumentWritten({ document, secrets, retry: true }, ({ data }) =>
+      reactToWrite(server, { before: recordOf(data.before), after: recordOf(data.after) }),
+    );
+
+  // One at a time, because every new record needs the same counter.
+  const numbering = (collection) =>
+    onDocumentCreated(
+      { document: `${collection}/{id}`, retry: true, maxInstances: 1, concurrency: 1 },
+      ({ data }) => (data.get('number') === null ? giveNumber(server, data.ref.path) : null),
+    );
+
+  return {
+    change: forStaff(applyChange),
+    signMedia: forStaff(signMedia, media),
+    administer: forStaff(administer, [...mail, ...media]),
+    sendTestNotification: forStaff(sendTestNotification),
+    requestCode: forAnyone(requestCode, mail),
+    redeemCode: forAnyone(redeemCode),
+    releaseToken: forAnyone(releaseToken),
+    afterRecord: afterWrite('{collection}/{id}', [...media, ...push]),
+    afterComment: afterWrite('{collection}/{id}/comments/{commentId}'),
+    afterPhoto: afterWrite('{collection}/{id}/photos/{photoId}', media),
+    numberTicket: numbering('tickets'),
+    numberOrder: numbering('workOrders'),
+    sweep: onSchedule({ schedule: 'every 5 minutes', secrets: push, timeoutSeconds: 280 }, () =>
+      sweep(server, Date.now()),
+    ),
+  };
+};

@@ -1,0 +1,48 @@
+import { FILE_CATEGORIES, folderFiltersOf, folderOf } from '../../../domain/kinds/files.js';
+import { pick, same } from '../../../domain/values.js';
+import { stamped, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+
+const COUNTED_FIELDS = [
+  'client_id',
+  'rfp_id',
+  'category',
+  'field_visible',
+  'superseded',
+  'deleted',
+];
+
+const tally = (files) => ({
+  empty: files.length === 0,
+  counts: Object.fromEntries(
+    FILE_CATEGORIES.map((name) => [name, files.filter((file) => file.category === name).length]),
+  ),
+});
+
+// Field staff get counts of their own, so that a number never reveals a file hidden from them.
+const recount = (db, folder) =>
+  untilUnraced(async () => {
+    const refFor = (audience) => db.doc(`folders/${audience}-${folder.kind}-${folder.owner_id}`);
+    const [desk, field] = await db.getAll(refFor('desk'), refFor('field'));
+    const current = db.collection('files').where('superseded', '==', false);
+    const inFolder = folderFiltersOf(folder).reduce(
+      (query, filter) => query.where(...filter),
+      current,
+    );
+    const { docs } = await inFolder.select('category', 'field_visible').get();
+    const files = docs.map((doc) => doc.data());
+    const visible = files.filter((file) => file.field_visible);
+
+    const batch = db.batch();
+    writeIfUnchanged(batch, desk, stamped({ ...folder, audience: 'desk', ...tally(files) }));
+    if (field.exists || visible.length > 0) {
+      writeIfUnchanged(batch, field, stamped({ ...folder, audience: 'field', ...tally(visible) }));
+    }
+    await batch.commit();
+  });
+
+export const recountFolders = async ({ db }, { before, after }) => {
+  if (before && same(pick(before, COUNTED_FIELDS), pick(after, COUNTED_FIELDS))) return;
+  const [first, second] = [before, after].filter((file) => file && !file.deleted).map(folderOf);
+  if (first) await recount(db, first);
+  if (second && !same(first, second)) await recount(db, second);
+};

@@ -1,0 +1,50 @@
+import { object, string } from 'yup';
+import { choice } from '../../../domain/fields.js';
+import { checkUploadSize } from '../../../domain/media.js';
+import { rootOf } from '../../../domain/paths.js';
+import { Problem } from '../../../domain/Problem.js';
+import { canRead, isRecordPath } from '../../../domain/records.js';
+import { recordOf } from '../../../domain/stored.js';
+import { unique } from '../../../domain/values.js';
+
+const isOwner = (actor, record) => record.uploaded_by === actor.id;
+const hasBytes = (record) => record.storage_key === record.path;
+
+const INTENTS = {
+  read: {
+    allowed: (actor, record, parent) =>
+      hasBytes(record) && (canRead(actor, parent ?? record) || (parent && isOwner(actor, record))),
+    run: async (bucket, record) => ({ url: await bucket.signDownload(record.path) }),
+  },
+  write: {
+    allowed: (actor, record) => hasBytes(record) && isOwner(actor, record),
+    run: async (bucket, record) => {
+      checkUploadSize(record.size_bytes);
+      if (await bucket.has(record.path)) return { stored: true };
+      return bucket.signUpload(record.path, record);
+    },
+  },
+  // For bytes that landed after their record was deleted.
+  remove: {
+    allowed: (actor, record) => record.deleted && isOwner(actor, record),
+    run: async (bucket, record) => {
+      await bucket.remove(record.path);
+    },
+  },
+};
+
+const requestSchema = object({
+  key: string()
+    .required()
+    .test((key = '') => isRecordPath(key)),
+  intent: choice(Object.keys(INTENTS)),
+}).required();
+
+export const signMedia = async (server, request, actor) => {
+  const { key, intent } = requestSchema.validateSync(request);
+  const refs = unique([key, rootOf(key)]).map((path) => server.db.doc(path));
+  const [record, parent] = (await server.db.getAll(...refs)).map(recordOf);
+  if (!record || !INTENTS[intent].allowed(actor, record, parent)) throw new Problem('forbidden');
+  if (!server.bucket) throw new Problem('noMediaStore');
+  return INTENTS[intent].run(server.bucket, record);
+};

@@ -1,0 +1,54 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { SECOND } from '../../../domain/durations.js';
+import { newsOf } from '../../../domain/notifications/audience.js';
+import { rootOf } from '../../../domain/paths.js';
+import { readAll, readRecord } from '../shared/store.js';
+import { composeNotifications } from './compose.js';
+
+const tell = async (server, story) => {
+  const notifications = await composeNotifications(server, story);
+  await Promise.all(
+    notifications.map(({ ref, fields }) =>
+      ref.create(fields).catch((error) => {
+        if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
+      }),
+    ),
+  );
+};
+
+const tellOfComment = (server, record, comment) =>
+  tell(server, {
+    record,
+    occasion: comment.path,
+    quote: comment.body,
+    ...newsOf({ after: record, comment }),
+  });
+
+export const announceComment = async (server, { before, after: comment }) => {
+  const record = before ? null : await readRecord(server.db, rootOf(comment.path));
+  if (record?.number) await tellOfComment(server, record, comment);
+};
+
+export const announceWrite = async (server, { before, after }) => {
+  const quote = before?.status !== after.status || !before.number ? after.resolution_note : null;
+  await tell(server, {
+    record: after,
+    occasion: after.updated_at,
+    quote,
+    ...newsOf({ before, after }),
+  });
+
+  // Comments that came before the number were held back for it.
+  if (before?.number === null && after.number !== null) {
+    const comments = await readAll(server.db.collection(`${after.path}/comments`));
+    await Promise.all(comments.map((comment) => tellOfComment(server, after, comment)));
+  }
+};
+
+export const sendTestNotification = (server, request, actor) =>
+  tell(server, {
+    record: actor,
+    // Taps within the same few seconds are one test.
+    occasion: Math.floor(Date.now() / (5 * SECOND)),
+    news: [{ type: 'assignment', event: 'test', to: [actor.id] }],
+  });

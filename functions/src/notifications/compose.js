@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto';
+import { listenersOf } from '../../../domain/notifications/audience.js';
+import { ENTITY_TYPES } from '../../../domain/notifications/links.js';
+import { kindNameOf } from '../../../domain/paths.js';
+import { canRead } from '../../../domain/records.js';
+import { unique } from '../../../domain/values.js';
+import { created, readAll, readRecord } from '../shared/store.js';
+import { wordNews } from './sentences.js';
+
+const peopleIn = async (db, news) => {
+  const roles = unique(news.flatMap(({ toRoles = [] }) => toRoles));
+  const staff = db.collection('profiles').where('active', '==', true);
+  const byRole = roles.length > 0 ? await readAll(staff.where('role', 'in', roles)) : [];
+  const ids = unique(news.flatMap(({ to = [] }) => to)).filter(
+    (id) => !byRole.some((person) => person.id === id),
+  );
+  const byId = await Promise.all(ids.map((id) => readRecord(db, `profiles/${id}`)));
+  return [...byRole, ...byId.filter(Boolean)];
+};
+
+const placeOf = async (db, { site_id, client_id, prospect_name }) => {
+  const path = (site_id && `sites/${site_id}`) || (client_id && `clients/${client_id}`);
+  return path ? (await readRecord(db, path))?.name : prospect_name;
+};
+
+/**
+ * The notification documents that tell of some news about a record. Their ids come from `occasion`
+ * and the recipient, so telling the same news twice cannot make two.
+ */
+export const composeNotifications = async (
+  server,
+  { record, occasion, news, actorId = null, quote },
+) => {
+  if (news.length === 0) return [];
+  const { db, company } = server;
+  const [people, actor, place] = await Promise.all([
+    peopleIn(db, news),
+    actorId && readRecord(db, `profiles/${actorId}`),
+    placeOf(db, record),
+  ]);
+
+  return listenersOf({ actorId, news }, people)
+    .filter(({ person, heard }) => heard.event === 'removed' || canRead(person, record))
+    .map(({ person, heard }) => {
+      const id = createHash('sha256')
+        .update(`${record.path} ${occasion} ${person.id}`)
+        .digest('hex');
+      return {
+        ref: db.doc(`notifications/${id.slice(0, 32)}`),
+        fields: created({
+          ...wordNews(heard.event, {
+            reader: person,
+            record,
+            actor,
+            place,
+            quote,
+            zone: company.zone,
+          }),
+          user_id: person.id,
+          actor_id: actorId,
+          type: heard.type,
+          entity_type: ENTITY_TYPES[kindNameOf(record.path)],
+          entity_id: record.id,
+          urgent: record.priority === 'urgent',
+          read: false,
+        }),
+      };
+    });
+};

@@ -1,0 +1,51 @@
+import { planReminders, reminderStepsOf } from '../../../domain/notifications/reminders.js';
+import { recordOf, toStored } from '../../../domain/stored.js';
+import { same } from '../../../domain/values.js';
+import { untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { composeNotifications } from './compose.js';
+
+// The reminder document and its notifications are written together or not at all.
+const updateReminder = (server, path, now, decide) =>
+  untilUnraced(async () => {
+    const { db, company } = server;
+    const [item, reminder] = await db.getAll(db.doc(path), db.doc(`${path}/reminders/next`));
+    const record = recordOf(item);
+    const plan = planReminders(
+      reminderStepsOf(record, company.zone),
+      reminder.get('sent') ?? [],
+      now,
+    );
+    const revision = (reminder.get('revision') ?? 0) + 1;
+    const batch = db.batch();
+    const state = await decide({ ...plan, record, revision, batch });
+    await writeIfUnchanged(batch, reminder, toStored({ ...state, revision })).commit();
+  });
+
+export const sendDueReminders = (server, path, now) =>
+  updateReminder(server, path, now, async ({ sent, due, nextAt, record, revision, batch }) => {
+    for (const step of due) {
+      const story = { record, occasion: `${step.key} ${revision}`, news: [step] };
+      const notifications = await composeNotifications(server, story);
+      notifications.forEach(({ ref, fields }) => batch.create(ref, fields));
+    }
+    return { sent: [...sent, ...due.map((step) => step.key)], next_at: nextAt };
+  });
+
+const stepsMoved = ({ company }, { before, after }) => {
+  const timesOf = (record) => reminderStepsOf(record, company.zone).map((step) => step.at);
+  return !same(timesOf(before), timesOf(after));
+};
+
+/** Notes when the sweep should next look at a record. */
+export const scheduleReminders = async (server, write) => {
+  if (!stepsMoved(server, write)) return;
+  await updateReminder(server, write.after.path, Date.now(), ({ sent, due, nextAt }) => ({
+    sent,
+    next_at: due[0]?.at ?? nextAt,
+  }));
+};
+
+/** For files, which may be uploaded when they are already about to expire. */
+export const remindAtOnce = async (server, write) => {
+  if (stepsMoved(server, write)) await sendDueReminders(server, write.after.path, Date.now());
+};

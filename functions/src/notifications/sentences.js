@@ -1,0 +1,43 @@
+import { kindNameOf } from '../../../domain/paths.js';
+import { languageOf, wordingFor } from '../shared/wording.js';
+
+// With the longest title and names, this keeps a push well inside its 4,096 bytes.
+const QUOTE_LENGTH = 200;
+
+const MOMENT = {
+  weekday: 'short',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+};
+
+const shorten = (text) => {
+  const letters = [...text.replace(/\s+/g, ' ')];
+  return letters.slice(0, QUOTE_LENGTH).join('') + (letters.length > QUOTE_LENGTH ? '…' : '');
+};
+
+/** A notification's title and body. They show on lock screens, so they never hold amounts. */
+export const wordNews = (event, { reader, record, actor, place, quote, zone }) => {
+  const t = wordingFor(reader);
+  const format = (time, options) =>
+    new Intl.DateTimeFormat(languageOf(reader), options).format(time);
+  const momentOf = (time) => time && format(time, { ...MOMENT, timeZone: zone });
+  const kind = kindNameOf(record.path);
+
+  const sentence = t(`news.${event}`, {
+    context: kind,
+    actor: actor && !actor.erased ? actor.full_name : t('formerEmployee'),
+    due: momentOf(record.due_at),
+    start: momentOf(record.scheduled_start),
+    day:
+      record.expires_on &&
+      format(new Date(record.expires_on), { dateStyle: 'long', timeZone: 'UTC' }),
+  });
+  const label = t(`label.${kind}`, { context: record.priority, number: record.number });
+
+  return {
+    title: [label, record.title ?? record.name].filter(Boolean).map(shorten).join(': '),
+    body: [quote ? `${sentence}: ${shorten(quote)}` : sentence, place].filter(Boolean).join('\n'),
+  };
+};

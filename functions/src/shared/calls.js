@@ -1,0 +1,31 @@
+import { HttpsError } from 'firebase-functions/v2/https';
+import { ValidationError } from 'yup';
+import { Problem } from '../../../domain/Problem.js';
+import { readRecord } from './store.js';
+
+/** An ID token outlives a deactivation by up to an hour, so every call checks the profile. */
+export const activeCaller = async ({ db }, auth) => {
+  if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+  const profile = await readRecord(db, `profiles/${auth.uid}`);
+  if (!profile?.active) throw new HttpsError('permission-denied', 'This account is not active.');
+  return profile;
+};
+
+/** Runs a callable's work, and passes on the failures that are the caller's to know. */
+export const answer = async (work) => {
+  try {
+    return (await work()) ?? {};
+  } catch (error) {
+    if (error instanceof Problem) {
+      throw new HttpsError('failed-precondition', error.code, {
+        problem: error.code,
+        ...error.details,
+      });
+    }
+    if (ValidationError.isError(error)) {
+      const message = `Invalid ${error.path || 'request'}.`;
+      throw new HttpsError('invalid-argument', message, { problem: 'invalid' });
+    }
+    throw error;
+  }
+};

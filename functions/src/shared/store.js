@@ -1,0 +1,44 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { recordOf, toStored } from '../../../domain/stored.js';
+
+const LOST_RACE = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
+const MOST_RACES = 40;
+
+export const serverTime = () => FieldValue.serverTimestamp();
+
+export const stamped = (fields) => ({ ...toStored(fields), updated_at: serverTime() });
+
+export const created = (fields) => ({ ...stamped(fields), created_at: serverTime() });
+
+export const readRecord = async (db, path) => recordOf(await db.doc(path).get());
+
+export const readAll = async (query) => (await query.get()).docs.map(recordOf);
+
+/** Adds a write to a batch that fails if the document has changed since `snapshot`. */
+export const writeIfUnchanged = (batch, snapshot, fields) =>
+  snapshot.exists
+    ? batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime })
+    : batch.create(snapshot.ref, fields);
+
+/**
+ * Repeats a read followed by `writeIfUnchanged` until it wins. On a document that many want at
+ * once, transactions would wait for each other's locks and time out.
+ */
+export const untilUnraced = async (attempt) => {
+  for (let races = 1; ; races += 1) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!LOST_RACE.includes(error.code) || races === MOST_RACES) throw error;
+      await pause(Math.random() * 25 * races);
+    }
+  }
+};
+
+/** Deletes every document that a query finds, with all that lies under each. */
+export const deleteAll = async (query) => {
+  const { docs } = await query.select().limit(100).get();
+  await Promise.all(docs.map(({ ref }) => query.firestore.recursiveDelete(ref)));
+  if (docs.length > 0) await deleteAll(query);
+};

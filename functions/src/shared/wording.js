@@ -1,0 +1,16 @@
+import { createInstance } from 'i18next';
+import en from '../locales/en.json' with { type: 'json' };
+import es from '../locales/es.json' with { type: 'json' };
+
+const i18n = createInstance();
+i18n.init({
+  resources: { en: { translation: en }, es: { translation: es } },
+  fallbackLng: 'en',
+  initAsync: false,
+  // Pushes and e-mails are plain text.
+  interpolation: { escapeValue: false },
+});
+
+export const languageOf = ({ language }) => language ?? 'en';
+
+export const wordingFor = (person) => i18n.getFixedT(languageOf(person));
