@@ -1,0 +1,124 @@
+import { safeFileName } from '#domain/media';
+import { Problem } from '#domain/Problem';
+import { canRead } from '#domain/records';
+import { recordSpec } from './copy/copy.js';
+import { removeAllUnder } from './copy/copyStorage.js';
+import { createStore } from './store.js';
+import { untilStalled } from './timing.js';
+
+const ROOT = 'downloads';
+const PREVIEWS = `${ROOT}/previews`;
+
+export const removeEveryDownload = ({ storage, disk }) =>
+  Promise.all([disk.removeFolder(ROOT), removeAllUnder(storage, `${ROOT}/`)]);
+
+/** The files that a user keeps offline: `kept` by id, and `progress` by id while one is coming. */
+export const openDownloads = async ({
+  user,
+  reads,
+  copy,
+  storage,
+  disk,
+  mediaStore,
+  clock,
+  newId,
+  report,
+}) => {
+  const state = createStore({ kept: {}, progress: {} });
+  const stops = new Map();
+  const closing = new AbortController();
+  const homeOf = (id) => `${ROOT}/${user.id}/${id}`;
+  const specOf = (id) => ({ ...recordSpec(`files/${id}`), keep: id });
+
+  const setEntry = (part, id, value) => {
+    const { [id]: previous, ...others } = state.get()[part];
+    state.set({ [part]: value === null ? others : { ...others, [id]: value } });
+  };
+
+  const remove = async (id) => {
+    stops.get(id)?.();
+    setEntry('kept', id, null);
+    copy.drop(specOf(id));
+    await disk.removeFolder(homeOf(id));
+    await storage.removeItem(homeOf(id));
+  };
+
+  const hold = (entry) => {
+    const { id } = entry.file;
+    const onAnswer = ([file]) => (!file || file.deleted) && remove(id).catch(report);
+    setEntry('kept', id, entry);
+    copy.answer(specOf(id), { records: [entry.file] });
+    stops.set(id, reads.watch(specOf(id), { onAnswer }));
+  };
+
+  // Under a temporary name until the size is right, so that a broken download leaves nothing.
+  const fetchInto = async (folder, file) => {
+    const scratch = `${PREVIEWS}/${newId()}`;
+    const name = `${folder}/${safeFileName(file)}`;
+    const onProgress = (fraction) => setEntry('progress', file.id, fraction);
+    onProgress(0);
+    try {
+      const url = await mediaStore.getUrl(file.storage_key);
+      const uri = await untilStalled(clock, { onProgress, signal: closing.signal }, (controls) =>
+        disk.download(url, `${scratch}/part`, controls),
+      );
+      if (closing.signal.aborted) throw new Problem('signedOut');
+      if ((await disk.sizeOf(uri)) !== file.size_bytes) throw new Problem('download');
+      await disk.keep(uri, name);
+      return name;
+    } catch (error) {
+      throw error instanceof Problem ? error : new Problem('download');
+    } finally {
+      setEntry('progress', file.id, null);
+      await disk.removeFolder(scratch);
+    }
+  };
+
+  await disk.removeFolder(PREVIEWS);
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(homeOf('')));
+  for (const key of keys) {
+    const entry = await storage
+      .getItem(key)
+      .then(JSON.parse)
+      .catch(() => null);
+    if (entry && canRead(user, entry.file)) hold(entry);
+    else await remove(key.slice(homeOf('').length));
+  }
+
+  const previews = new Map();
+  const previewOf = (file) => {
+    if (!previews.has(file.id)) {
+      const coming = fetchInto(`${PREVIEWS}/${file.id}`, file);
+      previews.set(file.id, coming);
+      coming.catch(() => previews.delete(file.id));
+    }
+    return previews.get(file.id);
+  };
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+    remove,
+
+    keep: async (file) => {
+      const entry = {
+        file: copy.find(file.path) ?? file,
+        name: await fetchInto(homeOf(file.id), file),
+      };
+      await storage.setItem(homeOf(file.id), JSON.stringify(entry)).catch(async () => {
+        await disk.removeFolder(homeOf(file.id));
+        throw new Problem('storageFull');
+      });
+      hold(entry);
+    },
+
+    /** The file on this phone's disk, fetched for the time being if it is not kept. */
+    localUriOf: async (file) =>
+      disk.uriOf(state.get().kept[file.id]?.name ?? (await previewOf(file))),
+
+    close: () => {
+      closing.abort();
+      stops.forEach((stop) => stop());
+    },
+  };
+};
