@@ -26,8 +26,6 @@ export const nextJobOf = (orders, now) => {
   );
 };
 
-export const TASK_GROUPS = ['overdue', 'today', 'upcoming', 'done'];
-
 export const taskGroupOf = (task, now) => {
   if (task.done) return 'done';
   if (isOverdue(task, now)) return 'overdue';

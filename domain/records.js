@@ -1,6 +1,7 @@
 import { clients, sites } from './kinds/clients.js';
 import { comments } from './kinds/comments.js';
 import { files } from './kinds/files.js';
+import { notifications } from './kinds/notifications.js';
 import { photos } from './kinds/photos.js';
 import { profiles } from './kinds/profiles.js';
 import { bids, rfps } from './kinds/rfps.js';
@@ -22,6 +23,7 @@ const KINDS = new Map(
     bids,
     files,
     profiles,
+    notifications,
   }),
 );
 

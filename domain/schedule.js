@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { set } from 'date-fns/set';
 import { DAY, HOUR } from './durations.js';
 
@@ -12,8 +13,18 @@ export const orderDueAt = ({ scheduled_start, scheduled_end }) =>
 export const atClockTime = (day, { hours, minutes }) =>
   set(day, { hours, minutes, seconds: 0, milliseconds: 0 }).getTime();
 
-/** The end of a shift when only its time is picked: an earlier time means the next day. */
-export const proposeEnd = (start, clockTime) => {
+export const clockTimeOf = (time) => ({
+  hours: new Date(time).getHours(),
+  minutes: new Date(time).getMinutes(),
+});
+
+/** A time earlier than the start's means the next day. A job of several days keeps its last day. */
+export const endForPickedTime = ({ scheduled_start: start, scheduled_end: end }, clockTime) => {
+  if (end - start >= DAY) return atClockTime(end, clockTime);
   const sameDay = atClockTime(start, clockTime);
   return sameDay < start ? atClockTime(addDays(start, 1), clockTime) : sameDay;
 };
+
+/** A job that is moved to another day takes its end along. */
+export const endForNewStart = ({ scheduled_start: start, scheduled_end: end }, newStart) =>
+  end && addDays(end, differenceInCalendarDays(newStart, start)).getTime();

@@ -1,9 +1,9 @@
 import { array, object, string } from 'yup';
 import * as field from '../fields.js';
 import { ROLES } from '../roles.js';
+import { NOTIFICATION_TYPES } from './notifications.js';
 
 export const LANGUAGES = ['en', 'es'];
-export const NOTIFICATION_TYPES = ['assignment', 'ticket_update', 'due_soon', 'overdue'];
 
 const clockTime = () =>
   string()

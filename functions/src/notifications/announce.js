@@ -30,10 +30,10 @@ export const announceComment = async (server, { before, after: comment }) => {
 };
 
 export const announceWrite = async (server, { before, after }) => {
-  const quote = before?.status !== after.status || !before.number ? after.resolution_note : null;
+  const quote = !before?.number || before.status !== after.status ? after.resolution_note : null;
   await tell(server, {
     record: after,
-    occasion: after.updated_at,
+    occasion: before ? after.updated_at : 'created',
     quote,
     ...newsOf({ before, after }),
   });

@@ -1,0 +1,9 @@
+export const NOTIFICATION_TYPES = ['assignment', 'ticket_update', 'due_soon', 'overdue'];
+
+export const isUnread = (notification, reader) =>
+  !notification.read && notification.created_at > (reader.notifications_read_at ?? 0);
+
+export const notifications = {
+  owner: 'user_id',
+  canRead: (person, notification) => notification.user_id === person.id,
+};

@@ -1,0 +1,5 @@
+export const activityOn = (path) => ({
+  path: `${path}/activity`,
+  orderBy: ['created_at', 'asc'],
+  whole: true,
+});

@@ -1,0 +1,26 @@
+import { captionSchema } from '#domain/kinds/photos';
+import {
+  changeOperation,
+  createOperation,
+  subjectOf,
+  updateOperation,
+} from '#sync/outbox/operations';
+
+export const photosOf = (path) => ({
+  path: `${path}/photos`,
+  orderBy: ['taken_at', 'asc'],
+  whole: true,
+});
+
+export const photoOperations = {
+  /** `photo` is one that the media intake has put on the disk. */
+  add: ({ user, newId }, parent, { media, ...photo }) =>
+    createOperation(user, `${parent.path}/photos/${newId()}`, photo, {
+      media,
+      subject: subjectOf(parent),
+    }),
+  caption: (context, parent, photo, values) =>
+    updateOperation(photo, captionSchema.validateSync(values), { subject: subjectOf(parent) }),
+  remove: (context, parent, photo) =>
+    changeOperation(photo, 'delete', {}, { subject: subjectOf(parent) }),
+};

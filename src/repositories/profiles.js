@@ -1,0 +1,20 @@
+import { ownProfileSchema } from '#domain/kinds/profiles';
+import { updateOperation } from '#sync/outbox/operations';
+import { photoOperations } from './photos.js';
+
+export const staffDirectory = {
+  path: 'profiles',
+  keep: 'directory',
+  orderBy: ['full_name', 'asc'],
+};
+
+const update = ({ user }, values) =>
+  updateOperation(user, ownProfileSchema.pick(Object.keys(values)).validateSync(values));
+
+export const profileOperations = {
+  update,
+  setAvatar: (context, photo) => {
+    const avatar = photoOperations.add(context, context.user, photo);
+    return [avatar, { ...update(context, { avatar_path: avatar.path }), refs: [avatar.path] }];
+  },
+};

@@ -1,0 +1,25 @@
+import { clientDirectory } from './clients.js';
+import { commentsOn } from './comments.js';
+import { newestNotifications, unreadNotifications } from './notifications.js';
+import { photosOf } from './photos.js';
+import { staffDirectory } from './profiles.js';
+import { siteDirectory } from './sites.js';
+import { openTasks } from './tasks.js';
+import { ownTickets } from './tickets.js';
+import { ownOrders, ownRecentOrders } from './workOrders.js';
+
+/** What every phone holds for its user without being asked. */
+export const workingSetOf = (user) => ({
+  planAt: (now) => ({
+    lists: [
+      ownTickets(user),
+      ownOrders(user),
+      ownRecentOrders(user, now),
+      openTasks(user),
+      newestNotifications(user),
+      unreadNotifications(user),
+    ],
+    directories: [clientDirectory, siteDirectory, staffDirectory],
+  }),
+  threadsOf: ({ path }) => [commentsOn(path), photosOf(path)],
+});

@@ -1,0 +1,48 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { photoResizeFor } from '#domain/media';
+import { Problem } from '#domain/Problem';
+
+const IMAGES = { mediaTypes: ['images'], quality: 1 };
+const MOST_AT_ONCE = 20;
+
+const urisIn = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
+
+/** Each way to get pictures resolves with their URIs, and with none if the user backs out. */
+export const camera = {
+  take: async () => {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) throw new Problem('cameraDenied');
+    return ImagePicker.launchCameraAsync(IMAGES).then(urisIn, () => {
+      throw new Problem('cameraDenied');
+    });
+  },
+
+  choose: ({ several }) =>
+    ImagePicker.launchImageLibraryAsync({
+      ...IMAGES,
+      allowsMultipleSelection: several,
+      selectionLimit: several ? MOST_AT_ONCE : 1,
+      shouldDownloadFromNetwork: true,
+    }).then(urisIn, () => {
+      throw new Problem('unreadablePhoto', { count: 1 });
+    }),
+
+  /** What the camera returned while Android had ended the app. */
+  recover: async () => urisIn(await ImagePicker.getPendingResultAsync()),
+
+  /** Always encodes afresh: that turns HEIC into JPEG, stands it upright and drops its GPS tag. */
+  compress: async (uri) => {
+    const original = await ImageManipulator.manipulate(uri).renderAsync();
+    const size = photoResizeFor(original);
+    const image = size
+      ? await ImageManipulator.manipulate(uri).resize(size).renderAsync()
+      : original;
+    try {
+      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75 })).uri;
+    } finally {
+      // A decoded photo is tens of megabytes of native memory, which the JS collector cannot see.
+      new Set([original, image]).forEach((each) => each.release());
+    }
+  },
+};

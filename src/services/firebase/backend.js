@@ -1,0 +1,45 @@
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
+import { getFunctions, httpsCallable } from 'firebase/functions';
+import { Problem } from '#domain/Problem';
+import { createAuth } from './auth.js';
+import { REQUEST_DEADLINE, withDeadline } from '../deadline.js';
+import { createReader } from './reader.js';
+import { createWriter } from './writer.js';
+
+// A function that has to start first takes longer than Firestore.
+const CALL_DEADLINE = 2 * REQUEST_DEADLINE;
+
+export const connectFirebase = ({ config, persistence, name }) => {
+  const app = initializeApp(config, name);
+  return {
+    app,
+    auth: initializeAuth(app, { persistence }),
+    db: getFirestore(app),
+    liteDb: getLiteFirestore(app),
+    functions: getFunctions(app),
+  };
+};
+
+/** All that the app asks of Firebase, in plain records and plain error codes. */
+export const createBackend = (firebase) => {
+  const auth = createAuth(firebase.auth);
+  return {
+    auth,
+    reader: createReader(firebase.db, auth),
+    writer: createWriter(firebase.liteDb),
+    call: async (name, data) => {
+      const callable = httpsCallable(firebase.functions, `app-${name}`, { timeout: CALL_DEADLINE });
+      try {
+        return (await withDeadline(callable(data), CALL_DEADLINE)).data;
+      } catch (error) {
+        if (error.details?.problem) throw new Problem(error.details.problem, error.details);
+        throw Object.assign(new Error(error.message), {
+          code: error.code?.replace('functions/', ''),
+        });
+      }
+    },
+  };
+};

@@ -1,0 +1,68 @@
+import { MINUTE, SECOND } from '#domain/durations';
+import { Problem } from '#domain/Problem';
+import { createStore } from '#sync/store';
+
+// Android reports the background for any dialog, and for the camera that the app itself opened.
+const GRACE = 10 * SECOND;
+const ERRAND_GRACE = 5 * MINUTE;
+
+/** The optional biometric lock, which covers a start and a return from the background. */
+export const createAppLock = ({
+  session,
+  preferences,
+  services: { biometrics, lifecycle, clock },
+}) => {
+  const state = createStore({ isLocked: false });
+  let errands = 0;
+  let locksAt = null;
+  let prompt = null;
+
+  const userId = () => session.get().workspace?.user.id;
+  const isOn = () => preferences.get().lockedFor.includes(userId());
+
+  /** Runs something that opens a system screen, without the lock closing behind it. */
+  const duringErrand = async (errand) => {
+    errands += 1;
+    try {
+      return await errand();
+    } finally {
+      errands -= 1;
+    }
+  };
+
+  const confirmOwner = (message) =>
+    (prompt ??= duringErrand(() => biometrics.confirm(message)).finally(() => (prompt = null)));
+
+  lifecycle.onChange((isActive) => {
+    if (!isActive) {
+      locksAt ??= clock.now() + (errands > 0 ? ERRAND_GRACE : GRACE);
+      return;
+    }
+    if (locksAt !== null && clock.now() >= locksAt && isOn()) state.set({ isLocked: true });
+    locksAt = null;
+  });
+
+  // A session found at start is locked. One that has just been signed in to is not.
+  let hasStarted = false;
+  session.subscribe(({ workspace }) => {
+    if (!hasStarted || !workspace) state.set({ isLocked: isOn() });
+    hasStarted = true;
+  });
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+    duringErrand,
+
+    unlock: async (message) => {
+      if (await confirmOwner(message)) state.set({ isLocked: false });
+    },
+
+    setOn: async (on, message) => {
+      if (on && !(await biometrics.isAvailable())) throw new Problem('noBiometrics');
+      if (on && !(await confirmOwner(message))) return;
+      const others = preferences.get().lockedFor.filter((id) => id !== userId());
+      await preferences.set({ lockedFor: on ? [...others, userId()] : others });
+    },
+  };
+};

@@ -1,0 +1,79 @@
+import { isLinkFor } from '#domain/notifications/links';
+import { createSignal, createStore } from '#sync/store';
+
+/**
+ * Ties pushes to the session. The state is `{ permission, tapped }`: a tapped link waits there
+ * until its own user is signed in and the app is unlocked, and is taken once.
+ */
+export const createPush = ({
+  session,
+  lock,
+  services: { pushGateway, network, lifecycle, backend, report },
+}) => {
+  const state = createStore({ permission: null, tapped: null });
+  const arrivals = createSignal();
+  let held = null;
+  let device = null;
+  let registeredAs = null;
+
+  const userId = () => session.get().workspace?.user.id;
+
+  const releaseHeldLink = () => {
+    if (!held || !session.get().isReady || lock.get().isLocked) return;
+    const tapped = isLinkFor(userId(), held) ? held : null;
+    held = null;
+    state.set({ tapped });
+  };
+
+  const open = (link) => {
+    held = link;
+    releaseHeldLink();
+  };
+
+  // Failures here come from a missing signal or token, and all is tried again at the next chance.
+  const reconcile = async () => {
+    pushGateway.unregister().catch(() => {});
+    if (!userId()) {
+      registeredAs = null;
+      return;
+    }
+    state.set({ permission: await pushGateway.permission() });
+    if (state.get().permission !== 'granted') return;
+    device ??= await pushGateway.device().catch(() => null);
+    const identity = `${userId()} ${device?.token}`;
+    if (!device || registeredAs === identity) return;
+    registeredAs = identity;
+    await pushGateway.register(device.token, device.platform).catch(() => (registeredAs = null));
+  };
+  const reconcileIf = (isWorthIt) => isWorthIt && reconcile().catch(report);
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+    onArrival: arrivals.subscribe,
+    open,
+    takeTapped: () => state.set({ tapped: null }),
+
+    askPermission: async () => {
+      await lock.duringErrand(pushGateway.askPermission);
+      reconcileIf(true);
+    },
+
+    start: () => {
+      pushGateway.onOpen(open);
+      pushGateway.onReceive((push) => {
+        if (isLinkFor(userId(), push.link) && !lock.get().isLocked) arrivals.emit(push);
+      });
+      pushGateway.onNewDevice((rotated) => reconcileIf((device = rotated)));
+      lock.subscribe(releaseHeldLink);
+      session.subscribe(({ workspace }) => {
+        releaseHeldLink();
+        if (!workspace) pushGateway.clear().catch(report);
+        reconcileIf(true);
+      });
+      backend.auth.onChange(() => reconcileIf(true));
+      network.onChange(reconcileIf);
+      lifecycle.onChange(reconcileIf);
+    },
+  };
+};

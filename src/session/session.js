@@ -1,0 +1,104 @@
+import { Problem } from '#domain/Problem';
+import { createStore } from '#sync/store';
+import { createTurns } from '#sync/timing';
+import { clearWorkspaces, openWorkspace } from '#sync/workspace';
+import { workingSetOf } from '#repositories/workingSet';
+
+const PROFILE_KEY = 'session';
+
+/**
+ * Who is using the phone. The state is `{ isReady, workspace, endedBy }`, where `endedBy` says why
+ * the last session ended if its user did not end it: "expired" or "inactive".
+ */
+export const createSession = (services) => {
+  const { backend, storage, crashReports, report } = services;
+  const { auth } = backend;
+  const state = createStore({ isReady: false, workspace: null, endedBy: null });
+  const inTurn = createTurns();
+
+  const close = async () => {
+    await state.get().workspace?.close();
+  };
+
+  const end = async (endedBy = null) => {
+    await close();
+    await storage.removeItem(PROFILE_KEY);
+    // Not awaited: on a dead link Auth takes a minute to start, and signs out after that.
+    auth.signOut().catch(report);
+    await clearWorkspaces(services).catch(report);
+    crashReports.identify(null);
+    state.set({ isReady: true, workspace: null, endedBy });
+  };
+
+  const open = async (user) => {
+    await close();
+    const onProfile = (profile) =>
+      inTurn(async () => {
+        if (state.get().workspace !== workspace) return;
+        if (!profile?.active) await end('inactive');
+        else if (profile.role !== user.role) await changeRole(profile);
+        else await remember(profile);
+      }).catch(report);
+    const workspace = await openWorkspace({
+      user,
+      services,
+      workingSet: workingSetOf(user),
+      onProfile,
+    });
+    crashReports.identify(user.id);
+    state.set({ isReady: true, workspace, endedBy: null });
+  };
+
+  // On a full disk the session still opens, so that unsent work can go and make room.
+  const remember = (profile) => storage.setItem(PROFILE_KEY, JSON.stringify(profile)).catch(report);
+
+  const changeRole = async (profile) => {
+    await remember(profile);
+    await services.imageCache.clear();
+    await open(profile);
+  };
+
+  const signIn = (authenticate) =>
+    inTurn(async () => {
+      await authenticate();
+      try {
+        const profile = await backend.writer.read(`profiles/${auth.userId()}`);
+        if (!profile?.active) throw new Problem('inactive');
+        await remember(profile);
+        await open(profile);
+      } catch (error) {
+        await auth.signOut();
+        throw error;
+      }
+    });
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+
+    /**
+     * Opens from the stored profile without waiting for Auth. With none, any login that outlived
+     * it (the iOS keychain survives an uninstall) is signed out.
+     */
+    start: async () => {
+      await inTurn(async () => {
+        const profile = await storage.getItem(PROFILE_KEY).then(JSON.parse).catch(report);
+        await (profile ? open(profile) : end());
+      });
+      auth.onChange(() =>
+        inTurn(() => {
+          const { workspace } = state.get();
+          return workspace && workspace.user.id !== auth.userId() ? end('expired') : null;
+        }).catch(report),
+      );
+    },
+
+    signInWithPassword: ({ email, password }) =>
+      signIn(() => auth.signInWithPassword(email, password)),
+    signInWithCode: (values) =>
+      signIn(async () => auth.signInWithToken((await backend.call('redeemCode', values)).token)),
+    requestCode: (email) => backend.call('requestCode', { email }),
+    resetPassword: auth.sendPasswordReset,
+    signOut: () => inTurn(() => end()),
+  };
+};
