@@ -1,13 +1,19 @@
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
+import { toneOf } from '#themes/tones';
 import { useStyles } from '#themes/useStyles';
+import { Icon } from './Icon.jsx';
 import { styles } from './Pill.styles.js';
+import { Text } from './Text.jsx';
 
-export const Pill = ({ label, tone = 'grey' }) => {
+export const Pill = ({ label, state, icon, large }) => {
   const { s, theme } = useStyles(styles);
-  const { tint, text } = theme.tones[tone];
+  const tone = toneOf(state);
   return (
-    <View style={[s.pill, { backgroundColor: tint }]}>
-      <Text style={[s.label, { color: text }]}>{label}</Text>
+    <View style={[s.pill, large && s.large, { backgroundColor: theme.tones[tone].tint }]}>
+      {icon && <Icon name={icon} size={11} color={theme.tones[tone].text} />}
+      <Text strong variant={large ? 'body' : 'caption'} color={tone}>
+        {label}
+      </Text>
     </View>
   );
 };

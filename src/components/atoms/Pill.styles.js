@@ -1,4 +1,12 @@
-export const styles = ({ radius, space, type }) => ({
-  pill: { borderRadius: radius.pill, paddingHorizontal: space.sm, paddingVertical: space.xs },
-  label: { ...type.caption, fontWeight: '600' },
+export const styles = ({ radius, space }) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    borderRadius: radius.pill,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  large: { minWidth: 40, justifyContent: 'center' },
 });

@@ -1,0 +1,22 @@
+export const styles = ({ colors, radius, space, touch }) => ({
+  button: {
+    minHeight: touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    maxWidth: '100%',
+  },
+  large: { minHeight: touch + space.sm },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  disabled: { opacity: 0.45 },
+  primary: { backgroundColor: colors.primary },
+  gold: { backgroundColor: colors.gold },
+  danger: { backgroundColor: colors.danger },
+  outline: { borderWidth: 1, borderColor: colors.outline },
+  plain: { paddingHorizontal: space.sm },
+  caution: { paddingHorizontal: space.sm },
+});

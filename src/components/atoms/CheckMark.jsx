@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './CheckMark.styles.js';
+import { Icon } from './Icon.jsx';
+
+export const CheckMark = ({ checked, round }) => {
+  const { s, theme } = useStyles(styles);
+  return (
+    <View style={[s.box, round && s.round, checked && s.checked]}>
+      {checked && <Icon name="check" size={14} color={theme.colors.card} />}
+    </View>
+  );
+};

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Chip.styles.js';
+import { Icon } from './Icon.jsx';
+import { Text } from './Text.jsx';
+import { Touchable } from './Touchable.jsx';
+
+/** One of a set of choices or, with an `icon` after its label, a button. */
+export const Chip = ({ label, selected, icon, onPress }) => {
+  const { s, theme } = useStyles(styles);
+  const ink = selected ? 'onPrimary' : 'text';
+  return (
+    <Touchable
+      onPress={onPress}
+      style={s.target}
+      {...(!icon && { role: 'radio', 'aria-checked': selected })}
+    >
+      <View style={[s.chip, selected && s.selected]}>
+        <Text strong variant="small" color={ink} numberOfLines={1}>
+          {label}
+        </Text>
+        {icon && <Icon name={icon} size={11} color={theme.colors[ink]} />}
+      </View>
+    </Touchable>
+  );
+};

@@ -1,0 +1,16 @@
+export const styles = ({ colors, radius, space, touch }) => ({
+  target: { minHeight: touch, minWidth: touch, maxWidth: 260, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md + 2,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+});

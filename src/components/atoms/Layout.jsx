@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Layout.styles.js';
+
+export const Stack = ({ gap, grow, padded, style, ...props }) => {
+  const { s, theme } = useStyles(styles);
+  return (
+    <View
+      style={[{ gap: theme.space[gap] }, grow && s.grow, padded && s.padded, style]}
+      {...props}
+    />
+  );
+};
+
+export const Row = ({ gap = 'sm', wrap, top, style, ...props }) => {
+  const { s } = useStyles(styles);
+  return <Stack gap={gap} style={[s.row, wrap && s.wrap, top && s.top, style]} {...props} />;
+};
+
+/** Keeps content at a readable width, centred, on a tablet. */
+export const Column = ({ style, ...props }) => {
+  const { theme } = useStyles();
+  return <Stack style={[theme.column, style]} {...props} />;
+};

@@ -1,0 +1,8 @@
+export const styles = ({ radius }) => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+  },
+});

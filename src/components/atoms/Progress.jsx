@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Progress.styles.js';
+
+export const Progress = ({ fraction, label, tone = 'blue' }) => {
+  const { s, theme } = useStyles(styles);
+  const percent = Math.round(Math.min(fraction || 0, 1) * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={s.track}
+    >
+      <View style={[s.fill, { width: `${percent}%`, backgroundColor: theme.tones[tone].solid }]} />
+    </View>
+  );
+};

@@ -1,0 +1,9 @@
+export const styles = ({ radius, tones }) => ({
+  track: {
+    height: 6,
+    alignSelf: 'stretch',
+    borderRadius: radius.pill,
+    backgroundColor: tones.grey.tint,
+  },
+  fill: { height: '100%', borderRadius: radius.pill },
+});

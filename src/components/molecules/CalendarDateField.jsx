@@ -1,0 +1,34 @@
+import { useField } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { DayPicker } from '#components/organisms/DatePickers';
+import { useSheet } from '#context/SheetContext';
+import { calendarDateOf, localMidnightOf } from '#domain/calendar';
+import { useFormat } from '#hooks/app/useFormat';
+import { FieldFrame } from './FieldFrame.jsx';
+import { Selector } from './Selector.jsx';
+
+export const CalendarDateField = ({ name, label, hint, required }) => {
+  const { t } = useTranslation();
+  const ask = useSheet();
+  const format = useFormat();
+  const [{ value }, meta, { setValue }] = useField(name);
+
+  const pick = async () => {
+    const day = await ask(DayPicker, { label, value: value && localMidnightOf(value) });
+    if (day) setValue(calendarDateOf(day));
+  };
+
+  return (
+    <FieldFrame optional={!required} label={label} hint={hint} meta={meta}>
+      <Selector
+        label={label}
+        icon="calendar"
+        value={value && format.calendarDate(value)}
+        placeholder={t('chooseDate')}
+        invalid={meta.touched && meta.error}
+        onPress={pick}
+        onClear={() => setValue(null)}
+      />
+    </FieldFrame>
+  );
+};

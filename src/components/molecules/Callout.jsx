@@ -1,0 +1,43 @@
+import { Button } from '#components/atoms/Button';
+import { Icon } from '#components/atoms/Icon';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Callout.styles.js';
+
+const ICON_BY_TONE = { red: 'warning', amber: 'warning', green: 'done' };
+
+export const Callout = ({
+  tone = 'blue',
+  icon = ICON_BY_TONE[tone] ?? 'info',
+  title,
+  body,
+  actions = [],
+}) => {
+  const { s, theme } = useStyles(styles);
+  const buttons = actions.filter(Boolean);
+  return (
+    <Stack gap="md" style={[s.callout, { backgroundColor: theme.tones[tone].tint }]}>
+      <Row top gap="md">
+        <Stack style={s.icon}>
+          <Icon name={icon} size={16} color={theme.tones[tone].text} />
+        </Stack>
+        <Stack grow role={tone === 'red' ? 'alert' : undefined}>
+          {title && (
+            <Text strong color={tone}>
+              {title}
+            </Text>
+          )}
+          {body && <Text color={tone}>{body}</Text>}
+        </Stack>
+      </Row>
+      {buttons.length > 0 && (
+        <Row wrap>
+          {buttons.map((action, index) => (
+            <Button key={action.label} grow kind={index === 0 ? 'primary' : 'plain'} {...action} />
+          ))}
+        </Row>
+      )}
+    </Stack>
+  );
+};

@@ -1,0 +1,35 @@
+import { ScrollView } from 'react-native';
+import { Chip } from '#components/atoms/Chip';
+import { Column, Row } from '#components/atoms/Layout';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './ChipRow.styles.js';
+
+/** A row of filters that scrolls sideways under the header. */
+export const ChipRow = ({ children }) => {
+  const { s } = useStyles(styles);
+  return (
+    <Column>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={s.row}
+      >
+        {children}
+      </ScrollView>
+    </Column>
+  );
+};
+
+export const ChipChoices = ({ label, options, value, onChange, wrap }) => (
+  <Row role="radiogroup" aria-label={label} wrap={wrap} style={{ rowGap: 0 }}>
+    {options.map((option) => (
+      <Chip
+        key={option.label}
+        label={option.label}
+        selected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </Row>
+);

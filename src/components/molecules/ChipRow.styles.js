@@ -1,0 +1,3 @@
+export const styles = ({ space }) => ({
+  row: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+});

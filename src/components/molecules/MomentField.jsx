@@ -1,0 +1,75 @@
+import { useField } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '#components/atoms/IconButton';
+import { Row } from '#components/atoms/Layout';
+import { ClockPicker, DayPicker } from '#components/organisms/DatePickers';
+import { useSheet } from '#context/SheetContext';
+import { isWholeDay, wholeDayDue } from '#domain/due';
+import { atClockTime, clockTimeOf } from '#domain/schedule';
+import { useFormat } from '#hooks/app/useFormat';
+import { FieldFrame } from './FieldFrame.jsx';
+import { Selector } from './Selector.jsx';
+
+const onSameDay = (clockTime, value) => atClockTime(value ?? Date.now(), clockTime);
+
+/**
+ * A date and a time. `withDayAlone` gives the moment when there is no time yet, and `withTime` the
+ * moment for a picked time.
+ */
+export const MomentField = ({
+  name,
+  label,
+  optional,
+  hint,
+  withDayAlone = wholeDayDue,
+  withTime = onSameDay,
+  onChange,
+}) => {
+  const { t } = useTranslation();
+  const ask = useSheet();
+  const format = useFormat();
+  const [{ value }, meta, { setValue, setTouched }] = useField(name);
+  const clockTime = value && !isWholeDay(value) ? clockTimeOf(value) : null;
+  const invalid = meta.touched && meta.error;
+
+  const change = (moment) => {
+    setTouched(true, false);
+    (onChange ?? setValue)(moment);
+  };
+  const pickDay = async () => {
+    const day = await ask(DayPicker, { label, value });
+    if (day) change(clockTime ? atClockTime(day, clockTime) : withDayAlone(day));
+  };
+  const pickTime = async () => {
+    const picked = await ask(ClockPicker, { label, value: clockTime });
+    if (picked) change(withTime(picked, value));
+  };
+
+  return (
+    <FieldFrame label={label} optional={optional} hint={hint} meta={meta}>
+      <Row wrap>
+        <Selector
+          grow
+          label={t('dateOf', { label })}
+          icon="calendar"
+          value={value && format.day(value)}
+          placeholder={t('date')}
+          invalid={invalid}
+          onPress={pickDay}
+        />
+        <Selector
+          grow
+          label={t('timeOf', { label })}
+          icon="clock"
+          value={clockTime && format.time(value)}
+          placeholder={t('time')}
+          invalid={invalid}
+          onPress={pickTime}
+        />
+        {optional && value !== null && (
+          <IconButton icon="close" label={t('clear', { label })} onPress={() => change(null)} />
+        )}
+      </Row>
+    </FieldFrame>
+  );
+};

@@ -1,0 +1,49 @@
+import { Children, Fragment } from 'react';
+import { Divider } from 'react-native-paper';
+import { Button } from '#components/atoms/Button';
+import { Card } from '#components/atoms/Card';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Section.styles.js';
+
+export const SectionTitle = ({ title, action, color = 'quiet' }) => {
+  const { s } = useStyles(styles);
+  return (
+    <Row style={s.heading}>
+      <Text role="heading" aria-level={2} strong variant="small" color={color}>
+        {title}
+      </Text>
+      {action && (
+        <Stack style={s.action}>
+          <Button kind="plain" {...action} />
+        </Stack>
+      )}
+    </Row>
+  );
+};
+
+export const Section = ({ title, action, children }) => (
+  <Stack gap="sm">
+    {title && <SectionTitle title={title} action={action} />}
+    {children}
+  </Stack>
+);
+
+/** A section whose rows share one card. */
+export const RowGroup = ({ children, ...section }) => {
+  const rows = Children.toArray(children).filter(Boolean);
+  if (rows.length === 0) return null;
+  return (
+    <Section {...section}>
+      <Card>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </Section>
+  );
+};

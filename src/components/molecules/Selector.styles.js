@@ -1,0 +1,20 @@
+export const styles = ({ colors, radius, space, touch }) => ({
+  box: {
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+  invalid: { borderColor: colors.danger },
+  grow: { flexGrow: 1, flexShrink: 1 },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: touch,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+});

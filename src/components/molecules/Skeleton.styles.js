@@ -1,0 +1,8 @@
+export const styles = ({ radius, space, tones }) => ({
+  line: {
+    height: 14,
+    marginVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: tones.grey.tint,
+  },
+});

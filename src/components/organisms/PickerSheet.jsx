@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Button } from '#components/atoms/Button';
+import { CheckMark } from '#components/atoms/CheckMark';
+import { Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { ListRow } from '#components/molecules/ListRow';
+import { SearchField } from '#components/molecules/SearchField';
+import { searchFor } from '#domain/search';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './PickerSheet.styles.js';
+import { Sheet } from './Sheet.jsx';
+
+const MOST_WITHOUT_SEARCH = 7;
+
+/**
+ * Answers with `{ value }`. It picks several when `value` is an array, and is a plain menu when
+ * its options have icons. A `retired` option shows only while it is the one chosen.
+ */
+export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
+  const { t } = useTranslation();
+  const { s } = useStyles(styles);
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState([value].flat());
+  const several = Array.isArray(value);
+  const offered = options.filter(
+    (option) => !option.retired || [value].flat().includes(option.value),
+  );
+  const isLong = offered.length > MOST_WITHOUT_SEARCH;
+  const isFound = searchFor(search);
+
+  const renderItem = ({ item }) => {
+    const checked = chosen.includes(item.value);
+    const toggle = () =>
+      setChosen(checked ? chosen.filter((each) => each !== item.value) : [...chosen, item.value]);
+    const choice = {
+      role: several ? 'checkbox' : 'radio',
+      'aria-checked': checked,
+      trailing: <CheckMark round={!several} checked={checked} />,
+    };
+    return (
+      <ListRow
+        icon={item.icon}
+        leading={item.leading}
+        title={item.label}
+        detail={item.detail}
+        onPress={several ? toggle : () => onDone({ value: item.value })}
+        {...(item.icon ? { trailing: null } : choice)}
+      />
+    );
+  };
+
+  const list = (
+    <>
+      {isLong && (
+        <Stack style={s.search}>
+          <SearchField label={t('search')} value={search} onChange={setSearch} />
+        </Stack>
+      )}
+      <FlatList
+        data={offered.filter(({ label, detail }) => isFound(`${label} ${detail ?? ''}`))}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={renderItem}
+        keyboardShouldPersistTaps="handled"
+        style={isLong ? s.longList : s.shortList}
+        ListEmptyComponent={
+          <Stack padded>
+            <Text centered color="quiet">
+              {(offered.length === 0 && emptyText) || t('noMatch.title')}
+            </Text>
+          </Stack>
+        }
+      />
+      {several && (
+        <Stack padded>
+          <Button label={t('done')} onPress={() => onDone({ value: chosen })} />
+        </Stack>
+      )}
+    </>
+  );
+  return <Sheet title={title} list={list} onDone={onDone} />;
+};

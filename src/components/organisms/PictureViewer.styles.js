@@ -1,0 +1,10 @@
+export const styles = ({ colors, space }) => ({
+  stage: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: space.xl,
+    backgroundColor: colors.viewer,
+    overflow: 'hidden',
+  },
+  picture: { pointerEvents: 'none' },
+});

@@ -1,0 +1,101 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Stack } from '#components/atoms/Layout';
+import { Spinner } from '#components/atoms/Spinner';
+import { Text } from '#components/atoms/Text';
+import { Callout } from '#components/molecules/Callout';
+import { EmptyState } from '#components/molecules/EmptyState';
+import { SectionTitle } from '#components/molecules/Section';
+import { Skeleton } from '#components/molecules/Skeleton';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './RecordList.styles.js';
+
+const withHeadings = (records, headingOf) => {
+  let last;
+  return records.flatMap((record) => {
+    const heading = headingOf(record);
+    if (heading === last) return [record];
+    last = heading;
+    return [{ id: `heading ${record.id}`, heading }, record];
+  });
+};
+
+/**
+ * A virtualised list with all of its states. `list` is what a list hook gives. `onClearFilters` is
+ * passed while filters are on, so that no rows reads as no match.
+ */
+export const RecordList = ({ list, Item, headingOf, header, footer, empty, onClearFilters }) => {
+  const { t } = useTranslation();
+  const { s } = useStyles(styles);
+  const { records, isLoading, hasFailed, isPartial, more, loadMore, refresh, isRefreshing } = list;
+  const rows = useMemo(
+    () => (headingOf ? withHeadings(records, headingOf) : records),
+    [records, headingOf],
+  );
+  const retry = { label: t('retry'), icon: 'retry', onPress: refresh };
+
+  const placeholder = () => {
+    if (isLoading) return <Skeleton />;
+    if (hasFailed)
+      return <EmptyState icon="warning" tone="red" title={t('loadFailed')} action={retry} />;
+    if (onClearFilters) {
+      const action = { label: t('noMatch.clear'), kind: 'outline', onPress: onClearFilters };
+      return (
+        <EmptyState
+          icon="search"
+          tone="grey"
+          title={t('noMatch.title')}
+          body={t('noMatch.body')}
+          action={action}
+        />
+      );
+    }
+    return empty ? <EmptyState {...empty} /> : null;
+  };
+
+  const top = (header || isPartial) && (
+    <Stack gap="lg" style={s.row}>
+      {isPartial && (
+        <Text centered variant="small" color="quiet">
+          {t('onlyWhatIsSaved')}
+        </Text>
+      )}
+      {header}
+    </Stack>
+  );
+  const failure = hasFailed && <Callout tone="red" body={t('loadFailed')} actions={[retry]} />;
+
+  return (
+    <FlatList
+      testID="list"
+      tabIndex={0}
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) =>
+        item.heading ? (
+          <Stack style={s.heading}>
+            <SectionTitle title={item.heading} />
+          </Stack>
+        ) : (
+          <Stack testID="row" style={s.row}>
+            <Item record={item} />
+          </Stack>
+        )
+      }
+      ListHeaderComponent={top || null}
+      ListEmptyComponent={placeholder()}
+      ListFooterComponent={
+        (records.length > 0 && (failure || (more && <Spinner size={24} />))) || footer || null
+      }
+      onEndReached={more && !hasFailed ? loadMore : undefined}
+      onRefresh={refresh}
+      refreshing={Boolean(isRefreshing)}
+      initialNumToRender={8}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={s.content}
+    />
+  );
+};

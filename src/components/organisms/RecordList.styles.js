@@ -1,0 +1,6 @@
+export const styles = ({ column, space }) => ({
+  // The last row scrolls clear of the + button.
+  content: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: 88 },
+  row: { paddingBottom: space.sm },
+  heading: { paddingBottom: space.sm, paddingTop: space.xs },
+});

@@ -1,0 +1,62 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { Icon } from '#components/atoms/Icon';
+import { Column, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { Touchable } from '#components/atoms/Touchable';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Toasts.styles.js';
+
+// Clear of the tab bar and of a pinned button.
+const BOTTOM_OFFSET = 148;
+
+const thenHide = (action) =>
+  action &&
+  (() => {
+    Toast.hide();
+    action();
+  });
+
+const Message = ({ isVisible, text1, text2, props: { icon, action, onPress } }) => {
+  const { s, theme } = useStyles(styles);
+  if (!isVisible) return null;
+  return (
+    <Column role="status" style={s.frame}>
+      <Touchable onPress={thenHide(onPress)} style={s.toast}>
+        <Icon name={icon} color={theme.colors.gold} />
+        <Stack grow style={s.words}>
+          <Text strong={Boolean(text2)} color="onHeader">
+            {text1}
+          </Text>
+          {Boolean(text2) && (
+            <Text variant="small" color="onHeaderQuiet" numberOfLines={3}>
+              {text2}
+            </Text>
+          )}
+        </Stack>
+        {action && (
+          <Touchable onPress={thenHide(action.onPress)} style={s.action}>
+            <Text strong color="gold">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Touchable>
+    </Column>
+  );
+};
+
+const config = { message: (toast) => <Message {...toast} /> };
+
+export const Toasts = () => {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      type="message"
+      position="bottom"
+      topOffset={top + 8}
+      bottomOffset={bottom + BOTTOM_OFFSET}
+    />
+  );
+};

@@ -1,0 +1,41 @@
+import { createContext, use, useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Stack } from '#components/atoms/Layout';
+
+const SheetContext = createContext(null);
+
+/**
+ * `ask(Sheet, props)` shows a sheet, and resolves with what it passes to `onDone`. Asking again
+ * closes the one that is open, and `ask()` does only that.
+ */
+export const useSheet = () => use(SheetContext);
+
+export const SheetProvider = ({ children }) => {
+  const [open, setOpen] = useState(null);
+
+  const ask = useCallback(
+    (Sheet, props) =>
+      new Promise((resolve) => {
+        if (Sheet) Keyboard.dismiss();
+        setOpen((previous) => {
+          previous?.resolve();
+          return Sheet ? { Sheet, props, resolve, key: (previous?.key ?? 0) + 1 } : null;
+        });
+      }),
+    [],
+  );
+
+  const finish = (answer) => {
+    open.resolve(answer);
+    setOpen((current) => (current === open ? null : current));
+  };
+
+  return (
+    <SheetContext value={ask}>
+      <Stack grow importantForAccessibility={open ? 'no-hide-descendants' : 'auto'}>
+        {children}
+      </Stack>
+      {open && <open.Sheet key={open.key} {...open.props} onDone={finish} />}
+    </SheetContext>
+  );
+};

@@ -1,0 +1,55 @@
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { Breakdown } from '#components/organisms/ErrorBoundary';
+import { AppContext } from '#context/AppContext';
+import { phoneLanguageOf } from '#hooks/account/useLanguage';
+import { describeError } from '#i18n/describeError';
+import { i18n } from '#i18n/i18n';
+import { createAppLock } from '#session/appLock';
+import { createPreferences } from '#session/preferences';
+import { createPush } from '#session/push';
+import { createSession } from '#session/session';
+import { App } from './App.jsx';
+
+const assemble = (connected) => {
+  // Work that a sign-out cut short is no fault.
+  const report = (error) =>
+    void (error?.code === 'signedOut' || connected.crashReports.capture(error));
+  const services = { ...connected, report };
+  const preferences = createPreferences(services);
+  const session = createSession(services);
+  const lock = createAppLock({ session, preferences, services });
+  return { services, preferences, session, lock, push: createPush({ session, lock, services }) };
+};
+
+const start = async ({ services, preferences, session, push }) => {
+  i18n.changeLanguage(phoneLanguageOf(services));
+  await preferences.load();
+  // Push is a convenience, so the app opens whether or not the phone supports it.
+  await Promise.resolve().then(push.start).catch(services.report);
+  await session.start();
+};
+
+/**
+ * Builds the root component from the services that `connect` returns. `Extra` is drawn over the
+ * app, with access to its contexts.
+ */
+export const createApp = (connect, Extra) => {
+  let app;
+  try {
+    app = assemble(connect());
+  } catch (error) {
+    if (error.code !== 'settings') throw error;
+    const Unconfigured = () => <Breakdown body={describeError(i18n.t, error)} />;
+    return Unconfigured;
+  }
+
+  preventAutoHideAsync();
+  start(app).catch(app.services.report).finally(hideAsync);
+
+  const Brightshift = () => (
+    <AppContext value={app}>
+      <App>{Extra && <Extra />}</App>
+    </AppContext>
+  );
+  return Brightshift;
+};

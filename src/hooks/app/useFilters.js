@@ -1,0 +1,25 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { same } from '#domain/values';
+import { useSettled } from './useSettled.js';
+
+/** A list's filters and search, which start from its route's params when it has any. */
+export const useFilters = (usual = {}) => {
+  const { params } = useRoute();
+  const [chosen, setChosen] = useState(params ?? usual);
+  const [typed, setTyped] = useState('');
+  const search = useSettled(typed);
+
+  const clear = () => {
+    setChosen(usual);
+    setTyped('');
+  };
+
+  return {
+    filters: { ...chosen, ...(search && { search }) },
+    // `due` comes only from Home's counts, and holds only with the filters that it came with.
+    setFilter: (name) => (value) => setChosen({ ...chosen, due: undefined, [name]: value }),
+    searchBox: { value: typed, onChange: setTyped },
+    onClearFilters: typed.trim() || !same(chosen, usual) ? clear : undefined,
+  };
+};

@@ -1,0 +1,9 @@
+import { useApp } from '#context/AppContext';
+import { mapValues } from '#domain/values';
+import { useAttempt } from './useFeedback.js';
+
+/** The dialler, mail, maps and system settings. */
+export const useOtherApps = () => {
+  const attempt = useAttempt();
+  return mapValues(useApp().services.otherApps, (open) => (target) => attempt(() => open(target)));
+};

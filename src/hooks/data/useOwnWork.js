@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { DUE_FILTERS } from '#domain/due';
+import { kindOf } from '#domain/records';
+import { useNow } from '#hooks/app/useNow';
+import { matcherOf } from '#sync/copy/querySpec';
+import { useChanges, useKeptList, usePagedList } from './useList.js';
+import { useStable } from './useSources.js';
+
+/** The user's own unfinished records in a list of the working set, all or those `due` as named. */
+export const useOwnWork = (kept, due) => {
+  const { user, link } = useWorkspace();
+  const list = useKeptList(kept);
+  const now = useNow();
+  const records = useMemo(
+    () =>
+      list.records.filter(
+        (record) =>
+          kindOf(record.path).responsibleFor(record).includes(user.id) &&
+          (DUE_FILTERS[due]?.(record, now) ?? true),
+      ),
+    [list.records, user, due, now],
+  );
+  return { ...list, records, refresh: link.retry };
+};
+
+/** Tickets or work orders: the user's own unfinished ones from the phone, the rest from the server. */
+export const useJobList = ({ own, list, feed }, filters) => {
+  const { user } = useWorkspace();
+  const isOwn = filters.assignee === user.id && filters.status === 'unfinished';
+  const spec = useStable(list(user, filters));
+  const ownWork = useOwnWork(own(user), filters.due);
+  const paged = usePagedList(spec, { isWanted: !isOwn });
+  const records = useMemo(() => ownWork.records.filter(matcherOf(spec)), [ownWork.records, spec]);
+  useChanges(isOwn ? null : feed(user));
+  return isOwn ? { ...ownWork, records } : paged;
+};

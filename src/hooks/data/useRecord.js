@@ -1,0 +1,44 @@
+import { useEffect, useMemo } from 'react';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { ID_PATTERN, collectionOf } from '#domain/paths';
+import { recordSpec } from '#sync/copy/copy';
+import { overlay } from '#sync/outbox/overlay';
+import { useCopy, useIsOnline, useLedger } from './useSources.js';
+
+const pathOf = (collection, id) => (id && ID_PATTERN.test(id) ? `${collection}/${id}` : null);
+
+const useVersion = (path) => {
+  const { user } = useWorkspace();
+  const held = useCopy((copy) => path && copy.find(path));
+  const pending = useLedger((ledger) => path && ledger.pendingIn(collectionOf(path)).get(path));
+  return useMemo(() => overlay(held, pending ?? [], user), [held, pending, user]);
+};
+
+/** Whether a record made on this phone has yet to reach the server. */
+export const useIsUnborn = (path) => useLedger((ledger) => ledger.isUnborn(path));
+
+/** A record that the phone already holds, such as one from a directory. Nothing is fetched. */
+export const useKnown = (collection, id) => useVersion(pathOf(collection, id));
+
+/** One record, kept live. `state` is "ready", "loading", "missing" or "offline". */
+export const useRecord = (collection, id) => {
+  const { reads } = useWorkspace();
+  const path = pathOf(collection, id);
+  const version = useVersion(path);
+  const isOnline = useIsOnline();
+  const isAnswered = useCopy((copy) => !path || Boolean(copy.get(recordSpec(path))));
+  // Rules would end a listener on a record that the server does not have yet.
+  const isUnborn = useIsUnborn(path);
+
+  useEffect(
+    () => (path && !isUnborn ? reads.watch(recordSpec(path)) : undefined),
+    [reads, path, isUnborn],
+  );
+
+  if (version && !version.deleted) return { state: 'ready', record: version };
+  if (version || isAnswered) return { state: 'missing', record: null, tombstone: version };
+  return { state: isOnline ? 'loading' : 'offline', record: null };
+};
+
+/** "waiting" or "failed" while anything on or under a record is unsent, and otherwise null. */
+export const useUnsent = (path) => useLedger((ledger) => ledger.stateUnder(path));

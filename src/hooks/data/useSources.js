@@ -1,0 +1,31 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { useWorkspace } from '#context/WorkspaceContext';
+
+/** Specs are built afresh at each render. This keeps one identity for as long as they are equal. */
+export const useStable = (spec) => {
+  const json = JSON.stringify(spec ?? null);
+  return useMemo(() => JSON.parse(json), [json]);
+};
+
+export const useLedger = (select) => {
+  const { ledger } = useWorkspace().outbox;
+  return useSyncExternalStore(ledger.subscribe, () => select(ledger));
+};
+
+export const useCopy = (select) => {
+  const { copy } = useWorkspace();
+  return useSyncExternalStore(copy.subscribe, () => select(copy));
+};
+
+export const useIsOnline = () => {
+  const { link } = useWorkspace();
+  return useSyncExternalStore(link.subscribe, () => link.get().online);
+};
+
+/** What a view of a collection is worked out from. */
+export const useSources = (path) => {
+  const { user } = useWorkspace();
+  const held = useCopy((copy) => copy.known(path));
+  const pending = useLedger((ledger) => ledger.pendingIn(path));
+  return useMemo(() => ({ held, pending, actor: user }), [held, pending, user]);
+};

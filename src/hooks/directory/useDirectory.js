@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useActions } from '#hooks/data/useActions';
+import { useKeptList } from '#hooks/data/useList';
+import { useKnown } from '#hooks/data/useRecord';
+import { useCopy } from '#hooks/data/useSources';
+import { clientDirectory, clientOperations } from '#repositories/clients';
+import { staffDirectory } from '#repositories/profiles';
+import { siteDirectory, siteOperations } from '#repositories/sites';
+
+const collator = new Intl.Collator();
+
+const useAlphabetical = (directory) => {
+  const list = useKeptList(directory);
+  const [name] = directory.orderBy;
+  const records = useMemo(
+    () =>
+      list.records
+        .filter(({ erased }) => !erased)
+        .sort((a, b) => collator.compare(a[name], b[name])),
+    [list.records, name],
+  );
+  return { ...list, records };
+};
+
+export const useClients = () => useAlphabetical(clientDirectory);
+export const useSites = () => useAlphabetical(siteDirectory);
+export const useStaff = () => useAlphabetical(staffDirectory);
+
+export const useClientActions = () => useActions(clientOperations);
+export const useSiteActions = () => useActions(siteOperations);
+
+/** Gives `nameOf(id)`. Records name people by id, so a deletion reaches every one of them. */
+export const useNames = () => {
+  const { t } = useTranslation();
+  const people = useCopy((copy) => copy.known('profiles'));
+  return (id) =>
+    people.get(id)?.erased ? t('formerEmployee') : (people.get(id)?.full_name ?? t('someone'));
+};
+
+export const usePlace = ({ client_id, site_id }) => {
+  const [client, site] = [useKnown('clients', client_id), useKnown('sites', site_id)];
+  return { client, site, name: [client?.name, site?.name].filter(Boolean).join(' · ') || null };
+};

@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useApp, useStore } from '#context/AppContext';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { PDF_TYPE, isPicture } from '#domain/media';
+import { useUpload } from '#hooks/media/useMedia';
+
+export const useKeptFiles = () => {
+  const records = Object.values(useStore(useWorkspace().downloads).kept).map(({ file }) => file);
+  return {
+    records,
+    count: records.length,
+    size: records.reduce((sum, file) => sum + file.size_bytes, 0),
+  };
+};
+
+export const useIsKept = ({ id }) => {
+  const { downloads } = useWorkspace();
+  return useSyncExternalStore(downloads.subscribe, () => id in downloads.get().kept);
+};
+
+/** What can be done with a file's bytes, wherever they are: unsent, kept offline or in the store. */
+export const useFileBytes = (file) => {
+  const { downloads } = useWorkspace();
+  const { lock, services } = useApp();
+  const { disk, fileViewer } = services;
+  const upload = useUpload(file.path);
+
+  const localUri = () => (upload ? disk.uriOf(upload.operation.media) : downloads.localUriOf(file));
+  const handOver = (how) => async () => {
+    const uri = await localUri();
+    await lock.duringErrand(() => how(uri, file));
+  };
+
+  return {
+    upload,
+    isKept: useIsKept(file),
+    isAvailable: Boolean(upload) || file.upload_state === 'uploaded',
+    progress: useStore(downloads).progress[file.id],
+    isShownInApp: isPicture(file) || (file.mime === PDF_TYPE && Boolean(fileViewer.PdfView)),
+    PdfView: fileViewer.PdfView,
+    localUri,
+    share: handOver(fileViewer.share),
+    openElsewhere: handOver(fileViewer.open),
+    setKept: (kept) => (kept ? downloads.keep(file) : downloads.remove(file.id)),
+  };
+};
+
+/** Brings a file onto the disk for as long as a screen shows it. */
+export const useLocalFile = (file, { localUri }) => {
+  const query = {
+    queryKey: ['file', file.id],
+    queryFn: localUri,
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+  };
+  const { data: uri, error, refetch } = useQuery(query, useWorkspace().uris);
+  return { uri, error, retry: refetch };
+};

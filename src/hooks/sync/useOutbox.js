@@ -1,0 +1,35 @@
+import { useStore } from '#context/AppContext';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { useIsOnline, useLedger } from '#hooks/data/useSources';
+import { closingOperationsFor } from '#repositories/abandonedUploads';
+import { useNotices } from './useNotices.js';
+
+export const useSendingSummary = () => {
+  const { list, unreadable } = useNotices();
+  return {
+    isOnline: useIsOnline(),
+    waiting: useLedger((ledger) => ledger.size()),
+    troubled: useLedger((ledger) => ledger.failures()) + list.length + unreadable,
+  };
+};
+
+export const useWaitingItems = () => useLedger((ledger) => ledger.items());
+
+export const useSyncedAt = () => useStore(useWorkspace().link).syncedAt;
+
+export const useOutboxActions = () => {
+  const { outbox, link } = useWorkspace();
+  return {
+    dismissUnreadable: outbox.dismissUnreadable,
+    followersOf: outbox.followersOf,
+    retry: (operation) => outbox.retry(operation.id),
+    sendNow: () => {
+      link.retry();
+      outbox.wake();
+    },
+    discard: async (operation) => {
+      await outbox.discard(operation.id);
+      await outbox.add(closingOperationsFor(operation));
+    },
+  };
+};

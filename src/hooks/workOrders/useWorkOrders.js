@@ -1,0 +1,35 @@
+import { useApp } from '#context/AppContext';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { useActions } from '#hooks/data/useActions';
+import { useChanges, useCount } from '#hooks/data/useList';
+import { useJobList, useOwnWork } from '#hooks/data/useOwnWork';
+import { orderFeed, orderList, orderOperations, ownOrders } from '#repositories/workOrders';
+
+export const useOrders = (filters) =>
+  useJobList({ own: ownOrders, list: orderList, feed: orderFeed }, filters);
+
+export const useOwnOrders = (due) => useOwnWork(ownOrders(useWorkspace().user), due);
+
+export const useOrderCount = (filters) => useCount(orderList(useWorkspace().user, filters));
+
+export const useOrderChanges = () => useChanges(orderFeed(useWorkspace().user));
+
+export const useOrderActions = () => {
+  const actions = useActions(orderOperations);
+  const { lock, services } = useApp();
+
+  const recordLocation = async (order) => {
+    const coordinates =
+      (await lock.duringErrand(services.location.ask)) && (await services.location.find());
+    if (coordinates) await actions.locate(order, coordinates);
+  };
+
+  return {
+    ...actions,
+    /** The job starts at once. Its coordinates follow if and when there is a fix. */
+    start: async (order) => {
+      await actions.start(order);
+      recordLocation(order).catch(services.report);
+    },
+  };
+};

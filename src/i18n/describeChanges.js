@@ -1,0 +1,64 @@
+import { kindNameOf, rootOf } from '#domain/paths';
+import { unique } from '#domain/values';
+
+const TYPED_FIELDS = [
+  'title',
+  'name',
+  'full_name',
+  'body',
+  'resolution_note',
+  'description',
+  'checklist',
+  'notes',
+  'caption',
+  'prospect_name',
+  'contact_name',
+  'position',
+  'phone',
+  'email',
+  'address',
+  'amount',
+];
+
+const fieldNames = (t, fields) =>
+  unique(fields.map((field) => t([`sync:field.${field}`, 'sync:field.other']))).join(', ');
+
+export const describeActivity = (t, entry, nameOf) => {
+  const actor = nameOf(entry.actor_id);
+  const say = (key, facts) => t(`thread:did.${key}`, { actor, ...facts });
+  if (entry.type === 'status') return say(entry.to);
+  if (entry.type === 'edited') return say('edited', { fields: fieldNames(t, entry.fields) });
+  if (entry.type !== 'assigned') return say(entry.type);
+  const [added, removed] = [entry.added, entry.removed].map((ids) => ids.map(nameOf).join(', '));
+  return say(added && removed ? 'reassigned' : (added && 'assigned') || 'unassigned', {
+    added,
+    removed,
+  });
+};
+
+/** "Ticket #12 · Leaking tap" for the record that an operation belongs to. */
+export const describeSubject = (t, { path, subject: { number, title } }) =>
+  [t(`sync:kind.${kindNameOf(rootOf(path))}`) + (number ? ` #${number}` : ''), title]
+    .filter(Boolean)
+    .join(' · ');
+
+export const describeOperation = (t, { type, action, path, values }) => {
+  const [kind, deed] = [kindNameOf(path), action ?? (type === 'upload' ? 'create' : type)];
+  return t([`sync:deed.${kind}.${deed}`, `sync:deed.${deed}`, 'sync:deed.edit'], {
+    context: values.done === false ? 'undone' : undefined,
+    status: values.status && t(`common:status.${values.status}`),
+    line: values.key?.replace(/^\d+:/, ''),
+  });
+};
+
+export const describeLoss = (t, { outcome, reason, fields, by }, nameOf) =>
+  outcome === 'conflict'
+    ? t('sync:loss.conflict', { who: nameOf(by), fields: fieldNames(t, fields) })
+    : t([`sync:loss.${reason}`, 'sync:loss.forbidden'], { who: nameOf(by) });
+
+/** All that the user typed into an operation, a value a line. */
+export const typedTextOf = ({ values }) =>
+  [values, ...(values.contacts ?? [])]
+    .flatMap((each) => TYPED_FIELDS.map((field) => each[field]))
+    .filter(Boolean)
+    .join('\n');

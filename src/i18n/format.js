@@ -1,0 +1,70 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
+import { localMidnightOf } from '#domain/calendar';
+import { isWholeDay } from '#domain/due';
+import { HOUR, MINUTE } from '#domain/durations';
+
+const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const KB = 1024;
+const MB = 1024 * KB;
+
+// Rounded up, so that a file just over the limit never reads as the limit itself.
+export const formatSize = (bytes) =>
+  bytes < MB ? `${Math.ceil(bytes / KB)} KB` : `${Math.ceil((bytes / MB) * 10) / 10} MB`;
+
+/** Dates, times and money in one language and the phone's zone. Making one is slow: keep it. */
+export const createFormat = ({ t, currency }) => {
+  const locale = t('common:locale');
+  const dates = (options) => {
+    const format = new Intl.DateTimeFormat(locale, options);
+    return (time) => format.format(new Date(time));
+  };
+  const amounts = (digits) =>
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+
+  const time = dates({ hour: 'numeric', minute: '2-digit' });
+  const weekday = dates({ weekday: 'short', month: 'short', day: 'numeric' });
+  const date = dates({ year: 'numeric', month: 'short', day: 'numeric' });
+  const [whole, exact] = [amounts(0), amounts(2)];
+
+  const day = (at) => {
+    const near = NEAR_DAYS[differenceInCalendarDays(at, Date.now())];
+    if (near) return t(`common:${near}`);
+    return isSameYear(at, Date.now()) ? weekday(at) : date(at);
+  };
+  const moment = (at) => `${day(at)}, ${time(at)}`;
+
+  return {
+    time,
+    day,
+    moment,
+    longDay: dates({ weekday: 'long', month: 'long', day: 'numeric' }),
+    calendarDate: (calendarDate) => date(localMidnightOf(calendarDate)),
+    due: (at) => (isWholeDay(at) ? day(at) : moment(at)),
+    money: (amount) => (Number.isInteger(amount) ? whole : exact).format(amount),
+    size: formatSize,
+
+    hours: ({ scheduled_start: start, scheduled_end: end }) => {
+      if (!end) return time(start);
+      return `${time(start)} – ${end - start < 24 * HOUR ? time(end) : moment(end)}`;
+    },
+
+    shift: ({ scheduled_start: start, scheduled_end: end }) =>
+      end ? `${moment(start)} – ${isSameDay(start, end) ? time(end) : moment(end)}` : moment(start),
+
+    length: (span) => {
+      const minutes = Math.round(span / MINUTE);
+      const parts = [
+        minutes >= 60 && `${Math.floor(minutes / 60)} h`,
+        (minutes % 60 > 0 || minutes === 0) && `${minutes % 60} min`,
+      ];
+      return parts.filter(Boolean).join(' ');
+    },
+  };
+};

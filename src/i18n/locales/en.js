@@ -1,0 +1,33 @@
+import account from './en/account.json';
+import admin from './en/admin.json';
+import auth from './en/auth.json';
+import common from './en/common.json';
+import directory from './en/directory.json';
+import errors from './en/errors.json';
+import files from './en/files.json';
+import home from './en/home.json';
+import notifications from './en/notifications.json';
+import rfps from './en/rfps.json';
+import sync from './en/sync.json';
+import tasks from './en/tasks.json';
+import thread from './en/thread.json';
+import tickets from './en/tickets.json';
+import workOrders from './en/workOrders.json';
+
+export const en = {
+  account,
+  admin,
+  auth,
+  common,
+  directory,
+  errors,
+  files,
+  home,
+  notifications,
+  rfps,
+  sync,
+  tasks,
+  thread,
+  tickets,
+  workOrders,
+};

@@ -1,0 +1,33 @@
+import account from './es/account.json';
+import admin from './es/admin.json';
+import auth from './es/auth.json';
+import common from './es/common.json';
+import directory from './es/directory.json';
+import errors from './es/errors.json';
+import files from './es/files.json';
+import home from './es/home.json';
+import notifications from './es/notifications.json';
+import rfps from './es/rfps.json';
+import sync from './es/sync.json';
+import tasks from './es/tasks.json';
+import thread from './es/thread.json';
+import tickets from './es/tickets.json';
+import workOrders from './es/workOrders.json';
+
+export const es = {
+  account,
+  admin,
+  auth,
+  common,
+  directory,
+  errors,
+  files,
+  home,
+  notifications,
+  rfps,
+  sync,
+  tasks,
+  thread,
+  tickets,
+  workOrders,
+};

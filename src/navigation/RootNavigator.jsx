@@ -1,0 +1,50 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, useEffect, useState } from 'react';
+import { useSheet } from '#context/SheetContext';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { UnavailableScreen } from '#screens/App/Shared/RecordGate';
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES, linking } from './routes.js';
+import { SessionEffects } from './SessionEffects.jsx';
+
+const Stack = createNativeStackNavigator();
+const HOME = { routes: [{ name: 'Tabs' }] };
+const documentTitle = { formatter: () => 'Brightshift' };
+
+export const RootNavigator = ({ theme, startsAfresh }) => {
+  const user = useWorkspace()?.user;
+  const identity = user && `${user.id} ${user.role}`;
+  const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
+  const ask = useSheet();
+
+  // A sheet belongs to the user, and to the screen, that opened it.
+  useEffect(() => () => void ask(), [ask, identity]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={documentTitle}
+      initialState={startsAfresh ? HOME : undefined}
+      onReady={() => setReady(true)}
+      onStateChange={() => ask()}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Fragment key={identity}>{children}</Fragment>}
+      >
+        {(user ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES).map(({ name, component, openTo }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={!openTo || openTo(user) ? component : UnavailableScreen}
+            getId={({ params }) => params?.id}
+          />
+        ))}
+      </Stack.Navigator>
+      {user && isReady && <SessionEffects key={identity} navigation={navigation} />}
+    </NavigationContainer>
+  );
+};

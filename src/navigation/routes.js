@@ -1,0 +1,109 @@
+import { isAdmin, isDeskStaff } from '#domain/roles';
+import { PrivacyScreen } from '#screens/App/Account/PrivacyScreen';
+import { ProfileFormScreen } from '#screens/App/Account/ProfileFormScreen';
+import { ProfileScreen } from '#screens/App/Account/ProfileScreen';
+import { SettingsScreen } from '#screens/App/Account/SettingsScreen';
+import { AdminScreen } from '#screens/App/Admin/AdminScreen';
+import { InviteScreen } from '#screens/App/Admin/InviteScreen';
+import { StaffFormScreen } from '#screens/App/Admin/StaffFormScreen';
+import { ClientFormScreen } from '#screens/App/Clients/ClientFormScreen';
+import { ClientScreen } from '#screens/App/Clients/ClientScreen';
+import { ClientsScreen } from '#screens/App/Clients/ClientsScreen';
+import { ContactFormScreen } from '#screens/App/Clients/ContactFormScreen';
+import { SiteFormScreen } from '#screens/App/Clients/SiteFormScreen';
+import { EmployeeScreen } from '#screens/App/Employees/EmployeeScreen';
+import { EmployeesScreen } from '#screens/App/Employees/EmployeesScreen';
+import { FileFormScreen } from '#screens/App/Files/FileFormScreen';
+import { FileListScreen } from '#screens/App/Files/FileListScreen';
+import { FilePreviewScreen } from '#screens/App/Files/FilePreviewScreen';
+import { FileScreen } from '#screens/App/Files/FileScreen';
+import { FilesScreen } from '#screens/App/Files/FilesScreen';
+import { KeptFilesScreen } from '#screens/App/Files/KeptFilesScreen';
+import { RfpFoldersScreen } from '#screens/App/Files/RfpFoldersScreen';
+import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
+import { NotificationsScreen } from '#screens/App/Notifications/NotificationsScreen';
+import { BidFormScreen } from '#screens/App/Rfps/BidFormScreen';
+import { RfpFormScreen } from '#screens/App/Rfps/RfpFormScreen';
+import { RfpScreen } from '#screens/App/Rfps/RfpScreen';
+import { RfpsScreen } from '#screens/App/Rfps/RfpsScreen';
+import { TaskFormScreen } from '#screens/App/Tasks/TaskFormScreen';
+import { TasksScreen } from '#screens/App/Tasks/TasksScreen';
+import { TicketFormScreen } from '#screens/App/Tickets/TicketFormScreen';
+import { TicketScreen } from '#screens/App/Tickets/TicketScreen';
+import { TicketsScreen } from '#screens/App/Tickets/TicketsScreen';
+import { WaitingScreen } from '#screens/App/Waiting/WaitingScreen';
+import { OrderFormScreen } from '#screens/App/WorkOrders/OrderFormScreen';
+import { OrderScreen } from '#screens/App/WorkOrders/OrderScreen';
+import { OrdersScreen } from '#screens/App/WorkOrders/OrdersScreen';
+import { CodeScreen } from '#screens/Auth/CodeScreen';
+import { ForgotPasswordScreen } from '#screens/Auth/ForgotPasswordScreen';
+import { SignInScreen } from '#screens/Auth/SignInScreen';
+import { TabsNavigator } from './TabsNavigator.jsx';
+
+const route = (name, component, path, rest) => ({ name, component, path, ...rest });
+const desk = { openTo: isDeskStaff };
+const admins = { openTo: isAdmin };
+
+export const SIGNED_OUT_ROUTES = [
+  route('SignIn', SignInScreen, 'sign-in'),
+  route('ForgotPassword', ForgotPasswordScreen, 'forgot-password'),
+  route('Code', CodeScreen, 'code'),
+];
+
+// The first is where a session starts. A tab's list is here again, to be opened already filtered.
+export const SIGNED_IN_ROUTES = [
+  route('Tabs', TabsNavigator, '', {
+    screens: { Home: '', Tickets: 'tickets', Orders: 'work-orders', Tasks: 'tasks', More: 'more' },
+  }),
+  route('FoundTickets', TicketsScreen, 'find/tickets'),
+  route('Ticket', TicketScreen, 'tickets/:id'),
+  route('TicketForm', TicketFormScreen, 'edit/ticket/:id?'),
+  route('FoundOrders', OrdersScreen, 'find/work-orders'),
+  route('Order', OrderScreen, 'work-orders/:id', {
+    screens: { Details: 'details', Checklist: 'checklist', Photos: 'photos', Activity: 'activity' },
+  }),
+  route('OrderForm', OrderFormScreen, 'edit/work-order/:id?'),
+  route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders)/:jobId/:id'),
+  route('FoundTasks', TasksScreen, 'find/tasks'),
+  route('TaskForm', TaskFormScreen, 'edit/task/:id?'),
+  route('Rfps', RfpsScreen, 'rfps', desk),
+  route('Rfp', RfpScreen, 'rfps/:id', desk),
+  route('RfpForm', RfpFormScreen, 'edit/rfp/:id?', desk),
+  route('BidForm', BidFormScreen, 'edit/bid/:rfpId/:id?', desk),
+  route('Clients', ClientsScreen, 'clients'),
+  route('Client', ClientScreen, 'clients/:id'),
+  route('ClientForm', ClientFormScreen, 'edit/client/:id?', desk),
+  route('ContactForm', ContactFormScreen, 'edit/contact/:id/:index?', desk),
+  route('SiteForm', SiteFormScreen, 'edit/site/:id?', desk),
+  route('Employees', EmployeesScreen, 'employees'),
+  route('Employee', EmployeeScreen, 'employees/:id'),
+  route('Files', FilesScreen, 'files'),
+  route('FoundFiles', FileListScreen, 'find/files'),
+  route('RfpFolders', RfpFoldersScreen, 'rfp-folders', desk),
+  route('KeptFiles', KeptFilesScreen, 'offline-files'),
+  route('File', FileScreen, 'files/:id'),
+  route('FilePreview', FilePreviewScreen, 'files/:id/preview'),
+  route('FileForm', FileFormScreen, 'edit/file/:id?'),
+  route('Notifications', NotificationsScreen, 'notifications'),
+  route('Waiting', WaitingScreen, 'waiting'),
+  route('Profile', ProfileScreen, 'profile'),
+  route('ProfileForm', ProfileFormScreen, 'edit/profile'),
+  route('Settings', SettingsScreen, 'settings'),
+  route('Privacy', PrivacyScreen, 'privacy'),
+  route('Admin', AdminScreen, 'admin', admins),
+  route('Invite', InviteScreen, 'admin/invite', admins),
+  route('StaffForm', StaffFormScreen, 'edit/employee/:id', admins),
+];
+
+export const linking = {
+  prefixes: ['brightshift://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: Object.fromEntries(
+      [...SIGNED_IN_ROUTES, ...SIGNED_OUT_ROUTES].map(({ name, path, screens }) => [
+        name,
+        { path, screens },
+      ]),
+    ),
+  },
+};

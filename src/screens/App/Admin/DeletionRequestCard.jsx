@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
+import { Card } from '#components/atoms/Card';
+import { Row } from '#components/atoms/Layout';
+import { PromptSheet } from '#components/organisms/PromptSheet';
+import { useSheet } from '#context/SheetContext';
+import { rejectionSchema } from '#domain/kinds/profiles';
+import { useAdminister } from '#hooks/admin/useAdmin';
+import { useConfirm } from '#hooks/app/useConfirm';
+import { showToast, useBusy } from '#hooks/app/useFeedback';
+import { useFormat } from '#hooks/app/useFormat';
+import { useNames } from '#hooks/directory/useDirectory';
+import { PersonRow } from '#screens/App/Shared/PersonRow';
+
+export const DeletionRequestCard = ({ record: { user_id, requested_at } }) => {
+  const { t } = useTranslation('admin');
+  const [format, nameOf, ask, confirm, administer] = [
+    useFormat(),
+    useNames(),
+    useSheet(),
+    useConfirm(),
+    useAdminister(),
+  ];
+  const [run, isBusy] = useBusy();
+
+  const complete = async () => {
+    if (!(await confirm('admin:erase', { name: nameOf(user_id), danger: true }))) return;
+    await run(() => administer('completeDeletion', user_id).then(() => showToast(t('erased'))));
+  };
+  const reject = () =>
+    ask(PromptSheet, {
+      title: t('rejectRequest'),
+      label: t('reason'),
+      hint: t('reasonHint'),
+      yes: t('rejectRequest'),
+      schema: rejectionSchema,
+      onSubmit: (values) => administer('rejectDeletion', user_id, values),
+    });
+
+  return (
+    <Card stripe="pending">
+      <PersonRow
+        id={user_id}
+        detail={t('askedForDeletion', { when: format.moment(requested_at) })}
+      />
+      <Row padded wrap style={{ paddingTop: 0 }}>
+        <Button grow kind="outline" label={t('reject')} disabled={isBusy} onPress={reject} />
+        <Button grow kind="danger" label={t('completeDeletion')} busy={isBusy} onPress={complete} />
+      </Row>
+    </Card>
+  );
+};

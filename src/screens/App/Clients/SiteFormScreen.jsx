@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { TextField } from '#components/molecules/TextField';
+import { sites } from '#domain/kinds/clients';
+import { useSiteActions } from '#hooks/directory/useDirectory';
+import { FormScreen } from '#screens/App/Shared/FormScreen';
+import { FormGate } from '#screens/App/Shared/RecordGate';
+import { archivingOf } from './archiving.js';
+
+export const SiteFormScreen = ({ route: { params = {} } }) => {
+  const { t } = useTranslation('directory');
+  const { create, edit, archive } = useSiteActions();
+  return (
+    <FormGate collection="sites" id={params.id}>
+      {(site) => (
+        <FormScreen
+          title={t(site ? 'editSite' : 'addSite')}
+          schema={sites.schema}
+          values={site ?? { client_id: params.client }}
+          onSave={(values) => (site ? edit(site, values) : create(values))}
+          removal={site && archivingOf(t, site, archive)}
+        >
+          <TextField name="name" label={t('siteName')} keypad="name" />
+          <TextField name="address" label={t('address')} keypad="name" />
+          <TextField
+            optional
+            name="notes"
+            label={t('siteNotes')}
+            hint={t('everyoneReads')}
+            lines={3}
+          />
+          <TextField optional name="lat" label={t('latitude')} keypad="coordinate" />
+          <TextField
+            optional
+            name="lng"
+            label={t('longitude')}
+            hint={t('coordinatesHint')}
+            keypad="coordinate"
+          />
+        </FormScreen>
+      )}
+    </FormGate>
+  );
+};

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '#components/atoms/Card';
+import { Pill } from '#components/atoms/Pill';
+import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
+import { optionsOf } from '#components/molecules/ChoiceField';
+import { RecordList } from '#components/organisms/RecordList';
+import { ROLES } from '#domain/roles';
+import { searchFor } from '#domain/search';
+import { useStaff } from '#hooks/directory/useDirectory';
+import { PersonRow } from '#screens/App/Shared/PersonRow';
+
+const StaffCard = ({ record: person }) => {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <PersonRow
+        id={person.id}
+        detail={person.position ?? t(`role.${person.role}`)}
+        trailing={person.active ? undefined : <Pill label={t('inactive')} />}
+      />
+    </Card>
+  );
+};
+
+/** Those who have left show only under their own filter, or to a search. */
+const isInGroup = (person, group, isSearching) => {
+  if (group === 'inactive') return !person.active;
+  return (person.active || isSearching) && (!group || person.role === group);
+};
+
+export const StaffList = ({ filters: { group }, setFilter, searchBox, onClearFilters, header }) => {
+  const { t } = useTranslation();
+  const staff = useStaff();
+  const isFound = searchFor(searchBox.value);
+  const records = staff.records.filter(
+    (person) =>
+      isInGroup(person, group, searchBox.value !== '') &&
+      isFound([person.full_name, person.position, t(`role.${person.role}`)].join(' ')),
+  );
+  const groups = [
+    { label: t('all') },
+    ...optionsOf(ROLES, (role) => t(`role.${role}`)),
+    { value: 'inactive', label: t('inactive') },
+  ];
+
+  return (
+    <>
+      <ChipRow>
+        <ChipChoices
+          label={t('roleField')}
+          options={groups}
+          value={group}
+          onChange={setFilter('group')}
+        />
+      </ChipRow>
+      <RecordList
+        list={{ ...staff, records }}
+        Item={StaffCard}
+        header={header}
+        onClearFilters={onClearFilters}
+      />
+    </>
+  );
+};

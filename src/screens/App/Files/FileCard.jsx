@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '#components/atoms/Card';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { useFormat } from '#hooks/app/useFormat';
+import { usePlace } from '#hooks/directory/useDirectory';
+import { FileIcon, FilePills } from './FileMarks.jsx';
+
+const File = ({ record: file }) => {
+  const { t } = useTranslation('files');
+  const [navigation, format] = [useNavigation(), useFormat()];
+  const facts = [t(`category.${file.category}`), format.size(file.size_bytes), usePlace(file).name];
+  return (
+    <Card padded onPress={() => navigation.navigate('File', { id: file.id })}>
+      <Row top gap="md">
+        <FileIcon file={file} />
+        <Stack grow gap="xs">
+          <Stack>
+            <Text strong numberOfLines={2}>
+              {file.name}
+            </Text>
+            <Text variant="small" color="quiet" numberOfLines={2}>
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          <Row wrap gap="xs">
+            <FilePills file={file} />
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+};
+
+export const FileCard = memo(File);

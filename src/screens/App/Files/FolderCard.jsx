@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '#components/atoms/Card';
+import { Medallion } from '#components/atoms/Medallion';
+import { ListRow } from '#components/molecules/ListRow';
+import { useKnown, useRecord } from '#hooks/data/useRecord';
+
+export const useFolderName = (kind, ownerId) => {
+  const { t } = useTranslation('files');
+  const client = useKnown('clients', kind === 'client' && ownerId);
+  const { record: rfp } = useRecord('rfps', kind === 'rfp' && ownerId);
+  return client?.name ?? rfp?.title ?? t(kind === 'company' ? 'company' : 'title');
+};
+
+export const FolderCard = ({ record: { kind, owner_id, count, category } }) => {
+  const { t } = useTranslation('files');
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <ListRow
+        leading={<Medallion icon="folder" tone="amber" />}
+        title={useFolderName(kind, owner_id)}
+        detail={t('count', { count })}
+        onPress={() =>
+          navigation.navigate('FoundFiles', {
+            folder: kind,
+            owner: owner_id ?? undefined,
+            category,
+          })
+        }
+      />
+    </Card>
+  );
+};

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFiles } from '#hooks/files/useFiles';
+import { ShortList } from '#screens/App/Shared/ShortList';
+import { FileCard } from './FileCard.jsx';
+
+/** Where a file that is uploaded from a list with these filters belongs. */
+export const homeFor = ({ folder, owner, client }) => ({
+  client,
+  ...(owner && { [folder]: owner }),
+});
+
+export const LinkedFiles = ({ filters }) => {
+  const { t } = useTranslation('files');
+  const navigation = useNavigation();
+  return (
+    <ShortList
+      title={t('title')}
+      list={useFiles(filters)}
+      Item={FileCard}
+      emptyText={t('empty.title')}
+      onSeeAll={() => navigation.navigate('FoundFiles', filters)}
+      add={{ label: t('upload'), onPress: () => navigation.navigate('FileForm', homeFor(filters)) }}
+    />
+  );
+};

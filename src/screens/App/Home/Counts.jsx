@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '#components/atoms/Icon';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Pill } from '#components/atoms/Pill';
+import { Text } from '#components/atoms/Text';
+import { CountTile } from '#components/molecules/CountTile';
+import { ListRow } from '#components/molecules/ListRow';
+import { RowGroup } from '#components/molecules/Section';
+import { useUser } from '#hooks/account/useAccount';
+import { useToday } from '#hooks/app/useNow';
+import { useFileChanges, useFileCount } from '#hooks/files/useFiles';
+import { useRfpChanges, useRfpCount } from '#hooks/rfps/useRfps';
+import { useOpenTasks } from '#hooks/tasks/useTasks';
+import { useOwnTickets, useTicketChanges, useTicketCount } from '#hooks/tickets/useTickets';
+import { useOrderChanges, useOrderCount, useOwnOrders } from '#hooks/workOrders/useWorkOrders';
+
+// Each count is worked out from the same filters that its list is opened with.
+
+const TileRow = ({ icon, title, children }) => (
+  <ListRow>
+    <Stack gap="sm">
+      <Row>
+        <Icon name={icon} size={14} />
+        <Text strong variant="small">
+          {title}
+        </Text>
+      </Row>
+      <Row>{children}</Row>
+    </Stack>
+  </ListRow>
+);
+
+const CountRow = ({ icon, title, state, screen, filters, count }) => {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      aria-label={`${title}: ${count ?? '–'}`}
+      trailing={<Pill large state={count > 0 && state} label={String(count ?? '–')} />}
+      onPress={() => navigation.navigate(screen, filters)}
+    />
+  );
+};
+
+const OwnRow = ({ icon, title, screen, lists }) => {
+  const { t } = useTranslation();
+  const [navigation, user] = [useNavigation(), useUser()];
+  return (
+    <TileRow icon={icon} title={title}>
+      {['overdue', 'today', undefined].map((due, index) => (
+        <CountTile
+          key={index}
+          group={title}
+          label={t(due ? `due.${due}` : 'assignedToMe')}
+          state={due ?? 'open'}
+          count={lists[index].isLoading ? undefined : lists[index].records.length}
+          onPress={() =>
+            navigation.navigate(screen, { assignee: user.id, status: 'unfinished', due })
+          }
+        />
+      ))}
+    </TileRow>
+  );
+};
+
+export const OwnCounts = () => {
+  const { t } = useTranslation('home');
+  const orders = [useOwnOrders('overdue'), useOwnOrders('today'), useOwnOrders()];
+  const tickets = [useOwnTickets('overdue'), useOwnTickets('today'), useOwnTickets()];
+  const tasks = [useOpenTasks('overdue'), useOpenTasks('today'), useOpenTasks()];
+  return (
+    <RowGroup title={t('myWork')}>
+      <OwnRow icon="order" title={t('workOrders:title')} screen="FoundOrders" lists={orders} />
+      <OwnRow icon="ticket" title={t('tickets:title')} screen="FoundTickets" lists={tickets} />
+      <OwnRow icon="task" title={t('tasks:title')} screen="FoundTasks" lists={tasks} />
+    </RowGroup>
+  );
+};
+
+const TodaysJobsTile = ({ status }) => {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const filters = { status, day: useToday() };
+  return (
+    <CountTile
+      group={t('todaysJobs')}
+      label={t(`status.${status}`)}
+      state={status}
+      count={useOrderCount(filters)}
+      onPress={() => navigation.navigate('FoundOrders', filters)}
+    />
+  );
+};
+
+export const TeamCounts = () => {
+  const { t } = useTranslation('home');
+  const unassigned = { status: 'unfinished', assignee: 'nobody' };
+  useOrderChanges();
+  useTicketChanges();
+  return (
+    <RowGroup title={t('team')}>
+      <TileRow icon="people" title={t('todaysJobs')}>
+        {['scheduled', 'in_progress', 'completed'].map((status) => (
+          <TodaysJobsTile key={status} status={status} />
+        ))}
+      </TileRow>
+      <CountRow
+        icon="ticket"
+        title={t('unassignedTickets')}
+        state="pending"
+        screen="FoundTickets"
+        filters={unassigned}
+        count={useTicketCount(unassigned)}
+      />
+    </RowGroup>
+  );
+};
+
+export const OfficeCounts = () => {
+  const { t } = useTranslation('home');
+  const today = useToday();
+  const [dueSoon, expiring] = [{ stage: 'open', dueSoonAt: today }, { expiringAt: today }];
+  useRfpChanges();
+  useFileChanges();
+  return (
+    <RowGroup title={t('deadlines')}>
+      <CountRow
+        icon="rfp"
+        title={t('rfpsDueSoon')}
+        state="due_soon"
+        screen="Rfps"
+        filters={dueSoon}
+        count={useRfpCount(dueSoon)}
+      />
+      <CountRow
+        icon="file"
+        title={t('filesExpiring')}
+        state="expiring"
+        screen="FoundFiles"
+        filters={expiring}
+        count={useFileCount(expiring)}
+      />
+    </RowGroup>
+  );
+};

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '#components/atoms/Card';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { Section } from '#components/molecules/Section';
+import { useFormat } from '#hooks/app/useFormat';
+import { useNames } from '#hooks/directory/useDirectory';
+import { useActivity } from '#hooks/thread/useThread';
+import { describeActivity } from '#i18n/describeChanges';
+import { toneOf } from '#themes/tones';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Activity.styles.js';
+
+export const Activity = ({ job }) => {
+  const { t } = useTranslation('thread');
+  const { s, theme } = useStyles(styles);
+  const format = useFormat();
+  const nameOf = useNames();
+  const { entries, isPartial } = useActivity(job);
+
+  return (
+    <Section title={t('activity')}>
+      <Card>
+        <Stack padded>
+          {entries.map((entry, index) => {
+            const isLast = index === entries.length - 1;
+            return (
+              <Row top key={entry.id} gap="md">
+                <View style={s.rail}>
+                  <View style={[s.dot, { backgroundColor: theme.tones[toneOf(entry.to)].solid }]} />
+                  {!isLast && <View style={s.line} />}
+                </View>
+                <Stack grow style={!isLast && s.entry}>
+                  <Text variant="small">{describeActivity(t, entry, nameOf)}</Text>
+                  {entry.note && (
+                    <Text selectable variant="small" color="quiet">{`“${entry.note}”`}</Text>
+                  )}
+                  <Text variant="caption" color="quiet">
+                    {[format.moment(entry.at), entry.isUnsent && t('sync:mark.waiting')]
+                      .filter(Boolean)
+                      .join(' · ')}
+                  </Text>
+                </Stack>
+              </Row>
+            );
+          })}
+        </Stack>
+      </Card>
+      {isPartial && (
+        <Text variant="small" color="quiet">
+          {t('notOnPhone')}
+        </Text>
+      )}
+    </Section>
+  );
+};

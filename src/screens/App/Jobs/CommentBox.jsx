@@ -1,0 +1,61 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '#components/atoms/IconButton';
+import { Input } from '#components/atoms/Input';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { NOTE_LENGTH } from '#domain/fields';
+import { useConfirm } from '#hooks/app/useConfirm';
+import { useBusy } from '#hooks/app/useFeedback';
+import { useCommentActions } from '#hooks/thread/useThread';
+
+export const CommentBox = ({ job }) => {
+  const { t } = useTranslation('thread');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { add } = useCommentActions();
+  const [run] = useBusy();
+  const [text, setText] = useState('');
+  const { length } = text.trim();
+  const isTooLong = length > NOTE_LENGTH;
+
+  usePreventRemove(length > 0, async ({ data }) => {
+    if (await confirm('thread:discardComment', { danger: true })) navigation.dispatch(data.action);
+  });
+
+  const send = () =>
+    run(async () => {
+      await add(job, text);
+      setText((current) => current.replace(text, ''));
+    });
+
+  return (
+    <Stack gap="xs">
+      <Row style={{ alignItems: 'flex-end' }}>
+        <Stack grow>
+          <Input
+            lines={1}
+            label={t('writeComment')}
+            placeholder={t('writeComment')}
+            value={text}
+            error={isTooLong}
+            onChangeText={setText}
+          />
+        </Stack>
+        <IconButton
+          kind="filled"
+          icon="send"
+          label={t('sendComment')}
+          disabled={length === 0 || isTooLong}
+          onPress={send}
+        />
+      </Row>
+      {isTooLong && (
+        <Text role="alert" variant="small" color="danger">
+          {t('errors:field.tooLong', { max: NOTE_LENGTH })}
+        </Text>
+      )}
+    </Stack>
+  );
+};

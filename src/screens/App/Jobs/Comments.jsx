@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
+import { Card } from '#components/atoms/Card';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Spinner } from '#components/atoms/Spinner';
+import { Text } from '#components/atoms/Text';
+import { Section } from '#components/molecules/Section';
+import { useFormat } from '#hooks/app/useFormat';
+import { useIsUnborn } from '#hooks/data/useRecord';
+import { useNames } from '#hooks/directory/useDirectory';
+import { madeAt, useComments } from '#hooks/thread/useThread';
+import { Avatar } from '#screens/App/Shared/Avatar';
+import { CommentBox } from './CommentBox.jsx';
+
+const SHOWN_AT_ONCE = 20;
+
+const Comment = ({ comment }) => {
+  const { t } = useTranslation('sync');
+  const format = useFormat();
+  const nameOf = useNames();
+  const isUnsent = useIsUnborn(comment.path);
+  return (
+    <Row top gap="md" testID="comment">
+      <Avatar id={comment.author_id} size={32} />
+      <Stack grow>
+        <Row wrap style={{ rowGap: 0 }}>
+          <Text strong variant="small">
+            {nameOf(comment.author_id)}
+          </Text>
+          <Text variant="caption" color="quiet">
+            {isUnsent ? t('mark.waiting') : format.moment(madeAt(comment))}
+          </Text>
+        </Row>
+        <Text selectable>{comment.body}</Text>
+      </Stack>
+    </Row>
+  );
+};
+
+export const Comments = ({ job }) => {
+  const { t } = useTranslation('thread');
+  const { records, isLoading, isPartial } = useComments(job);
+  const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  return (
+    <Section title={t('comments')}>
+      <Card>
+        <Stack padded gap="lg">
+          {records.length > shown && (
+            <Button
+              kind="plain"
+              label={t('earlierComments')}
+              onPress={() => setShown(shown + SHOWN_AT_ONCE)}
+            />
+          )}
+          {isLoading && <Spinner />}
+          {isPartial && <Text color="quiet">{t('notOnPhone')}</Text>}
+          {records.slice(-shown).map((comment) => (
+            <Comment key={comment.id} comment={comment} />
+          ))}
+          <CommentBox job={job} />
+        </Stack>
+      </Card>
+    </Section>
+  );
+};

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Heading } from '#screens/App/Shared/Heading';
+import { OverduePill, StatusPill, UnsentMark } from '#screens/App/Shared/Marks';
+
+export const useNumberText = ({ number }) => {
+  const { t } = useTranslation();
+  return number ? `#${number}` : t('numberPending');
+};
+
+export const JobHeading = ({ job, children }) => (
+  <Heading above={useNumberText(job)} title={job.title}>
+    <StatusPill status={job.status} />
+    <OverduePill record={job} />
+    {children}
+    <UnsentMark path={job.path} />
+  </Heading>
+);

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '#components/atoms/IconButton';
+import { Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { ActionBar } from '#components/molecules/ActionBar';
+import { PictureViewer } from '#components/organisms/PictureViewer';
+import { PromptSheet } from '#components/organisms/PromptSheet';
+import { useSheet } from '#context/SheetContext';
+import { canRemovePhoto, captionSchema } from '#domain/kinds/photos';
+import { useUser } from '#hooks/account/useAccount';
+import { useConfirm } from '#hooks/app/useConfirm';
+import { useAttempt } from '#hooks/app/useFeedback';
+import { useFormat } from '#hooks/app/useFormat';
+import { useNames } from '#hooks/directory/useDirectory';
+import { useMediaSource, useUploadState } from '#hooks/media/useMedia';
+import { usePhotoActions, usePhotos } from '#hooks/thread/useThread';
+import { RecordGate, UnavailableScreen } from '#screens/App/Shared/RecordGate';
+import { Screen } from '#screens/App/Shared/Screen';
+
+const Picture = ({ photo, onSwipe }) => {
+  const { t } = useTranslation('thread');
+  const { state } = useUploadState(photo);
+  const source = useMediaSource(photo.storage_key, state === 'uploaded');
+  const placeholder = t(state === 'uploaded' ? 'pictureComing' : `upload.${state}`);
+  return (
+    <PictureViewer
+      source={source}
+      label={photo.caption ?? t('photo')}
+      placeholder={placeholder}
+      onSwipe={onSwipe}
+    />
+  );
+};
+
+const Gallery = ({ job, firstId, onRemoved }) => {
+  const { t } = useTranslation('thread');
+  const [user, format, nameOf] = [useUser(), useFormat(), useNames()];
+  const [ask, confirm, attempt] = [useSheet(), useConfirm(), useAttempt()];
+  const actions = usePhotoActions();
+  const { records, isLoading } = usePhotos(job);
+  const [id, setId] = useState(firstId);
+  const index = records.findIndex((each) => each.id === id);
+  const photo = records[index];
+  if (!photo) return <UnavailableScreen state={isLoading ? 'loading' : 'missing'} />;
+
+  const step = (by) => setId(records[index + by]?.id ?? id);
+  const editCaption = () =>
+    ask(PromptSheet, {
+      title: t('editCaption'),
+      label: t('caption'),
+      yes: t('save'),
+      schema: captionSchema,
+      initial: photo.caption ?? '',
+      onSubmit: (values) => actions.caption(job, photo, values),
+    });
+  const remove = async () => {
+    if (!(await confirm('thread:removePhoto', { danger: true }))) return;
+    await actions.remove(job, photo);
+    onRemoved();
+  };
+
+  const footer = (
+    <ActionBar>
+      <IconButton
+        icon="previous"
+        label={t('previousPhoto')}
+        disabled={index === 0}
+        onPress={() => step(-1)}
+      />
+      <Stack grow>
+        {photo.caption && <Text centered>{photo.caption}</Text>}
+        <Text
+          centered
+          variant="small"
+          color="quiet"
+        >{`${nameOf(photo.uploaded_by)} · ${format.moment(photo.taken_at)}`}</Text>
+      </Stack>
+      <IconButton
+        icon="next"
+        label={t('nextPhoto')}
+        disabled={index === records.length - 1}
+        onPress={() => step(1)}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen
+      title={t(photo.phase ? `phase.${photo.phase}` : 'photo')}
+      subtitle={t('position', { index: index + 1, total: records.length })}
+      footer={footer}
+      actions={[
+        photo.uploaded_by === user.id && {
+          icon: 'edit',
+          label: t('editCaption'),
+          onPress: editCaption,
+        },
+        canRemovePhoto(user, photo, job) && {
+          icon: 'remove',
+          label: t('removePhoto.yes'),
+          onPress: () => attempt(remove),
+        },
+      ]}
+    >
+      <Picture key={photo.id} photo={photo} onSwipe={step} />
+    </Screen>
+  );
+};
+
+export const PhotoScreen = ({ route: { params }, navigation }) => (
+  <RecordGate collection={params.jobs} id={params.jobId}>
+    {(job) => <Gallery job={job} firstId={params.id} onRemoved={navigation.goBack} />}
+  </RecordGate>
+);

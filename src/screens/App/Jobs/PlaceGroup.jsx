@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '#components/atoms/IconButton';
+import { ListRow } from '#components/molecules/ListRow';
+import { RowGroup } from '#components/molecules/Section';
+import { useOtherApps } from '#hooks/app/useOtherApps';
+import { usePlace } from '#hooks/directory/useDirectory';
+
+export const DirectionsButton = ({ site }) => {
+  const { t } = useTranslation('directory');
+  const { directions } = useOtherApps();
+  return (
+    <IconButton
+      kind="tinted"
+      icon="directions"
+      label={t('directionsTo', { name: site.name })}
+      onPress={() => directions(site)}
+    />
+  );
+};
+
+export const PlaceGroup = ({ job }) => {
+  const { t } = useTranslation('directory');
+  const navigation = useNavigation();
+  const { client, site } = usePlace(job);
+  return (
+    <RowGroup title={t('where')}>
+      {client && (
+        <ListRow
+          icon="client"
+          label={t('client')}
+          title={client.name}
+          onPress={() => navigation.navigate('Client', { id: client.id })}
+        />
+      )}
+      {site && (
+        <ListRow
+          icon="site"
+          label={t('site')}
+          title={site.name}
+          detail={site.address}
+          aside={<DirectionsButton site={site} />}
+        />
+      )}
+      {site?.notes && <ListRow icon="info" label={t('siteNotes')} title={site.notes} />}
+    </RowGroup>
+  );
+};

@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import { Children } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '#components/atoms/Icon';
+import { Spinner } from '#components/atoms/Spinner';
+import { Text } from '#components/atoms/Text';
+import { Touchable } from '#components/atoms/Touchable';
+import { useBusy } from '#hooks/app/useFeedback';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './Tiles.styles.js';
+
+export const PictureTile = ({ source, label, onPress, children }) => {
+  const { s } = useStyles(styles);
+  return (
+    <Touchable label={label} onPress={onPress} style={s.tile}>
+      <Icon name="photo" size={26} />
+      {source && (
+        <Image source={source} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
+      )}
+      {children && <View style={s.state}>{children}</View>}
+    </Touchable>
+  );
+};
+
+/** Three columns of tiles. With `onAdd(source)`, they end with one for the camera and one for the library. */
+export const TileGrid = ({ group, onAdd, children }) => {
+  const { t } = useTranslation('thread');
+  const { s, theme } = useStyles(styles);
+  const [run, isBusy] = useBusy();
+
+  const adders = (onAdd ? ['camera', 'library'] : []).map((source) => (
+    <Touchable
+      key={source}
+      label={`${t(`add.${source}`)}, ${group}`}
+      disabled={isBusy}
+      onPress={() => run(() => onAdd(source))}
+      style={[s.tile, s.adder]}
+    >
+      {isBusy ? (
+        <Spinner size={22} />
+      ) : (
+        <Icon name={source} size={22} color={theme.colors.primary} />
+      )}
+      <Text strong centered variant="caption" color="primary">
+        {t(`add.${source}`)}
+      </Text>
+    </Touchable>
+  ));
+
+  return (
+    <View style={s.grid}>
+      {[...Children.toArray(children), ...adders].map((tile) => (
+        <View key={tile.key} style={s.cell}>
+          {tile}
+        </View>
+      ))}
+    </View>
+  );
+};

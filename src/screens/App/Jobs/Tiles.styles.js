@@ -1,0 +1,27 @@
+export const styles = ({ colors, radius, space, tones }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { width: '33.33%', padding: space.xs },
+  tile: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: tones.grey.tint,
+    overflow: 'hidden',
+  },
+  adder: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  state: {
+    position: 'absolute',
+    left: space.xs,
+    right: space.xs,
+    bottom: space.xs,
+    gap: space.xs,
+    alignItems: 'flex-start',
+  },
+});

@@ -1,0 +1,77 @@
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { CalendarDateField } from '#components/molecules/CalendarDateField';
+import { ChoiceField } from '#components/molecules/ChoiceField';
+import { MomentField } from '#components/molecules/MomentField';
+import { PickerField } from '#components/molecules/PickerField';
+import { TextField } from '#components/molecules/TextField';
+import { RFP_STAGES, rfps } from '#domain/kinds/rfps';
+import { isDeskStaff } from '#domain/roles';
+import { useUser } from '#hooks/account/useAccount';
+import { useRfpActions } from '#hooks/rfps/useRfps';
+import { FormScreen } from '#screens/App/Shared/FormScreen';
+import { useClientOptions, usePeopleOptions } from '#screens/App/Shared/options';
+import { FormGate } from '#screens/App/Shared/RecordGate';
+
+const Fields = () => {
+  const { t } = useTranslation('rfps');
+  const { values, setValues } = useFormikContext();
+  return (
+    <>
+      <TextField name="title" label={t('titleField')} />
+      <PickerField
+        optional
+        name="client_id"
+        icon="client"
+        label={t('directory:client')}
+        options={useClientOptions()}
+        emptyText={t('directory:noClientsToPick')}
+        onChange={(client_id) => setValues({ ...values, client_id, prospect_name: null })}
+      />
+      {!values.client_id && (
+        <TextField
+          name="prospect_name"
+          label={t('prospect')}
+          hint={t('prospectHint')}
+          keypad="name"
+        />
+      )}
+      <MomentField name="due_at" label={t('dueDate')} />
+      <CalendarDateField name="issued_on" label={t('issued')} />
+      <TextField optional name="est_value" label={t('value')} keypad="amount" />
+      <PickerField
+        name="owner_id"
+        icon="person"
+        label={t('owner')}
+        options={usePeopleOptions(isDeskStaff)}
+      />
+      <ChoiceField
+        name="stage"
+        label={t('stage')}
+        values={RFP_STAGES}
+        labelOf={(stage) => t(`status.${stage}`)}
+      />
+    </>
+  );
+};
+
+export const RfpFormScreen = ({ route }) => {
+  const { t } = useTranslation('rfps');
+  const user = useUser();
+  const { create, edit } = useRfpActions();
+  return (
+    <FormGate collection="rfps" id={route.params?.id}>
+      {(rfp) => (
+        <FormScreen
+          title={t(rfp ? 'edit' : 'new')}
+          schema={rfps.schema}
+          values={rfp ?? { owner_id: user.id }}
+          onSave={(values) => (rfp ? edit(rfp, values) : create(values))}
+          opens={!rfp && 'Rfp'}
+        >
+          <Fields />
+        </FormScreen>
+      )}
+    </FormGate>
+  );
+};

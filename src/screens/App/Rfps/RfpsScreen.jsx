@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipRow } from '#components/molecules/ChipRow';
+import { SectionTitle } from '#components/molecules/Section';
+import { RecordList } from '#components/organisms/RecordList';
+import { useFilters } from '#hooks/app/useFilters';
+import { useFormat } from '#hooks/app/useFormat';
+import { useRfps } from '#hooks/rfps/useRfps';
+import { GivenFilter } from '#screens/App/Shared/FilterChip';
+import { DueFact } from '#screens/App/Shared/Marks';
+import { Screen } from '#screens/App/Shared/Screen';
+import { SummaryCard } from '#screens/App/Shared/SummaryCard';
+import { Pipeline } from './Pipeline.jsx';
+
+const Card = ({ record }) => {
+  const { t } = useTranslation('rfps');
+  const format = useFormat();
+  return (
+    <SummaryCard
+      record={record}
+      label={record.est_value ? format.money(record.est_value) : t('noEstimate')}
+      status={record.stage}
+      peopleIds={[record.owner_id]}
+    >
+      <DueFact record={record} />
+    </SummaryCard>
+  );
+};
+
+export const RfpCard = memo(Card);
+
+export const RfpsScreen = ({ navigation }) => {
+  const { t } = useTranslation('rfps');
+  const { filters, setFilter, onClearFilters } = useFilters({ stage: 'open' });
+  const { stage, dueSoonAt } = filters;
+  const create = () => navigation.navigate('RfpForm');
+
+  const pipeline = (
+    <>
+      <Pipeline
+        chosen={stage}
+        onChoose={(next) => setFilter('stage')(next === stage ? 'open' : next)}
+      />
+      <SectionTitle title={t(stage === 'open' ? 'stillToBid' : `status.${stage}`)} />
+    </>
+  );
+  return (
+    <Screen title={t('title')} add={{ label: t('new'), onPress: create }}>
+      {dueSoonAt && (
+        <ChipRow>
+          <GivenFilter label={t('dueSoon')} onChange={setFilter('dueSoonAt')} />
+        </ChipRow>
+      )}
+      <RecordList
+        list={useRfps(filters)}
+        Item={RfpCard}
+        header={!dueSoonAt && pipeline}
+        onClearFilters={onClearFilters}
+        empty={{
+          icon: 'rfp',
+          title: t('empty.title'),
+          body: t('empty.body'),
+          action: { label: t('empty.action'), onPress: create },
+        }}
+      />
+    </Screen>
+  );
+};

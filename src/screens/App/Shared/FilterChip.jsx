@@ -1,0 +1,25 @@
+import { Chip } from '#components/atoms/Chip';
+import { PickerSheet } from '#components/organisms/PickerSheet';
+import { useSheet } from '#context/SheetContext';
+
+/** A filter that opens a picker. Its value is undefined while it filters nothing. */
+export const FilterChip = ({ label, anyLabel, options, value, onChange }) => {
+  const ask = useSheet();
+  const pick = async () => {
+    const picked = await ask(PickerSheet, {
+      title: label,
+      value,
+      options: [{ label: anyLabel }, ...options],
+    });
+    if (picked) onChange(picked.value);
+  };
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <Chip icon="down" label={chosen?.label ?? label} selected={Boolean(chosen)} onPress={pick} />
+  );
+};
+
+/** A filter that the list was opened with. A tap takes it off. */
+export const GivenFilter = ({ label, onChange }) => (
+  <Chip selected icon="close" label={label} onPress={() => onChange(undefined)} />
+);

@@ -1,0 +1,91 @@
+import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
+import { Text } from '#components/atoms/Text';
+import { ActionBar } from '#components/molecules/ActionBar';
+import { Page } from '#components/molecules/Page';
+import { Form, FormFailure, SubmitButton } from '#components/organisms/Form';
+import { idOf } from '#domain/paths';
+import { mapValues } from '#domain/values';
+import { useConfirm } from '#hooks/app/useConfirm';
+import { useBusy } from '#hooks/app/useFeedback';
+import { useNoticeDraft } from '#hooks/sync/useNotices';
+import { Screen } from './Screen.jsx';
+
+const Frame = ({ title, subtitle, saveLabel, ending, opens, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { dirty, submitCount, isValid } = useFormikContext();
+
+  usePreventRemove(dirty && !ending, async ({ data }) => {
+    if (await confirm('discardEdits', { danger: true })) navigation.dispatch(data.action);
+  });
+
+  // After the render that lifts the guard above.
+  const leave = useEffectEvent(() =>
+    opens && ending.path
+      ? navigation.replace(opens, { id: idOf(ending.path) })
+      : navigation.goBack(),
+  );
+  useEffect(() => {
+    if (ending) leave();
+  }, [ending]);
+
+  const problem =
+    submitCount > 0 && !isValid ? (
+      <Text centered variant="small" color="danger">
+        {t('checkFields')}
+      </Text>
+    ) : (
+      <FormFailure />
+    );
+  const footer = (
+    <ActionBar above={problem}>
+      <SubmitButton grow label={saveLabel ?? t('save')} />
+    </ActionBar>
+  );
+  return (
+    <Screen title={title} subtitle={subtitle} footer={footer}>
+      <Page>{children}</Page>
+    </Screen>
+  );
+};
+
+/**
+ * A form for `schema`'s fields, starting from `values`. When `onSave` has resolved with a path, it
+ * `opens` that record's screen, or else goes back. `removal` is `{ label, question, run }`.
+ */
+export const FormScreen = ({ schema, values, onSave, removal, children, ...frame }) => {
+  const draft = useNoticeDraft(useRoute().params?.notice);
+  const confirm = useConfirm();
+  const [run] = useBusy();
+  const [ending, setEnding] = useState(null);
+  const given = { ...values, ...draft.values };
+  const initialValues = mapValues(schema.getDefault(), (usual, field) => given[field] ?? usual);
+
+  const save = async (input) => setEnding({ path: await draft.save(input, onSave) });
+  const remove = async () => {
+    if (!(await confirm(removal.question, { danger: true }))) return;
+    await removal.run();
+    setEnding({});
+  };
+
+  return (
+    <Form schema={schema} initialValues={initialValues} onSubmit={save}>
+      <Frame ending={ending} {...frame}>
+        {children}
+        {removal && (
+          <Button
+            kind="caution"
+            icon={removal.icon ?? 'remove'}
+            label={removal.label}
+            onPress={() => run(remove)}
+          />
+        )}
+      </Frame>
+    </Form>
+  );
+};

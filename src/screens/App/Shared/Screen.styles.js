@@ -1,0 +1,5 @@
+export const styles = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  withFooter: { backgroundColor: colors.card },
+  safe: { flex: 1 },
+});

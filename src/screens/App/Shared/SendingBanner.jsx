@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '#components/atoms/Icon';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { Touchable } from '#components/atoms/Touchable';
+import { SECOND } from '#domain/durations';
+import { useSendingSummary } from '#hooks/sync/useOutbox';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './SendingBanner.styles.js';
+
+// On a good link a change is gone in a moment, and a banner would only make the screen jump.
+const useHasLasted = (condition) => {
+  const [hasLasted, setLasted] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLasted(condition), condition ? 4 * SECOND : 0);
+    return () => clearTimeout(timer);
+  }, [condition]);
+  return condition && hasLasted;
+};
+
+const lookOf = ({ isOnline, troubled }) => {
+  if (troubled > 0) return { tone: 'red', icon: 'warning' };
+  return isOnline ? { tone: 'blue', icon: 'unsent' } : { tone: 'amber', icon: 'offline' };
+};
+
+export const SendingBanner = () => {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation();
+  const { s, theme } = useStyles(styles);
+  const summary = useSendingSummary();
+  const { isOnline, waiting, troubled } = summary;
+  const isSlow = useHasLasted(waiting > 0);
+  if (isOnline && !isSlow && troubled === 0) return null;
+
+  const { tone, icon } = lookOf(summary);
+  const { tint, text } = theme.tones[tone];
+  const count =
+    troubled > 0
+      ? t('needAttention', { count: troubled })
+      : waiting > 0 && t('waiting', { count: waiting });
+  return (
+    <Touchable onPress={() => navigation.navigate('Waiting')} style={{ backgroundColor: tint }}>
+      <Row gap="md" style={s.banner}>
+        <Icon name={icon} color={text} />
+        <Stack grow aria-live="polite">
+          <Text strong variant="small" color={tone}>
+            {[!isOnline && t('offline'), count].filter(Boolean).join(' · ')}
+          </Text>
+        </Stack>
+        <Icon name="next" size={13} color={text} />
+      </Row>
+    </Touchable>
+  );
+};

@@ -1,0 +1,3 @@
+export const styles = ({ column, space, touch }) => ({
+  banner: { ...column, minHeight: touch, paddingHorizontal: space.lg, paddingVertical: space.xs },
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
+import { Card } from '#components/atoms/Card';
+import { Text } from '#components/atoms/Text';
+import { Section } from '#components/molecules/Section';
+import { Skeleton } from '#components/molecules/Skeleton';
+
+/** The first few rows of a list, inside another screen. */
+export const ShortList = ({ title, list, Item, most = 3, emptyText, onSeeAll, add }) => {
+  const { t } = useTranslation();
+  const { records, isLoading, hasFailed, isPartial } = list;
+  const reason = (hasFailed && t('loadFailed')) || (isPartial && t('noneSaved')) || emptyText;
+  const placeholder = isLoading ? (
+    <Skeleton cards={1} />
+  ) : (
+    <Card padded>
+      <Text color="quiet">{reason}</Text>
+    </Card>
+  );
+  return (
+    <Section
+      title={title}
+      action={onSeeAll && records.length > 0 && { label: t('seeAll'), onPress: onSeeAll }}
+    >
+      {records.slice(0, onSeeAll ? most : undefined).map((record) => (
+        <Item key={record.id} record={record} />
+      ))}
+      {records.length === 0 && placeholder}
+      {add && <Button kind="outline" icon="add" {...add} />}
+    </Section>
+  );
+};

@@ -1,0 +1,20 @@
+export const styles = ({ radius, space, tones, touch }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
+  check: {
+    width: touch + space.sm,
+    minHeight: touch + space.sm,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  words: { flex: 1, minHeight: touch, justifyContent: 'center', paddingVertical: space.md },
+  facts: { rowGap: 0 },
+  struck: { textDecorationLine: 'line-through' },
+  underlay: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    borderRadius: radius.card,
+    backgroundColor: tones.green.tint,
+  },
+});

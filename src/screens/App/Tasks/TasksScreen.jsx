@@ -1,0 +1,34 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordList } from '#components/organisms/RecordList';
+import { taskGroupOf } from '#domain/due';
+import { useFilters } from '#hooks/app/useFilters';
+import { useNow } from '#hooks/app/useNow';
+import { useTasks } from '#hooks/tasks/useTasks';
+import { Screen } from '#screens/App/Shared/Screen';
+import { TaskCard } from './TaskCard.jsx';
+
+export const TasksScreen = ({ navigation }) => {
+  const { t } = useTranslation('tasks');
+  const { filters, onClearFilters } = useFilters();
+  const now = useNow();
+  const groupOf = useCallback((task) => t(`group.${taskGroupOf(task, now)}`), [t, now]);
+  const create = () => navigation.navigate('TaskForm');
+
+  return (
+    <Screen title={t('title')} add={{ label: t('new'), onPress: create }}>
+      <RecordList
+        list={useTasks(filters)}
+        Item={TaskCard}
+        headingOf={groupOf}
+        onClearFilters={onClearFilters}
+        empty={{
+          icon: 'task',
+          title: t('empty.title'),
+          body: t('empty.body'),
+          action: { label: t('empty.action'), onPress: create },
+        }}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
+import { IconButton } from '#components/atoms/IconButton';
+import { ActionBar } from '#components/molecules/ActionBar';
+import { PickerSheet } from '#components/organisms/PickerSheet';
+import { PromptSheet } from '#components/organisms/PromptSheet';
+import { useSheet } from '#context/SheetContext';
+import { resolutionSchema } from '#domain/kinds/tickets';
+import { useConfirm } from '#hooks/app/useConfirm';
+import { useBusy } from '#hooks/app/useFeedback';
+import { useTicketActions } from '#hooks/tickets/useTickets';
+
+const ICONS = {
+  in_progress: 'start',
+  on_hold: 'hold',
+  resolved: 'done',
+  closed: 'lock',
+  open: 'undo',
+};
+
+/** The status control: the usual next step as a button, and the others behind it. */
+export const TicketActions = ({ ticket, moves }) => {
+  const { t } = useTranslation('tickets');
+  const [ask, confirm] = [useSheet(), useConfirm()];
+  const { move } = useTicketActions();
+  const [run] = useBusy();
+  const [next, ...others] = moves.map((value) => ({
+    value,
+    icon: ICONS[value],
+    label: t(`move.${value}`),
+  }));
+
+  const moveTo = async (status) => {
+    if (status === 'resolved') {
+      await ask(PromptSheet, {
+        title: t('resolve.title'),
+        label: t('resolutionNote'),
+        hint: t('resolve.hint'),
+        yes: t('resolve.yes'),
+        schema: resolutionSchema,
+        onSubmit: ({ resolution_note }) => move(ticket, status, resolution_note),
+      });
+    } else if (status !== 'closed' || (await confirm('tickets:closeQuestion'))) {
+      await move(ticket, status);
+    }
+  };
+
+  const pickOther = async () => {
+    const picked = await ask(PickerSheet, { title: t('changeStatus'), options: others });
+    if (picked) await moveTo(picked.value);
+  };
+
+  return (
+    <ActionBar>
+      <Button
+        large
+        grow
+        icon={next.icon}
+        label={next.label}
+        onPress={() => run(() => moveTo(next.value))}
+      />
+      {others.length > 0 && (
+        <IconButton
+          kind="outline"
+          icon="more"
+          label={t('changeStatus')}
+          onPress={() => run(pickOther)}
+        />
+      )}
+    </ActionBar>
+  );
+};

@@ -1,0 +1,18 @@
+import { memo } from 'react';
+import { useNumberText } from '#screens/App/Jobs/JobHeading';
+import { DueFact, PriorityFact } from '#screens/App/Shared/Marks';
+import { SummaryCard } from '#screens/App/Shared/SummaryCard';
+
+const Card = ({ record }) => (
+  <SummaryCard
+    record={record}
+    label={useNumberText(record)}
+    status={record.status}
+    peopleIds={record.assignee_id ? [record.assignee_id] : []}
+  >
+    <PriorityFact priority={record.priority} />
+    <DueFact record={record} />
+  </SummaryCard>
+);
+
+export const TicketCard = memo(Card);

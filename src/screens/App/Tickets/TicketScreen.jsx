@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pill } from '#components/atoms/Pill';
+import { Text } from '#components/atoms/Text';
+import { Callout } from '#components/molecules/Callout';
+import { ListRow } from '#components/molecules/ListRow';
+import { Page } from '#components/molecules/Page';
+import { RowGroup } from '#components/molecules/Section';
+import { canEditTicket, ticketMovesFor, tickets } from '#domain/kinds/tickets';
+import { useUser } from '#hooks/account/useAccount';
+import { useFormat } from '#hooks/app/useFormat';
+import { usePhotos } from '#hooks/thread/useThread';
+import { Activity } from '#screens/App/Jobs/Activity';
+import { Comments } from '#screens/App/Jobs/Comments';
+import { JobHeading } from '#screens/App/Jobs/JobHeading';
+import { Photos } from '#screens/App/Jobs/Photos';
+import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
+import { PersonRow } from '#screens/App/Shared/PersonRow';
+import { RecordGate } from '#screens/App/Shared/RecordGate';
+import { Screen } from '#screens/App/Shared/Screen';
+import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
+import { AssigneeRow } from './AssigneeRow.jsx';
+import { TicketActions } from './TicketActions.jsx';
+
+const Ticket = ({ ticket }) => {
+  const { t } = useTranslation('tickets');
+  const [navigation, user, format] = [useNavigation(), useUser(), useFormat()];
+  const photos = usePhotos(ticket);
+  const moves = ticketMovesFor(user, ticket);
+  const edit = {
+    icon: 'edit',
+    label: t('edit'),
+    onPress: () => navigation.navigate('TicketForm', { id: ticket.id }),
+  };
+
+  return (
+    <Screen
+      title={t('one')}
+      actions={[canEditTicket(user, ticket) && edit]}
+      footer={moves.length > 0 && <TicketActions ticket={ticket} moves={moves} />}
+    >
+      <Page>
+        <NoticesAbout path={ticket.path} />
+        <JobHeading job={ticket}>
+          <Pill icon="flag" state={ticket.priority} label={t(`priorities.${ticket.priority}`)} />
+        </JobHeading>
+        {ticket.description && <Text selectable>{ticket.description}</Text>}
+        {ticket.resolution_note && (
+          <Callout tone="green" title={t('resolutionNote')} body={ticket.resolution_note} />
+        )}
+        <RowGroup>
+          <AssigneeRow ticket={ticket} />
+          <PersonRow id={ticket.created_by} label={t('reportedBy')} />
+          {ticket.due_at && (
+            <ListRow icon="clock" label={t('dueDate')} title={format.due(ticket.due_at)} />
+          )}
+        </RowGroup>
+        <PlaceGroup job={ticket} />
+        <Photos
+          job={ticket}
+          list={photos}
+          title={t('thread:photos')}
+          canAdd={!tickets.isFinal(ticket)}
+        />
+        <Comments job={ticket} />
+        <Activity job={ticket} />
+      </Page>
+    </Screen>
+  );
+};
+
+export const TicketScreen = ({ route }) => (
+  <RecordGate collection="tickets" id={route.params.id}>
+    {(ticket) => <Ticket ticket={ticket} />}
+  </RecordGate>
+);

@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
+import { ListRow } from '#components/molecules/ListRow';
+import { RowGroup } from '#components/molecules/Section';
+import { canCancelOrder } from '#domain/kinds/workOrders';
+import { useUser } from '#hooks/account/useAccount';
+import { useConfirm } from '#hooks/app/useConfirm';
+import { useAttempt } from '#hooks/app/useFeedback';
+import { useFormat } from '#hooks/app/useFormat';
+import { useOtherApps } from '#hooks/app/useOtherApps';
+import { useOrderActions } from '#hooks/workOrders/useWorkOrders';
+import { JobHeading } from '#screens/App/Jobs/JobHeading';
+import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
+import { PersonRow } from '#screens/App/Shared/PersonRow';
+import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
+
+export const OrderDetails = ({ order }) => {
+  const { t } = useTranslation('workOrders');
+  const [user, format, confirm, attempt] = [useUser(), useFormat(), useConfirm(), useAttempt()];
+  const { directions } = useOtherApps();
+  const actions = useOrderActions();
+  const { started_at, completed_at, start_lat: lat, start_lng: lng } = order;
+
+  const cancel = async () =>
+    (await confirm('workOrders:cancelQuestion', { danger: true })) && actions.cancel(order);
+
+  return (
+    <>
+      <NoticesAbout path={order.path} />
+      <JobHeading job={order} />
+      <RowGroup title={t('when')}>
+        <ListRow icon="calendar" label={t('schedule')} title={format.shift(order)} />
+        {started_at && (
+          <ListRow icon="start" label={t('startedAt')} title={format.moment(started_at)} />
+        )}
+        {lat !== null && (
+          <ListRow
+            icon="site"
+            label={t('startedNear')}
+            title={`${lat.toFixed(4)}, ${lng.toFixed(4)}`}
+            onPress={() => directions({ lat, lng })}
+          />
+        )}
+        {completed_at && (
+          <ListRow
+            icon="done"
+            label={t('completedAt')}
+            title={`${format.moment(completed_at)} · ${format.length(completed_at - started_at)}`}
+          />
+        )}
+      </RowGroup>
+      <PlaceGroup job={order} />
+      <RowGroup title={t('crew')}>
+        {order.assignee_ids.map((id) => (
+          <PersonRow key={id} id={id} />
+        ))}
+        {order.assignee_ids.length === 0 && <ListRow icon="people" title={t('noCrew')} />}
+      </RowGroup>
+      {canCancelOrder(user, order) && (
+        <Button
+          kind="caution"
+          icon="cancel"
+          label={t('cancelQuestion.yes')}
+          onPress={() => attempt(cancel)}
+        />
+      )}
+    </>
+  );
+};

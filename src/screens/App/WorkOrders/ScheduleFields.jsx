@@ -1,0 +1,40 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { MomentField } from '#components/molecules/MomentField';
+import { atClockTime, clockTimeOf, endForNewStart, endForPickedTime } from '#domain/schedule';
+import { useFormat } from '#hooks/app/useFormat';
+
+export const ScheduleFields = () => {
+  const { t } = useTranslation('workOrders');
+  const format = useFormat();
+  const { values, setValues } = useFormikContext();
+  const { scheduled_start: start, scheduled_end: end } = values;
+  const length =
+    end >= start &&
+    t(isSameDay(start, end) ? 'lasts' : 'lastsOvernight', { length: format.length(end - start) });
+
+  return (
+    <>
+      <MomentField
+        name="scheduled_start"
+        label={t('starts')}
+        onChange={(moved) =>
+          setValues({
+            ...values,
+            scheduled_start: moved,
+            scheduled_end: endForNewStart(values, moved),
+          })
+        }
+      />
+      <MomentField
+        optional
+        name="scheduled_end"
+        label={t('ends')}
+        hint={length}
+        withDayAlone={(day) => atClockTime(day, clockTimeOf(start))}
+        withTime={(clockTime) => endForPickedTime(values, clockTime)}
+      />
+    </>
+  );
+};

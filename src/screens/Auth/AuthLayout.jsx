@@ -1,0 +1,38 @@
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Stack } from '#components/atoms/Layout';
+import { Logo } from '#components/atoms/Logo';
+import { Text } from '#components/atoms/Text';
+import { useApp } from '#context/AppContext';
+import { useStyles } from '#themes/useStyles';
+import { styles } from './AuthLayout.styles.js';
+
+export const AuthLayout = ({ title, intro, below, children }) => {
+  const { s } = useStyles(styles);
+  const { company } = useApp().services;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={s.screen}>
+      <SafeAreaView style={s.screen}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={s.content}>
+          <Stack style={s.brand}>
+            <Logo size={76} />
+            <Text variant="display" color="onHeader">
+              Brightshift
+            </Text>
+            <Text centered color="onHeaderQuiet">
+              {company.name}
+            </Text>
+          </Stack>
+          <Stack gap="md" style={s.card}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {intro && <Text color="quiet">{intro}</Text>}
+            {children}
+          </Stack>
+          {below}
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};

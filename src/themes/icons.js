@@ -1,0 +1,158 @@
+import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
+import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
+import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
+import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faBellSlash } from '@fortawesome/free-solid-svg-icons/faBellSlash';
+import { faBoxArchive } from '@fortawesome/free-solid-svg-icons/faBoxArchive';
+import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
+import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
+import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
+import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
+import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleDown } from '@fortawesome/free-solid-svg-icons/faCircleDown';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faClipboardCheck } from '@fortawesome/free-solid-svg-icons/faClipboardCheck';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
+import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
+import { faDollarSign } from '@fortawesome/free-solid-svg-icons/faDollarSign';
+import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
+import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
+import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
+import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
+import { faFileArrowUp } from '@fortawesome/free-solid-svg-icons/faFileArrowUp';
+import { faFileExcel } from '@fortawesome/free-solid-svg-icons/faFileExcel';
+import { faFileImage } from '@fortawesome/free-solid-svg-icons/faFileImage';
+import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
+import { faFingerprint } from '@fortawesome/free-solid-svg-icons/faFingerprint';
+import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
+import { faFolder } from '@fortawesome/free-solid-svg-icons/faFolder';
+import { faGear } from '@fortawesome/free-solid-svg-icons/faGear';
+import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
+import { faHandshake } from '@fortawesome/free-solid-svg-icons/faHandshake';
+import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
+import { faIdBadge } from '@fortawesome/free-solid-svg-icons/faIdBadge';
+import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
+import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
+import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
+import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
+import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
+import { faPaperclip } from '@fortawesome/free-solid-svg-icons/faPaperclip';
+import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
+import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
+import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
+import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
+import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
+import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
+import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
+import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
+import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
+import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
+import { faUserShield } from '@fortawesome/free-solid-svg-icons/faUserShield';
+import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
+import { faUsers } from '@fortawesome/free-solid-svg-icons/faUsers';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+
+export const ICONS = {
+  add: faPlus,
+  admin: faUserShield,
+  archive: faBoxArchive,
+  attach: faPaperclip,
+  back: faArrowLeft,
+  bell: faBell,
+  calendar: faCalendarDay,
+  camera: faCamera,
+  cancel: faBan,
+  check: faCheck,
+  client: faBuilding,
+  clock: faClock,
+  close: faXmark,
+  comment: faComment,
+  deactivate: faUserSlash,
+  device: faMobileScreen,
+  directions: faDiamondTurnRight,
+  done: faCircleCheck,
+  down: faChevronDown,
+  download: faCircleDown,
+  edit: faPen,
+  file: faFileLines,
+  fingerprint: faFingerprint,
+  flag: faFlag,
+  folder: faFolder,
+  hidden: faEyeSlash,
+  history: faClockRotateLeft,
+  hold: faPause,
+  home: faHouse,
+  info: faCircleInfo,
+  invite: faUserPlus,
+  keyboard: faKeyboard,
+  language: faGlobe,
+  library: faImages,
+  lock: faLock,
+  mail: faEnvelope,
+  money: faDollarSign,
+  moon: faMoon,
+  more: faEllipsis,
+  muted: faBellSlash,
+  next: faChevronRight,
+  note: faAlignLeft,
+  offline: faPlugCircleXmark,
+  order: faClipboardCheck,
+  pdf: faFilePdf,
+  people: faUsers,
+  person: faUser,
+  phone: faPhone,
+  photo: faImage,
+  picture: faFileImage,
+  position: faIdBadge,
+  previous: faChevronLeft,
+  privacy: faShieldHalved,
+  remove: faTrashCan,
+  renew: faArrowsRotate,
+  retry: faRotateRight,
+  rfp: faHandshake,
+  search: faMagnifyingGlass,
+  send: faPaperPlane,
+  settings: faGear,
+  share: faShareNodes,
+  sheet: faFileExcel,
+  signOut: faRightFromBracket,
+  site: faLocationDot,
+  start: faPlay,
+  task: faListCheck,
+  ticket: faTicket,
+  trophy: faTrophy,
+  undo: faRotateLeft,
+  unsent: faCloudArrowUp,
+  upload: faFileArrowUp,
+  visible: faEye,
+  warning: faTriangleExclamation,
+
+  // The names that the date and time pickers ask for.
+  'calendar-blank': faCalendarDay,
+  'chevron-left': faChevronLeft,
+  'chevron-right': faChevronRight,
+  'clock-outline': faClock,
+  'keyboard-outline': faKeyboard,
+  'menu-down': faChevronDown,
+  'pencil-outline': faPen,
+};

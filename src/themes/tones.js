@@ -1,0 +1,10 @@
+const STATES_BY_TONE = {
+  blue: ['open', 'scheduled', 'identified', 'submitted', 'assignment'],
+  amber: ['in_progress', 'preparing', 'expiring', 'today', 'high', 'pending', 'due_soon'],
+  green: ['resolved', 'completed', 'won', 'accepted', 'valid', 'active'],
+  red: ['overdue', 'urgent', 'expired', 'failed'],
+};
+
+/** The colour family for a status, stage, priority or other state. */
+export const toneOf = (state) =>
+  Object.keys(STATES_BY_TONE).find((tone) => STATES_BY_TONE[tone].includes(state)) ?? 'grey';
