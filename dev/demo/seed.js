@@ -1,0 +1,27 @@
+import { addDays } from 'date-fns/addDays';
+import { calendarDateOf } from '../../domain/calendar.js';
+import { HOUR } from '../../domain/durations.js';
+import { atClockTime } from '../../domain/schedule.js';
+import { seedDirectory } from './directory.js';
+import { seedNotifications } from './notifications.js';
+import { seedOffice } from './office.js';
+import { seedTickets } from './tickets.js';
+import { seedWorkOrders } from './workOrders.js';
+
+/** A made-up company's week, dated from now. */
+export const seedDemoCompany = async (seeder, now = Date.now()) => {
+  const time = {
+    inHours: (hours) => Math.round(now / HOUR + hours) * HOUR,
+    hoursAgo: (hours) => Math.round(now - hours * HOUR),
+    onDay: (days, hours) => atClockTime(addDays(now, days), { hours, minutes: 0 }),
+    date: (days) => calendarDateOf(addDays(now, days)),
+  };
+  const company = { seeder, time, ...(await seedDirectory(seeder, time)) };
+  const [tickets, orders] = await Promise.all([
+    seedTickets(company),
+    seedWorkOrders(company),
+    seedOffice(company),
+  ]);
+  await seedNotifications(company, [...tickets, ...orders]);
+  return company;
+};

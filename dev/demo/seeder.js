@@ -1,0 +1,79 @@
+import '../functions/noMetadataServer.js';
+import { randomUUID } from 'node:crypto';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { idOf } from '../../domain/paths.js';
+import { newRecordFields } from '../../domain/records.js';
+import { toStored } from '../../domain/stored.js';
+import { stamped } from '../../functions/src/shared/store.js';
+import accounts from '../accounts.json' with { type: 'json' };
+
+export const PASSWORD = accounts[0].password;
+
+/** A record as `actor`'s phone would have made it, with `facts` that only time or the server give. */
+export const buildRecord = (collection, actor, { id = randomUUID(), ...facts }) => {
+  const path = `${collection}/${id}`;
+  const created_at = facts.created_at ?? Date.now();
+  return {
+    ...newRecordFields(path, facts, actor),
+    tapped_at: created_at,
+    created_at,
+    ...facts,
+    id,
+    path,
+  };
+};
+
+/** Writes straight into a project of the emulators, past the rules. */
+export const openSeeder = (addresses, projectId = addresses.projectId) => {
+  const { host, ports, urlOf } = addresses;
+  process.env.FIRESTORE_EMULATOR_HOST = `${host}:${ports.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${host}:${ports.auth}`;
+  const app = initializeApp({ projectId }, projectId);
+  const [db, auth] = [getFirestore(app), getAuth(app)];
+
+  const add = async (collection, actor, facts) => {
+    const { id, path, ...fields } = buildRecord(collection, actor, facts);
+    await db.doc(path).set(stamped(fields));
+    return { id, path, ...fields };
+  };
+
+  return {
+    db,
+    auth,
+    add,
+
+    set: async (path, fields) => {
+      await db.doc(path).set(toStored({ updated_at: Date.now(), ...fields }));
+      return { ...fields, id: idOf(path), path };
+    },
+
+    addPerson: async (facts) => {
+      const person = await add('profiles', null, facts);
+      await auth.createUser({
+        uid: person.id,
+        email: person.email,
+        password: PASSWORD,
+        disabled: !person.active,
+      });
+      return person;
+    },
+
+    /** A photo or file record, with its bytes in the fake media store. */
+    addMedia: async (collection, actor, { bytes, id = randomUUID(), ...facts }) => {
+      const headers = { 'Content-Type': facts.mime };
+      await fetch(`${urlOf('standIns')}/media/${collection}/${id}`, {
+        method: 'PUT',
+        headers,
+        body: bytes,
+      });
+      return add(collection, actor, {
+        id,
+        size_bytes: bytes.length,
+        upload_state: 'uploaded',
+        ...facts,
+      });
+    },
+  };
+};

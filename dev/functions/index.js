@@ -1,0 +1,47 @@
+import './noMetadataServer.js';
+import { onRequest } from 'firebase-functions/v2/https';
+import { createMailer } from '../../functions/src/accounts/mailer.js';
+import { createFunctions } from '../../functions/src/createFunctions.js';
+import { createBucket } from '../../functions/src/media/bucket.js';
+import { addressesFrom } from '../addresses.js';
+import { DEMO_COMPANY } from '../company.js';
+
+const { env } = process;
+const addresses = () => addressesFrom(env.BRIGHTSHIFT_FIRST_PORT);
+
+const askStandIns = async (method, path, body) => {
+  const response = await fetch(addresses().urlOf('standIns') + path, {
+    method,
+    body: JSON.stringify(body),
+  });
+  if (!response.ok) throw new Error(`The stand-ins answered ${response.status}.`);
+};
+
+export const app = createFunctions({
+  services: {
+    company: () => DEMO_COMPANY,
+    mailer: () =>
+      createMailer({
+        url: `smtp://127.0.0.1:${addresses().ports.smtp}`,
+        from: 'Brightshift <no-reply@lakeshore.example>',
+      }),
+    // The app's fake MediaStore needs no signer. Tests give a real store by address.
+    bucket: () =>
+      env.TEST_MEDIA_BUCKET_URL &&
+      createBucket({
+        url: env.TEST_MEDIA_BUCKET_URL,
+        region: 'us-east-1',
+        accessKeyId: env.TEST_MEDIA_ACCESS_KEY,
+        secretAccessKey: env.TEST_MEDIA_SECRET_KEY,
+      }),
+    mediaRemover: (server) => (key) =>
+      Promise.all([askStandIns('DELETE', `/media/${key}`), server.bucket?.remove(key)]),
+    pushSender: () => ({ send: (push) => askStandIns('POST', '/pushes', push).then(() => 'sent') }),
+  },
+});
+
+// The emulator has no scheduler, so the launcher calls this instead.
+export const runSweep = onRequest(async (request, response) => {
+  await app.sweep.run({});
+  response.end();
+});

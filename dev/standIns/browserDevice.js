@@ -1,0 +1,39 @@
+import { browserLocalPersistence } from 'firebase/auth';
+import { createElement } from 'react';
+import { safeFileName } from '../../domain/media.js';
+import { otherApps } from '../../src/services/otherApps.js';
+import { browserDisk as disk } from './browserDisk.js';
+import { FAKE_MEDIA_FOLDER } from './mediaStore.js';
+import { switches } from './switches.js';
+
+const saveAs = async (uri, { name = 'photo', mime }) =>
+  Object.assign(document.createElement('a'), {
+    href: uri,
+    download: safeFileName({ name, mime }),
+  }).click();
+
+const PdfView = ({ uri, title }) =>
+  createElement('iframe', {
+    src: `${uri}#toolbar=0&view=FitH`,
+    title,
+    style: { flex: 1, border: 0 },
+  });
+
+/** A browser's versions of what only a phone has. */
+export const browserDevice = () => ({
+  persistence: browserLocalPersistence,
+  disk,
+  biometrics: {
+    isAvailable: async () => true,
+    confirm: async (message) => globalThis.confirm(message),
+  },
+  fileViewer: { share: saveAs, open: saveAs, PdfView },
+  imageCache: {
+    find: (key) => disk.uriOf(`${FAKE_MEDIA_FOLDER}/${key}/bytes`).catch(() => null),
+    clear: () => disk.removeFolder(FAKE_MEDIA_FOLDER),
+  },
+  otherApps: {
+    ...otherApps,
+    systemSettings: async () => switches.set({ pushPermission: 'granted' }),
+  },
+});

@@ -1,0 +1,14 @@
+import { getReactNativePersistence } from 'firebase/auth';
+import { biometrics } from '../../src/services/biometrics.js';
+import { disk } from '../../src/services/disk.js';
+import { fileViewer } from '../../src/services/fileViewer.js';
+import { imageCache } from '../../src/services/imageCache.js';
+import { secureStorage } from '../../src/services/secureStorage.js';
+
+export const phoneDevice = () => ({
+  persistence: getReactNativePersistence(secureStorage),
+  biometrics,
+  disk,
+  fileViewer,
+  imageCache,
+});

@@ -1,0 +1,167 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from '../../dev/demo/seeder.js';
+import { readWebFile } from '../../scripts/webApp.js';
+import { addresses } from '../../test/support/addresses.js';
+
+const APP_URL = addresses.urlOf('app');
+
+// What the browser and Firestore themselves print when a request is refused or the link is cut.
+const NETWORK_NOISE =
+  /^Failed to load resource|Could not reach Cloud Firestore backend|blocked by CORS policy/;
+
+const isServer = (url) => url.origin !== APP_URL && url.protocol === 'http:';
+const named = (name) => ({ name, exact: true });
+
+/** One phone, driven as its user would drive it. */
+export class Phone {
+  errors = [];
+  taps = 0;
+
+  static async open(browser, { switches, ...options } = {}) {
+    const context = await browser.newContext({
+      baseURL: APP_URL,
+      viewport: { width: 390, height: 844 },
+      locale: 'en-US',
+      timezoneId: 'America/Chicago',
+      ...options,
+    });
+    await context.grantPermissions([
+      'local-network-access',
+      ...(options.geolocation ? ['geolocation'] : []),
+    ]);
+    await context.addInitScript(
+      (initial) => {
+        if (window === window.top && location.protocol === 'http:')
+          localStorage['dev-switches'] ??= JSON.stringify(initial);
+      },
+      { hidePanel: true, pushPermission: 'denied', ...switches },
+    );
+    return new Phone(await context.newPage());
+  }
+
+  constructor(page) {
+    this.page = page;
+    this.context = page.context();
+    page.on('pageerror', (error) => this.errors.push(error.stack));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+        this.errors.push(message.text());
+    });
+  }
+
+  // Screens further down the stack, and other tabs, stay in the page.
+  #inFront(locator) {
+    return locator.and(this.page.locator(':not([aria-hidden=true] *)')).filter({ visible: true });
+  }
+
+  text = (words) => this.#inFront(this.page.getByText(words, { exact: true })).first();
+  all = (testId) => this.#inFront(this.page.getByTestId(testId));
+  rows = () => this.all('row');
+  row = (words) => this.rows().filter({ hasText: words });
+  control = (role, name) => this.page.getByRole(role, named(name)).last();
+  button = (name) => this.control('button', name);
+  field = (label) =>
+    this.#inFront(this.page.getByLabel(label, { exact: true }))
+      .and(this.page.locator('input, textarea'))
+      .last();
+  sheet = () => this.page.getByRole('dialog');
+
+  sees = (words) => expect(this.text(words)).toBeVisible();
+  doesNotSee = (words) => expect(this.text(words)).toHaveCount(0);
+
+  async press(locator) {
+    this.taps += 1;
+    await locator.click();
+  }
+
+  tap = (name) => this.press(this.button(name));
+  tapText = (words) => this.press(this.text(words));
+  choose = (name) => this.press(this.control('radio', name));
+  toggle = (name) => this.press(this.control('switch', new RegExp(`^${name}`)));
+  tick = (name) => this.press(this.control('checkbox', new RegExp(`^${name}`)));
+  openTab = (name) => this.press(this.control('tab', new RegExp(`^${name}`)));
+  type = (label, words) => this.field(label).fill(words);
+  back = () => this.tap('Back');
+
+  async pick(label, option) {
+    await this.tap(new RegExp(`^${label}`));
+    await this.choose(new RegExp(`^${option}`));
+  }
+
+  async openFromMore(name) {
+    await this.openTab('More');
+    await this.tapText(name);
+  }
+
+  /** `day` is a calendar date. It is typed, because the picker's months scroll out of the page. */
+  async pickDay(label, day) {
+    const [year, month, date] = day.split('-');
+    await this.tap(new RegExp(`^${label}`));
+    await this.tap('Type in date');
+    await this.sheet().getByRole('textbox').fill(`${month}/${date}/${year}`);
+    await this.tap('OK');
+  }
+
+  async pickTime(label, hour, half) {
+    await this.tap(new RegExp(`^${label}`));
+    await this.sheet().getByRole('textbox').first().fill(String(hour));
+    const toggle = this.sheet().getByRole('button', named(half));
+    if (await toggle.isEnabled()) await toggle.click();
+    await this.tap('OK');
+  }
+
+  /** Taps a button that opens the camera or a picker. Handing over the files counts as the shutter. */
+  async giveFiles(name, ...files) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.tap(name);
+    this.taps += 1;
+    await (await chooser).setFiles(files);
+  }
+
+  async submitSignIn({ email }, password = PASSWORD) {
+    if (this.page.url() === 'about:blank') await this.page.goto('/');
+    await this.type(/^(E-mail|Correo)$/, email);
+    await this.type(/^(Password|Contraseña)$/, password);
+    await this.tap(/^(Sign in|Entrar)$/);
+  }
+
+  async signIn(person) {
+    await this.submitSignIn(person);
+    await expect(this.page.getByRole('tablist')).toBeVisible();
+  }
+
+  async signOut(confirmation = 'Sign out') {
+    await this.openFromMore('Profile');
+    await this.tap('Sign out');
+    await this.press(this.sheet().getByRole('button', named(confirmation)));
+    await expect(this.button('Sign in')).toBeVisible();
+  }
+
+  /** Starts the app afresh at a link. A phone has its code with it, so this works with no signal. */
+  async launch(path = new URL(this.page.url()).pathname) {
+    const ownFiles = (url) => url.origin === APP_URL;
+    await this.context.route(ownFiles, async (route) =>
+      route.fulfill(await readWebFile(addresses, route.request().url())),
+    );
+    await this.page.goto(path);
+  }
+
+  loseSignal = () => this.context.setOffline(true);
+  regainSignal = () => this.context.setOffline(false);
+
+  /** Keeps the bars, but hands every request for the server to `handle`. */
+  spoilLink = (handle) => this.context.route(isServer, handle);
+  mendLink = () => this.context.unroute(isServer);
+
+  setSwitches = (switches) =>
+    this.page.evaluate((patch) => globalThis.standIns.switches.set(patch), switches);
+
+  stored = () => this.page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+  filesOnDisk = () =>
+    this.page.evaluate(async () =>
+      (await (await caches.open('disk')).keys()).map(({ url }) => new URL(url).pathname),
+    );
+
+  hasStored = (words) => expect.poll(this.stored).toContain(words);
+}

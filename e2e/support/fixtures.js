@@ -1,0 +1,39 @@
+import { test as base, expect } from '@playwright/test';
+import { drawRoom } from '../../dev/demo/pictures.js';
+import { calendarDateOf, shiftCalendarDate } from '../../domain/calendar.js';
+import { openCompany } from '../../test/support/company.js';
+import { Phone } from './Phone.js';
+
+process.env.TZ = 'America/Chicago';
+
+export { expect };
+
+export const test = base.extend({
+  company: async ({}, provide) => {
+    const company = openCompany();
+    await company.reset();
+    await provide(company);
+  },
+
+  /** `phoneOf(person, options)` gives a phone, signed in if there is a person. None may log an error. */
+  phoneOf: async ({ browser, company }, provide) => {
+    const phones = [];
+    await provide(async (person, options) => {
+      const phone = await Phone.open(browser, options);
+      phones.push(phone);
+      await (person ? phone.signIn(person) : phone.page.goto('/'));
+      return phone;
+    });
+    const errors = phones.flatMap((phone) => phone.errors);
+    await Promise.all(phones.map(({ context }) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+export const photoFile = async (name = 'photo.jpg') => ({
+  name,
+  mimeType: 'image/jpeg',
+  buffer: await drawRoom('lobby', { isClean: true }),
+});
+
+export const inDays = (days) => shiftCalendarDate(calendarDateOf(Date.now()), days);

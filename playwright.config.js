@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './e2e/support/browser.js';
+
+export default defineConfig({
+  // The tests share one set of emulators, and each starts by emptying it.
+  workers: 1,
+  retries: 0,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: { launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  projects: [
+    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+  ],
+});

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
+import { openSeeder } from '../../dev/demo/seeder.js';
+import { HOUR } from '../../domain/durations.js';
+import { PDF_TYPE, PHOTO_TYPE } from '../../domain/media.js';
+import { readAll, readRecord, stamped } from '../../functions/src/shared/store.js';
+import { addresses } from './addresses.js';
+
+const fromStandIns = (name) => async () =>
+  (await fetch(`${addresses.urlOf('standIns')}/${name}`)).json();
+
+/** Repeats a check until it passes, for what triggers do in their own time. */
+export const eventually = async (check, deadline = Date.now() + 60_000) => {
+  try {
+    return await check();
+  } catch (error) {
+    if (Date.now() > deadline) throw error;
+    await pause(150);
+    return eventually(check, deadline);
+  }
+};
+
+/** A company in the emulators. Only the default project runs functions and triggers. */
+export const openCompany = (projectId = addresses.projectId) => {
+  const seeder = openSeeder(addresses, projectId);
+  const { db, add, addMedia } = seeder;
+  const { urlOf } = addresses;
+  const bytes = Buffer.from('bytes');
+  let lastNumber = 500;
+
+  return {
+    ...seeder,
+    read: (path) => readRecord(db, path),
+    all: (path, ...filters) =>
+      readAll(filters.reduce((query, filter) => query.where(...filter), db.collection(path))),
+    update: ({ path }, fields) => db.doc(path).update(stamped(fields)),
+    notificationsOf: ({ id }) => readAll(db.collection('notifications').where('user_id', '==', id)),
+    pushes: fromStandIns('pushes'),
+    mails: fromStandIns('mails'),
+    mediaKeys: fromStandIns('media'),
+
+    reset: () =>
+      Promise.all(
+        [
+          `${urlOf('firestore')}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+          `${urlOf('auth')}/emulator/v1/projects/${projectId}/accounts`,
+          `${urlOf('standIns')}/everything`,
+        ].map((url) =>
+          // Firestore refuses while a trigger from the test before is still in a transaction.
+          eventually(async () => {
+            const { ok, status } = await fetch(url, { method: 'DELETE' });
+            if (!ok) throw new Error(`${url} answered ${status}.`);
+          }),
+        ),
+      ),
+
+    person: (role, facts) =>
+      seeder.addPerson({
+        role,
+        full_name: `Test ${role}`,
+        email: `${randomUUID()}@test.example`,
+        language: 'en',
+        ...facts,
+      }),
+    client: (actor, facts) => add('clients', actor, { name: 'Harbor Point', ...facts }),
+    site: (actor, client, facts) =>
+      add('sites', actor, {
+        client_id: client.id,
+        name: 'North Tower',
+        address: '410 Harbor Dr',
+        ...facts,
+      }),
+    ticket: (actor, facts) =>
+      add('tickets', actor, { title: 'Leaking tap', number: (lastNumber += 1), ...facts }),
+    order: (actor, facts) =>
+      add('workOrders', actor, {
+        title: 'Nightly clean',
+        client_id: 'client',
+        scheduled_start: Date.now(),
+        number: (lastNumber += 1),
+        ...facts,
+      }),
+    task: (actor, facts) => add('tasks', actor, { title: 'Buy mops', ...facts }),
+    rfp: (actor, facts) =>
+      add('rfps', actor, {
+        title: 'Library branches',
+        prospect_name: 'Westbrook Library',
+        due_at: Date.now() + 96 * HOUR,
+        owner_id: actor.id,
+        ...facts,
+      }),
+    comment: (actor, job, body = 'On my way') => add(`${job.path}/comments`, actor, { body }),
+    file: (actor, facts) =>
+      addMedia('files', actor, { name: 'Insurance.pdf', mime: PDF_TYPE, bytes, ...facts }),
+    photo: (actor, job, facts) =>
+      addMedia(`${job.path}/photos`, actor, {
+        taken_at: Date.now(),
+        mime: PHOTO_TYPE,
+        bytes,
+        ...facts,
+      }),
+  };
+};
