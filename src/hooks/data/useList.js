@@ -18,7 +18,8 @@ const useRecords = (spec, answer) => {
 
 const useServerQuery = (spec, load, isWanted) => {
   const { copy } = useWorkspace();
-  const [isOnline, isFocused] = [useIsOnline(), useIsFocused()];
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const enabled = isWanted && isOnline && isFocused;
   return useQuery(
     { queryKey: queryKeyOf(spec), queryFn: () => load(spec), staleTime: FRESH_FOR, enabled },

@@ -39,6 +39,7 @@ export const useNames = () => {
 };
 
 export const usePlace = ({ client_id, site_id }) => {
-  const [client, site] = [useKnown('clients', client_id), useKnown('sites', site_id)];
+  const client = useKnown('clients', client_id);
+  const site = useKnown('sites', site_id);
   return { client, site, name: [client?.name, site?.name].filter(Boolean).join(' · ') || null };
 };

@@ -10,7 +10,8 @@ import { AuthLayout } from './AuthLayout.jsx';
 /** Asks for an address, has a message sent to it, and then draws `children(email)`. */
 export const MailStep = ({ title, intro, sendLabel, send, children }) => {
   const { t } = useTranslation('auth');
-  const [navigation, { params }] = [useNavigation(), useRoute()];
+  const navigation = useNavigation();
+  const { params } = useRoute();
   const [sentTo, setSentTo] = useState(null);
 
   const submit = async (values) => {

@@ -12,7 +12,8 @@ import { useFormat } from '#hooks/app/useFormat';
 
 const DeletionRow = () => {
   const { t } = useTranslation('account');
-  const [format, confirm] = [useFormat(), useConfirm()];
+  const format = useFormat();
+  const confirm = useConfirm();
   const { request, send } = useOwnDeletionRequest();
   const [run, isBusy] = useBusy();
   const isPending = request?.status === 'pending';

@@ -15,7 +15,9 @@ import { PrivacyAndSignOut } from './PrivacyAndSignOut.jsx';
 
 export const ProfileScreen = ({ navigation }) => {
   const { t } = useTranslation('account');
-  const [me, ask, attempt] = [useMe(), useSheet(), useAttempt()];
+  const me = useMe();
+  const ask = useSheet();
+  const attempt = useAttempt();
   const { update, setAvatar } = useProfileActions();
   const { collect } = useMediaIntake();
   const edit = () => navigation.navigate('ProfileForm');

@@ -23,7 +23,8 @@ export const SettingsScreen = () => {
   const { t, i18n } = useTranslation('account');
   const { lock, services } = useApp();
   const [{ theme, lockedFor }, setPreferences] = usePreferences();
-  const [user, attempt] = [useUser(), useAttempt()];
+  const user = useUser();
+  const attempt = useAttempt();
   const { update } = useProfileActions();
 
   return (

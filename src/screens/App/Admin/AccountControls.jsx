@@ -11,35 +11,34 @@ import { useAdminister } from '#hooks/admin/useAdmin';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
 
-const ActionRow = ({ action, ...row }) => {
+/** `prepare` asks the admin first, and resolves with the action's values or with nothing. */
+const ActionRow = ({ person, action, prepare = () => ({}), ...row }) => {
+  const administer = useAdminister();
   const [run, isBusy] = useBusy();
-  return (
-    <ListRow trailing={isBusy ? <Spinner /> : undefined} onPress={() => run(action)} {...row} />
-  );
+  const start = async () => {
+    const values = await prepare();
+    if (values) await run(() => administer(action, person.id, values));
+  };
+  return <ListRow trailing={isBusy ? <Spinner /> : undefined} onPress={start} {...row} />;
 };
 
 export const AccountControls = ({ person }) => {
   const { t } = useTranslation('admin');
-  const [navigation, ask, confirm, administer] = [
-    useNavigation(),
-    useSheet(),
-    useConfirm(),
-    useAdminister(),
-  ];
+  const navigation = useNavigation();
+  const ask = useSheet();
+  const confirm = useConfirm();
 
-  const changeRole = async () => {
+  const pickRole = async () => {
     const options = ROLES.map((role) => ({
       value: role,
       label: t(`role.${role}`),
       detail: t(`roleMeans.${role}`),
     }));
     const picked = await ask(PickerSheet, { title: t('changeRole'), options, value: person.role });
-    if (picked && picked.value !== person.role)
-      await administer('setRole', person.id, { role: picked.value });
+    return picked && picked.value !== person.role && { role: picked.value };
   };
-  const deactivate = async () =>
-    (await confirm('admin:deactivate', { name: person.full_name, danger: true })) &&
-    administer('deactivate', person.id);
+  const makeSure = async () =>
+    (await confirm('admin:deactivate', { name: person.full_name, danger: true })) && {};
 
   return (
     <>
@@ -52,27 +51,32 @@ export const AccountControls = ({ person }) => {
           title={t('editDetails')}
           onPress={() => navigation.navigate('StaffForm', { id: person.id })}
         />
-        <ActionRow icon="admin" title={t('changeRole')} action={changeRole} />
+        <ActionRow
+          icon="admin"
+          title={t('changeRole')}
+          person={person}
+          action="setRole"
+          prepare={pickRole}
+        />
         {person.active && (
-          <ActionRow
-            icon="mail"
-            title={t('sendAgain')}
-            action={() => administer('sendInvite', person.id)}
-          />
+          <ActionRow icon="mail" title={t('sendAgain')} person={person} action="sendInvite" />
         )}
         {person.active ? (
           <ActionRow
             icon="deactivate"
             color="danger"
             title={t('deactivate.yes')}
-            action={deactivate}
+            person={person}
+            action="deactivate"
+            prepare={makeSure}
           />
         ) : (
           <ActionRow
             icon="undo"
             color="primary"
             title={t('reactivate')}
-            action={() => administer('reactivate', person.id)}
+            person={person}
+            action="reactivate"
           />
         )}
       </RowGroup>

@@ -26,7 +26,8 @@ const People = () => {
 
 const LogEntry = ({ record: { action, actor_id, user_id, role, created_at } }) => {
   const { t } = useTranslation('admin');
-  const [nameOf, format] = [useNames(), useFormat()];
+  const nameOf = useNames();
+  const format = useFormat();
   const facts = {
     actor: nameOf(actor_id),
     person: nameOf(user_id),

@@ -14,13 +14,11 @@ import { PersonRow } from '#screens/App/Shared/PersonRow';
 
 export const DeletionRequestCard = ({ record: { user_id, requested_at } }) => {
   const { t } = useTranslation('admin');
-  const [format, nameOf, ask, confirm, administer] = [
-    useFormat(),
-    useNames(),
-    useSheet(),
-    useConfirm(),
-    useAdminister(),
-  ];
+  const format = useFormat();
+  const nameOf = useNames();
+  const ask = useSheet();
+  const confirm = useConfirm();
+  const administer = useAdminister();
   const [run, isBusy] = useBusy();
 
   const complete = async () => {

@@ -43,7 +43,8 @@ const searchTextOf = ({ name, contact_name, contacts, sites }) =>
 export const ClientsScreen = ({ navigation }) => {
   const { t } = useTranslation('directory');
   const { filters, setFilter, searchBox, onClearFilters } = useFilters({ archived: false });
-  const [clients, sites] = [useClients(), useSites().records];
+  const clients = useClients();
+  const sites = useSites().records;
   const create = isDeskStaff(useUser()) && (() => navigation.navigate('ClientForm'));
 
   const records = useMemo(() => {

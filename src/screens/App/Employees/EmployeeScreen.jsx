@@ -36,7 +36,8 @@ const OpenWork = ({ person }) => {
 
 const Employee = ({ person }) => {
   const { t } = useTranslation('directory');
-  const [user, nameOf] = [useUser(), useNames()];
+  const user = useUser();
+  const nameOf = useNames();
   const state = person.active ? 'active' : 'inactive';
   return (
     <Screen title={t('employee')}>

@@ -10,7 +10,8 @@ import { FileIcon, FilePills } from './FileMarks.jsx';
 
 const File = ({ record: file }) => {
   const { t } = useTranslation('files');
-  const [navigation, format] = [useNavigation(), useFormat()];
+  const navigation = useNavigation();
+  const format = useFormat();
   const facts = [t(`category.${file.category}`), format.size(file.size_bytes), usePlace(file).name];
   return (
     <Card padded onPress={() => navigation.navigate('File', { id: file.id })}>

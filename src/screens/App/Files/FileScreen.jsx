@@ -56,12 +56,10 @@ const OpenAndShare = ({ file, bytes }) => {
 
 const File = ({ file }) => {
   const { t } = useTranslation('files');
-  const [navigation, format, confirm, attempt] = [
-    useNavigation(),
-    useFormat(),
-    useConfirm(),
-    useAttempt(),
-  ];
+  const navigation = useNavigation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
   const { remove } = useFileActions();
   const bytes = useFileBytes(file);
   const canManage = canManageFile(useUser(), file);

@@ -18,7 +18,9 @@ import { FolderCard } from './FolderCard.jsx';
 
 const OtherPlaces = ({ category }) => {
   const { t } = useTranslation('files');
-  const [navigation, user, kept] = [useNavigation(), useUser(), useKeptFiles()];
+  const navigation = useNavigation();
+  const user = useUser();
+  const kept = useKeptFiles();
   return (
     <RowGroup>
       {kept.count > 0 && (

@@ -46,7 +46,8 @@ const CountRow = ({ icon, title, state, screen, filters, count }) => {
 
 const OwnRow = ({ icon, title, screen, lists }) => {
   const { t } = useTranslation();
-  const [navigation, user] = [useNavigation(), useUser()];
+  const navigation = useNavigation();
+  const user = useUser();
   return (
     <TileRow icon={icon} title={title}>
       {['overdue', 'today', undefined].map((due, index) => (

@@ -20,7 +20,9 @@ import { StartButton } from '#screens/App/WorkOrders/OrderActions';
 
 const JobCard = ({ order }) => {
   const { t } = useTranslation('home');
-  const [navigation, format, place] = [useNavigation(), useFormat(), usePlace(order)];
+  const navigation = useNavigation();
+  const format = useFormat();
+  const place = usePlace(order);
   return (
     <Card stripe={order.status} testID="next-job">
       <Stack padded gap="md">

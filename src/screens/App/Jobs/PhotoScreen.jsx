@@ -35,8 +35,12 @@ const Picture = ({ photo, onSwipe }) => {
 
 const Gallery = ({ job, firstId, onRemoved }) => {
   const { t } = useTranslation('thread');
-  const [user, format, nameOf] = [useUser(), useFormat(), useNames()];
-  const [ask, confirm, attempt] = [useSheet(), useConfirm(), useAttempt()];
+  const user = useUser();
+  const format = useFormat();
+  const nameOf = useNames();
+  const ask = useSheet();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
   const actions = usePhotoActions();
   const { records, isLoading } = usePhotos(job);
   const [id, setId] = useState(firstId);

@@ -18,7 +18,8 @@ export const TYPE_ICONS = {
 
 export const NotificationCard = ({ record }) => {
   const { t } = useTranslation('notifications');
-  const [format, open] = [useFormat(), useOpenNotification()];
+  const format = useFormat();
+  const open = useOpenNotification();
   const isNew = isUnread(record, useMe());
   return (
     <Card padded stripe={isNew && 'open'} onPress={() => open(record)}>

@@ -24,7 +24,8 @@ const USUAL_QUIET_HOURS = { from: '08:00', to: '15:00' };
 
 const QuietTime = ({ edge, value, onChange }) => {
   const { t } = useTranslation('notifications');
-  const [ask, format] = [useSheet(), useFormat()];
+  const ask = useSheet();
+  const format = useFormat();
   const [hours, minutes] = value.split(':').map(Number);
   const label = t(`quiet.${edge}`);
   const pick = async () => {

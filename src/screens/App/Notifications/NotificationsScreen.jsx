@@ -14,12 +14,10 @@ import { NotificationCard } from './NotificationCard.jsx';
 
 export const NotificationsScreen = ({ navigation }) => {
   const { t } = useTranslation('notifications');
-  const [list, unread, format, attempt] = [
-    useNotifications(),
-    useUnreadCount(),
-    useFormat(),
-    useAttempt(),
-  ];
+  const list = useNotifications();
+  const unread = useUnreadCount();
+  const format = useFormat();
+  const attempt = useAttempt();
   const { markAllRead } = useNotificationActions();
   const dayOf = useCallback(({ created_at }) => format.day(created_at), [format]);
   const settings = { label: t('settings'), onPress: () => navigation.navigate('Settings') };

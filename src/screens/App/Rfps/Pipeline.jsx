@@ -42,7 +42,8 @@ const Stage = ({ stage, isChosen, onPress }) => {
 
 export const Pipeline = ({ chosen, onChoose }) => {
   const { t } = useTranslation('rfps');
-  const [won, lost] = [useStageTotals('won')?.count, useStageTotals('lost')?.count];
+  const won = useStageTotals('won')?.count;
+  const lost = useStageTotals('lost')?.count;
   const rate = winRateOf({ won, lost });
   return (
     <Stack gap="sm">

@@ -28,7 +28,8 @@ import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 
 const BidCard = ({ record: bid }) => {
   const { t } = useTranslation('rfps');
-  const [navigation, format] = [useNavigation(), useFormat()];
+  const navigation = useNavigation();
+  const format = useFormat();
   return (
     <Card
       padded
@@ -86,7 +87,8 @@ const StageControl = ({ rfp, bids }) => {
 
 const Rfp = ({ rfp }) => {
   const { t } = useTranslation('rfps');
-  const [navigation, format] = [useNavigation(), useFormat()];
+  const navigation = useNavigation();
+  const format = useFormat();
   const { client } = usePlace(rfp);
   const bids = useBids(rfp);
   const footer = (

@@ -17,7 +17,8 @@ import { styles } from './TaskCard.styles.js';
 const Task = ({ record: task }) => {
   const { t } = useTranslation('tasks');
   const { s, theme } = useStyles(styles);
-  const [navigation, attempt] = [useNavigation(), useAttempt()];
+  const navigation = useNavigation();
+  const attempt = useAttempt();
   const { finish } = useTaskActions();
   // A pointer that swipes the row also presses it when it lifts.
   const isSwiping = useRef(false);

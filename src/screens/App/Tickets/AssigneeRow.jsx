@@ -13,7 +13,8 @@ import { PersonRow } from '#screens/App/Shared/PersonRow';
 
 const AssignButton = ({ ticket }) => {
   const { t } = useTranslation('tickets');
-  const [ask, attempt] = [useSheet(), useAttempt()];
+  const ask = useSheet();
+  const attempt = useAttempt();
   const { assign } = useTicketActions();
   const options = [
     { value: null, label: t('unassigned'), leading: <Avatar /> },

@@ -21,7 +21,8 @@ const ICONS = {
 /** The status control: the usual next step as a button, and the others behind it. */
 export const TicketActions = ({ ticket, moves }) => {
   const { t } = useTranslation('tickets');
-  const [ask, confirm] = [useSheet(), useConfirm()];
+  const ask = useSheet();
+  const confirm = useConfirm();
   const { move } = useTicketActions();
   const [run] = useBusy();
   const [next, ...others] = moves.map((value) => ({

@@ -24,7 +24,9 @@ import { TicketActions } from './TicketActions.jsx';
 
 const Ticket = ({ ticket }) => {
   const { t } = useTranslation('tickets');
-  const [navigation, user, format] = [useNavigation(), useUser(), useFormat()];
+  const navigation = useNavigation();
+  const user = useUser();
+  const format = useFormat();
   const photos = usePhotos(ticket);
   const moves = ticketMovesFor(user, ticket);
   const edit = {

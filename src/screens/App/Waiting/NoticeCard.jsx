@@ -52,7 +52,9 @@ const LostOperation = ({ operation, onShare }) => {
 /** Says what was not saved and why, shows the input that was kept, and offers ways to use it. */
 export const NoticeCard = ({ notice, isOnRecord }) => {
   const { t } = useTranslation('sync');
-  const [navigation, nameOf, confirm] = [useNavigation(), useNames(), useConfirm()];
+  const navigation = useNavigation();
+  const nameOf = useNames();
+  const confirm = useConfirm();
   const { isVisible, sendAgain, sendAsComment, share, dismiss } = useNoticeActions(notice);
   const [run] = useBusy();
   const [first] = notice.operations;

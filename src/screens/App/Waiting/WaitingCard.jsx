@@ -16,7 +16,9 @@ const PILL_STATES = { waiting: 'pending', sending: 'open', failed: 'failed' };
 
 export const WaitingCard = ({ record: { operation, state, progress, reason } }) => {
   const { t } = useTranslation('sync');
-  const [format, confirm, attempt] = [useFormat(), useConfirm(), useAttempt()];
+  const format = useFormat();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
   const actions = useOutboxActions();
   const words = operation.values.body ?? operation.values.resolution_note;
   const trouble = state === 'failed' ? t('keepsFailing') : reason && t(`errors:${reason}`);

@@ -17,7 +17,9 @@ import { WaitingCard } from './WaitingCard.jsx';
 
 export const WaitingScreen = () => {
   const { t } = useTranslation('sync');
-  const [format, confirm, attempt] = [useFormat(), useConfirm(), useAttempt()];
+  const format = useFormat();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
   const { isOnline, waiting, troubled } = useSendingSummary();
   const { list: notices, unreadable } = useNotices();
   const { sendNow, dismissUnreadable } = useOutboxActions();

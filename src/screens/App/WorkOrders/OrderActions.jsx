@@ -38,7 +38,8 @@ export const StartButton = ({ order, ...button }) => {
 const CompleteButton = ({ order, photos }) => {
   const { t } = useTranslation('workOrders');
   const { complete } = useOrderActions();
-  const [openTab, confirm] = [useOpenTab(order), useConfirm()];
+  const openTab = useOpenTab(order);
+  const confirm = useConfirm();
   const [run] = useBusy();
   const { done, total } = checklistProgressOf(order);
 

@@ -14,7 +14,9 @@ import { useOrderActions } from '#hooks/workOrders/useWorkOrders';
 
 export const OrderChecklist = ({ order, canTick }) => {
   const { t } = useTranslation('workOrders');
-  const [format, nameOf, attempt] = [useFormat(), useNames(), useAttempt()];
+  const format = useFormat();
+  const nameOf = useNames();
+  const attempt = useAttempt();
   const actions = useOrderActions();
   const { done, total } = checklistProgressOf(order);
   if (total === 0)

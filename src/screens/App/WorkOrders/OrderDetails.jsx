@@ -16,7 +16,10 @@ import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 
 export const OrderDetails = ({ order }) => {
   const { t } = useTranslation('workOrders');
-  const [user, format, confirm, attempt] = [useUser(), useFormat(), useConfirm(), useAttempt()];
+  const user = useUser();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const attempt = useAttempt();
   const { directions } = useOtherApps();
   const actions = useOrderActions();
   const { started_at, completed_at, start_lat: lat, start_lng: lng } = order;

@@ -7,6 +7,7 @@ import { checklistProgressOf } from '#domain/checklist';
 import { PHOTO_PHASES } from '#domain/kinds/photos';
 import { canEditOrder, canWorkOrder } from '#domain/kinds/workOrders';
 import { useUser } from '#hooks/account/useAccount';
+import { usePlace } from '#hooks/directory/useDirectory';
 import { usePhotos } from '#hooks/thread/useThread';
 import { Activity } from '#screens/App/Jobs/Activity';
 import { Comments } from '#screens/App/Jobs/Comments';
@@ -22,7 +23,8 @@ const Tabs = createMaterialTopTabNavigator();
 
 const Order = ({ order }) => {
   const { t } = useTranslation('workOrders');
-  const [navigation, user] = [useNavigation(), useUser()];
+  const navigation = useNavigation();
+  const user = useUser();
   const photos = usePhotos(order);
   const canWork = canWorkOrder(user, order);
   const { done, total } = checklistProgressOf(order);
@@ -72,7 +74,7 @@ const Order = ({ order }) => {
   return (
     <Screen
       title={order.number ? t('numbered', { number: order.number }) : t('one')}
-      subtitle={order.title}
+      subtitle={usePlace(order).name}
       hasBanner={false}
       actions={[canEditOrder(user, order) && edit]}
       footer={canWork && <OrderActions order={order} photos={photos.records} />}

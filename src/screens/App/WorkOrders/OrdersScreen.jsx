@@ -17,7 +17,9 @@ import { OrderCard } from './OrderCard.jsx';
 
 const Filters = ({ filters: { due, day, client, assignee, status }, setFilter }) => {
   const { t } = useTranslation('workOrders');
-  const [user, format, nameOf] = [useUser(), useFormat(), useNames()];
+  const user = useUser();
+  const format = useFormat();
+  const nameOf = useNames();
   const given = {
     due: due && t(`due.${due}`),
     day: day && format.calendarDate(day),
@@ -45,7 +47,8 @@ const Filters = ({ filters: { due, day, client, assignee, status }, setFilter })
 
 export const OrdersScreen = ({ navigation }) => {
   const { t } = useTranslation('workOrders');
-  const [user, format] = [useUser(), useFormat()];
+  const user = useUser();
+  const format = useFormat();
   const { filters, setFilter, onClearFilters } = useFilters({
     status: 'unfinished',
     assignee: isField(user) ? user.id : undefined,

@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import { judgeChange } from '../../domain/changes.js';
+import { idOf, rootOf } from '../../domain/paths.js';
+import { canRead } from '../../domain/records.js';
+import { mapValues } from '../../domain/values.js';
+import { bindActions } from '../../src/repositories/actions.js';
+import { commentOperations } from '../../src/repositories/comments.js';
+import { photoOperations } from '../../src/repositories/photos.js';
+import { taskOperations } from '../../src/repositories/tasks.js';
+import { ticketOperations } from '../../src/repositories/tickets.js';
+import { orderOperations } from '../../src/repositories/workOrders.js';
+import { openCopy } from '../../src/sync/copy/copy.js';
+import { openOutbox } from '../../src/sync/outbox/outbox.js';
+import { overlay } from '../../src/sync/outbox/overlay.js';
+import { createSender } from '../../src/sync/outbox/sender.js';
+import { createManualClock, createMemoryDisk, createMemoryStorage, failure } from './fakes.js';
+import { cleaner } from './records.js';
+
+const REPOSITORIES = {
+  tickets: ticketOperations,
+  orders: orderOperations,
+  comments: commentOperations,
+  photos: photoOperations,
+  tasks: taskOperations,
+};
+
+/** The real copy, sender and outbox of one user, on whatever `services` a test hands in. */
+export const openSync = async (user, services) => {
+  const parts = { user, userId: user.id, newId: randomUUID, ...services };
+  const copy = await openCopy(parts);
+  const outbox = await openOutbox({ ...parts, copy, send: createSender(parts) });
+  return {
+    copy,
+    outbox,
+    ...mapValues(REPOSITORIES, (builders) =>
+      bindActions(builders, { ...parts, add: (drafts) => outbox.add(drafts) }),
+    ),
+    view: (path) => overlay(copy.find(path), outbox.ledger.at(path), user),
+    close: () => Promise.all([outbox.close(), copy.close()]),
+  };
+};
+
+export const photoOn = (disk, facts) => {
+  const media = `outbox/${randomUUID()}/photo.jpg`;
+  disk.files.set(`documents/${media}`, Buffer.from('photo'));
+  return { media, mime: 'image/jpeg', size_bytes: 5, taken_at: 1, ...facts };
+};
+
+// A server in memory, for the outbox's timing. The real one is met in test/server.
+const createScriptedServer = () => {
+  const server = {
+    records: new Map([[cleaner.path, cleaner]]),
+    arrivals: [],
+    bytes: new Set(),
+    userId: cleaner.id,
+    obstacle: () => {},
+  };
+  const write = (path, values) => {
+    const before = server.records.get(path);
+    server.records.set(path, {
+      ...before,
+      ...values,
+      id: idOf(path),
+      path,
+      updated_at: (before?.updated_at ?? 0) + 1,
+    });
+  };
+  const request =
+    (name, handle) =>
+    async (path, ...inputs) => {
+      await server.obstacle(name, path);
+      if (name !== 'read') server.arrivals.push(`${name} ${path}`);
+      return handle(path, ...inputs);
+    };
+  const change = request('change', (path, operation) => {
+    const context = {
+      record: server.records.get(path),
+      parent: server.records.get(rootOf(path)),
+      actor: cleaner,
+      at: operation.tapped_at,
+    };
+    const { patch, ...verdict } = judgeChange(operation, context);
+    if (patch) write(path, patch);
+    return {
+      ...verdict,
+      record: canRead(cleaner, context.parent) ? server.records.get(path) : null,
+    };
+  });
+
+  return Object.assign(server, {
+    write,
+    mediaStore: { upload: (uri, key) => request('upload', () => server.bytes.add(key))(key) },
+    backend: {
+      auth: {
+        ready: async () => {},
+        userId: () => server.userId,
+        refresh: request('refresh', () => {}),
+      },
+      call: (name, operation) => change(operation.path, operation),
+      writer: {
+        read: request('read', (path) => server.records.get(path) ?? null),
+        update: request('update', write),
+        set: request('set', (path, values) => {
+          if (server.records.has(path)) throw failure('permission-denied');
+          write(path, values);
+        }),
+      },
+    },
+  });
+};
+
+/** A cleaner's phone that holds `records`, with a scripted server and a clock moved by hand. */
+export const createRig = async (...records) => {
+  const server = createScriptedServer();
+  const rig = {
+    server,
+    storage: createMemoryStorage(),
+    disk: createMemoryDisk(),
+    clock: createManualClock(),
+    reports: [],
+  };
+  rig.restart = async () => {
+    await rig.close?.();
+    const { storage, disk, clock } = rig;
+    const { backend, mediaStore } = server;
+    return Object.assign(
+      rig,
+      await openSync(cleaner, {
+        storage,
+        disk,
+        clock,
+        backend,
+        mediaStore,
+        report: (error) => rig.reports.push(error),
+      }),
+    );
+  };
+  rig.failWhen = (code, applies = () => true) => {
+    server.obstacle = (name, path) => {
+      if (applies(name, path)) throw failure(code);
+    };
+  };
+  rig.reconnect = () => {
+    server.obstacle = () => {};
+    rig.outbox.wake();
+    return rig.clock.pass();
+  };
+
+  await rig.restart();
+  for (const record of records) {
+    server.records.set(record.path, record);
+    await rig.copy.confirm(record);
+  }
+  return rig;
+};

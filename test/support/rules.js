@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+  setLogLevel,
+  updateDoc,
+} from 'firebase/firestore';
+import { toStored } from '../../domain/stored.js';
+import { addresses } from './addresses.js';
+import { openCompany } from './company.js';
+
+const isAllowed = (request) =>
+  request.then(
+    () => true,
+    (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
+  );
+
+/** A project with the rules and no triggers. `as(uid)` gives requests that answer true or false. */
+export const openRules = async (projectId) => {
+  setLogLevel('silent');
+  const firestore = {
+    host: addresses.host,
+    port: addresses.ports.firestore,
+    rules: readFileSync('firestore.rules', 'utf8'),
+  };
+  const environment = await initializeTestEnvironment({ projectId, firestore });
+  const company = openCompany(projectId);
+  await company.reset();
+  const databases = new Map();
+
+  const as = (uid) => {
+    if (!databases.has(uid)) {
+      databases.set(
+        uid,
+        (uid === 'signed-out'
+          ? environment.unauthenticatedContext()
+          : environment.authenticatedContext(uid)
+        ).firestore(),
+      );
+    }
+    const db = databases.get(uid);
+    const set = (path, fields, raw) =>
+      isAllowed(
+        setDoc(doc(db, path), { updated_at: serverTimestamp(), ...toStored(fields), ...raw }),
+      );
+    return {
+      set,
+      get: (path) => isAllowed(getDoc(doc(db, path))),
+      list: (path) => isAllowed(getDocs(collection(db, path))),
+      create: (path, fields) =>
+        set(
+          path,
+          { tapped_at: 1, ...fields },
+          !fields.created_at && { created_at: serverTimestamp() },
+        ),
+      update: (path, fields) =>
+        isAllowed(updateDoc(doc(db, path), { updated_at: serverTimestamp(), ...toStored(fields) })),
+      remove: (path) => isAllowed(deleteDoc(doc(db, path))),
+    };
+  };
+  return { company, as };
+};
+
+/** The least that makes a valid record in each collection. */
+export const LEAST_INPUT = {
+  tickets: { title: 'Leak' },
+  workOrders: { title: 'Clean', client_id: 'c', scheduled_start: 1e12 },
+  comments: { body: 'Hello' },
+  photos: { taken_at: 1, mime: 'image/jpeg', size_bytes: 5 },
+  tasks: { title: 'Buy mops' },
+  clients: { name: 'Harbor' },
+  sites: { client_id: 'c', name: 'Tower', address: '1 Main St' },
+  rfps: { title: 'Library', prospect_name: 'Westbrook', due_at: 1e12, owner_id: 'office' },
+  bids: { amount: 100 },
+  files: { name: 'a.pdf', mime: 'application/pdf', size_bytes: 5 },
+};

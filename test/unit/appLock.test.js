@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { HOUR, MINUTE, SECOND } from '../../domain/durations.js';
+import { createAppLock } from '../../src/session/appLock.js';
+import { createSignal, createStore } from '../../src/sync/store.js';
+import { createManualClock } from '../support/fakes.js';
+import { cleaner } from '../support/records.js';
+
+const setUp = () => {
+  const [clock, appState, session] = [createManualClock(), createSignal(), createStore({})];
+  const prompts = [];
+  const leaveFor = async (span) => {
+    appState.emit(false);
+    await clock.pass(span);
+    appState.emit(true);
+  };
+  // Android reports the background for the prompt itself.
+  const biometrics = {
+    confirm: async (message) =>
+      prompts.push(message) && (await leaveFor(30 * SECOND), message === 'owner'),
+  };
+  const services = { biometrics, clock, lifecycle: { onChange: appState.subscribe } };
+  const lock = createAppLock({
+    session,
+    preferences: createStore({ lockedFor: [cleaner.id] }),
+    services,
+  });
+  return { lock, session, prompts, leaveFor, isLocked: () => lock.get().isLocked };
+};
+
+test('the lock covers a start, and one prompt at a time opens it for its owner only', async () => {
+  const { lock, session, prompts, isLocked } = setUp();
+  session.set({ workspace: { user: cleaner } });
+  await lock.unlock('stranger');
+  assert.ok(isLocked());
+  await Promise.all([lock.unlock('owner'), lock.unlock('owner')]);
+  assert.deepEqual([isLocked(), prompts], [false, ['stranger', 'owner']]);
+});
+
+test('it closes after a spell in the background, but not behind the camera', async () => {
+  const { lock, session, leaveFor, isLocked } = setUp();
+  session.set({ workspace: null });
+  session.set({ workspace: { user: cleaner } });
+  await leaveFor(2 * SECOND);
+  await lock.duringErrand(() => leaveFor(MINUTE));
+  assert.ok(!isLocked());
+  await leaveFor(MINUTE);
+  assert.ok(isLocked());
+
+  await lock.unlock('owner');
+  await lock.duringErrand(() => leaveFor(HOUR));
+  assert.ok(isLocked());
+});
