@@ -205,8 +205,9 @@ service cloud.firestore {
         || (isStaff() && (request.auth.uid in order.assignee_ids || isMe(order.created_by)));
     }
     function sees(jobs, id) {
-      return (jobs == 'tickets' && seesTicket(stored(jobs, id)))
-        || (jobs == 'workOrders' && seesOrder(stored(jobs, id)));
+      return stored(jobs, id) != null
+        && ((jobs == 'tickets' && seesTicket(stored(jobs, id)))
+          || (jobs == 'workOrders' && seesOrder(stored(jobs, id))));
     }
     // What was done offline still lands after its author was taken off the job.
     function wasAssigned(jobs, id) {

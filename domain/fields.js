@@ -11,8 +11,8 @@ export const NOTE_LENGTH = 2000;
 export const LONG_TEXT_LENGTH = 4000;
 
 const YEAR_2100 = Date.UTC(2100, 0, 1);
-const blankToNull = (value) => (value === '' ? null : value);
-const optionalString = () => string().trim().transform(blankToNull).nullable().default(null);
+const textOrNull = (value) => (typeof value === 'string' && value.trim() ? value : null);
+const optionalString = () => string().transform(textOrNull).trim().min(1).nullable().default(null);
 
 export const text = (max) => optionalString().max(max, { key: 'tooLong', max });
 export const requiredText = (max) => text(max).required(REQUIRED);

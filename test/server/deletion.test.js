@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { administer } from '../../functions/src/accounts/administer.js';
+import { backendOf } from '../support/calls.js';
+import { eventually, openCompany } from '../support/company.js';
+
+const company = openCompany();
+await company.reset();
+
+const everythingUnder = async (parent) => {
+  const refs = (
+    await Promise.all(
+      (await parent.listCollections()).map((collection) => collection.listDocuments()),
+    )
+  ).flat();
+  return Promise.all(
+    refs.map(async (ref) => [ref.path, (await ref.get()).data(), await everythingUnder(ref)]),
+  );
+};
+const everything = async () =>
+  JSON.stringify([
+    await everythingUnder(company.db),
+    (await company.auth.listUsers()).users,
+    await company.mediaKeys(),
+  ]);
+
+test('a deletion that failed halfway is run again, and leaves no trace of the person', async () => {
+  const admin = await company.person('admin');
+  const api = await backendOf(admin);
+  const details = {
+    full_name: 'Zelda Quintanilla',
+    email: 'zq.leaver@test.example',
+    phone: '312-555-0199',
+    role: 'field',
+  };
+  const { user_id } = await api.call('administer', { action: 'invite', values: details });
+  const person = await company.read(`profiles/${user_id}`);
+
+  const avatar = await company.photo(person, person);
+  await company.update(person, { avatar_path: avatar.path });
+  const ticket = await company.ticket(admin, { assignee_id: user_id });
+  const comment = await company.comment(person, ticket);
+  const order = await company.order(admin, {
+    assignee_ids: [user_id],
+    start_lat: 41.878113,
+    start_lng: -87.629799,
+    located_by: user_id,
+  });
+  const photo = await company.photo(person, order);
+  await company.task(person, { title: 'Private errand', due_at: Date.now() });
+  await company.set(`deviceTokens/${user_id}_a`, { user_id, token: 'their-push-token' });
+  await company.set(`deletionRequests/${user_id}`, { user_id, status: 'pending' });
+  await eventually(async () =>
+    assert.equal((await company.db.collectionGroup('deliveries').get()).size, 3),
+  );
+
+  const traces = [
+    'Zelda',
+    'Quintanilla',
+    details.email,
+    details.phone,
+    avatar.id,
+    '41.878113',
+    'Private errand',
+    'their-push-token',
+  ];
+  const tracesLeft = async () => {
+    const dump = await everything();
+    return traces.filter((trace) => dump.includes(trace));
+  };
+  assert.deepEqual(await tracesLeft(), traces);
+
+  const request = { action: 'completeDeletion', user_id };
+  await assert.rejects(
+    administer(
+      { ...company, mediaRemover: () => Promise.reject(new Error('Store down.')) },
+      request,
+      admin,
+    ),
+    /Store down/,
+  );
+  assert.equal((await company.read(`deletionRequests/${user_id}`)).status, 'pending');
+  await api.call('administer', request);
+
+  assert.deepEqual(await tracesLeft(), []);
+  assert.deepEqual(await company.all('notifications'), []);
+  assert.equal((await company.read(`deletionRequests/${user_id}`)).status, 'completed');
+  assert.equal((await company.read(comment.path)).body, comment.body);
+  assert.deepEqual(await company.mediaKeys(), [photo.path]);
+});

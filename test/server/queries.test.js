@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { created } from '../../functions/src/shared/store.js';
+import { adminLog } from '../../src/repositories/administration.js';
+import { ticketList } from '../../src/repositories/tickets.js';
+import { staffOf } from '../support/calls.js';
+import { eventually, openCompany } from '../support/company.js';
+import { specsFor } from '../support/queryShapes.js';
+
+const company = openCompany();
+await company.reset();
+const staff = await staffOf(company);
+await company.ticket(staff.field, { id: 'own', title: 'Baño: leaking tap' });
+await company.ticket(staff.office, { id: 'hidden', title: 'Another tap' });
+
+for (const user of Object.values(staff)) {
+  test(`the rules allow every query that the app makes for the ${user.role} role`, async () => {
+    for (const spec of specsFor(user)) {
+      await assert.doesNotReject(
+        spec.sum ? user.api.reader.totals(spec) : user.api.reader.page(spec, { limit: 30 }),
+        JSON.stringify(spec),
+      );
+    }
+  });
+}
+
+test('the server finds a title by a word’s start, and field staff find only their own', async () => {
+  const found = async (user, search) =>
+    (await user.api.reader.page(ticketList(user, { search }))).map(({ id }) => id).sort();
+  await eventually(async () =>
+    assert.deepEqual(await found(staff.office, 'TA'), ['hidden', 'own']),
+  );
+  assert.deepEqual(
+    [await found(staff.field, 'TA'), await found(staff.office, 'bano')],
+    [['own'], ['own']],
+  );
+});
+
+test('paging neither skips nor repeats records written in the same microsecond', async () => {
+  const batch = company.db.batch();
+  ['a', 'b', 'c', 'd', 'e'].forEach((id) =>
+    batch.set(company.db.doc(`adminLog/${id}`), created({})),
+  );
+  await batch.commit();
+  const first = await staff.admin.api.reader.page(adminLog, { limit: 2 });
+  const rest = await staff.admin.api.reader.page(adminLog, { after: first.at(-1), limit: 9 });
+  assert.deepEqual(
+    [...first, ...rest].map(({ id }) => id),
+    ['e', 'd', 'c', 'b', 'a'],
+  );
+});

@@ -1,0 +1,166 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { DAY } from '../../domain/durations.js';
+import { idOf } from '../../domain/paths.js';
+import { kindOf, newRecordFields } from '../../domain/records.js';
+import { pick } from '../../domain/values.js';
+import { LEAST_INPUT, openRules } from '../support/rules.js';
+
+const { company, as } = await openRules('demo-values');
+const admin = await company.person('admin', { id: 'admin' });
+await company.person('office', { id: 'office' });
+await company.ticket(admin, { id: 't' });
+await company.rfp(admin, { id: 'r' });
+
+const letters = (count) => 'x'.repeat(count);
+const text = (max) => ({
+  valid: ['x', letters(max), 'two\nlines'],
+  invalid: ['', ' ', '\u00a0', ' padded', letters(max + 1), 5],
+});
+const title = {
+  valid: [letters(120), '😀'.repeat(60)],
+  invalid: [null, '😀'.repeat(61), ...text(120).invalid],
+};
+const day = {
+  valid: [null, '2028-02-29'],
+  invalid: ['2027-02-29', '2027-13-01', '1/2/2027', 20270101],
+};
+const amount = { valid: [19.99, 0.07, 1, 1e9], invalid: [0, -1, 1.005, '5', 1e9 + 1, NaN] };
+const crewOf = (size) => Array.from({ length: size }, (_, index) => `p${index}`);
+
+// One table for both the schemas and the rules, which cannot share code.
+const CASES = {
+  tickets: {
+    title,
+    description: text(4000),
+    priority: { valid: ['urgent'], invalid: ['asap', null] },
+    client_id: { valid: [null, 'c-1'], invalid: ['a/b', ''] },
+    due_at: { valid: [null, 1e12], invalid: ['soon', 5e12] },
+  },
+  workOrders: {
+    title,
+    checklist: text(4000),
+    client_id: { valid: ['c'], invalid: [null] },
+    scheduled_end: {
+      valid: [null, 1e12, 1e12 + 31 * DAY],
+      invalid: [1e12 - 1, 1e12 + 31 * DAY + 1],
+    },
+    assignee_ids: {
+      valid: [[], crewOf(20)],
+      invalid: [crewOf(21), ['a', 'a'], ['a/b'], ['a b'], [5], 'a'],
+    },
+  },
+  'tickets/t/comments': { body: text(2000) },
+  'tickets/t/photos': {
+    caption: text(200),
+    mime: { valid: ['image/jpeg'], invalid: ['text/html'] },
+    phase: { valid: [null], invalid: ['during'] },
+  },
+  tasks: { title, notes: text(2000), priority: { valid: ['high'], invalid: ['urgent'] } },
+  clients: {
+    name: title,
+    email: {
+      valid: [null, "o'neil+x@a.example"],
+      invalid: ['A@a.example', 'a@b', 'a b@c.example'],
+    },
+    phone: {
+      valid: [null, '(312) 555-0100', '+52 55 1234 5678', '312.555.0100 Ext. 12'],
+      invalid: ['12345', 'call me', '*#06#'],
+    },
+  },
+  sites: { address: text(300), lat: { valid: [null], invalid: [41, 91] } },
+  rfps: {
+    est_value: amount,
+    issued_on: day,
+    prospect_name: { valid: ['x'], invalid: [null] },
+    stage: { valid: ['won'], invalid: ['open'] },
+  },
+  'rfps/r/bids': { amount, submitted_on: day, status: { valid: ['accepted'], invalid: ['won'] } },
+  files: {
+    name: { valid: ['../a b/ñ#?.pdf', letters(255)], invalid: ['', letters(256)] },
+    size_bytes: { valid: [1, 25 * 1024 * 1024], invalid: [0, 25 * 1024 * 1024 + 1, 1.5] },
+    mime: { valid: ['application/vnd.ms-excel'], invalid: ['pdf', 'a/b\r\nX: y'] },
+    category: { valid: ['contract'], invalid: ['other'] },
+    expires_on: day,
+  },
+};
+
+const draftIn = (collection) => {
+  const path = `${collection}/${randomUUID()}`;
+  return {
+    path,
+    kind: kindOf(path),
+    fields: newRecordFields(path, LEAST_INPUT[idOf(collection)], admin),
+  };
+};
+
+for (const [collection, byField] of Object.entries(CASES)) {
+  for (const [field, { valid, invalid }] of Object.entries(byField)) {
+    test(`schema and rules agree on ${collection}.${field}`, async () => {
+      for (const value of [...valid, ...invalid]) {
+        const { path, kind, fields } = draftIn(collection);
+        const values = { ...pick(fields, Object.keys(kind.schema.fields)), [field]: value };
+        const verdicts = [
+          kind.schema.isValidSync(values, { strict: true }),
+          await as('admin').create(path, {
+            ...fields,
+            ...values,
+            ...kind.initial?.(values, { path, actor: admin }),
+          }),
+        ];
+        assert.deepEqual(
+          verdicts,
+          Array(2).fill(valid.includes(value)),
+          JSON.stringify({ value, verdicts }),
+        );
+      }
+    });
+  }
+}
+
+const FORGERIES = {
+  tickets: [
+    { status: 'closed' },
+    { number: 1 },
+    { past_assignee_ids: ['x'] },
+    { search_words: ['x'] },
+  ],
+  workOrders: [
+    { status: 'completed' },
+    { due_at: 1 },
+    { started_at: 1 },
+    { ticks: [{ key: 'x' }] },
+  ],
+  'tickets/t/photos': [{ upload_state: 'uploaded' }, { storage_key: 'files/other' }],
+  tasks: [{ done: true }],
+  clients: [{ contacts: [{ name: '' }] }],
+  files: [
+    { upload_state: 'uploaded' },
+    { storage_key: 'files/other' },
+    { from_field: true },
+    { rfp_id: 'r' },
+    { bid_id: 'b' },
+    { superseded: true },
+  ],
+};
+
+for (const collection of Object.keys(CASES)) {
+  test(`a new record in ${collection} cannot forge what is not its creator’s to say`, async () => {
+    const owner = draftIn(collection).kind.owner;
+    for (const forged of [
+      { [owner]: 'office' },
+      { extra: 1 },
+      { updated_at: 1 },
+      { created_at: 1 },
+      ...(FORGERIES[collection] ?? []),
+    ]) {
+      const { path, fields } = draftIn(collection);
+      assert.equal(
+        await as('admin').create(path, { ...fields, ...forged }),
+        false,
+        JSON.stringify(forged),
+      );
+    }
+  });
+}
