@@ -51,7 +51,8 @@ const Tools = ({ onDone }) => {
 export const DevPanel = () => {
   const { s, theme } = useStyles(styles);
   const { session } = useApp();
-  const [ask, attempt] = [useSheet(), useAttempt()];
+  const ask = useSheet();
+  const attempt = useAttempt();
   if (useStore(switches).hidePanel) return null;
 
   const open = async () => {

@@ -5,9 +5,8 @@ import { addresses } from '../../test/support/addresses.js';
 
 const APP_URL = addresses.urlOf('app');
 
-// What the browser and Firestore themselves print when a request is refused or the link is cut.
-const NETWORK_NOISE =
-  /^Failed to load resource|Could not reach Cloud Firestore backend|blocked by CORS policy/;
+// What the browser itself prints when a request is refused or the link is cut.
+const NETWORK_NOISE = /^Failed to load resource/;
 
 const isServer = (url) => url.origin !== APP_URL && url.protocol === 'http:';
 const named = (name) => ({ name, exact: true });
@@ -82,6 +81,34 @@ export class Phone {
   openTab = (name) => this.press(this.control('tab', new RegExp(`^${name}`)));
   type = (label, words) => this.field(label).fill(words);
   back = () => this.tap('Back');
+  confirm = (name) => this.press(this.sheet().getByRole('button', named(name)));
+
+  async swipe(locator) {
+    const { x, y, width, height } = await locator.boundingBox();
+    await this.page.mouse.move(x + width * 0.25, y + height / 2);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + width * 0.9, y + height / 2, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
+  /** Scrolls a list to its very end, and counts the different rows that went by. */
+  async countRows() {
+    const list = this.all('list');
+    const seen = new Set();
+    for (let idle = 0; idle < 3;) {
+      const before = seen.size;
+      (await this.rows().allInnerTexts()).forEach((row) => seen.add(row));
+      const hasMoved = await list.evaluate((element) => {
+        const top = element.scrollTop;
+        element.scrollTop += element.clientHeight;
+        return element.scrollTop !== top;
+      });
+      const isLoading = (await list.getAttribute('aria-busy')) === 'true';
+      idle = hasMoved || isLoading || seen.size > before ? 0 : idle + 1;
+      await this.page.waitForTimeout(60);
+    }
+    return seen.size;
+  }
 
   async pick(label, option) {
     await this.tap(new RegExp(`^${label}`));
@@ -104,7 +131,9 @@ export class Phone {
 
   async pickTime(label, hour, half) {
     await this.tap(new RegExp(`^${label}`));
-    await this.sheet().getByRole('textbox').first().fill(String(hour));
+    const hours = this.sheet().getByRole('textbox').first();
+    await hours.focus();
+    await hours.fill(String(hour));
     const toggle = this.sheet().getByRole('button', named(half));
     if (await toggle.isEnabled()) await toggle.click();
     await this.tap('OK');
@@ -133,7 +162,7 @@ export class Phone {
   async signOut(confirmation = 'Sign out') {
     await this.openFromMore('Profile');
     await this.tap('Sign out');
-    await this.press(this.sheet().getByRole('button', named(confirmation)));
+    await this.confirm(confirmation);
     await expect(this.button('Sign in')).toBeVisible();
   }
 

@@ -26,7 +26,7 @@ export const createMediaIntake = ({ user, outbox }, { camera, disk, storage, clo
       const compressed = await camera.compress(uri).catch(() => void (unreadable += 1));
       if (!compressed) continue;
       const photo = await store(compressed, {
-        name: 'photo',
+        name: 'photo.jpg',
         mime: PHOTO_TYPE,
         taken_at: clock.now(),
       });

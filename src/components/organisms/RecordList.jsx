@@ -70,6 +70,7 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
     <FlatList
       testID="list"
       tabIndex={0}
+      aria-busy={Boolean(isLoading || more)}
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) =>
@@ -86,7 +87,9 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
       ListHeaderComponent={top || null}
       ListEmptyComponent={placeholder()}
       ListFooterComponent={
-        (records.length > 0 && (failure || (more && <Spinner size={24} />))) || footer || null
+        (records.length > 0 && (failure || ((more || isLoading) && <Spinner size={24} />))) ||
+        footer ||
+        null
       }
       onEndReached={more && !hasFailed ? loadMore : undefined}
       onRefresh={refresh}

@@ -1,7 +1,10 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
-import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import {
+  getFirestore as getLiteFirestore,
+  setLogLevel as setLiteLogLevel,
+} from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import { Problem } from '#domain/Problem';
 import { createAuth } from './auth.js';
@@ -13,6 +16,8 @@ import { createWriter } from './writer.js';
 const CALL_DEADLINE = 2 * REQUEST_DEADLINE;
 
 export const connectFirebase = ({ config, persistence, name }) => {
+  // Firestore logs an error for each request made with no signal, which is this app's daily life.
+  [setLogLevel, setLiteLogLevel].forEach((set) => set('silent'));
   const app = initializeApp(config, name);
   return {
     app,

@@ -11,12 +11,12 @@ import { useStyles } from '#themes/useStyles';
 import { styles } from './SendingBanner.styles.js';
 
 // On a good link a change is gone in a moment, and a banner would only make the screen jump.
-const useHasLasted = (condition) => {
+const useHasLasted = (condition, span) => {
   const [hasLasted, setLasted] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setLasted(condition), condition ? 4 * SECOND : 0);
+    const timer = setTimeout(() => setLasted(condition), condition ? span : 0);
     return () => clearTimeout(timer);
-  }, [condition]);
+  }, [condition, span]);
   return condition && hasLasted;
 };
 
@@ -31,7 +31,7 @@ export const SendingBanner = () => {
   const { s, theme } = useStyles(styles);
   const summary = useSendingSummary();
   const { isOnline, waiting, troubled } = summary;
-  const isSlow = useHasLasted(waiting > 0);
+  const isSlow = useHasLasted(waiting > 0, isOnline ? 4 * SECOND : 0);
   if (isOnline && !isSlow && troubled === 0) return null;
 
   const { tone, icon } = lookOf(summary);

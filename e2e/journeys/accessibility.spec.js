@@ -1,0 +1,39 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { seedDemoCompany } from '../../dev/demo/seed.js';
+import { expect, test } from '../support/fixtures.js';
+import { SCREENS, SIGNED_OUT_SCREENS, demoLogin, untilLoaded } from '../support/screens.js';
+
+// A translation key, a placeholder, an id or a missing value that has reached the screen.
+const RAW_TEXT =
+  /^[a-z]\w*[.:][a-z][\w.]*$|^[a-z]+[A-Z]\w*$|{{|undefined|NaN|\bnull\b|[\da-f]{8}-[\da-f]{4}/m;
+
+const faultsOn = async ({ page }) => {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+};
+
+test('no screen has a serious accessibility fault or raw text, in light or dark', async ({
+  company,
+  phoneOf,
+}) => {
+  test.slow();
+  await seedDemoCompany(company);
+  const tours = [[null, SIGNED_OUT_SCREENS], ...Object.entries(SCREENS)];
+
+  await Promise.all(
+    tours.map(async ([id, screens]) => {
+      const phone = await phoneOf(id && demoLogin(id));
+      for (const path of Object.values(screens)) {
+        await phone.launch(path);
+        await untilLoaded(phone);
+        expect.soft(await phone.page.locator('#root').innerText(), path).not.toMatch(RAW_TEXT);
+        for (const colorScheme of ['light', 'dark']) {
+          await phone.page.emulateMedia({ colorScheme });
+          expect.soft(await faultsOn(phone), `${path} in ${colorScheme}`).toEqual([]);
+        }
+      }
+    }),
+  );
+});

@@ -1,0 +1,184 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { writePdf } from '../../dev/demo/documents.js';
+import { expect, inDays, photoFile, test } from '../support/fixtures.js';
+
+const pdfFile = async (name) => ({
+  name,
+  mimeType: 'application/pdf',
+  buffer: await writePdf({ name: 'Insurance' }),
+});
+
+test('acceptance 10: a certificate that expires in 20 days has a badge and a reminder', async ({
+  company,
+  phoneOf,
+}) => {
+  const priya = await company.person('office');
+  const phone = await phoneOf(priya);
+  await phone.openFromMore('Files');
+  await phone.tap('Upload a file');
+  await phone.giveFiles('Choose file', {
+    name: 'empty.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(0),
+  });
+  await phone.sees(/That file is empty/);
+  await phone.giveFiles('Choose file', await pdfFile('Póliza #1 (50%).pdf'));
+  await phone.choose('Certificate');
+  await phone.pickDay('Expiry date', inDays(20));
+  await phone.tap('Save');
+  await phone.sees('Keep offline');
+
+  await phone.back();
+  await phone.sees('Needs attention');
+  await phone.sees('Expires in 20 days');
+  await expect(phone.row('Company')).toContainText('1 file');
+  await expect
+    .poll(() => company.notificationsOf(priya))
+    .toMatchObject([{ type: 'due_soon', title: 'File: Póliza #1 (50%).pdf' }]);
+});
+
+test('a certificate is found, previewed, kept offline and shared with no signal', async ({
+  company,
+  phoneOf,
+}) => {
+  const priya = await company.person('office');
+  const { buffer: bytes } = await pdfFile();
+  const file = await company.file(priya, {
+    name: 'Liability insurance.pdf',
+    category: 'certificate',
+    expires_on: inDays(-1),
+    bytes,
+  });
+  await company.file(priya, {
+    name: 'Insurance contract.pdf',
+    category: 'contract',
+    field_visible: false,
+  });
+  const phone = await phoneOf(await company.person('field'));
+  await phone.openFromMore('Files');
+  await phone.sees('Expired');
+  await expect(phone.row('Company')).toContainText('1 file');
+  await phone.type('Search by name', 'insur');
+  await expect(phone.rows()).toHaveText([/Liability insurance/]);
+  await phone.tapText(file.name);
+  await phone.toggle('Keep offline');
+  await phone.sees('On this phone');
+
+  await phone.loseSignal();
+  await phone.launch('/offline-files');
+  await phone.tapText(file.name);
+  await phone.tap('Preview');
+  await expect(phone.page.getByTitle(file.name)).toBeVisible();
+  const sharing = phone.page.waitForEvent('download');
+  await phone.tap('Share');
+  const shared = await sharing;
+  expect([shared.suggestedFilename(), await readFile(await shared.path())]).toEqual([
+    'Liability-insurance.pdf',
+    bytes,
+  ]);
+
+  await company.update(file, { field_visible: false });
+  await phone.regainSignal();
+  await phone.sees('This is no longer available');
+  await expect.poll(phone.filesOnDisk).toEqual([]);
+});
+
+test('renewing makes the old certificate history, and deleting removes the bytes', async ({
+  company,
+  phoneOf,
+}) => {
+  const priya = await company.person('office');
+  const old = await company.file(priya, { category: 'certificate', expires_on: inDays(10) });
+  const phone = await phoneOf(priya);
+  await phone.tap('Files expiring or expired: 1');
+  await phone.tapText(old.name);
+  await phone.tapText('Renew');
+  await phone.giveFiles('Take photo', await photoFile());
+  await phone.sees('photo.jpg');
+  await phone.tap('Save');
+  await phone.sees('This is required.');
+  await phone.pickDay('Expiry date', inDays(375));
+  await phone.tap('Save');
+  await phone.sees(/^Valid until/);
+  await phone.sees('Earlier versions');
+  await phone.sees('Newer version exists');
+
+  await phone.tap('Preview');
+  await expect(phone.page.getByRole('img', { name: old.name })).toBeVisible();
+  await phone.back();
+  await phone.tap('Delete file');
+  await phone.confirm('Delete file');
+  await expect.poll(company.mediaKeys).toEqual([old.path]);
+  await phone.sees('Expires in 10 days');
+});
+
+test('an upload survives a restart and can be cancelled, and one over 25 MB is refused', async ({
+  company,
+  phoneOf,
+}, testInfo) => {
+  const phone = await phoneOf(await company.person('office'));
+  const huge = testInfo.outputPath('huge.pdf');
+  await writeFile(huge, Buffer.alloc(25 * 1024 * 1024 + 1));
+  await phone.openFromMore('Files');
+  await phone.loseSignal();
+  await phone.tap('Upload file');
+  await phone.giveFiles('Choose file', huge);
+  await phone.sees('That file is 25.1 MB, and the limit is 25 MB.');
+  await phone.giveFiles('Choose file', await pdfFile('Terms.pdf'));
+  await phone.sees('Terms.pdf');
+  await phone.choose('Contract');
+  await phone.tap('Save');
+  await phone.sees('Supervisors, office and admins');
+
+  await phone.launch();
+  await phone.sees(/^Waiting to upload/);
+  await phone.tap('Cancel upload');
+  await phone.confirm('Cancel upload');
+  await phone.sees('Offline · 2 changes waiting');
+  await phone.regainSignal();
+  await expect.poll(phone.filesOnDisk).toEqual([]);
+  expect(await company.mediaKeys()).toEqual([]);
+});
+
+const officePhoneWithSecrets = async (company, phoneOf) => {
+  const priya = await company.person('office');
+  await company.file(priya, { name: 'Secret contract.pdf', field_visible: false });
+  await company.rfp(priya, { title: 'Secret RFP' });
+  const phone = await phoneOf(priya);
+  await phone.hasStored('Secret RFP');
+  await phone.openFromMore('Files');
+  await phone.tapText('Company');
+  await phone.tapText('Secret contract.pdf');
+  await phone.toggle('Keep offline');
+  await phone.sees('On this phone');
+  return { priya, phone };
+};
+
+test('after an office user signs out, nothing of theirs shows or stays for a cleaner', async ({
+  company,
+  phoneOf,
+}) => {
+  const { priya, phone } = await officePhoneWithSecrets(company, phoneOf);
+  await company.task(priya, { title: 'Secret task' });
+  await phone.hasStored('Secret task');
+  for (let steps = 0; steps < 3; steps += 1) await phone.back();
+  await phone.signOut();
+  await phone.signIn(await company.person('field'));
+  await phone.openTab('Tasks');
+  await phone.sees('No tasks yet');
+  await phone.openFromMore('Files');
+  await phone.sees('No files yet');
+  expect((await phone.stored()) + (await phone.page.content())).not.toContain('Secret');
+  expect(await phone.filesOnDisk()).toEqual([]);
+});
+
+test('a user demoted to field loses RFPs and contracts from the phone', async ({
+  company,
+  phoneOf,
+}) => {
+  const { priya, phone } = await officePhoneWithSecrets(company, phoneOf);
+  await company.update(priya, { role: 'field' });
+  await phone.sees('This is no longer available');
+  await expect.poll(phone.stored).not.toContain('Secret');
+  expect(await phone.filesOnDisk()).toEqual([]);
+});
