@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { serverTimestamp } from 'firebase/firestore';
 import { collectionOf, idOf } from '../../domain/paths.js';
 import { newRecordFields } from '../../domain/records.js';
-import { LEAST_INPUT, openRules } from '../support/rules.js';
+import { LEAST_INPUT } from '../support/records.js';
+import { openRules } from '../support/rules.js';
 
 const { company, as } = await openRules('demo-access');
 

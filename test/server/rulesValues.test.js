@@ -5,7 +5,8 @@ import { DAY } from '../../domain/durations.js';
 import { idOf } from '../../domain/paths.js';
 import { kindOf, newRecordFields } from '../../domain/records.js';
 import { pick } from '../../domain/values.js';
-import { LEAST_INPUT, openRules } from '../support/rules.js';
+import { LEAST_INPUT } from '../support/records.js';
+import { openRules } from '../support/rules.js';
 
 const { company, as } = await openRules('demo-values');
 const admin = await company.person('admin', { id: 'admin' });

@@ -47,3 +47,17 @@ export const aFile = recordIn('files', {
   size_bytes: 5,
   upload_state: 'uploaded',
 });
+
+/** The least that makes a valid record in each collection. */
+export const LEAST_INPUT = {
+  tickets: { title: 'Leak' },
+  workOrders: { title: 'Clean', client_id: 'c', scheduled_start: 1e12 },
+  comments: { body: 'Hello' },
+  photos: { taken_at: 1, mime: 'image/jpeg', size_bytes: 5 },
+  tasks: { title: 'Buy mops' },
+  clients: { name: 'Harbor' },
+  sites: { client_id: 'c', name: 'Tower', address: '1 Main St' },
+  rfps: { title: 'Library', prospect_name: 'Westbrook', due_at: 1e12, owner_id: 'office' },
+  bids: { amount: 100 },
+  files: { name: 'a.pdf', mime: 'application/pdf', size_bytes: 5 },
+};

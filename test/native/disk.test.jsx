@@ -1,0 +1,45 @@
+import { File, Paths } from 'expo-file-system';
+import { disk } from '#services/disk';
+
+jest.mock('expo-file-system', () => {
+  const files = new Set();
+  class MockFile {
+    static files = files;
+    parentDirectory = { create: () => {} };
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return files.has(this.uri);
+    }
+    async move({ uri }) {
+      await Promise.resolve();
+      files.delete(this.uri);
+      files.add(uri);
+    }
+  }
+  MockFile.prototype.upload = jest.fn(async () => ({ status: 403 }));
+  return { File: MockFile, Paths: { document: 'file:///old/Documents' } };
+});
+
+test('a kept file is found after the cache is emptied and the documents folder moves', async () => {
+  File.files.add('file:///old/Caches/photo.jpg');
+  await disk.keep('file:///old/Caches/photo.jpg', 'outbox/a/photo.jpg');
+
+  const survivors = [...File.files].filter((uri) => !uri.includes('Caches'));
+  File.files.clear();
+  survivors.forEach((uri) => File.files.add(uri.replace('old', 'new')));
+  Paths.document = 'file:///new/Documents';
+
+  expect(await disk.uriOf('outbox/a/photo.jpg')).toBe('file:///new/Documents/outbox/a/photo.jpg');
+  await expect(disk.uriOf('outbox/b/photo.jpg')).rejects.toMatchObject({ code: 'fileLost' });
+});
+
+test('an upload is a PUT with the signed headers, and a refusal comes back as its status', async () => {
+  const headers = { 'Content-Type': 'image/jpeg' };
+  expect(await disk.upload('file:///a', 'https://store.example/a', { headers })).toBe(403);
+  expect(File.prototype.upload).toHaveBeenCalledWith(
+    'https://store.example/a',
+    expect.objectContaining({ httpMethod: 'PUT', headers }),
+  );
+});

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { collectionOf } from '#domain/paths';
+import { newRecordFields } from '#domain/records';
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from '#navigation/routes';
+import { commonServices } from '#services/common';
+import { fileViewer } from '#services/fileViewer';
+import { matcherOf } from '#sync/copy/querySpec';
+import { createApp } from '../../src/createApp.jsx';
+import { createManualClock, createMemoryDisk, createMemoryStorage } from '../support/fakes.js';
+import { LEAST_INPUT } from '../support/records.js';
+
+const stored = (path, facts) => ({ id: 'x', path, created_at: 1e12, updated_at: 1, ...facts });
+const built = (path, facts) => {
+  const input = { ...LEAST_INPUT[path.split('/').at(-2)], ...facts };
+  return stored(path, { ...newRecordFields(path, input, { id: 'x', role: 'admin' }), ...facts });
+};
+
+const place = { client_id: 'x', site_id: 'x', number: 1, thread_at: 1 };
+const me = built('profiles/x', {
+  full_name: 'Alex Brennan',
+  email: 'alex@test.example',
+  role: 'admin',
+  language: 'en',
+});
+const RECORDS = [
+  me,
+  built('tickets/x', { ...place, assignee_id: 'x', due_at: 1e12 }),
+  built('workOrders/x', {
+    ...place,
+    assignee_ids: ['x'],
+    checklist: 'Mop',
+    status: 'in_progress',
+    started_at: 1e12,
+  }),
+  built('workOrders/x/photos/x', { phase: 'after', upload_state: 'uploaded' }),
+  built('sites/x', { client_id: 'x' }),
+  built('files/x', { expires_on: '2001-01-01', upload_state: 'uploaded' }),
+  ...['tickets/x/comments/x', 'tasks/x', 'clients/x', 'rfps/x', 'rfps/x/bids/x'].map((path) =>
+    built(path),
+  ),
+  stored('notifications/x', {
+    user_id: 'x',
+    type: 'overdue',
+    title: 'Ticket #1',
+    body: 'Overdue',
+    read: false,
+  }),
+];
+
+const answer = (spec) =>
+  RECORDS.filter((record) => collectionOf(record.path) === spec.path && matcherOf(spec)(record));
+const doesNothing = (...names) => Object.fromEntries(names.map((name) => [name, async () => null]));
+
+const openApp = async (path, user) => {
+  const storage = createMemoryStorage();
+  if (user) await storage.setItem('session', JSON.stringify(user));
+  const disk = { ...createMemoryDisk(), download: async () => 'part', sizeOf: async () => 5 };
+  const reader = {
+    page: jest.fn(async (spec) => answer(spec)),
+    totals: async (spec) => ({ count: answer(spec).length, sum: 0 }),
+    watch: (spec, range, { onRecords }) => {
+      Promise.resolve().then(() => onRecords(answer(spec)));
+      return () => {};
+    },
+  };
+  const services = {
+    ...commonServices,
+    ...{ storage, disk, fileViewer, clock: createManualClock(), newId: randomUUID },
+    company: { name: 'Acme Cleaning', currency: 'USD' },
+    backend: {
+      reader,
+      auth: { ...doesNothing('ready', 'onChange', 'signOut'), userId: () => null },
+    },
+    crashReports: { capture: jest.fn(), identify: () => {} },
+    imageCache: doesNothing('find', 'clear'),
+    mediaStore: { getUrl: async () => 'file:///bytes' },
+    pushGateway: doesNothing(
+      'onOpen',
+      'onReceive',
+      'onNewDevice',
+      'permission',
+      'unregister',
+      'setBadge',
+      'clear',
+    ),
+  };
+  Linking.getInitialURL.mockResolvedValue(`brightshift://${path}`);
+  const Root = createApp(() => services);
+  render(<Root />);
+  await settle();
+  return services;
+};
+
+const settle = async () => {
+  for (let turns = 0; turns < 4; turns += 1) await act(() => jest.advanceTimersByTimeAsync(100));
+};
+
+const linksOf = ({ path, screens = { self: '' } }) =>
+  Object.values(screens).map((tab) =>
+    [
+      path
+        .replace(/:jobs\(.+?\)/, 'workOrders')
+        .replace(/\/:index\?/, '')
+        .replace(/:\w+\??/g, 'x'),
+      tab,
+    ]
+      .filter(Boolean)
+      .join('/'),
+  );
+
+beforeAll(() => {
+  // Hermes has neither.
+  delete Intl.PluralRules;
+  delete Intl.RelativeTimeFormat;
+  jest.useFakeTimers();
+});
+
+const CASES = [
+  ...SIGNED_IN_ROUTES.flatMap(linksOf).map((path) => [path, me]),
+  ...SIGNED_OUT_ROUTES.flatMap(linksOf).map((path) => [path, null]),
+];
+
+test.each(CASES)('brightshift://%s renders', async (path, user) => {
+  const errors = jest.spyOn(console, 'error').mockClear();
+  const { crashReports } = await openApp(path, user);
+  expect(crashReports.capture.mock.calls).toEqual([]);
+  expect(errors.mock.calls).toEqual([]);
+  expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+  expect(screen.queryByText('This is no longer available')).toBeNull();
+  expect(Boolean(screen.queryByText('My work'))).toBe(path === '');
+});
+
+test('pulling the ticket list asks the server again', async () => {
+  const { page } = (await openApp('tickets', me)).backend.reader;
+  page.mockClear();
+  fireEvent(screen.getByTestId('list'), 'refresh');
+  await settle();
+  expect(page.mock.calls.map(([spec]) => spec.path)).toEqual(['tickets']);
+});
+
+test('a screen that crashes is reported, and offers the way back to Home', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  RECORDS.push({ ...built('clients/broken'), id: 'broken', contacts: null });
+  const { crashReports } = await openApp('clients/broken', me);
+  expect(crashReports.capture).toHaveBeenCalledTimes(1);
+  fireEvent.press(screen.getByRole('button', { name: 'Back to Home' }));
+  await settle();
+  expect(screen.getByText('My work')).toBeOnTheScreen();
+});

@@ -1,0 +1,55 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  setUser: jest.fn(),
+  captureException: jest.fn(),
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { LOW: 4, HIGH: 6 },
+  IosAuthorizationStatus: { PROVISIONAL: 3 },
+  ...Object.fromEntries(
+    [
+      'setNotificationHandler',
+      'setNotificationChannelAsync',
+      'getPermissionsAsync',
+      'requestPermissionsAsync',
+      'getDevicePushTokenAsync',
+      'addPushTokenListener',
+      'addNotificationReceivedListener',
+      'addNotificationResponseReceivedListener',
+      'getLastNotificationResponse',
+      'clearLastNotificationResponse',
+      'setBadgeCountAsync',
+      'dismissAllNotificationsAsync',
+    ].map((name) => [name, jest.fn()]),
+  ),
+}));
+
+// With the limits that the real store documents.
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  const checked = (key) => {
+    if (!/^[\w.-]+$/.test(key)) throw new Error('Invalid key provided to SecureStore.');
+    return key;
+  };
+  return {
+    values,
+    getItemAsync: async (key) => values.get(checked(key)) ?? null,
+    deleteItemAsync: async (key) => values.delete(checked(key)),
+    setItemAsync: jest.fn(async (key, value) => {
+      if (Buffer.byteLength(value) > 2048) throw new Error('The value is too large.');
+      values.set(checked(key), value);
+    }),
+  };
+});
