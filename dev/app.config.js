@@ -1,10 +1,18 @@
 import production from '../app.config.js';
+import { pick } from '../domain/values.js';
 
-export default () => {
-  const { name, slug, scheme, version, orientation, userInterfaceStyle } = production();
-  return {
-    ...{ name, slug, scheme, version, orientation, userInterfaceStyle },
-    platforms: ['ios', 'android', 'web'],
-    web: { favicon: '../assets/icon.png' },
-  };
-};
+const SHARED = [
+  'name',
+  'slug',
+  'scheme',
+  'version',
+  'orientation',
+  'userInterfaceStyle',
+  'experiments',
+];
+
+export default () => ({
+  ...pick(production(), SHARED),
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/icon.png' },
+});

@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { SetupError } from './prerequisites.js';
-import { ROOT, launch, onExit } from './processes.js';
+import { ROOT, launch, onExit, signalGroup } from './processes.js';
 
 const configFor = async ({ ports }, host) => {
   const config = JSON.parse(await readFile(`${ROOT}/firebase.dev.json`));
@@ -60,4 +60,8 @@ export const startEmulators = async (addresses, host) => {
       reject(new SetupError(`The emulators did not start (see ${log.path}). ${reason}`));
     exited.then(fail);
   });
+
+  // The CLI runs Firestore in a process group of its own, and leaves it behind if it is slow to stop.
+  const { firestore } = await (await fetch(`${addresses.urlOf('hub')}/emulators`)).json();
+  process.on('exit', () => signalGroup(firestore.pid, 'SIGKILL'));
 };

@@ -9,6 +9,14 @@ const cleanups = [];
 
 export const onExit = (cleanup) => cleanups.unshift(cleanup);
 
+export const signalGroup = (pid, name) => {
+  try {
+    process.kill(-pid, name);
+  } catch {
+    // It has already gone.
+  }
+};
+
 /** Starts a program in a process group of its own, which is stopped when this process ends. */
 export const launch = (command, args, { env, ...options } = {}) => {
   const child = spawn(command, args, {
@@ -28,13 +36,8 @@ export const launch = (command, args, { env, ...options } = {}) => {
     child.on('exit', (code) => done(code ?? 1)).on('error', () => done(1)),
   );
 
-  const signal = (name) => {
-    try {
-      process.kill(-child.pid, name);
-    } catch {
-      // It has already gone.
-    }
-  };
+  const signal = (name) => signalGroup(child.pid, name);
+  process.on('exit', () => signal('SIGINT'));
   onExit(async () => {
     signal('SIGINT');
     await Promise.race([exited, pause(20_000)]);

@@ -77,7 +77,7 @@ export const createManualClock = (start = Date.UTC(2027, 0, 11, 18)) => {
       return () => timers.delete(timer);
     },
     /** Moves time on, letting promises settle around each timer that fires. */
-    pass: async (span = 0) => {
+    pass: async (span = 150) => {
       const end = now + span;
       for (;;) {
         await nextTurn();

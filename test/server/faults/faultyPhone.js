@@ -19,12 +19,14 @@ export const createFaultyPhone = async (world) => {
   const spoiled =
     (request) =>
     async (...inputs) => {
+      const path = inputs[1]?.path ?? inputs[0];
       const fault = phone.isCut ? 'cut' : world.nextFault();
       if (fault === 'cut') throw failure('unavailable');
       if (fault === 'late') {
-        world.holdBack(() => request(...inputs));
+        world.holdBack(path, () => request(...inputs));
         throw failure('deadline-exceeded');
       }
+      await world.echo(path);
       if (fault === 'slow') await pause(120);
       const reply = request(...inputs);
       if (fault !== 'lost') return reply;

@@ -12,9 +12,14 @@ const createWorld = (faults, tally) => {
     bytes: new Set(),
     errors: [],
     nextTime: () => (time += 1),
-    holdBack: (request) => heldBack.push(request),
+    holdBack: (path, request) => heldBack.push({ path, request }),
+    // A stray copy of a held-back request lands just before each later one on the same record.
+    echo: async (path) => {
+      const strays = heldBack.filter((held) => held.path === path).slice(-2);
+      for (const { request } of strays) await request().catch(() => {});
+    },
     deliverLate: async () => {
-      for (const request of heldBack.splice(0)) await request().catch(() => {});
+      for (const { request } of heldBack.splice(0)) await request().catch(() => {});
     },
     nextFault: () => {
       const fault = world.isCalm ? 'none' : faults[(requests += 1) % faults.length];
