@@ -33,6 +33,7 @@ export default () =>
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    experiments: { reactCompiler: true },
     primaryColor: header,
     icon: './assets/icon.png',
     locales: { es: './src/i18n/locales/es/permissions.json' },

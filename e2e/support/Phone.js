@@ -35,7 +35,7 @@ export class Phone {
       },
       { hidePanel: true, pushPermission: 'denied', ...switches },
     );
-    return new Phone(await context.newPage());
+    return new this(await context.newPage());
   }
 
   constructor(page) {
@@ -103,7 +103,7 @@ export class Phone {
         element.scrollTop += element.clientHeight;
         return element.scrollTop !== top;
       });
-      const isLoading = (await list.getAttribute('aria-busy')) === 'true';
+      const isLoading = (await list.getByRole('progressbar').count()) > 0;
       idle = hasMoved || isLoading || seen.size > before ? 0 : idle + 1;
       await this.page.waitForTimeout(60);
     }

@@ -1,13 +1,11 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
-import { mapValues } from '#domain/values';
 import { scales, schemes } from './tokens.js';
 
-const forPaper = (base, { colors, tones }) => ({
-  ...base,
+const forPaper = (dark, { colors, tones }) => ({
+  dark,
+  mode: 'exact',
   roundness: scales.radius.control,
   colors: {
-    ...base.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     primaryContainer: tones.blue.tint,
@@ -28,8 +26,10 @@ const forPaper = (base, { colors, tones }) => ({
     outlineVariant: colors.border,
     error: colors.danger,
     backdrop: colors.scrim,
-    elevation: mapValues(base.colors.elevation, (color, level) =>
-      level === 'level0' ? color : colors.card,
+    surfaceDisabled: tones.grey.tint,
+    onSurfaceDisabled: colors.outline,
+    elevation: Object.fromEntries(
+      [0, 1, 2, 3, 4, 5].map((level) => [`level${level}`, level ? colors.card : 'transparent']),
     ),
   },
 });
@@ -48,11 +48,11 @@ const forNavigation = (base, { colors }) => ({
 
 export const libraryThemes = {
   light: {
-    paper: forPaper(MD3LightTheme, schemes.light),
+    paper: forPaper(false, schemes.light),
     navigation: forNavigation(DefaultTheme, schemes.light),
   },
   dark: {
-    paper: forPaper(MD3DarkTheme, schemes.dark),
+    paper: forPaper(true, schemes.dark),
     navigation: forNavigation(DarkTheme, schemes.dark),
   },
 };

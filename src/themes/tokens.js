@@ -6,7 +6,6 @@ const brand = {
   doneOnHeader: '#7BE0A3',
   headerWell: 'rgba(255, 255, 255, 0.12)',
   toast: '#263445',
-  lift: '0 4px 12px rgba(6, 14, 24, 0.3)',
   viewer: '#000000',
   scrim: 'rgba(6, 14, 24, 0.66)',
 };
@@ -73,5 +72,6 @@ export const scales = {
   },
   // Big enough for a thumb in a work glove.
   touch: 48,
+  lift: '0 4px 12px rgba(6, 14, 24, 0.3)',
   column: { width: '100%', maxWidth: 680, alignSelf: 'center' },
 };

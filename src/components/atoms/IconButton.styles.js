@@ -1,4 +1,4 @@
-export const styles = ({ colors, tones, radius, space, touch }) => {
+export const styles = ({ colors, lift, tones, radius, space, touch }) => {
   const large = { width: touch + space.sm, height: touch + space.sm };
   return {
     button: {
@@ -18,7 +18,7 @@ export const styles = ({ colors, tones, radius, space, touch }) => {
       bottom: space.lg,
       borderRadius: radius.pill,
       backgroundColor: colors.gold,
-      boxShadow: colors.lift,
+      boxShadow: lift,
     },
     disabled: { opacity: 0.45 },
     badge: { position: 'absolute', top: 2, right: 0 },

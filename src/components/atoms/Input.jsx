@@ -1,23 +1,33 @@
-import { View } from 'react-native';
-import { TextInput } from 'react-native-paper';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
 import { styles } from './Input.styles.js';
 
-export const Input = ({ label, lines, button, ...props }) => {
+export const Input = ({ label, lines, error, button, onBlur, ...props }) => {
   const { s, theme } = useStyles(styles);
+  const [isFocused, setFocused] = useState(false);
+
+  const leave = () => {
+    setFocused(false);
+    onBlur?.();
+  };
+
   return (
-    <View>
+    <View style={[s.box, isFocused && s.focused, error && s.invalid]}>
       <TextInput
-        mode="outlined"
         aria-label={label}
         multiline={Boolean(lines)}
-        style={[s.input, !lines && s.singleLine, button && s.besideButton]}
-        contentStyle={
-          lines && [s.lines, { minHeight: lines * theme.type.body.lineHeight + theme.space.xl }]
-        }
+        placeholderTextColor={theme.colors.quiet}
+        cursorColor={theme.colors.primary}
+        onFocus={() => setFocused(true)}
+        onBlur={leave}
+        style={[
+          s.input,
+          lines && [s.lines, { minHeight: theme.touch + (lines - 1) * theme.type.body.lineHeight }],
+        ]}
         {...props}
       />
-      {button && <View style={s.button}>{button}</View>}
+      {button}
     </View>
   );
 };

@@ -3,13 +3,8 @@ import { useStyles } from '#themes/useStyles';
 import { styles } from './Layout.styles.js';
 
 export const Stack = ({ gap, grow, padded, style, ...props }) => {
-  const { s, theme } = useStyles(styles);
-  return (
-    <View
-      style={[{ gap: theme.space[gap] }, grow && s.grow, padded && s.padded, style]}
-      {...props}
-    />
-  );
+  const { s } = useStyles(styles);
+  return <View style={[s[gap], grow && s.grow, padded && s.padded, style]} {...props} />;
 };
 
 export const Row = ({ gap = 'sm', wrap, top, style, ...props }) => {
@@ -19,6 +14,6 @@ export const Row = ({ gap = 'sm', wrap, top, style, ...props }) => {
 
 /** Keeps content at a readable width, centred, on a tablet. */
 export const Column = ({ style, ...props }) => {
-  const { theme } = useStyles();
-  return <Stack style={[theme.column, style]} {...props} />;
+  const { s } = useStyles(styles);
+  return <Stack style={[s.column, style]} {...props} />;
 };

@@ -1,4 +1,8 @@
-export const styles = ({ space }) => ({
+import { mapValues } from '#domain/values';
+
+export const styles = ({ column, space }) => ({
+  ...mapValues(space, (gap) => ({ gap })),
+  column: { ...column },
   grow: { flex: 1 },
   padded: { padding: space.lg },
   row: { flexDirection: 'row', alignItems: 'center' },

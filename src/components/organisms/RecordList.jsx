@@ -21,6 +21,19 @@ const withHeadings = (records, headingOf) => {
   });
 };
 
+const Cell = ({ Item, heading, record }) => {
+  const { s } = useStyles(styles);
+  return heading ? (
+    <Stack style={s.heading}>
+      <SectionTitle title={heading} />
+    </Stack>
+  ) : (
+    <Stack testID="row" style={s.row}>
+      <Item record={record} />
+    </Stack>
+  );
+};
+
 /**
  * A virtualised list with all of its states. `list` is what a list hook gives. `onClearFilters` is
  * passed while filters are on, so that no rows reads as no match.
@@ -70,24 +83,22 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
     <FlatList
       testID="list"
       tabIndex={0}
-      aria-busy={Boolean(isLoading || more)}
+      aria-busy={Boolean(isLoading)}
       data={rows}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) =>
-        item.heading ? (
-          <Stack style={s.heading}>
-            <SectionTitle title={item.heading} />
-          </Stack>
-        ) : (
-          <Stack testID="row" style={s.row}>
-            <Item record={item} />
-          </Stack>
-        )
-      }
+      renderItem={({ item }) => (
+        <Cell Item={Item} heading={item.heading} record={item.heading ? null : item} />
+      )}
       ListHeaderComponent={top || null}
       ListEmptyComponent={placeholder()}
       ListFooterComponent={
-        (records.length > 0 && (failure || ((more || isLoading) && <Spinner size={24} />))) ||
+        (records.length > 0 &&
+          (failure ||
+            ((more || isLoading) && (
+              <Stack testID="more">
+                <Spinner size={24} />
+              </Stack>
+            )))) ||
         footer ||
         null
       }
@@ -95,7 +106,8 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
       onRefresh={refresh}
       refreshing={Boolean(isRefreshing)}
       initialNumToRender={8}
-      windowSize={7}
+      windowSize={5}
+      strictMode
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={s.content}

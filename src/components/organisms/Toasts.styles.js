@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, space, touch }) => ({
+export const styles = ({ colors, lift, radius, space, touch }) => ({
   frame: { paddingHorizontal: space.lg },
   toast: {
     flexDirection: 'row',
@@ -7,7 +7,7 @@ export const styles = ({ colors, radius, space, touch }) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.toast,
-    boxShadow: colors.lift,
+    boxShadow: lift,
   },
   words: { paddingVertical: space.md },
   action: { minHeight: touch, minWidth: touch, alignItems: 'flex-end', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useApp } from '#context/AppContext';
@@ -6,13 +6,16 @@ import { SECOND } from '#domain/durations';
 import { describeError } from '#i18n/describeError';
 
 export const showToast = (text, { detail, position, icon = 'done', ...props } = {}) =>
-  Toast.show({
-    text1: text,
-    text2: detail,
-    ...(position && { position }),
-    visibilityTime: (icon === 'done' && !props.action ? 3 : 7) * SECOND,
-    props: { icon, ...props },
-  });
+  // As a transition, so that the change it speaks of is drawn first.
+  startTransition(() =>
+    Toast.show({
+      text1: text,
+      text2: detail,
+      ...(position && { position }),
+      visibilityTime: (icon === 'done' && !props.action ? 3 : 7) * SECOND,
+      props: { icon, ...props },
+    }),
+  );
 
 /** Words an error for the user. One with no code is a fault in the app, and is reported too. */
 export const useErrorText = () => {

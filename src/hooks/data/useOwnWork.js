@@ -28,10 +28,10 @@ export const useOwnWork = (kept, due) => {
 export const useJobList = ({ own, list, feed }, filters) => {
   const { user } = useWorkspace();
   const isOwn = filters.assignee === user.id && filters.status === 'unfinished';
-  const spec = useStable(list(user, filters));
+  const spec = useStable({ ...list(user, filters), limit: filters.limit });
   const ownWork = useOwnWork(own(user), filters.due);
   const paged = usePagedList(spec, { isWanted: !isOwn });
   const records = useMemo(() => ownWork.records.filter(matcherOf(spec)), [ownWork.records, spec]);
-  useChanges(isOwn ? null : feed(user));
+  useChanges(isOwn || filters.limit ? null : feed(user));
   return isOwn ? { ...ownWork, records } : paged;
 };

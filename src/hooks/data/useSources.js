@@ -1,5 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
+import { useWhileInFront } from '#hooks/app/useWhileInFront';
 
 /** Specs are built afresh at each render. This keeps one identity for as long as they are equal. */
 export const useStable = (spec) => {
@@ -9,12 +10,12 @@ export const useStable = (spec) => {
 
 export const useLedger = (select) => {
   const { ledger } = useWorkspace().outbox;
-  return useSyncExternalStore(ledger.subscribe, () => select(ledger));
+  return useWhileInFront(ledger.subscribe, () => select(ledger));
 };
 
 export const useCopy = (select) => {
   const { copy } = useWorkspace();
-  return useSyncExternalStore(copy.subscribe, () => select(copy));
+  return useWhileInFront(copy.subscribe, () => select(copy));
 };
 
 export const useIsOnline = () => {

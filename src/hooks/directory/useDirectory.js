@@ -34,8 +34,11 @@ export const useSiteActions = () => useActions(siteOperations);
 export const useNames = () => {
   const { t } = useTranslation();
   const people = useCopy((copy) => copy.known('profiles'));
-  return (id) =>
-    people.get(id)?.erased ? t('formerEmployee') : (people.get(id)?.full_name ?? t('someone'));
+  return (id) => {
+    const person = people.get(id);
+    if (!person) return t('someone');
+    return person.erased ? t('formerEmployee') : person.full_name;
+  };
 };
 
 export const usePlace = ({ client_id, site_id }) => {

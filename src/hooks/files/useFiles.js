@@ -10,7 +10,7 @@ export const useFileChanges = () => useChanges(fileFeed(useWorkspace().user));
 
 export const useFiles = (filters) => {
   useFileChanges();
-  return usePagedList(fileList(useWorkspace().user, filters));
+  return usePagedList({ ...fileList(useWorkspace().user, filters), limit: filters.limit });
 };
 
 export const useFileCount = (filters) => useCount(fileList(useWorkspace().user, filters));

@@ -63,7 +63,7 @@ export const createReads = ({ reader, copy, clock, report }) => {
   return {
     loadList: async (spec) => {
       const mark = copy.mark();
-      const wanted = Math.max(PAGE_SIZE, copy.get(spec)?.records.length ?? 0);
+      const wanted = Math.max(spec.limit ?? PAGE_SIZE, copy.get(spec)?.records.length ?? 0);
       return copy.answer(spec, await fetchRows(spec, undefined, wanted), mark);
     },
 

@@ -7,6 +7,8 @@ import { noticesOf } from './notices.js';
 import { createOutboxStorage } from './outboxStorage.js';
 import { createSettlement } from './settlement.js';
 
+// Long enough for the screen to show a change before the work of sending it begins.
+const DRAW_FIRST = 100;
 const SETBACKS = ['unreachable', 'trouble', 'held'];
 
 /** One user's unsent work: stored before it is shown, and kept until the server has answered. */
@@ -78,7 +80,7 @@ export const openOutbox = async ({
         throw error;
       });
       added.forEach(ledger.put);
-      added.forEach(dispatcher.send);
+      clock.after(DRAW_FIRST, () => added.forEach(dispatcher.send));
       return added;
     });
 

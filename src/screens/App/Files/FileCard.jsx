@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/atoms/Card';
 import { Row, Stack } from '#components/atoms/Layout';
@@ -8,7 +8,7 @@ import { useFormat } from '#hooks/app/useFormat';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { FileIcon, FilePills } from './FileMarks.jsx';
 
-const File = ({ record: file }) => {
+export const FileCard = ({ record: file }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   const format = useFormat();
@@ -34,5 +34,3 @@ const File = ({ record: file }) => {
     </Card>
   );
 };
-
-export const FileCard = memo(File);

@@ -11,7 +11,7 @@ import { useToday } from '#hooks/app/useNow';
 import { useClients } from '#hooks/directory/useDirectory';
 import { useKeptFiles } from '#hooks/files/useFileBytes';
 import { useFiles, useTopFolders } from '#hooks/files/useFiles';
-import { ShortList } from '#screens/App/Shared/ShortList';
+import { FEW, ShortList } from '#screens/App/Shared/ShortList';
 import { FileBrowser, FileList } from './FileBrowser.jsx';
 import { FileCard } from './FileCard.jsx';
 import { FolderCard } from './FolderCard.jsx';
@@ -47,7 +47,7 @@ const Folders = ({ filters: { category }, ...list }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   const attention = { category, expiringAt: useToday() };
-  const expiring = useFiles(attention);
+  const expiring = useFiles({ ...attention, ...FEW });
   const folders = useTopFolders(category);
   const byId = new Map(folders.records.map((folder) => [folder.id, folder]));
   const records = ['company', ...useClients().records.map(({ id }) => id)].flatMap(

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFiles } from '#hooks/files/useFiles';
-import { ShortList } from '#screens/App/Shared/ShortList';
+import { FEW, ShortList } from '#screens/App/Shared/ShortList';
 import { FileCard } from './FileCard.jsx';
 
 /** Where a file that is uploaded from a list with these filters belongs. */
@@ -16,7 +16,7 @@ export const LinkedFiles = ({ filters }) => {
   return (
     <ShortList
       title={t('title')}
-      list={useFiles(filters)}
+      list={useFiles({ ...filters, ...FEW })}
       Item={FileCard}
       emptyText={t('empty.title')}
       onSeeAll={() => navigation.navigate('FoundFiles', filters)}

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton';
 import { Input } from '#components/atoms/Input';
@@ -20,7 +20,8 @@ export const CommentBox = ({ job }) => {
   const { length } = text.trim();
   const isTooLong = length > NOTE_LENGTH;
 
-  usePreventRemove(length > 0, async ({ data }) => {
+  // Deferred, because switching the guard draws the whole navigator again.
+  usePreventRemove(useDeferredValue(length > 0), async ({ data }) => {
     if (await confirm('thread:discardComment', { danger: true })) navigation.dispatch(data.action);
   });
 

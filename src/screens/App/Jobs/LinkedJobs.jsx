@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTickets } from '#hooks/tickets/useTickets';
 import { useOrders } from '#hooks/workOrders/useWorkOrders';
-import { ShortList } from '#screens/App/Shared/ShortList';
+import { FEW, ShortList } from '#screens/App/Shared/ShortList';
 import { TicketCard } from '#screens/App/Tickets/TicketCard';
 import { DatedOrderCard } from '#screens/App/WorkOrders/OrderCard';
 
@@ -13,14 +13,14 @@ export const LinkedJobs = ({ filters, prefill, emptyText }) => {
   const kinds = [
     {
       words: 'tickets',
-      list: useTickets(filters),
+      list: useTickets({ ...filters, ...FEW }),
       Item: TicketCard,
       all: 'FoundTickets',
       form: 'TicketForm',
     },
     {
       words: 'workOrders',
-      list: useOrders(filters),
+      list: useOrders({ ...filters, ...FEW }),
       Item: DatedOrderCard,
       all: 'FoundOrders',
       form: 'OrderForm',

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '#components/molecules/ChipRow';
 import { SectionTitle } from '#components/molecules/Section';
@@ -12,7 +11,7 @@ import { Screen } from '#screens/App/Shared/Screen';
 import { SummaryCard } from '#screens/App/Shared/SummaryCard';
 import { Pipeline } from './Pipeline.jsx';
 
-const Card = ({ record }) => {
+export const RfpCard = ({ record }) => {
   const { t } = useTranslation('rfps');
   const format = useFormat();
   return (
@@ -26,8 +25,6 @@ const Card = ({ record }) => {
     </SummaryCard>
   );
 };
-
-export const RfpCard = memo(Card);
 
 export const RfpsScreen = ({ navigation }) => {
   const { t } = useTranslation('rfps');

@@ -5,8 +5,11 @@ import { Text } from '#components/atoms/Text';
 import { Section } from '#components/molecules/Section';
 import { Skeleton } from '#components/molecules/Skeleton';
 
+/** Added to a list's filters, so that it reads no more than is shown. */
+export const FEW = { limit: 3 };
+
 /** The first few rows of a list, inside another screen. */
-export const ShortList = ({ title, list, Item, most = 3, emptyText, onSeeAll, add }) => {
+export const ShortList = ({ title, list, Item, most = FEW.limit, emptyText, onSeeAll, add }) => {
   const { t } = useTranslation();
   const { records, isLoading, hasFailed, isPartial } = list;
   const reason = (hasFailed && t('loadFailed')) || (isPartial && t('noneSaved')) || emptyText;

@@ -1,27 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Swipeable } from 'react-native-gesture-handler';
 import { Card } from '#components/atoms/Card';
 import { CheckMark } from '#components/atoms/CheckMark';
-import { Icon } from '#components/atoms/Icon';
-import { Row, Stack } from '#components/atoms/Layout';
+import { Row } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { showToast, useAttempt } from '#hooks/app/useFeedback';
 import { useTaskActions } from '#hooks/tasks/useTasks';
 import { DueFact, PriorityFact, UnsentMark } from '#screens/App/Shared/Marks';
 import { useStyles } from '#themes/useStyles';
+import { SwipeToFinish } from './SwipeToFinish.jsx';
 import { styles } from './TaskCard.styles.js';
 
-const Task = ({ record: task }) => {
+export const TaskCard = ({ record: task }) => {
   const { t } = useTranslation('tasks');
-  const { s, theme } = useStyles(styles);
+  const { s } = useStyles(styles);
   const navigation = useNavigation();
   const attempt = useAttempt();
   const { finish } = useTaskActions();
-  // A pointer that swipes the row also presses it when it lifts.
-  const isSwiping = useRef(false);
 
   const toggle = () =>
     attempt(async () => {
@@ -33,19 +29,19 @@ const Task = ({ record: task }) => {
       if (!task.done) showToast(t('finished'), { action: undo });
     });
 
-  const card = (
+  const card = (isSwiping) => (
     <Card style={s.card}>
       <Touchable
         role="checkbox"
         aria-checked={task.done}
         label={task.title}
-        onPress={() => isSwiping.current || toggle()}
+        onPress={() => isSwiping || toggle()}
         style={s.check}
       >
         <CheckMark round checked={task.done} />
       </Touchable>
       <Touchable
-        onPress={() => isSwiping.current || navigation.navigate('TaskForm', { id: task.id })}
+        onPress={() => isSwiping || navigation.navigate('TaskForm', { id: task.id })}
         style={s.words}
       >
         <Text
@@ -70,31 +66,5 @@ const Task = ({ record: task }) => {
       <UnsentMark path={task.path} />
     </Card>
   );
-  if (task.done) return card;
-
-  const underlay = (side) => (
-    <Stack style={[s.underlay, { alignItems: side }]}>
-      <Icon name="check" size={22} color={theme.tones.green.text} />
-    </Stack>
-  );
-  return (
-    <Swipeable
-      leftThreshold={90}
-      rightThreshold={90}
-      renderLeftActions={() => underlay('flex-start')}
-      renderRightActions={() => underlay('flex-end')}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={(direction, row) =>
-        toggle().then(() => {
-          row.reset();
-          isSwiping.current = false;
-        })
-      }
-    >
-      {card}
-    </Swipeable>
-  );
+  return task.done ? card(false) : <SwipeToFinish onSwiped={toggle}>{card}</SwipeToFinish>;
 };
-
-export const TaskCard = memo(Task);

@@ -1,4 +1,4 @@
-export const styles = ({ radius, space, tones, touch }) => ({
+export const styles = ({ space, touch }) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
   check: {
     width: touch + space.sm,
@@ -10,11 +10,4 @@ export const styles = ({ radius, space, tones, touch }) => ({
   words: { flex: 1, minHeight: touch, justifyContent: 'center', paddingVertical: space.md },
   facts: { rowGap: 0 },
   struck: { textDecorationLine: 'line-through' },
-  underlay: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: space.xl,
-    borderRadius: radius.card,
-    backgroundColor: tones.green.tint,
-  },
 });

@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { useNumberText } from '#screens/App/Jobs/JobHeading';
 import { DueFact, PriorityFact } from '#screens/App/Shared/Marks';
 import { SummaryCard } from '#screens/App/Shared/SummaryCard';
 
-const Card = ({ record }) => (
+export const TicketCard = ({ record }) => (
   <SummaryCard
     record={record}
     label={useNumberText(record)}
@@ -14,5 +13,3 @@ const Card = ({ record }) => (
     <DueFact record={record} />
   </SummaryCard>
 );
-
-export const TicketCard = memo(Card);

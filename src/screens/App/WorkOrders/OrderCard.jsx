@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Fact } from '#components/atoms/Fact';
 import { checklistProgressOf } from '#domain/checklist';
 import { useFormat } from '#hooks/app/useFormat';
@@ -6,7 +5,7 @@ import { useNumberText } from '#screens/App/Jobs/JobHeading';
 import { OverduePill } from '#screens/App/Shared/Marks';
 import { SummaryCard } from '#screens/App/Shared/SummaryCard';
 
-const Card = ({ record, withDay }) => {
+export const OrderCard = ({ record, withDay }) => {
   const format = useFormat();
   const { done, total } = checklistProgressOf(record);
   return (
@@ -24,8 +23,6 @@ const Card = ({ record, withDay }) => {
     </SummaryCard>
   );
 };
-
-export const OrderCard = memo(Card);
 
 /** For a list that has no day headings. */
 export const DatedOrderCard = ({ record }) => <OrderCard withDay record={record} />;

@@ -1,0 +1,9 @@
+import { mapValues } from '#domain/values';
+
+export const styles = ({ type, colors, tones }) => ({
+  ...mapValues(type, (font) => ({ ...font, flexShrink: 1 })),
+  ...mapValues(colors, (color) => ({ color })),
+  ...mapValues(tones, ({ text }) => ({ color: text })),
+  strong: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});
