@@ -84,18 +84,33 @@ service cloud.firestore {
           && ids.join(' ').matches('[A-Za-z0-9-]{1,64}( [A-Za-z0-9-]{1,64})*')));
     }
 
-    function isNewOrder(data, id) {
+    function isNewJob(data, id, fields) {
       let start = data.scheduled_start;
       let end = data.scheduled_end;
-      return isNew(data, id, 'created_by', ['title', 'client_id', 'site_id', 'checklist',
-          'scheduled_start', 'scheduled_end', 'assignee_ids', 'status', 'number', 'due_at',
-          'started_at', 'completed_at', 'start_lat', 'start_lng', 'ticks', 'past_assignee_ids'])
+      return isNew(data, id, 'created_by', fields.concat(['title', 'client_id', 'site_id', 'checklist',
+          'scheduled_start', 'scheduled_end', 'assignee_ids']))
         && isText(data.title, 120) && maybeText(data.checklist, 4000)
         && isId(data.client_id) && maybeId(data.site_id) && isTime(start)
-        && (end == null
-          ? data.due_at == start + duration.value(8, 'h')
-          : data.due_at == end && end >= start && end <= start + duration.value(31, 'd'))
-        && isCrew(data.assignee_ids)
+        && (end == null || (end >= start && end <= start + duration.value(31, 'd')))
+        && isCrew(data.assignee_ids);
+    }
+
+    // A short id leaves room for the date in the ids of its orders.
+    function isNewSeries(data, id) {
+      return isNewJob(data, id, ['repeat', 'weekdays', 'ends_on', 'first_at']) && id.size() <= 50
+        && data.repeat in ['daily', 'weekdays', 'fortnightly', 'monthly']
+        && data.weekdays is list && data.weekdays.size() <= 7
+        && data.weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6])
+        && (data.repeat != 'weekdays' || data.weekdays.size() > 0)
+        && maybeDay(data.ends_on) && data.first_at == data.scheduled_start;
+    }
+
+    function isNewOrder(data, id) {
+      return isNewJob(data, id, ['ticket_id', 'status', 'number', 'due_at', 'started_at',
+          'completed_at', 'start_lat', 'start_lng', 'ticks', 'past_assignee_ids'])
+        && data.due_at == (data.scheduled_end == null
+          ? data.scheduled_start + duration.value(8, 'h') : data.scheduled_end)
+        && (data.ticket_id == null || (isId(data.ticket_id) && isManager()))
         && (data.assignee_ids.hasOnly([request.auth.uid]) || isManager())
         && [data.status, data.number, data.started_at, data.completed_at, data.start_lat,
           data.start_lng, data.ticks, data.past_assignee_ids]
@@ -233,6 +248,11 @@ service cloud.firestore {
             && (isManager() || request.auth.uid in stored('workOrders', id).assignee_ids)))
           && isNewPhoto(request.resource.data, photoId, 'workOrders/' + id, ['before', 'after']);
       }
+    }
+
+    match /series/{id} {
+      allow read: if isDeskStaff();
+      allow create: if isManager() && isNewSeries(request.resource.data, id);
     }
 
     // Authors may always get their own, which is how a phone confirms a write whose reply was lost.

@@ -8,6 +8,7 @@ import { disk } from '#services/disk';
 import { fileViewer } from '#services/fileViewer';
 import { connectFirebase, createBackend } from '#services/firebase/backend';
 import { imageCache } from '#services/imageCache';
+import { printer } from '#services/printer';
 import { createPushGateway } from '#services/pushGateway';
 import { secureStorage } from '#services/secureStorage';
 import { readSettings } from '#services/settings';
@@ -26,6 +27,7 @@ const connect = () => {
     disk,
     fileViewer,
     imageCache,
+    printer,
     crashReports: startCrashReports(sentryDsn),
     mediaStore: createSignedMediaStore({ backend, disk }),
     pushGateway: createPushGateway({ ...commonServices, backend }),

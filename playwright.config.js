@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './e2e/support/browser.js';
+import { launchOptions } from './dev/launcher/browser.js';
 
 export default defineConfig({
   // The tests share one set of emulators, and each starts by emptying it.

@@ -21,7 +21,7 @@ const connect = () => {
   );
   const addresses = addressesFrom(port, host);
   const standInsUrl = addresses.urlOf('standIns');
-  const { persistence, ...device } = isBrowser ? browserDevice() : phoneDevice();
+  const { persistence, ...device } = isBrowser ? browserDevice(standInsUrl) : phoneDevice();
   const { backend, network } = withOfflineSwitch(
     connectEmulators(addresses, { persistence }),
     commonServices.network,

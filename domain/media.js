@@ -34,15 +34,15 @@ export const mediaFields = {
 /** A key is its record's path, so no record can claim another's bytes. */
 export const pendingMediaAt = (path) => ({ storage_key: path, upload_state: 'pending' });
 
-export const checkUploadSize = (size) => {
+export const checkUploadSize = (size, limit = MAX_UPLOAD_BYTES) => {
   if (size === 0) throw new Problem('emptyFile');
-  if (size > MAX_UPLOAD_BYTES) throw new Problem('fileTooLarge', { size, limit: MAX_UPLOAD_BYTES });
+  if (size > limit) throw new Problem('fileTooLarge', { size, limit });
 };
 
 /** The one side to set when shrinking a photo, or null when it is small enough. */
-export const photoResizeFor = ({ width, height }) => {
-  if (Math.max(width, height) <= PHOTO_SIDE) return null;
-  return width >= height ? { width: PHOTO_SIDE } : { height: PHOTO_SIDE };
+export const photoResizeFor = ({ width, height }, side = PHOTO_SIDE) => {
+  if (Math.max(width, height) <= side) return null;
+  return width >= height ? { width: side } : { height: side };
 };
 
 const extensionIn = (name) => /\.([a-z][a-z0-9]{1,4})$/i.exec(name)?.[1].toLowerCase();

@@ -5,6 +5,7 @@ import { notifications } from './kinds/notifications.js';
 import { photos } from './kinds/photos.js';
 import { profiles } from './kinds/profiles.js';
 import { bids, rfps } from './kinds/rfps.js';
+import { series } from './kinds/series.js';
 import { tasks } from './kinds/tasks.js';
 import { tickets } from './kinds/tickets.js';
 import { workOrders } from './kinds/workOrders.js';
@@ -14,6 +15,7 @@ const KINDS = new Map(
   Object.entries({
     tickets,
     workOrders,
+    series,
     comments,
     photos,
     tasks,

@@ -10,6 +10,9 @@ const wordsOf = (text) =>
     .split(/[\s!-/:-@[-`{-¿\u2010-\u2027]+/)
     .filter(Boolean);
 
+/** A text with its case, accents and punctuation left out, to tell when two are the same name. */
+export const comparableOf = (text) => wordsOf(text).join(' ');
+
 const prefixesOf = (word) => {
   const letters = [...word].slice(0, LONGEST_PREFIX);
   return letters.map((_, index) => letters.slice(0, index + 1).join(''));

@@ -1,7 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
+import { calendarDateOf } from './calendar.js';
 
 export const isKnownZone = (zone) => !Number.isNaN(new TZDate(0, zone).getTime());
+
+export const calendarDateIn = (zone, time) => calendarDateOf(new TZDate(time, zone));
 
 export const clockTimeIn = (zone, time) => lightFormat(new TZDate(time, zone), 'HH:mm');
 

@@ -17,11 +17,8 @@ export const seedDemoCompany = async (seeder, now = Date.now()) => {
     date: (days) => calendarDateOf(addDays(now, days)),
   };
   const company = { seeder, time, ...(await seedDirectory(seeder, time)) };
-  const [tickets, orders] = await Promise.all([
-    seedTickets(company),
-    seedWorkOrders(company),
-    seedOffice(company),
-  ]);
+  const tickets = await seedTickets(company);
+  const [orders] = await Promise.all([seedWorkOrders(company), seedOffice(company)]);
   await seedNotifications(company, [...tickets, ...orders]);
   return company;
 };

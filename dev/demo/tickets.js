@@ -91,7 +91,7 @@ const TICKETS = [
     age: 20,
     due: 30,
     room: 'office',
-    description: 'They have clients in on Thursday and would like it gone by then.',
+    description: 'They have clients in soon and would like it gone by then.',
   },
   {
     id: 'liners',

@@ -45,6 +45,11 @@ const JOBS = {
     'restroom',
     ['Scrub showers and grout', 'Treat the drains', 'Wipe lockers and benches'],
   ],
+  carpet: [
+    'Boardroom carpet extraction',
+    'office',
+    ['Pre-treat the stain', 'Extract and rinse', 'Leave a fan running'],
+  ],
   windows: ['Lobby glass and windows', 'lobby', []],
 };
 
@@ -59,7 +64,7 @@ const weekOf = ({ onDay, inHours }) => [
   ['harbor-tonight', 'office', 'harbor-tower', inHours(1), 'scheduled', ['maria', 'jose']],
   ['loop', 'office', 'prairie-loop', inHours(2), 'scheduled', ['linh']],
   ['clinic-next', 'clinic', 'elmwood-main', onDay(1, 19), 'scheduled', ['maria']],
-  ['law', 'office', 'kessler-suite', onDay(1, 20), 'scheduled', ['tasha']],
+  ['law', 'carpet', 'kessler-suite', onDay(1, 20), 'scheduled', ['tasha']],
   [
     'overnight',
     'floors',
@@ -90,6 +95,8 @@ const seedOrder = async (company, [id, kind, site, start, status, crew], index) 
     scheduled_start: start,
     scheduled_end: end,
     assignee_ids: crew,
+    start_missed: status === 'scheduled' && start < time.hoursAgo(1),
+    ticket_id: kind === 'carpet' ? 'stain' : null,
     created_at: time.hoursAgo(130 - index * 8),
   });
   await Promise.all([
@@ -118,5 +125,16 @@ const seedOrder = async (company, [id, kind, site, start, status, crew], index) 
 export const seedWorkOrders = async (company) => {
   const week = weekOf(company.time);
   await company.seeder.set(counterPathOf('workOrders'), { last: FIRST_NUMBER + week.length - 1 });
+  await company.seeder.add('series', company.people.ruben, {
+    ...placeAt('juniper-lobby'),
+    id: 'porter',
+    title: 'Morning porter round',
+    checklist: 'Sweep the entrance\nPolish the elevator doors\nTidy the mail room',
+    scheduled_start: company.time.onDay(1, 7),
+    scheduled_end: company.time.onDay(1, 10),
+    assignee_ids: ['linh'],
+    repeat: 'weekdays',
+    weekdays: [1, 3, 5],
+  });
   return Promise.all(week.map((order, index) => seedOrder(company, order, index)));
 };

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { buffer, json } from 'node:stream/consumers';
+import { buffer, json, text } from 'node:stream/consumers';
+import { printPdf } from './pdfPrinter.js';
 
 /** The memory of the fake media store, push sender and mail catcher, which several processes share. */
 export const startStandInServer = async (port, host) => {
@@ -22,6 +23,10 @@ export const startStandInServer = async (port, host) => {
       fresh.forEach((push) => collected.add(push));
       return fresh;
     },
+    'POST pdf': async (key, request) => ({
+      type: 'application/pdf',
+      bytes: await printPdf(await text(request)),
+    }),
     'GET mails': () => memory.mails,
     'DELETE everything': () =>
       void Object.assign(memory, { media: new Map(), pushes: [], mails: [] }),

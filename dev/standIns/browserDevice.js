@@ -20,7 +20,7 @@ const PdfView = ({ uri, title }) =>
   });
 
 /** A browser's versions of what only a phone has. */
-export const browserDevice = () => ({
+export const browserDevice = (standInsUrl) => ({
   persistence: browserLocalPersistence,
   disk,
   biometrics: {
@@ -28,6 +28,12 @@ export const browserDevice = () => ({
     confirm: async (message) => globalThis.confirm(message),
   },
   fileViewer: { share: saveAs, open: saveAs, PdfView },
+  printer: {
+    toPdf: async (body) =>
+      URL.createObjectURL(
+        await (await fetch(`${standInsUrl}/pdf`, { method: 'POST', body })).blob(),
+      ),
+  },
   imageCache: {
     find: (key) => disk.uriOf(`${FAKE_MEDIA_FOLDER}/${key}/bytes`).catch(() => null),
     clear: () => disk.removeFolder(FAKE_MEDIA_FOLDER),

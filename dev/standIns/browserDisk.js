@@ -33,6 +33,9 @@ export const browserDisk = {
   keep: async (uri, name) => write(name, await blobAt(uri)),
   sizeOf: async (uri) => (await blobAt(uri)).size,
 
+  bytesOf: async (uri) => new Uint8Array(await (await blobAt(uri)).arrayBuffer()),
+  writeText: write,
+
   removeFolder: async (folder) => {
     const cache = await open();
     const inside = (await cache.keys()).filter(({ url }) =>

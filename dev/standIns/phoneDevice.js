@@ -3,6 +3,7 @@ import { biometrics } from '../../src/services/biometrics.js';
 import { disk } from '../../src/services/disk.js';
 import { fileViewer } from '../../src/services/fileViewer.js';
 import { imageCache } from '../../src/services/imageCache.js';
+import { printer } from '../../src/services/printer.js';
 import { secureStorage } from '../../src/services/secureStorage.js';
 
 export const phoneDevice = () => ({
@@ -11,4 +12,5 @@ export const phoneDevice = () => ({
   disk,
   fileViewer,
   imageCache,
+  printer,
 });

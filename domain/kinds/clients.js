@@ -26,7 +26,7 @@ const pairedWith = (other) => ({
   test: (value, { parent }) => value != null || parent[other] == null,
 });
 
-const siteDetails = object({
+export const siteDetails = object({
   name: field.title(),
   address: field.requiredText(300),
   notes: field.text(field.NOTE_LENGTH),

@@ -2,7 +2,7 @@ import { array, object, string } from 'yup';
 import { canMove, editAction, loggedEdit } from '../actions.js';
 import { checklistOf } from '../checklist.js';
 import * as field from '../fields.js';
-import { UNCHANGED, applied, conflict, refused } from '../outcomes.js';
+import { UNCHANGED, applied, conflict, isLoss, refused } from '../outcomes.js';
 import { isDeskStaff, isManager } from '../roles.js';
 import { LONGEST_ORDER, LONGEST_ORDER_DAYS, orderDueAt } from '../schedule.js';
 import { pick, unique } from '../values.js';
@@ -51,10 +51,13 @@ const crew = object({
     .default([]),
 });
 
+export const jobSchema = details.concat(crew);
+
 const isFinal = ({ status }) => !UNFINISHED_ORDER_STATUSES.includes(status);
 const isOnCrew = ({ id }, order) => order.assignee_ids.includes(id);
 const isEditor = (person, order) => isManager(person) || order.created_by === person.id;
 const isWorker = (person, order) => isManager(person) || isOnCrew(person, order);
+const leadsSeries = (person, order) => isManager(person) && Boolean(order.series_id);
 // Work done offline still lands after its author was taken off the crew.
 const isOrWasWorker = (person, order) =>
   isWorker(person, order) || order.past_assignee_ids.includes(person.id);
@@ -63,8 +66,15 @@ export const canWorkOrder = (person, order) => isWorker(person, order) && !isFin
 export const canEditOrder = (person, order) => isEditor(person, order) && !isFinal(order);
 export const canCancelOrder = (person, order) => isManager(person) && !isFinal(order);
 
+export const canChangeOnward = (person, order) =>
+  leadsSeries(person, order) && order.status === 'scheduled';
+
+/** The sweep sets the mark. A Start clears it, also one that is still on the phone. */
+export const hasMissedStart = (order) =>
+  order.start_missed === true && order.status === 'scheduled';
+
 const effectsOfMove = ({ record, values: { status }, at }) => {
-  if (status === 'in_progress') return { status, started_at: at };
+  if (status === 'in_progress') return { status, started_at: at, start_missed: false };
   if (status === 'completed') return { status, completed_at: Math.max(at, record.started_at) };
   return { status };
 };
@@ -138,13 +148,32 @@ const edit = editAction({
   isFinal,
   finish: (patch, { record }) => ({
     ...loggedEdit(patch),
-    patch: { ...patch, due_at: orderDueAt({ ...record, ...patch }) },
+    patch: {
+      ...patch,
+      due_at: orderDueAt({ ...record, ...patch }),
+      ...('scheduled_start' in patch && { start_missed: false }),
+    },
   }),
+});
+
+/** An action for this order and all later ones in its series. It passes over any that has started. */
+const onward = (name, action) => ({
+  ...action,
+  allowed: leadsSeries,
+  plan: (change) => {
+    const result = change.record.status === 'scheduled' ? action.plan(change) : UNCHANGED;
+    const mustBeActive = change.values.assignee_ids?.filter(
+      (id) => !change.record.assignee_ids.includes(id),
+    );
+    return isLoss(result)
+      ? { ...result, patch: undefined }
+      : { ...result, mustBeActive, onward: name };
+  },
 });
 
 export const workOrders = {
   owner: 'created_by',
-  schema: details.concat(crew),
+  schema: jobSchema.shape({ ticket_id: field.reference() }),
   initial: (values) => ({
     status: 'scheduled',
     number: null,
@@ -161,5 +190,17 @@ export const workOrders = {
   isOpen: (order) => !isFinal(order),
   isFinal,
   responsibleFor: ({ assignee_ids }) => assignee_ids,
-  actions: { move, tick, locate, assign, edit },
+  actions: {
+    move,
+    tick,
+    locate,
+    assign,
+    edit,
+    editOnward: onward('edit', edit),
+    assignOnward: onward('assign', assign),
+    cancelOnward: onward('move', {
+      ...move,
+      schema: object({ status: field.choice(['cancelled']) }),
+    }),
+  },
 };

@@ -30,10 +30,12 @@ const ticketNews = (before, after) => [
 
 const orderNews = (before, after) => {
   const news = (event, to) => ({ type: 'assignment', event, to });
+  // In a series, one order carries the news and the others only echo it.
+  if ((after.echo ?? null) !== (before?.echo ?? null)) return [];
   if (after.status === 'cancelled') {
     return [before && before.status !== 'cancelled' && news('cancelled', after.assignee_ids)];
   }
-  if (!before) return [newlyAssigned(before, after)];
+  if (!before) return [news(after.series_id ? 'assignedToSeries' : 'assigned', after.assignee_ids)];
   const moved = ['scheduled_start', 'scheduled_end'].some((at) => before[at] !== after[at]);
   return [
     newlyAssigned(before, after),

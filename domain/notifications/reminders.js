@@ -1,5 +1,5 @@
 import { shiftCalendarDate } from '../calendar.js';
-import { DAY } from '../durations.js';
+import { DAY, HOUR, MINUTE } from '../durations.js';
 import { EXPIRY_WARNING_DAYS } from '../expiry.js';
 import { kindNameOf } from '../paths.js';
 import { kindOf } from '../records.js';
@@ -8,7 +8,7 @@ import { momentIn } from '../zones.js';
 
 /*
  * A step is news that may be sent once, from `at` up to `until`. Its key holds the date that it
- * warns of, so moving that date arms it again.
+ * warns of, so moving that date arms it again. Its `mark` is written on the record as it is sent.
  */
 
 const dueSteps = (record) => {
@@ -27,6 +27,22 @@ const dueSteps = (record) => {
       to,
     },
     { key: 'overdue', at: due_at, until: Infinity, type: 'overdue', event: 'overdue', to },
+  ];
+};
+
+const missedStartSteps = ({ status, scheduled_start, due_at, assignee_ids, created_by }) => {
+  if (status !== 'scheduled') return [];
+  const at = scheduled_start + 30 * MINUTE;
+  return [
+    {
+      key: `missed ${scheduled_start}`,
+      at,
+      until: Math.max(due_at, at + HOUR),
+      type: 'due_soon',
+      event: 'missedStart',
+      to: [...assignee_ids, created_by],
+      mark: { start_missed: true },
+    },
   ];
 };
 
@@ -49,7 +65,8 @@ const expirySteps = ({ expires_on, superseded, uploaded_by }, zone) => {
 
 export const reminderStepsOf = (record, zone) => {
   if (!record || record.deleted) return [];
-  return kindNameOf(record.path) === 'files' ? expirySteps(record, zone) : dueSteps(record);
+  if (kindNameOf(record.path) === 'files') return expirySteps(record, zone);
+  return [...dueSteps(record), ...missedStartSteps(record)];
 };
 
 /** Which steps to send at `now`, and when to look again. */

@@ -32,12 +32,30 @@ const DIALOGS = {
   'deletion-sheet': ['/profile', 'account:requestDeletion'],
 };
 
+const SPREADSHEET = [
+  'Customer;Building;Address;Square feet',
+  'Harbor Point Offices;Annex;428 N Harbor Dr, Chicago, IL;9000',
+  'Lincoln Square Dental;Main office;4700 N Lincoln Ave, Chicago, IL;2400',
+  'Westbrook Public Library;East branch;;12000',
+];
+
 const showDialogs = async (phone, t, shoot) => {
   for (const [name, [path, ...buttons]] of Object.entries(DIALOGS)) {
     await phone.launch(path);
     for (const key of buttons) await phone.tap(new RegExp(`^${t(key)}`));
     await shoot(phone, name);
   }
+  await phone.launch('/edit/work-order');
+  await phone.choose(t('workOrders:repeat.weekdays'));
+  await phone.tick(t('workOrders:weekday.0'));
+  await shoot(phone, 'repeat-form');
+  await phone.launch('/import/clients');
+  await phone.giveFiles(t('files:chooseFile'), csvFile(...SPREADSHEET));
+  await shoot(phone, 'import-preview');
+  await phone.launch('/work-orders/harbor-past/photos');
+  const report = phone.page.waitForEvent('download');
+  await phone.tap(t('workOrders:report.share'));
+  await (await report).saveAs(`screenshots/${t('common:locale')}-proof-of-service.pdf`);
   await phone.launch('/admin');
   for (const view of ['requests', 'log']) {
     await phone.choose(new RegExp(`^${t(`admin:${view}`)}`));
@@ -74,10 +92,19 @@ const showStates = async (phone, t, shoot, company) => {
   await shoot(phone, 'notice');
   await shoot(phone, 'longest-texts', '/tickets/longest');
 
+  await phone.context.route(/:runQuery/, (route) => route.abort());
+  await shoot(phone, 'error', '/find/tickets?status=closed');
+
+  phone.page.once('dialog', (prompt) => prompt.accept());
   await phone.spoilLink(() => {});
   await phone.launch('/find/tickets?status=closed');
   await phone.page.waitForTimeout(500);
   await shoot(phone, 'loading', null, { isLoaded: false });
+
+  await phone.launch('/settings');
+  await phone.toggle(t('account:lock'));
+  await phone.hasStored('lockedFor\\":[\\"maria');
+  await shoot(phone, 'locked', '/');
 };
 
 for (const [look, options] of Object.entries(LOOKS)) {

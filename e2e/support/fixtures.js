@@ -9,14 +9,18 @@ process.env.TZ = 'America/Chicago';
 export { expect };
 
 export const test = base.extend({
-  company: async ({}, provide) => {
-    const company = openCompany();
-    await company.reset();
-    await provide(company);
-  },
+  company: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+    async ({}, provide) => {
+      const company = openCompany();
+      await company.reset();
+      await provide(company);
+    },
+    { auto: true },
+  ],
 
   /** `phoneOf(person, options)` gives a phone, signed in if there is a person. None may log an error. */
-  phoneOf: async ({ browser, company }, provide) => {
+  phoneOf: async ({ browser }, provide) => {
     const phones = [];
     await provide(async (person, options) => {
       const phone = await Phone.open(browser, options);
@@ -37,3 +41,9 @@ export const photoFile = async (name = 'photo.jpg') => ({
 });
 
 export const inDays = (days) => shiftCalendarDate(calendarDateOf(Date.now()), days);
+
+export const csvFile = (...lines) => ({
+  name: 'Spreadsheet.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from(lines.join('\r\n')),
+});

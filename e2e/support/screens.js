@@ -51,6 +51,10 @@ export const SCREENS = {
     'file-form': '/edit/file',
     admin: '/admin',
     invite: '/admin/invite',
+    'order-from-ticket': '/work-orders/law/details',
+    'order-missed': '/work-orders/annex/details',
+    'import-clients': '/import/clients',
+    'import-staff': '/import/staff',
     'staff-form': '/edit/employee/tasha',
   },
 };

@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { recordOf } from '../../domain/stored.js';
 import { administer } from './accounts/administer.js';
 import { redeemCode, requestCode } from './accounts/signInCodes.js';
+import { importRows } from './imports/importRows.js';
 import { signMedia } from './media/signMedia.js';
 import { sendTestNotification } from './notifications/announce.js';
 import { releaseToken } from './notifications/devices.js';
@@ -45,6 +46,7 @@ export const createFunctions = ({
     change: forStaff(applyChange),
     signMedia: forStaff(signMedia, media),
     administer: forStaff(administer, [...mail, ...media]),
+    importRows: forStaff(importRows, mail),
     sendTestNotification: forStaff(sendTestNotification),
     requestCode: forAnyone(requestCode, mail),
     redeemCode: forAnyone(redeemCode),

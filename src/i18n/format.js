@@ -42,6 +42,7 @@ export const createFormat = ({ t, currency }) => {
 
   return {
     time,
+    date,
     day,
     moment,
     longDay: dates({ weekday: 'long', month: 'long', day: 'numeric' }),

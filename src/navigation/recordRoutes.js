@@ -4,6 +4,7 @@ import { idOf, kindNameOf, rootOf } from '#domain/paths';
 const SCREENS = {
   tickets: { detail: 'Ticket', form: 'TicketForm' },
   workOrders: { detail: 'Order', form: 'OrderForm' },
+  series: { detail: 'FoundOrders', form: 'OrderForm' },
   tasks: { detail: 'TaskForm', form: 'TaskForm' },
   rfps: { detail: 'Rfp', form: 'RfpForm' },
   bids: { form: 'BidForm' },
@@ -26,7 +27,7 @@ export const linkedPathOf = ({ entity_type, entity_id }) =>
 /** The form that can show a notice's input again, or null if the input came from no form. */
 export const formRouteOf = ({ id, operations: [{ type, action, path }] }) => {
   const form = SCREENS[kindNameOf(path)]?.form;
-  if (!form || (type !== 'create' && action !== 'edit')) return null;
+  if (!form || (type !== 'create' && !action?.startsWith('edit'))) return null;
   const parent = path === rootOf(path) ? {} : { rfpId: idOf(rootOf(path)) };
   return [form, { notice: id, ...parent, ...(type !== 'create' && { id: idOf(path) }) }];
 };

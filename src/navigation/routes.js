@@ -20,6 +20,7 @@ import { FileScreen } from '#screens/App/Files/FileScreen';
 import { FilesScreen } from '#screens/App/Files/FilesScreen';
 import { KeptFilesScreen } from '#screens/App/Files/KeptFilesScreen';
 import { RfpFoldersScreen } from '#screens/App/Files/RfpFoldersScreen';
+import { ClientImportScreen, StaffImportScreen } from '#screens/App/Import/ImportScreen';
 import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
 import { NotificationsScreen } from '#screens/App/Notifications/NotificationsScreen';
 import { BidFormScreen } from '#screens/App/Rfps/BidFormScreen';
@@ -92,6 +93,8 @@ export const SIGNED_IN_ROUTES = [
   route('Privacy', PrivacyScreen, 'privacy'),
   route('Admin', AdminScreen, 'admin', admins),
   route('Invite', InviteScreen, 'admin/invite', admins),
+  route('ClientImport', ClientImportScreen, 'import/clients', desk),
+  route('StaffImport', StaffImportScreen, 'import/staff', admins),
   route('StaffForm', StaffFormScreen, 'edit/employee/:id', admins),
 ];
 

@@ -48,7 +48,7 @@ const overlapping = (day) => {
 };
 
 /** Work to come runs from the earliest, and history from the latest. */
-export const orderList = (user, { status, assignee, client, day }) => {
+export const orderList = (user, { status, assignee, client, day, missed, ticket }) => {
   const isHistory = !day && (!status || FINISHED.includes(status));
   return {
     ...(assignee ? { path } : orderFeed(user)),
@@ -56,6 +56,8 @@ export const orderList = (user, { status, assignee, client, day }) => {
       ...equalTo({
         status: status === 'unfinished' ? UNFINISHED_ORDER_STATUSES : status,
         client_id: client,
+        ticket_id: ticket,
+        start_missed: missed && true,
       }),
       ...(assignee ? [onCrew({ id: assignee })] : []),
       ...(day ? overlapping(day) : []),
@@ -67,6 +69,13 @@ export const orderList = (user, { status, assignee, client, day }) => {
 export const orderOperations = {
   create: ({ user, newId }, values) =>
     createOperation(user, `${path}/${newId()}`, values, { refs: refsIn(values) }),
+  createSeries: ({ user, newId }, values) =>
+    createOperation(user, `series/${newId()}`, values, { refs: refsIn(values) }),
+  editOnward: (context, order, values) => [
+    changeOperation(order, 'editOnward', values, { refs: refsIn(values) }),
+    changeOperation(order, 'assignOnward', values),
+  ],
+  cancelOnward: (context, order) => changeOperation(order, 'cancelOnward', { status: 'cancelled' }),
   edit: (context, order, values) => [
     changeOperation(order, 'edit', values, { refs: refsIn(values) }),
     changeOperation(order, 'assign', values),

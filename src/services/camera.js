@@ -5,8 +5,21 @@ import { Problem } from '#domain/Problem';
 
 const IMAGES = { mediaTypes: ['images'], quality: 1 };
 const MOST_AT_ONCE = 20;
+const PRINT_SIDE = 900;
 
 const urisIn = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
+
+const encode = async (uri, { side, base64 = false } = {}) => {
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const size = photoResizeFor(original, side);
+  const image = size ? await ImageManipulator.manipulate(uri).resize(size).renderAsync() : original;
+  try {
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64 });
+  } finally {
+    // A decoded photo is tens of megabytes of native memory, which the JS collector cannot see.
+    new Set([original, image]).forEach((each) => each.release());
+  }
+};
 
 /** Each way to get pictures resolves with their URIs, and with none if the user backs out. */
 export const camera = {
@@ -32,17 +45,9 @@ export const camera = {
   recover: async () => urisIn(await ImagePicker.getPendingResultAsync()),
 
   /** Always encodes afresh: that turns HEIC into JPEG, stands it upright and drops its GPS tag. */
-  compress: async (uri) => {
-    const original = await ImageManipulator.manipulate(uri).renderAsync();
-    const size = photoResizeFor(original);
-    const image = size
-      ? await ImageManipulator.manipulate(uri).resize(size).renderAsync()
-      : original;
-    try {
-      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75 })).uri;
-    } finally {
-      // A decoded photo is tens of megabytes of native memory, which the JS collector cannot see.
-      new Set([original, image]).forEach((each) => each.release());
-    }
-  },
+  compress: async (uri) => (await encode(uri)).uri,
+
+  /** For a printed page, which on iOS cannot refer to files. */
+  shrinkToDataUri: async (uri) =>
+    `data:image/jpeg;base64,${(await encode(uri, { side: PRINT_SIDE, base64: true })).base64}`,
 };

@@ -29,6 +29,10 @@ export const disk = {
 
   sizeOf: async (uri) => new File(uri).size,
 
+  bytesOf: (uri) => new File(uri).bytes(),
+
+  writeText: async (name, text) => emptyFileAt(name).write(text),
+
   removeFolder: async (name) => {
     const folder = new Directory(Paths.document, name);
     if (folder.exists) folder.delete();

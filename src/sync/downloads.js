@@ -116,6 +116,9 @@ export const openDownloads = async ({
     localUriOf: async (file) =>
       disk.uriOf(state.get().kept[file.id]?.name ?? (await previewOf(file))),
 
+    /** A place that is emptied at the next launch or sign-out. */
+    scratchNameFor: (file) => `${PREVIEWS}/${newId()}/${safeFileName(file)}`,
+
     close: () => {
       closing.abort();
       stops.forEach((stop) => stop());

@@ -29,6 +29,7 @@ import { faEyeSlash } from '@fortawesome/free-solid-svg-icons/faEyeSlash';
 import { faFileArrowUp } from '@fortawesome/free-solid-svg-icons/faFileArrowUp';
 import { faFileExcel } from '@fortawesome/free-solid-svg-icons/faFileExcel';
 import { faFileImage } from '@fortawesome/free-solid-svg-icons/faFileImage';
+import { faFileImport } from '@fortawesome/free-solid-svg-icons/faFileImport';
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import { faFingerprint } from '@fortawesome/free-solid-svg-icons/faFingerprint';
@@ -102,6 +103,7 @@ export const ICONS = {
   history: faClockRotateLeft,
   hold: faPause,
   home: faHouse,
+  import: faFileImport,
   info: faCircleInfo,
   invite: faUserPlus,
   keyboard: faKeyboard,

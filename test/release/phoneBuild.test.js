@@ -11,6 +11,7 @@ test('the production export for iOS and Android holds nothing from dev/', () => 
     '--platform',
     'android',
     '--no-bytecode',
+    '--no-minify',
     '--source-maps',
     '--output-dir',
     '.cache/release',

@@ -10,7 +10,7 @@ const company = openCompany();
 await company.reset();
 const { admin, ...others } = await staffOf(company);
 
-const STAFF_CALLABLES = ['change', 'signMedia', 'administer', 'sendTestNotification'];
+const STAFF_CALLABLES = ['change', 'signMedia', 'administer', 'importRows', 'sendTestNotification'];
 const act = (action, person, values = {}) =>
   admin.api.call('administer', { action, user_id: person?.id, values });
 const inviteOf = (email) => ({ full_name: 'Ana Ruiz', email, role: 'field' });

@@ -52,6 +52,11 @@ const CASES = {
       invalid: [crewOf(21), ['a', 'a'], ['a/b'], ['a b'], [5], 'a'],
     },
   },
+  series: {
+    repeat: { valid: ['monthly'], invalid: ['hourly', null] },
+    weekdays: { valid: [[0, 6]], invalid: [[], [7], ['1'], 1] },
+    ends_on: day,
+  },
   'tickets/t/comments': { body: text(2000) },
   'tickets/t/photos': {
     caption: text(200),
@@ -134,6 +139,7 @@ const FORGERIES = {
     { ticks: [{ key: 'x' }] },
   ],
   'tickets/t/photos': [{ upload_state: 'uploaded' }, { storage_key: 'files/other' }],
+  series: [{ made_through: '2099-01-01' }, { first_at: 1 }],
   tasks: [{ done: true }],
   clients: [{ contacts: [{ name: '' }] }],
   files: [

@@ -56,6 +56,10 @@ export const specsFor = (user) => {
         fileList(user, { ...place, ...filters }),
       ),
     ),
+    ...combinations({ status: ['scheduled', 'completed'], assignee: [user.id] }).map((filters) =>
+      orderList(user, { ...filters, missed: true }),
+    ),
+    orderList(user, { ticket: 'own' }),
     activityOn('tickets/own'),
     folderList(user, ['company', 'client']),
     doneTasks(user),

@@ -52,6 +52,13 @@ export const aFile = recordIn('files', {
 export const LEAST_INPUT = {
   tickets: { title: 'Leak' },
   workOrders: { title: 'Clean', client_id: 'c', scheduled_start: 1e12 },
+  series: {
+    title: 'Clean',
+    client_id: 'c',
+    scheduled_start: 1e12,
+    repeat: 'weekdays',
+    weekdays: [1],
+  },
   comments: { body: 'Hello' },
   photos: { taken_at: 1, mime: 'image/jpeg', size_bytes: 5 },
   tasks: { title: 'Buy mops' },

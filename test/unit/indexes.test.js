@@ -16,5 +16,5 @@ test('the sweep’s collection groups are indexed', () => {
         indexes.some(({ queryScope }) => queryScope === 'COLLECTION_GROUP'),
     )
     .map(({ collectionGroup }) => collectionGroup);
-  assert.deepEqual(groups, ['deliveries', 'reminders']);
+  assert.deepEqual(groups, ['deliveries', 'reminders', 'series']);
 });

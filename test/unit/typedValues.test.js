@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { amount, email } from '../../domain/fields.js';
 import { checkUploadSize, mimeFor, safeFileName } from '../../domain/media.js';
 import { sumAmounts } from '../../domain/money.js';

@@ -6,14 +6,22 @@ import { Problem } from '../../../domain/Problem.js';
 import { canRead, isRecordPath } from '../../../domain/records.js';
 import { recordOf } from '../../../domain/stored.js';
 import { unique } from '../../../domain/values.js';
+import { isSharedThroughAnOrder } from '../records/ticketLinks.js';
 
 const isOwner = (actor, record) => record.uploaded_by === actor.id;
 const hasBytes = (record) => record.storage_key === record.path;
 
 const INTENTS = {
   read: {
-    allowed: (actor, record, parent) =>
-      hasBytes(record) && (canRead(actor, parent ?? record) || (parent && isOwner(actor, record))),
+    allowed: (actor, record, parent, db) => {
+      if (!hasBytes(record)) return false;
+      if (!parent) return canRead(actor, record);
+      return (
+        canRead(actor, parent) ||
+        isOwner(actor, record) ||
+        isSharedThroughAnOrder(db, actor, record, parent)
+      );
+    },
     run: async (bucket, record) => ({ url: await bucket.signDownload(record.path) }),
   },
   write: {
@@ -44,7 +52,8 @@ export const signMedia = async (server, request, actor) => {
   const { key, intent } = requestSchema.validateSync(request);
   const refs = unique([key, rootOf(key)]).map((path) => server.db.doc(path));
   const [record, parent] = (await server.db.getAll(...refs)).map(recordOf);
-  if (!record || !INTENTS[intent].allowed(actor, record, parent)) throw new Problem('forbidden');
+  if (!record || !(await INTENTS[intent].allowed(actor, record, parent, server.db)))
+    throw new Problem('forbidden');
   if (!server.bucket) throw new Problem('noMediaStore');
   return INTENTS[intent].run(server.bucket, record);
 };

@@ -1,19 +1,12 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { SECOND } from '../../../domain/durations.js';
 import { newsOf } from '../../../domain/notifications/audience.js';
 import { rootOf } from '../../../domain/paths.js';
-import { readAll, readRecord } from '../shared/store.js';
+import { createIfAbsent, readAll, readRecord } from '../shared/store.js';
 import { composeNotifications } from './compose.js';
 
 const tell = async (server, story) => {
   const notifications = await composeNotifications(server, story);
-  await Promise.all(
-    notifications.map(({ ref, fields }) =>
-      ref.create(fields).catch((error) => {
-        if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
-      }),
-    ),
-  );
+  await Promise.all(notifications.map(({ ref, fields }) => createIfAbsent(ref, fields)));
 };
 
 const tellOfComment = (server, record, comment) =>

@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
 import { listenersOf } from '../../../domain/notifications/audience.js';
 import { ENTITY_TYPES } from '../../../domain/notifications/links.js';
 import { kindNameOf } from '../../../domain/paths.js';
 import { canRead } from '../../../domain/records.js';
 import { unique } from '../../../domain/values.js';
-import { created, readAll, readRecord } from '../shared/store.js';
+import { created, derivedId, readAll, readRecord } from '../shared/store.js';
 import { wordNews } from './sentences.js';
 
 const peopleIn = async (db, news) => {
@@ -41,29 +40,24 @@ export const composeNotifications = async (
 
   return listenersOf({ actorId, news }, people)
     .filter(({ person, heard }) => heard.event === 'removed' || canRead(person, record))
-    .map(({ person, heard }) => {
-      const id = createHash('sha256')
-        .update(`${record.path} ${occasion} ${person.id}`)
-        .digest('hex');
-      return {
-        ref: db.doc(`notifications/${id.slice(0, 32)}`),
-        fields: created({
-          ...wordNews(heard.event, {
-            reader: person,
-            record,
-            actor,
-            place,
-            quote,
-            zone: company.zone,
-          }),
-          user_id: person.id,
-          actor_id: actorId,
-          type: heard.type,
-          entity_type: ENTITY_TYPES[kindNameOf(record.path)],
-          entity_id: record.id,
-          urgent: record.priority === 'urgent',
-          read: false,
+    .map(({ person, heard }) => ({
+      ref: db.doc(`notifications/${derivedId(record.path, occasion, person.id)}`),
+      fields: created({
+        ...wordNews(heard.event, {
+          reader: person,
+          record,
+          actor,
+          place,
+          quote,
+          zone: company.zone,
         }),
-      };
-    });
+        user_id: person.id,
+        actor_id: actorId,
+        type: heard.type,
+        entity_type: ENTITY_TYPES[kindNameOf(record.path)],
+        entity_id: record.id,
+        urgent: record.priority === 'urgent',
+        read: false,
+      }),
+    }));
 };

@@ -1,7 +1,7 @@
 import { planReminders, reminderStepsOf } from '../../../domain/notifications/reminders.js';
 import { recordOf, toStored } from '../../../domain/stored.js';
 import { same } from '../../../domain/values.js';
-import { untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { stamped, untilUnraced, writeIfUnchanged } from '../shared/store.js';
 import { composeNotifications } from './compose.js';
 
 // The reminder document and its notifications are written together or not at all.
@@ -17,19 +17,25 @@ const updateReminder = (server, path, now, decide) =>
     );
     const revision = (reminder.get('revision') ?? 0) + 1;
     const batch = db.batch();
-    const state = await decide({ ...plan, record, revision, batch });
+    const state = await decide({ ...plan, item, record, revision, batch });
     await writeIfUnchanged(batch, reminder, toStored({ ...state, revision })).commit();
   });
 
 export const sendDueReminders = (server, path, now) =>
-  updateReminder(server, path, now, async ({ sent, due, nextAt, record, revision, batch }) => {
-    for (const step of due) {
-      const story = { record, occasion: `${step.key} ${revision}`, news: [step] };
-      const notifications = await composeNotifications(server, story);
-      notifications.forEach(({ ref, fields }) => batch.create(ref, fields));
-    }
-    return { sent: [...sent, ...due.map((step) => step.key)], next_at: nextAt };
-  });
+  updateReminder(
+    server,
+    path,
+    now,
+    async ({ sent, due, nextAt, item, record, revision, batch }) => {
+      for (const step of due) {
+        const story = { record, occasion: `${step.key} ${revision}`, news: [step] };
+        const notifications = await composeNotifications(server, story);
+        notifications.forEach(({ ref, fields }) => batch.create(ref, fields));
+        if (step.mark) writeIfUnchanged(batch, item, stamped(step.mark));
+      }
+      return { sent: [...sent, ...due.map((step) => step.key)], next_at: nextAt };
+    },
+  );
 
 const stepsMoved = ({ company }, { before, after }) => {
   const timesOf = (record) => reminderStepsOf(record, company.zone).map((step) => step.at);

@@ -1,5 +1,6 @@
 import { logger } from 'firebase-functions';
 import { rootOf } from '../../../domain/paths.js';
+import { makeOrders } from '../series/makeOrders.js';
 import { deliver } from './delivery.js';
 import { sendDueReminders } from './reminders.js';
 
@@ -23,5 +24,6 @@ const workThrough = async (server, group, now, handle) => {
 /** Does all that is due by `now`, so it catches up after missed runs and reads nothing when idle. */
 export const sweep = async (server, now) => {
   await workThrough(server, 'deliveries', now, deliver);
+  await workThrough(server, 'series', now, makeOrders);
   await workThrough(server, 'reminders', now, sendDueReminders);
 };

@@ -8,6 +8,7 @@ import { rootOf } from '../../../domain/paths.js';
 import { canRead, isRecordPath, kindOf } from '../../../domain/records.js';
 import { recordOf, toStored } from '../../../domain/stored.js';
 import { mapValues, pick, unique } from '../../../domain/values.js';
+import { planOnward } from '../series/onward.js';
 import { created, readRecord, stamped } from '../shared/store.js';
 
 const RECEIPT_LIFE = 365 * DAY;
@@ -43,13 +44,8 @@ const reasonAgainst = async (
   return null;
 };
 
-const writeResult = (
-  db,
-  transaction,
-  { change, record, actor, at },
-  { patch, replaces, activity },
-) => {
-  const ref = db.doc(change.path);
+const writeResult = (db, transaction, { record, actor, at }, { patch, replaces, activity }) => {
+  const ref = db.doc(record.path);
   const fields = { ...patch, updated_by: actor.id };
   if (replaces) {
     transaction.set(ref, stamped(fields));
@@ -66,7 +62,8 @@ const writeResult = (
 };
 
 /** Applies one change from a phone's outbox, once: a replay is answered from its receipt. */
-export const applyChange = async ({ db }, request, actor) => {
+export const applyChange = async (server, request, actor) => {
+  const { db } = server;
   const change = changeSchema.validateSync(request, { strict: true });
   if (change.user_id !== actor.id) {
     throw new HttpsError('unauthenticated', 'This change belongs to another user.');
@@ -82,7 +79,12 @@ export const applyChange = async ({ db }, request, actor) => {
     const judged = judgeChange(change, { record, parent, actor, at });
     const reason = await reasonAgainst(db, transaction, record, judged);
     const result = reason ? refused(reason) : judged;
-    if (result.patch) writeResult(db, transaction, { change, record, actor, at }, result);
+    const others = result.onward
+      ? await planOnward(server, transaction, { change, record, actor, at }, result.onward)
+      : [];
+    for (const [target, effect] of [[record, result], ...others]) {
+      if (effect.patch) writeResult(db, transaction, { record: target, actor, at }, effect);
+    }
 
     const verdict = pick(result, VERDICT_FIELDS);
     transaction.set(receiptRef, toStored({ ...verdict, expires_at: Date.now() + RECEIPT_LIFE }));

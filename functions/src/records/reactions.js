@@ -8,19 +8,23 @@ import { deliverNew } from '../notifications/delivery.js';
 import { evictEarlierHolders } from '../notifications/devices.js';
 import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
+import { leaveSeriesCrews } from '../series/crews.js';
+import { startSeries } from '../series/makeOrders.js';
 import { refreshSearchWords } from './searchWords.js';
 import { stampThread } from './threads.js';
+import { copyTicketOntoOrders, linkToTicket } from './ticketLinks.js';
 
 // Events repeat and come out of order, so every reaction is safe to run again.
 const REACTIONS = {
-  tickets: [announceWrite, scheduleReminders, refreshSearchWords],
-  workOrders: [announceWrite, scheduleReminders],
+  tickets: [announceWrite, scheduleReminders, refreshSearchWords, copyTicketOntoOrders],
+  workOrders: [announceWrite, scheduleReminders, linkToTicket],
+  series: [startSeries],
   rfps: [announceWrite, scheduleReminders],
   tasks: [scheduleReminders],
   files: [remindAtOnce, refreshSearchWords, settleRenewal, recountFolders, removeBytes],
   comments: [announceComment, stampThread],
   photos: [stampThread, removeBytes],
-  profiles: [dropOldAvatar, markReadUpTo],
+  profiles: [dropOldAvatar, markReadUpTo, leaveSeriesCrews],
   notifications: [deliverNew],
   deviceTokens: [evictEarlierHolders],
 };

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { recordOf, toStored } from '../../../domain/stored.js';
@@ -14,6 +15,17 @@ export const created = (fields) => ({ ...stamped(fields), created_at: serverTime
 export const readRecord = async (db, path) => recordOf(await db.doc(path).get());
 
 export const readAll = async (query) => (await query.get()).docs.map(recordOf);
+
+/** The same id for the same parts, so that doing something twice makes one document. */
+export const derivedId = (...parts) =>
+  createHash('sha256').update(parts.join(' ')).digest('hex').slice(0, 32);
+
+/** Resolves with whether it made the document. */
+export const createIfAbsent = (ref, fields) =>
+  ref.create(fields).then(
+    () => true,
+    (error) => error.code !== GrpcStatus.ALREADY_EXISTS && Promise.reject(error),
+  );
 
 /** Adds a write to a batch that fails if the document has changed since `snapshot`. */
 export const writeIfUnchanged = (batch, snapshot, fields) =>

@@ -6,14 +6,14 @@ import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** One of a set of choices or, with an `icon` after its label, a button. */
-export const Chip = ({ label, selected, icon, onPress }) => {
+export const Chip = ({ label, selected, icon, role = 'radio', onPress }) => {
   const { s, theme } = useStyles(styles);
   const ink = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
       onPress={onPress}
       style={s.target}
-      {...(!icon && { role: 'radio', 'aria-checked': selected })}
+      {...(!icon && { role, 'aria-checked': selected })}
     >
       <View style={[s.chip, selected && s.selected]}>
         <Text strong variant="small" color={ink} numberOfLines={1}>

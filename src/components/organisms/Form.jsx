@@ -5,7 +5,10 @@ import { Button } from '#components/atoms/Button';
 import { Callout } from '#components/molecules/Callout';
 import { useErrorText } from '#hooks/app/useFeedback';
 
-/** A form that saves once however fast it is tapped, and keeps its contents when saving fails. */
+/**
+ * A form that saves once however fast it is tapped, and keeps its contents when saving fails.
+ * `onSubmit` resolves with false if the user backed out of saving.
+ */
 export const Form = ({ schema, initialValues, onSubmit, children }) => {
   const isSaving = useRef(false);
   const explain = useErrorText();
@@ -15,7 +18,7 @@ export const Form = ({ schema, initialValues, onSubmit, children }) => {
     isSaving.current = true;
     setStatus(undefined);
     try {
-      await onSubmit(values);
+      isSaving.current = (await onSubmit(values)) !== false;
     } catch (error) {
       setStatus({ failure: explain(error) });
       isSaving.current = false;

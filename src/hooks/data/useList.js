@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { MINUTE } from '#domain/durations';
 import { rootOf } from '#domain/paths';
@@ -32,9 +32,13 @@ export const useKeptList = (input) => {
   const spec = useStable(input);
   const answer = useCopy((copy) => copy.get(spec));
   const isOnline = useIsOnline();
+  const { reads } = useWorkspace();
+  const retry = useSyncExternalStore(reads.onFailure, () => reads.retryOf(spec));
   return {
     records: useRecords(spec, answer),
-    isLoading: !answer && isOnline,
+    hasFailed: Boolean(retry),
+    refresh: retry,
+    isLoading: !answer && isOnline && !retry,
     isPartial: !answer && !isOnline,
   };
 };

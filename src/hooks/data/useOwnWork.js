@@ -21,7 +21,7 @@ export const useOwnWork = (kept, due) => {
       ),
     [list.records, user, due, now],
   );
-  return { ...list, records, refresh: link.retry };
+  return { ...list, records, refresh: list.refresh ?? link.retry };
 };
 
 /** Tickets or work orders: the user's own unfinished ones from the phone, the rest from the server. */

@@ -44,5 +44,6 @@ export const useNames = () => {
 export const usePlace = ({ client_id, site_id }) => {
   const client = useKnown('clients', client_id);
   const site = useKnown('sites', site_id);
-  return { client, site, name: [client?.name, site?.name].filter(Boolean).join(' · ') || null };
+  const names = [client, site].filter(Boolean).map(({ name }) => name);
+  return { client, site, name: names.join(' · ') || null };
 };

@@ -46,6 +46,18 @@ export const useFileBytes = (file) => {
   };
 };
 
+/** Gives `share(file, write)` for a file that the app makes: `write(name)` puts it on the disk. */
+export const useShareMade = () => {
+  const { downloads } = useWorkspace();
+  const { lock, services } = useApp();
+  return async (file, write) => {
+    const name = downloads.scratchNameFor(file);
+    await write(name);
+    const uri = await services.disk.uriOf(name);
+    await lock.duringErrand(() => services.fileViewer.share(uri, file));
+  };
+};
+
 /** Brings a file onto the disk for as long as a screen shows it. */
 export const useLocalFile = (file, { localUri }) => {
   const query = {

@@ -54,7 +54,7 @@ export const useNoticeDraft = (id) => {
           ...followers.filter((later) => !edits.includes(later)),
         ]);
       } else {
-        await saveForm(values);
+        if ((await saveForm(values)) === false) return false;
         await outbox.dismiss(notice);
       }
       return first.path;

@@ -1,7 +1,7 @@
 import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useActions } from '#hooks/data/useActions';
-import { useChanges, useCount } from '#hooks/data/useList';
+import { useChanges, useCount, usePagedList } from '#hooks/data/useList';
 import { useJobList, useOwnWork } from '#hooks/data/useOwnWork';
 import { orderFeed, orderList, orderOperations, ownOrders } from '#repositories/workOrders';
 
@@ -9,6 +9,13 @@ export const useOrders = (filters) =>
   useJobList({ own: ownOrders, list: orderList, feed: orderFeed }, filters);
 
 export const useOwnOrders = (due) => useOwnWork(ownOrders(useWorkspace().user), due);
+
+/** The orders made from a ticket. Until the server has linked one, only the phone can know of any. */
+export const useOrdersFrom = (ticket) =>
+  usePagedList(
+    { ...orderList(useWorkspace().user, { ticket: ticket.id }), linked: ticket.order_ids },
+    { isWanted: Boolean(ticket.order_ids) },
+  );
 
 export const useOrderCount = (filters) => useCount(orderList(useWorkspace().user, filters));
 

@@ -6,6 +6,7 @@ import directory from './en/directory.json';
 import errors from './en/errors.json';
 import files from './en/files.json';
 import home from './en/home.json';
+import spreadsheets from './en/import.json';
 import notifications from './en/notifications.json';
 import rfps from './en/rfps.json';
 import sync from './en/sync.json';
@@ -23,6 +24,7 @@ export const en = {
   errors,
   files,
   home,
+  import: spreadsheets,
   notifications,
   rfps,
   sync,

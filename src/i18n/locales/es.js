@@ -6,6 +6,7 @@ import directory from './es/directory.json';
 import errors from './es/errors.json';
 import files from './es/files.json';
 import home from './es/home.json';
+import spreadsheets from './es/import.json';
 import notifications from './es/notifications.json';
 import rfps from './es/rfps.json';
 import sync from './es/sync.json';
@@ -23,6 +24,7 @@ export const es = {
   errors,
   files,
   home,
+  import: spreadsheets,
   notifications,
   rfps,
   sync,

@@ -33,7 +33,7 @@ export const createBackend = (firebase) => {
   const auth = createAuth(firebase.auth);
   return {
     auth,
-    reader: createReader(firebase.db, auth),
+    reader: createReader(firebase, auth),
     writer: createWriter(firebase.liteDb),
     call: async (name, data) => {
       const callable = httpsCallable(firebase.functions, `app-${name}`, { timeout: CALL_DEADLINE });

@@ -1,8 +1,10 @@
+import { hashKey } from '@tanstack/react-query';
 import { SECOND } from '#domain/durations';
-import { recordSpec } from './copy.js';
+import { createStore } from '../store.js';
+import { queryKeyOf, recordSpec } from './copy.js';
 import { matcherOf } from './querySpec.js';
 
-export const PAGE_SIZE = 30;
+const PAGE_SIZE = 30;
 const BATCH_SIZE = 200;
 const RELISTEN_DELAY = 15 * SECOND;
 
@@ -11,6 +13,8 @@ const positionOf = ({ id, updated_at }) => ({ id, updated_at });
 
 /** The ways to bring the server's answers into the copy. Each `watch…` returns how to stop it. */
 export const createReads = ({ reader, copy, clock, report }) => {
+  const failures = createStore({});
+
   // The server filters by one typed word, so a search pages on until it has enough that match all.
   const fetchRows = async (spec, start, wanted) => {
     const records = [];
@@ -24,19 +28,21 @@ export const createReads = ({ reader, copy, clock, report }) => {
   };
 
   /** A listener that comes back after an error. `onRecords` returns true to listen afresh. */
-  const listen = (spec, rangeOf, { onRecords, onLive, onError }) => {
+  const listen = (spec, rangeOf, { onRecords, onLive }) => {
+    const key = hashKey(queryKeyOf(spec));
     let stop;
+    const restart = () => {
+      stop();
+      start();
+    };
     const start = () => {
+      if (failures.get()[key]) failures.set({ [key]: null });
       stop = reader.watch(spec, rangeOf(), {
         onLive,
-        onRecords: (records) => {
-          if (!onRecords(records)) return;
-          stop();
-          start();
-        },
+        onRecords: (records) => onRecords(records) && restart(),
         onError: (error) => {
           if (error.code !== 'permission-denied') report(error);
-          onError?.(error);
+          failures.set({ [key]: restart });
           stop = clock.after(RELISTEN_DELAY, start);
         },
       });
@@ -61,6 +67,11 @@ export const createReads = ({ reader, copy, clock, report }) => {
   };
 
   return {
+    onFailure: failures.subscribe,
+
+    /** While a spec's listener is down, the function that starts it again. */
+    retryOf: (spec) => failures.get()[hashKey(queryKeyOf(spec))],
+
     loadList: async (spec) => {
       const mark = copy.mark();
       const wanted = Math.max(spec.limit ?? PAGE_SIZE, copy.get(spec)?.records.length ?? 0);

@@ -38,7 +38,7 @@ export const changeOperation = (record, action, input, extras) => {
   return { type: 'change', ...change, subject: subjectOf(record), ...extras };
 };
 
-const REFERENCES = { client_id: 'clients', site_id: 'sites', rfp_id: 'rfps' };
+const REFERENCES = { client_id: 'clients', site_id: 'sites', rfp_id: 'rfps', ticket_id: 'tickets' };
 
 export const refsIn = (values) =>
   Object.entries(REFERENCES)

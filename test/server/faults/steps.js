@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checklistOf } from '../../../domain/checklist.js';
 import { ticketMovesFor } from '../../../domain/kinds/tickets.js';
 import { photoOn } from '../../support/outboxRig.js';

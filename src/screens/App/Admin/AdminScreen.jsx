@@ -69,6 +69,13 @@ export const AdminScreen = ({ navigation }) => {
   return (
     <Screen
       title={t('title')}
+      actions={[
+        {
+          icon: 'import',
+          label: t('import:staff.title'),
+          onPress: () => navigation.navigate('StaffImport'),
+        },
+      ]}
       below={<Segments label={t('title')} options={views} value={view} onChange={setView} />}
       add={
         view === 'people' && {

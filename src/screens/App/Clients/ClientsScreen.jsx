@@ -65,6 +65,13 @@ export const ClientsScreen = ({ navigation }) => {
   return (
     <Screen
       title={t('clients')}
+      actions={[
+        create && {
+          icon: 'import',
+          label: t('import:clients.title'),
+          onPress: () => navigation.navigate('ClientImport'),
+        },
+      ]}
       below={<SearchField label={t('searchClients')} {...searchBox} />}
       add={create && { label: t('newClient'), onPress: create }}
     >

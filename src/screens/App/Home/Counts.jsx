@@ -98,6 +98,7 @@ const TodaysJobsTile = ({ status }) => {
 export const TeamCounts = () => {
   const { t } = useTranslation('home');
   const unassigned = { status: 'unfinished', assignee: 'nobody' };
+  const missed = { status: 'scheduled', missed: true };
   useOrderChanges();
   useTicketChanges();
   return (
@@ -107,6 +108,14 @@ export const TeamCounts = () => {
           <TodaysJobsTile key={status} status={status} />
         ))}
       </TileRow>
+      <CountRow
+        icon="warning"
+        title={t('missedStarts')}
+        state="overdue"
+        screen="FoundOrders"
+        filters={missed}
+        count={useOrderCount(missed)}
+      />
       <CountRow
         icon="ticket"
         title={t('unassignedTickets')}

@@ -42,7 +42,10 @@ const Gallery = ({ job, firstId, onRemoved }) => {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const actions = usePhotoActions();
-  const { records, isLoading } = usePhotos(job);
+  const { records: own, isLoading } = usePhotos(job);
+  // An order shows its ticket's photos too, but cannot change them.
+  const isBorrowed = Boolean(job.ticket?.photos.some((each) => each.id === firstId));
+  const records = isBorrowed ? job.ticket.photos : own;
   const [id, setId] = useState(firstId);
   const index = records.findIndex((each) => each.id === id);
   const photo = records[index];
@@ -93,18 +96,22 @@ const Gallery = ({ job, firstId, onRemoved }) => {
       title={t(photo.phase ? `phase.${photo.phase}` : 'photo')}
       subtitle={t('position', { index: index + 1, total: records.length })}
       footer={footer}
-      actions={[
-        photo.uploaded_by === user.id && {
-          icon: 'edit',
-          label: t('editCaption'),
-          onPress: editCaption,
-        },
-        canRemovePhoto(user, photo, job) && {
-          icon: 'remove',
-          label: t('removePhoto.yes'),
-          onPress: () => attempt(remove),
-        },
-      ]}
+      actions={
+        isBorrowed
+          ? []
+          : [
+              photo.uploaded_by === user.id && {
+                icon: 'edit',
+                label: t('editCaption'),
+                onPress: editCaption,
+              },
+              canRemovePhoto(user, photo, job) && {
+                icon: 'remove',
+                label: t('removePhoto.yes'),
+                onPress: () => attempt(remove),
+              },
+            ]
+      }
     >
       <Picture key={photo.id} photo={photo} onSwipe={step} />
     </Screen>

@@ -15,7 +15,7 @@ const LOOKS = {
   failed: { state: 'failed', icon: 'retry' },
 };
 
-const PhotoTile = ({ job, photo }) => {
+export const PhotoTile = ({ job, photo }) => {
   const { t } = useTranslation('thread');
   const navigation = useNavigation();
   const { state, progress, retry } = useUploadState(photo);

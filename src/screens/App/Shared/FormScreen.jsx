@@ -66,7 +66,10 @@ export const FormScreen = ({ schema, values, onSave, removal, children, ...frame
   const given = { ...values, ...draft.values };
   const initialValues = mapValues(schema.getDefault(), (usual, field) => given[field] ?? usual);
 
-  const save = async (input) => setEnding({ path: await draft.save(input, onSave) });
+  const save = async (input) => {
+    const path = await draft.save(input, onSave);
+    return path !== false && setEnding({ path });
+  };
   const remove = async () => {
     if (!(await confirm(removal.question, { danger: true }))) return;
     await removal.run();

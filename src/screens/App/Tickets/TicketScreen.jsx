@@ -21,6 +21,7 @@ import { Screen } from '#screens/App/Shared/Screen';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { AssigneeRow } from './AssigneeRow.jsx';
 import { TicketActions } from './TicketActions.jsx';
+import { TicketOrders } from './TicketOrders.jsx';
 
 const Ticket = ({ ticket }) => {
   const { t } = useTranslation('tickets');
@@ -64,6 +65,7 @@ const Ticket = ({ ticket }) => {
           title={t('thread:photos')}
           canAdd={!tickets.isFinal(ticket)}
         />
+        <TicketOrders ticket={ticket} />
         <Comments job={ticket} />
         <Activity job={ticket} />
       </Page>

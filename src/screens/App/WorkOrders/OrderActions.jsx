@@ -5,6 +5,7 @@ import { ActionBar } from '#components/molecules/ActionBar';
 import { checklistProgressOf } from '#domain/checklist';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { showToast, useBusy } from '#hooks/app/useFeedback';
+import { useServiceReport } from '#hooks/workOrders/useServiceReport';
 import { useOrderActions } from '#hooks/workOrders/useWorkOrders';
 
 const useOpenTab = ({ id }) => {
@@ -52,6 +53,24 @@ const CompleteButton = ({ order, photos }) => {
     }
   };
   return <Button large grow icon="done" label={t('complete')} onPress={() => run(finish)} />;
+};
+
+export const ReportAction = ({ order, photos }) => {
+  const { t } = useTranslation('workOrders');
+  const share = useServiceReport(order, photos);
+  const [run, isBusy] = useBusy();
+  return (
+    <ActionBar>
+      <Button
+        large
+        grow
+        icon="share"
+        label={t('report.share')}
+        busy={isBusy || photos.isLoading}
+        onPress={() => run(share)}
+      />
+    </ActionBar>
+  );
 };
 
 export const OrderActions = ({ order, photos }) => (

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
+import { Callout } from '#components/molecules/Callout';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
-import { canCancelOrder } from '#domain/kinds/workOrders';
+import { canCancelOrder, hasMissedStart } from '#domain/kinds/workOrders';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useAttempt } from '#hooks/app/useFeedback';
@@ -13,6 +14,8 @@ import { JobHeading } from '#screens/App/Jobs/JobHeading';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
+import { FromTicket } from './FromTicket.jsx';
+import { useScope } from './useScope.js';
 
 export const OrderDetails = ({ order }) => {
   const { t } = useTranslation('workOrders');
@@ -24,15 +27,34 @@ export const OrderDetails = ({ order }) => {
   const actions = useOrderActions();
   const { started_at, completed_at, start_lat: lat, start_lng: lng } = order;
 
-  const cancel = async () =>
-    (await confirm('workOrders:cancelQuestion', { danger: true })) && actions.cancel(order);
+  const scopeOf = useScope();
+
+  const cancel = async () => {
+    const scope = await scopeOf(order);
+    if (
+      !scope ||
+      !(await confirm('workOrders:cancelQuestion', {
+        danger: true,
+        context: scope === 'onward' ? scope : undefined,
+      }))
+    )
+      return;
+    await (scope === 'onward' ? actions.cancelOnward : actions.cancel)(order);
+  };
 
   return (
     <>
       <NoticesAbout path={order.path} />
       <JobHeading job={order} />
+      {hasMissedStart(order) && (
+        <Callout tone="amber" title={t('missed.title')} body={t('missed.body')} />
+      )}
+      {order.ticket_id && <FromTicket order={order} />}
       <RowGroup title={t('when')}>
         <ListRow icon="calendar" label={t('schedule')} title={format.shift(order)} />
+        {order.repeat && (
+          <ListRow icon="renew" label={t('repeats')} title={t(`repeat.${order.repeat}`)} />
+        )}
         {started_at && (
           <ListRow icon="start" label={t('startedAt')} title={format.moment(started_at)} />
         )}

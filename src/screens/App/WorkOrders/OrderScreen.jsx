@@ -15,7 +15,7 @@ import { Photos } from '#screens/App/Jobs/Photos';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { SendingBanner } from '#screens/App/Shared/SendingBanner';
-import { OrderActions } from './OrderActions.jsx';
+import { OrderActions, ReportAction } from './OrderActions.jsx';
 import { OrderChecklist } from './OrderChecklist.jsx';
 import { OrderDetails } from './OrderDetails.jsx';
 
@@ -77,7 +77,13 @@ const Order = ({ order }) => {
       subtitle={usePlace(order).name}
       hasBanner={false}
       actions={[canEditOrder(user, order) && edit]}
-      footer={canWork && <OrderActions order={order} photos={photos.records} />}
+      footer={
+        order.status === 'completed' ? (
+          <ReportAction order={order} photos={photos} />
+        ) : (
+          canWork && <OrderActions order={order} photos={photos.records} />
+        )
+      }
     >
       <Tabs.Navigator backBehavior="none" screenOptions={{ lazy: true }} tabBar={tabBar}>
         {Object.entries(tabs).map(([name, { content }]) => (

@@ -15,13 +15,14 @@ import { GivenFilter } from '#screens/App/Shared/FilterChip';
 import { Screen } from '#screens/App/Shared/Screen';
 import { OrderCard } from './OrderCard.jsx';
 
-const Filters = ({ filters: { due, day, client, assignee, status }, setFilter }) => {
+const Filters = ({ filters: { due, day, missed, client, assignee, status }, setFilter }) => {
   const { t } = useTranslation('workOrders');
   const user = useUser();
   const format = useFormat();
   const nameOf = useNames();
   const given = {
     due: due && t(`due.${due}`),
+    missed: missed && t('missed.title'),
     day: day && format.calendarDate(day),
     client: usePlace({ client_id: client }).name,
     assignee: assignee && assignee !== user.id && nameOf(assignee),

@@ -1,4 +1,4 @@
-import { findChromium } from '../../dev/launcher/prerequisites.js';
+import { findChromium } from './prerequisites.js';
 
 export const launchOptions = () => ({
   executablePath: findChromium(),

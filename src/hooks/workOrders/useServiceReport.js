@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useApp } from '#context/AppContext';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { PDF_TYPE } from '#domain/media';
+import { Problem } from '#domain/Problem';
+import { useFormat } from '#hooks/app/useFormat';
+import { useNames, usePlace } from '#hooks/directory/useDirectory';
+import { useShareMade } from '#hooks/files/useFileBytes';
+import { serviceReport } from '../../reports/serviceReport.js';
+
+/** Gives a function that makes a completed order's PDF on the phone and opens the share sheet. */
+export const useServiceReport = (order, photoList) => {
+  const { t } = useTranslation('workOrders');
+  const { camera, company, disk, printer } = useApp().services;
+  const { downloads, outbox } = useWorkspace();
+  const format = useFormat();
+  const place = usePlace(order);
+  const nameOf = useNames();
+  const shareMade = useShareMade();
+
+  const pictureOf = async (photo) => {
+    const unsent = outbox.ledger.at(photo.path).find(({ media }) => media);
+    if (!unsent && photo.upload_state !== 'uploaded') return null;
+    return camera.shrinkToDataUri(
+      await (unsent ? disk.uriOf(unsent.media) : downloads.localUriOf({ ...photo, name: 'photo' })),
+    );
+  };
+
+  return async () => {
+    if (photoList.isPartial) throw new Problem('needsConnection');
+    const photos = [];
+    for (const photo of photoList.records.filter(({ upload_state }) => upload_state !== 'failed')) {
+      photos.push({ ...photo, picture: await pictureOf(photo) });
+    }
+    const pdf = await printer.toPdf(
+      serviceReport({
+        t,
+        format,
+        company,
+        order,
+        photos,
+        ...place,
+        crew: order.assignee_ids.map(nameOf),
+      }),
+    );
+    await shareMade(
+      { name: `${t('report.title')} ${order.number ?? ''}`, mime: PDF_TYPE },
+      (target) => disk.keep(pdf, target),
+    );
+  };
+};

@@ -1,0 +1,40 @@
+import { serverWordOf } from '#domain/search';
+import { isTimeField } from '#domain/stored';
+import { sortFieldsOf } from '#sync/copy/querySpec';
+
+/** Turns specs into queries for either of Firestore's SDKs, whose values do not mix. */
+export const createQueries = (sdk, db) => {
+  // Exact to the microsecond, or a cursor would skip or repeat records written together.
+  const valueOf = (field, value) => {
+    if (typeof value !== 'number' || !isTimeField(field)) return value;
+    const seconds = Math.floor(value / 1000);
+    return new sdk.Timestamp(seconds, Math.round((value - seconds * 1000) * 1000) * 1000);
+  };
+
+  const filterOf = ([field, operator, value]) => sdk.where(field, operator, valueOf(field, value));
+
+  const unsorted = ({ path, where = [], anyOf = [], search = '' }) => {
+    const word = serverWordOf(search);
+    const filters = [
+      ...where.map(filterOf),
+      ...(word ? [sdk.where('search_words', 'array-contains', word)] : []),
+      ...(anyOf.length > 0 ? [sdk.or(...anyOf.map(filterOf))] : []),
+    ];
+    return sdk.query(sdk.collection(db, path), sdk.and(...filters));
+  };
+
+  const sourceOf = (spec, { after, limit } = {}) => {
+    if (spec.id) return sdk.doc(db, spec.path, spec.id);
+    const fields = sortFieldsOf(spec);
+    return sdk.query(
+      unsorted(spec),
+      ...[...fields, sdk.documentId()].map((field) => sdk.orderBy(field, spec.orderBy[1])),
+      ...(after
+        ? [sdk.startAfter(...fields.map((field) => valueOf(field, after[field])), after.id)]
+        : []),
+      ...(limit ? [sdk.limit(limit)] : []),
+    );
+  };
+
+  return { unsorted, sourceOf };
+};
