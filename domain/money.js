@@ -17,7 +17,7 @@ export const readAmount = (typed) => {
   return { value: spelling ? Number(bare.replace(spelling.group, '').replace(',', '.')) : NaN };
 };
 
-export const roundToCents = (value) => Math.round(value * 100) / 100;
+const roundToCents = (value) => Math.round(value * 100) / 100;
 
 export const hasWholeCents = (value) => roundToCents(value) === value;
 

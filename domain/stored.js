@@ -12,7 +12,7 @@ export const toStored = (value, field = '') => {
 };
 
 // The fraction keeps the server's microseconds, which order versions and page cursors.
-export const fromStored = (value) => {
+const fromStored = (value) => {
   if (!isObject(value)) return value;
   if (Array.isArray(value)) return value.map(fromStored);
   if (typeof value.toMillis === 'function') return value.seconds * 1000 + value.nanoseconds / 1e6;

@@ -71,7 +71,7 @@ export const IMPORT_LAYOUTS = {
           email,
           notes: hasSite ? null : notes,
         },
-        site: hasSite ? { name: site || street || city, address, notes } : null,
+        site: hasSite ? { name: site || street || city, address: street && address, notes } : null,
       };
     },
     keyOf: ({ client, site }) => joined('|', clientKeyOf(client), site && siteKeyOf(site)),

@@ -4,12 +4,20 @@ import { comparableOf } from '../search.js';
 import { mapValues } from '../values.js';
 
 export const MOST_IMPORT_BYTES = 2 * 1024 * 1024;
-export const MOST_IMPORT_ROWS = 5000;
+const MOST_IMPORT_ROWS = 5000;
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const LINES_BEFORE_HEADER = 30;
 
 const headingOf = (cell) => comparableOf(cell).replaceAll(' ', '');
+
+// Some exports write a zip code or a phone number as a decimal.
+const tidy = (cell) =>
+  cell
+    .normalize()
+    .replaceAll('\u00a0', ' ')
+    .trim()
+    .replace(/^(\d+)\.0$/, '$1');
 
 export const decodeTable = (bytes) => {
   try {
@@ -65,9 +73,7 @@ export const readTable = (saved, layout) => {
   const filled = data
     .map((cells, index) => ({ cells, line: index + 1 }))
     .slice(header.index + 1)
-    .filter(
-      ({ cells }) => cells.some((cell) => cell.trim()) && cells.join() !== header.cells.join(),
-    );
+    .filter(({ cells }) => cells.some(comparableOf) && cells.join() !== header.cells.join());
   if (filled.length > MOST_IMPORT_ROWS)
     throw new Problem('importTooLong', { rows: filled.length, limit: MOST_IMPORT_ROWS });
   if (filled.length === 0) throw new Problem('importEmpty');
@@ -78,7 +84,7 @@ export const readTable = (saved, layout) => {
       .map((cell) => cell.trim()),
     rows: filled.map(({ cells, line }) => ({
       line,
-      cells: mapValues(header.columns, (at) => cells[at]?.trim().normalize() ?? ''),
+      cells: mapValues(header.columns, (at) => tidy(cells[at] ?? '')),
       isRagged: cells.slice(header.cells.length).some((cell) => cell.trim()),
     })),
   };

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { seedDemoCompany } from '../../dev/demo/seed.js';
-import { expect, photoFile, test } from '../support/fixtures.js';
+import { csvFile, expect, photoFile, test } from '../support/fixtures.js';
 import { SCREENS, SIGNED_OUT_SCREENS, demoLogin, untilLoaded } from '../support/screens.js';
 
 const LOOKS = {

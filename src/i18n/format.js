@@ -28,7 +28,9 @@ export const createFormat = ({ t, currency }) => {
       maximumFractionDigits: digits,
     });
 
-  const time = dates({ hour: 'numeric', minute: '2-digit' });
+  const clock = dates({ hour: 'numeric', minute: '2-digit' });
+  // A time is never split over two lines.
+  const time = (at) => clock(at).replace(/\s/g, '\u00a0');
   const weekday = dates({ weekday: 'short', month: 'short', day: 'numeric' });
   const date = dates({ year: 'numeric', month: 'short', day: 'numeric' });
   const [whole, exact] = [amounts(0), amounts(2)];

@@ -24,7 +24,7 @@ export const styles = markup`
   .done { font-weight: 600; color: ${tones.green.text}; }
   figure { display: inline-block; vertical-align: top; width: 48.5%; margin: 0 0 10pt; }
   figure:nth-of-type(odd) { margin-right: 3%; }
-  img, .absent { display: flex; box-sizing: border-box; width: 100%; height: 2.6in; border: 1pt solid ${colors.border}; border-radius: 6pt; object-fit: contain; }
+  img, .absent { display: flex; box-sizing: border-box; width: 100%; height: 2.65in; border: 1pt solid ${colors.border}; border-radius: 6pt; object-fit: contain; }
   .absent { align-items: center; justify-content: center; color: ${colors.quiet}; }
   figcaption { margin-top: 3pt; font-size: 10pt; }
 `;

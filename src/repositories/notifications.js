@@ -1,7 +1,7 @@
 import { updateOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
-export const MOST_COUNTED_UNREAD = 100;
+const MOST_COUNTED_UNREAD = 100;
 
 export const notificationList = ({ id }) => ({
   path: 'notifications',

@@ -1,4 +1,3 @@
-import { faAlignLeft } from '@fortawesome/free-solid-svg-icons/faAlignLeft';
 import { faArrowLeft } from '@fortawesome/free-solid-svg-icons/faArrowLeft';
 import { faArrowsRotate } from '@fortawesome/free-solid-svg-icons/faArrowsRotate';
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
@@ -50,7 +49,6 @@ import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
-import { faPaperclip } from '@fortawesome/free-solid-svg-icons/faPaperclip';
 import { faPause } from '@fortawesome/free-solid-svg-icons/faPause';
 import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
@@ -77,7 +75,6 @@ export const ICONS = {
   add: faPlus,
   admin: faUserShield,
   archive: faBoxArchive,
-  attach: faPaperclip,
   back: faArrowLeft,
   bell: faBell,
   calendar: faCalendarDay,
@@ -106,7 +103,6 @@ export const ICONS = {
   import: faFileImport,
   info: faCircleInfo,
   invite: faUserPlus,
-  keyboard: faKeyboard,
   language: faGlobe,
   library: faImages,
   lock: faLock,
@@ -116,7 +112,6 @@ export const ICONS = {
   more: faEllipsis,
   muted: faBellSlash,
   next: faChevronRight,
-  note: faAlignLeft,
   offline: faPlugCircleXmark,
   order: faClipboardCheck,
   pdf: faFilePdf,

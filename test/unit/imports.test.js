@@ -18,6 +18,7 @@ const CLEAN = 'Client,Site,Address\nCafé Olé,North,"1 Main St, Chicago"\nHarbo
 const SAVINGS = {
   semicolons: 'Client;Site;Address\nCafé Olé;North;1 Main St, Chicago\nHarbor;Annex;2 Lake St',
   'a byte-order mark and Windows line ends': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+  'no-break spaces and a ruled line': `${CLEAN.replaceAll(' ', '\u00a0')}-----`,
   'empty rows': CLEAN.replaceAll('\n', '\n\n,,\n'),
   'a title above the header': `Customer\nExported, January, 2027, by Priya\n\n${CLEAN}`,
   'other headings, case and order':

@@ -3,7 +3,7 @@ import { useStyles } from '#themes/useStyles';
 import { styles } from './Badge.styles.js';
 import { Text } from './Text.jsx';
 
-export const badgeTextOf = (count) => (count > 99 ? '99+' : String(count));
+const badgeTextOf = (count) => (count > 99 ? '99+' : String(count));
 
 export const Badge = ({ count }) => {
   const { s } = useStyles(styles);

@@ -47,25 +47,27 @@ export const MomentField = ({
 
   return (
     <FieldFrame label={label} optional={optional} hint={hint} meta={meta}>
-      <Row wrap>
-        <Selector
-          grow
-          label={t('dateOf', { label })}
-          icon="calendar"
-          value={value && format.day(value)}
-          placeholder={t('date')}
-          invalid={invalid}
-          onPress={pickDay}
-        />
-        <Selector
-          grow
-          label={t('timeOf', { label })}
-          icon="clock"
-          value={clockTime && format.time(value)}
-          placeholder={t('time')}
-          invalid={invalid}
-          onPress={pickTime}
-        />
+      <Row gap="none">
+        <Row grow wrap>
+          <Selector
+            grow
+            label={t('dateOf', { label })}
+            icon="calendar"
+            value={value && format.day(value)}
+            placeholder={t('date')}
+            invalid={invalid}
+            onPress={pickDay}
+          />
+          <Selector
+            grow
+            label={t('timeOf', { label })}
+            icon="clock"
+            value={clockTime && format.time(value)}
+            placeholder={t('time')}
+            invalid={invalid}
+            onPress={pickTime}
+          />
+        </Row>
         {optional && value !== null && (
           <IconButton icon="close" label={t('clear', { label })} onPress={() => change(null)} />
         )}

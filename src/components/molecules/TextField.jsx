@@ -2,7 +2,7 @@ import { useField } from 'formik';
 import { Input } from '#components/atoms/Input';
 import { FieldFrame } from './FieldFrame.jsx';
 
-export const KEYPADS = {
+const KEYPADS = {
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
   name: { autoCapitalize: 'words' },

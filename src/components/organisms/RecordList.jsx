@@ -21,6 +21,14 @@ const withHeadings = (records, headingOf) => {
   });
 };
 
+/** The usual empty state, from the `empty` words of the screen's own namespace. */
+export const invitationTo = (t, icon, onPress) => ({
+  icon,
+  title: t('empty.title'),
+  body: t('empty.body'),
+  action: { label: t('empty.action'), onPress },
+});
+
 const Cell = ({ Item, heading, record }) => {
   const { s } = useStyles(styles);
   return heading ? (

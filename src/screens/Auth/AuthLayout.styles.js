@@ -9,5 +9,11 @@ export const styles = ({ colors, column, space }) => ({
     padding: space.lg,
   },
   brand: { alignItems: 'center' },
-  card: { padding: space.xl, borderRadius: space.lg, backgroundColor: colors.card },
+  card: {
+    padding: space.xl,
+    borderRadius: space.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

@@ -3,7 +3,7 @@ import { createTurns } from '../timing.js';
 import { createCopyStorage } from './copyStorage.js';
 
 // Android gives AsyncStorage 6 MB in all, and the rest is the outbox's.
-export const COPY_BYTES = 3_900_000;
+const COPY_BYTES = 3_900_000;
 const MOST_SPARE_QUERIES = 150;
 const SAVED_ROWS = 60;
 const SAVE_DELAY = 200;

@@ -2,7 +2,7 @@ import { Problem } from '#domain/Problem';
 import { isRecordPath } from '#domain/records';
 import { isObject } from '#domain/values';
 
-export const OUTBOX_FORMAT = 1;
+const OUTBOX_FORMAT = 1;
 
 const TYPES = ['create', 'update', 'change', 'upload'];
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
 import { optionsOf } from '#components/molecules/ChoiceField';
 import { SearchField } from '#components/molecules/SearchField';
-import { RecordList } from '#components/organisms/RecordList';
+import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { FILE_CATEGORIES } from '#domain/kinds/files';
 import { useFiles } from '#hooks/files/useFiles';
 import { Screen } from '#screens/App/Shared/Screen';
@@ -45,12 +45,7 @@ export const FileBrowser = ({
       <Contents
         filters={filters}
         onClearFilters={onClearFilters}
-        empty={{
-          icon: 'folder',
-          title: t('empty.title'),
-          body: t('empty.body'),
-          action: { label: t('empty.action'), onPress: upload },
-        }}
+        empty={invitationTo(t, 'folder', upload)}
       />
     </Screen>
   );

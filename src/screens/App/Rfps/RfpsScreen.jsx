@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ChipRow } from '#components/molecules/ChipRow';
 import { SectionTitle } from '#components/molecules/Section';
-import { RecordList } from '#components/organisms/RecordList';
+import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { useFilters } from '#hooks/app/useFilters';
 import { useFormat } from '#hooks/app/useFormat';
 import { useRfps } from '#hooks/rfps/useRfps';
@@ -53,12 +53,7 @@ export const RfpsScreen = ({ navigation }) => {
         Item={RfpCard}
         header={!dueSoonAt && pipeline}
         onClearFilters={onClearFilters}
-        empty={{
-          icon: 'rfp',
-          title: t('empty.title'),
-          body: t('empty.body'),
-          action: { label: t('empty.action'), onPress: create },
-        }}
+        empty={invitationTo(t, 'rfp', create)}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RecordList } from '#components/organisms/RecordList';
+import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { taskGroupOf } from '#domain/due';
 import { useFilters } from '#hooks/app/useFilters';
 import { useNow } from '#hooks/app/useNow';
@@ -22,12 +22,7 @@ export const TasksScreen = ({ navigation }) => {
         Item={TaskCard}
         headingOf={groupOf}
         onClearFilters={onClearFilters}
-        empty={{
-          icon: 'task',
-          title: t('empty.title'),
-          body: t('empty.body'),
-          action: { label: t('empty.action'), onPress: create },
-        }}
+        empty={invitationTo(t, 'task', create)}
       />
     </Screen>
   );

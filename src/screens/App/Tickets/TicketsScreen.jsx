@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow } from '#components/molecules/ChipRow';
 import { optionsOf } from '#components/molecules/ChoiceField';
 import { SearchField } from '#components/molecules/SearchField';
-import { RecordList } from '#components/organisms/RecordList';
+import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { TICKET_STATUSES } from '#domain/kinds/tickets';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
@@ -58,12 +58,7 @@ export const TicketsScreen = ({ navigation }) => {
         list={list}
         Item={TicketCard}
         onClearFilters={onClearFilters}
-        empty={{
-          icon: 'ticket',
-          title: t('empty.title'),
-          body: t('empty.body'),
-          action: { label: t('empty.action'), onPress: create },
-        }}
+        empty={invitationTo(t, 'ticket', create)}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
 import { optionsOf } from '#components/molecules/ChoiceField';
 import { Segments } from '#components/molecules/Segments';
-import { RecordList } from '#components/organisms/RecordList';
+import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { ORDER_STATUSES } from '#domain/kinds/workOrders';
 import { isField } from '#domain/roles';
 import { useUser } from '#hooks/account/useAccount';
@@ -79,12 +79,7 @@ export const OrdersScreen = ({ navigation }) => {
         Item={OrderCard}
         headingOf={dayOf}
         onClearFilters={onClearFilters}
-        empty={{
-          icon: 'order',
-          title: t('empty.title'),
-          body: t('empty.body'),
-          action: { label: t('empty.action'), onPress: create },
-        }}
+        empty={invitationTo(t, 'order', create)}
       />
     </Screen>
   );
