@@ -5,7 +5,7 @@ import { productionServices } from './src/productionServices.js';
 const settings = [
   defineString('COMPANY_NAME'),
   defineString('COMPANY_TIME_ZONE', { description: 'Such as America/Chicago' }),
-  defineString('MAIL_FROM'),
+  defineString('MAIL_FROM', { default: '' }),
   defineString('MEDIA_BUCKET_URL', { default: '' }),
   defineString('MEDIA_REGION', { default: 'us-east-1' }),
   defineString('PUSH_RELAY_URL', { default: '' }),

@@ -11,10 +11,7 @@ import { createSession } from '#session/session';
 import { App } from './App.jsx';
 
 const assemble = (connected) => {
-  // Work that a sign-out cut short is no fault.
-  const report = (error) =>
-    void (error?.code === 'signedOut' || connected.crashReports.capture(error));
-  const services = { ...connected, report };
+  const services = { ...connected, report: (error) => void connected.crashReports.capture(error) };
   const preferences = createPreferences(services);
   const session = createSession(services);
   const lock = createAppLock({ session, preferences, services });

@@ -142,7 +142,11 @@ test('an upload survives a restart and can be cancelled, and one over 25 MB is r
 
 const officePhoneWithSecrets = async (company, phoneOf) => {
   const priya = await company.person('office');
-  await company.file(priya, { name: 'Secret contract.pdf', field_visible: false });
+  await company.file(priya, {
+    name: 'Secret contract.pdf',
+    field_visible: false,
+    expires_on: inDays(5),
+  });
   await company.rfp(priya, { title: 'Secret RFP' });
   const phone = await phoneOf(priya);
   await phone.hasStored('Secret RFP');
@@ -177,7 +181,9 @@ test('a user demoted to field loses RFPs and contracts from the phone', async ({
   phoneOf,
 }) => {
   const { priya, phone } = await officePhoneWithSecrets(company, phoneOf);
+  await phone.hasStored('File: Secret contract.pdf');
   await company.update(priya, { role: 'field' });
+  await expect.poll(() => company.notificationsOf(priya)).toEqual([]);
   await phone.sees('This is no longer available');
   await expect.poll(phone.stored).not.toContain('Secret');
   expect(await phone.filesOnDisk()).toEqual([]);

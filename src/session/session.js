@@ -83,7 +83,10 @@ export const createSession = (services) => {
     start: async () => {
       await inTurn(async () => {
         const profile = await storage.getItem(PROFILE_KEY).then(JSON.parse).catch(report);
-        await (profile ? open(profile) : end());
+        await (profile ? open(profile) : end()).catch((error) => {
+          report(error);
+          state.set({ isReady: true });
+        });
       });
       auth.onChange(() =>
         inTurn(() => {

@@ -152,6 +152,17 @@ test('with no media store an upload stays pending and says why', async () => {
   );
 });
 
+test('a photo that is queued just after its session ended is sent when its author returns', async () => {
+  const rig = await createRig(order);
+  await rig.close();
+  const path = await rig.photos.add(order, photoOn(rig.disk));
+  await rig.clock.pass();
+  assert.deepEqual(rig.server.arrivals, []);
+  await rig.restart();
+  await rig.clock.pass();
+  assert.ok(rig.server.bytes.has(path));
+});
+
 test('discarding a new record takes its photos and comments along', async () => {
   const rig = await createRig();
   rig.failWhen('unavailable');

@@ -5,6 +5,7 @@ import { settleRenewal } from '../files/renewal.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
 import { announceComment, announceWrite } from '../notifications/announce.js';
 import { deliverNew } from '../notifications/delivery.js';
+import { dropDeskNotifications } from '../notifications/demotion.js';
 import { evictEarlierHolders } from '../notifications/devices.js';
 import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
@@ -24,7 +25,7 @@ const REACTIONS = {
   files: [remindAtOnce, refreshSearchWords, settleRenewal, recountFolders, removeBytes],
   comments: [announceComment, stampThread],
   photos: [stampThread, removeBytes],
-  profiles: [dropOldAvatar, markReadUpTo, leaveSeriesCrews],
+  profiles: [dropOldAvatar, markReadUpTo, leaveSeriesCrews, dropDeskNotifications],
   notifications: [deliverNew],
   deviceTokens: [evictEarlierHolders],
 };

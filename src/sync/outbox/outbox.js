@@ -1,4 +1,3 @@
-import { Problem } from '#domain/Problem';
 import { createStore } from '../store.js';
 import { createTurns } from '../timing.js';
 import { createDispatcher } from './dispatcher.js';
@@ -61,10 +60,12 @@ export const openOutbox = async ({
   };
   const dispatcher = createDispatcher({ ledger, attempt, clock, widths });
 
-  /** Stores all of the drafts or none, and resolves once they are safe on the phone. */
+  /**
+   * Stores all of the drafts or none, and resolves once they are safe on the phone. It still stores
+   * after closing, for a photo that was being taken as the session ended.
+   */
   const add = (drafts) =>
     inTurn(async () => {
-      if (isClosed) throw new Problem('signedOut');
       const added = drafts.map((draft) => ({
         fields: [],
         refs: [],
