@@ -14,7 +14,6 @@ import { otherApps } from '#services/otherApps';
 import { secureStorage } from '#services/secureStorage';
 
 jest.mock('expo-image-picker');
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: class {

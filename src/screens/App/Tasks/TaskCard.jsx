@@ -6,13 +6,15 @@ import { Row } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { showToast, useAttempt } from '#hooks/app/useFeedback';
+import { useKnown } from '#hooks/data/useRecord';
 import { useTaskActions } from '#hooks/tasks/useTasks';
 import { DueFact, PriorityFact, UnsentMark } from '#screens/App/Shared/Marks';
 import { useStyles } from '#themes/useStyles';
 import { SwipeToFinish } from './SwipeToFinish.jsx';
 import { styles } from './TaskCard.styles.js';
 
-export const TaskCard = ({ record: task }) => {
+export const TaskCard = ({ record }) => {
+  const task = { ...record, ...useKnown('tasks', record.id) };
   const { t } = useTranslation('tasks');
   const { s } = useStyles(styles);
   const navigation = useNavigation();
@@ -66,5 +68,9 @@ export const TaskCard = ({ record: task }) => {
       <UnsentMark path={task.path} />
     </Card>
   );
-  return task.done ? card(false) : <SwipeToFinish onSwiped={toggle}>{card}</SwipeToFinish>;
+  return (
+    <SwipeToFinish enabled={!task.done} onSwiped={toggle}>
+      {card}
+    </SwipeToFinish>
+  );
 };

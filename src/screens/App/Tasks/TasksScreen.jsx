@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { taskGroupOf } from '#domain/due';
@@ -11,6 +11,8 @@ import { TaskCard } from './TaskCard.jsx';
 export const TasksScreen = ({ navigation }) => {
   const { t } = useTranslation('tasks');
   const { filters, onClearFilters } = useFilters();
+  // A card shows its own tick at once. Moving it to its new group is slower, and can follow.
+  const list = useDeferredValue(useTasks(filters));
   const now = useNow();
   const groupOf = useCallback((task) => t(`group.${taskGroupOf(task, now)}`), [t, now]);
   const create = () => navigation.navigate('TaskForm');
@@ -18,7 +20,7 @@ export const TasksScreen = ({ navigation }) => {
   return (
     <Screen title={t('title')} add={{ label: t('new'), onPress: create }}>
       <RecordList
-        list={useTasks(filters)}
+        list={list}
         Item={TaskCard}
         headingOf={groupOf}
         onClearFilters={onClearFilters}
