@@ -1,4 +1,5 @@
 import { MINUTE } from '../../domain/durations.js';
+import { addresses } from '../../test/support/addresses.js';
 import { expect, photoFile, test } from '../support/fixtures.js';
 
 const comment = async (phone, words) => {
@@ -120,7 +121,10 @@ const BAD_LINKS = {
     route.fulfill({
       contentType: 'text/html',
       body: '<h1>Guest Wi-Fi</h1>',
-      headers: { 'Access-Control-Allow-Origin': '*' },
+      headers: {
+        'Access-Control-Allow-Origin': addresses.urlOf('app'),
+        'Access-Control-Allow-Credentials': 'true',
+      },
     }),
 };
 

@@ -97,7 +97,7 @@ export class Phone {
     const seen = new Set();
     for (let idle = 0; idle < 3;) {
       const before = seen.size;
-      (await this.rows().allInnerTexts()).forEach((row) => seen.add(row));
+      (await this.rows().allTextContents()).forEach((row) => seen.add(row));
       const hasMoved = await list.evaluate((element) => {
         const top = element.scrollTop;
         element.scrollTop += element.clientHeight;

@@ -3,8 +3,9 @@ import { createSignal, createStore } from './store.js';
 
 export const SYNCED_AT_KEY = 'syncedAt';
 
-// Longer than the ten seconds that Firestore takes to give up on a connection.
-const RECONNECT_INTERVAL = 20 * SECOND;
+// As long as Firestore takes to give up on a connection.
+const PATIENCE = 10 * SECOND;
+const RECONNECT_INTERVAL = 2 * PATIENCE;
 
 /**
  * Whether the server can be heard. A phone can have bars and no way out, so the one witness is a
@@ -44,6 +45,9 @@ export const openLink = async ({ network, reader, storage, clock }) => {
     goOffline();
     reader.reconnect();
   };
+
+  // On a dead link Firestore says nothing at all, because it is waiting for Auth to start.
+  later(PATIENCE, goOffline);
 
   const stopWatching = network.onChange((connected) => {
     if (connected === isConnected) return;
