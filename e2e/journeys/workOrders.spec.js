@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { stamped } from '../../functions/src/shared/store.js';
 import { addresses } from '../../test/support/addresses.js';
 import { expect, photoFile, test } from '../support/fixtures.js';
 
@@ -180,4 +181,29 @@ test('a slow upload shows progress, and the viewer captions and removes a photo'
   await expect.poll(() => company.all(`${order.path}/photos`)).toMatchObject([{ deleted: true }]);
   await expect.poll(company.mediaKeys).toEqual([]);
   expect(await company.read(order.path)).toMatchObject({ status: 'in_progress', start_lat: null });
+});
+
+test('an open list follows many orders cancelled at once, and changes made while it was behind', async ({
+  company,
+  phoneOf,
+}) => {
+  const dana = await company.person('supervisor');
+  const [kept, ...others] = await Promise.all(
+    Array.from({ length: 15 }, () => company.order(dana)),
+  );
+  const phone = await phoneOf(dana);
+  await phone.openTab('Work Orders');
+  expect(await phone.countRows()).toBe(15);
+
+  const batch = company.db.batch();
+  others.forEach(({ path }) =>
+    batch.update(company.db.doc(path), stamped({ status: 'cancelled' })),
+  );
+  await batch.commit();
+  await expect(phone.rows()).toHaveCount(1);
+
+  await phone.openTab('Tasks');
+  await company.update(kept, { title: 'Deep clean' });
+  await phone.openTab('Work Orders');
+  await expect(phone.rows()).toHaveText([/Deep clean/]);
 });

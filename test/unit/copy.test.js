@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ticketList } from '../../src/repositories/tickets.js';
+import { ticketFeed, ticketList } from '../../src/repositories/tickets.js';
+import { queryKeyOf } from '../../src/sync/copy/copy.js';
 import { comparatorOf } from '../../src/sync/copy/querySpec.js';
 import { createReads } from '../../src/sync/copy/reads.js';
 import { listView, totalsView } from '../../src/sync/views.js';
@@ -74,4 +75,47 @@ test('lists and counts show pending changes without storing them', async () => {
   assert.equal(listView({ spec: resolved, ...sourcesOf(rig) }).length, 1);
   assert.equal(totalsView({ spec: open, totals: { count: 40 }, ...sourcesOf(rig) }).count, 41);
   assert.equal(rig.copy.known('tickets').size, 1);
+});
+
+const watchFeed = async () => {
+  const { copy, clock } = await createRig();
+  const listeners = [];
+  const watch = (spec, range, { onRecords }) => {
+    listeners.push({ range, onRecords });
+    return () => {};
+  };
+  const reads = createReads({ reader: { watch }, copy, clock });
+  copy.answer(open, { records: [] });
+  reads.watchChanges(ticketFeed(supervisor));
+  return {
+    listeners,
+    watchAgain: () => reads.watchChanges(ticketFeed(supervisor)),
+    isStale: () => copy.client.getQueryState(queryKeyOf(open)).isInvalidated,
+  };
+};
+
+const twelveChangesUpTo = (newest) =>
+  Array.from({ length: 12 }, (_, at) =>
+    aTicket({ id: `t${newest - at}`, updated_at: newest - at }),
+  );
+
+test('a screen that comes back to the front asks only for what has changed since', async () => {
+  const { listeners, watchAgain } = await watchFeed();
+  listeners[0].onRecords(twelveChangesUpTo(20));
+  watchAgain();
+  listeners[1].onRecords([]);
+  watchAgain();
+  assert.deepEqual(
+    listeners.map(({ range }) => range.changedAfter),
+    [undefined, 20, 20],
+  );
+});
+
+test('lists are fetched again when more changed at once than the feed carries', async () => {
+  const { listeners, isStale } = await watchFeed();
+  listeners[0].onRecords(twelveChangesUpTo(20));
+  listeners[0].onRecords(twelveChangesUpTo(31));
+  assert.equal(isStale(), false);
+  listeners[0].onRecords(twelveChangesUpTo(50));
+  assert.equal(isStale(), true);
 });

@@ -11,6 +11,13 @@ export const recordSpec = (path) => ({ path: collectionOf(path), id: idOf(path) 
 
 export const queryKeyOf = (spec) => [spec.path, spec.keep ?? spec];
 
+// Every mounted list looks its answer up at each change, and hashing is most of that work.
+const hashes = new WeakMap();
+export const hashOf = (spec) => {
+  if (!hashes.has(spec)) hashes.set(spec, hashKey(queryKeyOf(spec)));
+  return hashes.get(spec);
+};
+
 /**
  * What the server has told one user, and nothing optimistic. Each query holds `{ spec, records,
  * more }`, and every answer is worked into the collection's other queries, so they never disagree.
@@ -41,7 +48,7 @@ export const openCopy = async ({ user, storage, clock }) => {
   const persistence = await persistCopy({ client, user, storage, clock });
 
   const queriesAt = (path) => [...(queriesByPath.get(path) ?? [])];
-  const get = (spec) => client.getQueryCache().get(hashKey(queryKeyOf(spec)))?.state.data;
+  const get = (spec) => client.getQueryCache().get(hashOf(spec))?.state.data;
 
   /** Every record held from a collection, by id. */
   const known = (path) => {
@@ -153,6 +160,9 @@ export const openCopy = async ({ user, storage, clock }) => {
       client.removeQueries({ predicate: ({ queryKey }) => isWithin(queryKey[0], path) });
       return persistence.flush();
     },
+
+    /** Has a collection's paged lists and totals fetched again, each when it is next on screen. */
+    expire: (path) => client.invalidateQueries({ queryKey: [path] }),
 
     drop: (spec) => client.removeQueries({ queryKey: queryKeyOf(spec), exact: true }),
   };

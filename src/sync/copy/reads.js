@@ -1,11 +1,11 @@
-import { hashKey } from '@tanstack/react-query';
 import { SECOND } from '#domain/durations';
 import { createStore } from '../store.js';
-import { queryKeyOf, recordSpec } from './copy.js';
+import { hashOf, recordSpec } from './copy.js';
 import { matcherOf } from './querySpec.js';
 
 const PAGE_SIZE = 30;
 const BATCH_SIZE = 200;
+const FEED_SIZE = 12;
 const RELISTEN_DELAY = 15 * SECOND;
 
 const changesOf = ({ path }) => ({ path, orderBy: ['updated_at', 'asc'] });
@@ -14,6 +14,7 @@ const positionOf = ({ id, updated_at }) => ({ id, updated_at });
 /** The ways to bring the server's answers into the copy. Each `watch…` returns how to stop it. */
 export const createReads = ({ reader, copy, clock, report }) => {
   const failures = createStore({});
+  const newestChanges = new Map();
 
   // The server filters by one typed word, so a search pages on until it has enough that match all.
   const fetchRows = async (spec, start, wanted) => {
@@ -29,7 +30,7 @@ export const createReads = ({ reader, copy, clock, report }) => {
 
   /** A listener that comes back after an error. `onRecords` returns true to listen afresh. */
   const listen = (spec, rangeOf, { onRecords, onLive }) => {
-    const key = hashKey(queryKeyOf(spec));
+    const key = hashOf(spec);
     let stop;
     const restart = () => {
       stop();
@@ -70,7 +71,7 @@ export const createReads = ({ reader, copy, clock, report }) => {
     onFailure: failures.subscribe,
 
     /** While a spec's listener is down, the function that starts it again. */
-    retryOf: (spec) => failures.get()[hashKey(queryKeyOf(spec))],
+    retryOf: (spec) => failures.get()[hashOf(spec)],
 
     loadList: async (spec) => {
       const mark = copy.mark();
@@ -107,9 +108,16 @@ export const createReads = ({ reader, copy, clock, report }) => {
     /** Keeps paged lists and totals live, at the price of one read a change. */
     watchChanges: (feed) => {
       const spec = { ...feed, orderBy: ['updated_at', 'desc'] };
-      const onRecords = (records) =>
-        void copy.answer(spec, { records: copy.absorb(spec.path, records), more: true });
-      return listen(spec, () => ({ limit: 12 }), { onRecords });
+      const onRecords = (records) => {
+        const heardUpTo = newestChanges.get(spec.path);
+        newestChanges.set(spec.path, Math.max(heardUpTo ?? 0, records[0]?.updated_at ?? 0));
+        if (records.length === 0) return;
+        copy.answer(spec, { records: copy.absorb(spec.path, records), more: true });
+        // When even the last of a full answer is news, there may be more that did not fit.
+        if (records[FEED_SIZE - 1]?.updated_at > heardUpTo) copy.expire(spec.path);
+      };
+      const rangeOf = () => ({ changedAfter: newestChanges.get(spec.path), limit: FEED_SIZE });
+      return listen(spec, rangeOf, { onRecords });
     },
 
     /** Keeps a whole collection live, reading only what has changed since it was last heard of. */
