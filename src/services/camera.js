@@ -10,14 +10,15 @@ const PRINT_SIDE = 900;
 const urisIn = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 
 const encode = async (uri, { side, base64 = false } = {}) => {
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const decoded = ImageManipulator.manipulate(uri);
+  const original = await decoded.renderAsync();
   const size = photoResizeFor(original, side);
-  const image = size ? await ImageManipulator.manipulate(uri).resize(size).renderAsync() : original;
+  const image = size ? await decoded.resize(size).renderAsync() : original;
   try {
     return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64 });
   } finally {
     // A decoded photo is tens of megabytes of native memory, which the JS collector cannot see.
-    new Set([original, image]).forEach((each) => each.release());
+    new Set([decoded, original, image]).forEach((each) => each.release());
   }
 };
 

@@ -47,7 +47,7 @@ test.each([
   [4000, 3000, [[{ width: 1600 }]]],
   [800, 600, []],
 ])(
-  'a %i × %i picture has only its longer side set, and is always saved as JPEG',
+  'a %i × %i picture is decoded once, has only its longer side set, and is always saved as JPEG',
   async (width, height, resizes) => {
     const image = {
       width,
@@ -55,10 +55,16 @@ test.each([
       release: jest.fn(),
       saveAsync: async ({ format }) => ({ uri: `out.${format}` }),
     };
-    const context = { resize: jest.fn(() => context), renderAsync: async () => image };
-    ImageManipulator.manipulate.mockReturnValue(context);
+    const context = {
+      resize: jest.fn(() => context),
+      renderAsync: async () => image,
+      release: jest.fn(),
+    };
+    ImageManipulator.manipulate.mockReset().mockReturnValue(context);
     expect(await camera.compress('in.heic')).toBe('out.jpeg');
     expect(context.resize.mock.calls).toEqual(resizes);
+    expect(ImageManipulator.manipulate).toHaveBeenCalledTimes(1);
+    expect(context.release).toHaveBeenCalledTimes(1);
   },
 );
 

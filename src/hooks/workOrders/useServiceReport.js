@@ -18,20 +18,22 @@ export const useServiceReport = (order, photoList) => {
   const nameOf = useNames();
   const shareMade = useShareMade();
 
-  const pictureOf = async (photo) => {
+  const fileOf = (photo) => {
     const unsent = outbox.ledger.at(photo.path).find(({ media }) => media);
-    if (!unsent && photo.upload_state !== 'uploaded') return null;
-    return camera.shrinkToDataUri(
-      await (unsent ? disk.uriOf(unsent.media) : downloads.localUriOf({ ...photo, name: 'photo' })),
-    );
+    if (unsent) return disk.uriOf(unsent.media);
+    return photo.upload_state === 'uploaded'
+      ? downloads.localUriOf({ ...photo, name: 'photo' })
+      : null;
   };
 
   return async () => {
     if (photoList.isPartial) throw new Problem('needsConnection');
+    const records = photoList.records.filter(({ upload_state }) => upload_state !== 'failed');
+    const files = await Promise.all(records.map(fileOf));
     const photos = [];
-    for (const photo of photoList.records.filter(({ upload_state }) => upload_state !== 'failed')) {
-      photos.push({ ...photo, picture: await pictureOf(photo) });
-    }
+    // Fetched side by side, but decoded one at a time to spare a cheap phone's memory.
+    for (const [at, file] of files.entries())
+      photos.push({ ...records[at], picture: file && (await camera.shrinkToDataUri(file)) });
     const pdf = await printer.toPdf(
       serviceReport({
         t,
