@@ -7,9 +7,22 @@ export const Stack = ({ gap, grow, padded, style, ...props }) => {
   return <View style={[s[gap], grow && s.grow, padded && s.padded, style]} {...props} />;
 };
 
-export const Row = ({ gap = 'sm', wrap, top, style, ...props }) => {
+export const Row = ({ gap = 'sm', grow, padded, wrap, top, style, ...props }) => {
   const { s } = useStyles(styles);
-  return <Stack gap={gap} style={[s.row, wrap && s.wrap, top && s.top, style]} {...props} />;
+  return (
+    <View
+      style={[
+        s.row,
+        s[gap],
+        grow && s.grow,
+        padded && s.padded,
+        wrap && s.wrap,
+        top && s.top,
+        style,
+      ]}
+      {...props}
+    />
+  );
 };
 
 /** Keeps content at a readable width, centred, on a tablet. */

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
+import { useStyles } from '#themes/useStyles';
 
-export const Spinner = ({ color, size = 18 }) => {
+export const Spinner = ({ color }) => {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('loading')} color={color} size={size} />;
+  const { colors } = useStyles().theme;
+  return <ActivityIndicator aria-label={t('loading')} color={color ?? colors.primary} />;
 };

@@ -62,6 +62,8 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
         data={offered.filter(({ label, detail }) => isFound(`${label} ${detail ?? ''}`))}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderItem}
+        windowSize={5}
+        strictMode
         keyboardShouldPersistTaps="handled"
         style={isLong ? s.longList : s.shortList}
         ListEmptyComponent={

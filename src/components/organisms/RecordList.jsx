@@ -104,7 +104,7 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
           (failure ||
             ((more || isLoading) && (
               <Stack testID="more">
-                <Spinner size={24} />
+                <Spinner />
               </Stack>
             )))) ||
         footer ||
@@ -114,7 +114,8 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
       onRefresh={refresh}
       refreshing={Boolean(isRefreshing)}
       initialNumToRender={8}
-      windowSize={5}
+      // Rows shown while the answer is awaited may all be replaced, so none is drawn ahead.
+      windowSize={isLoading ? 1 : 5}
       strictMode
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

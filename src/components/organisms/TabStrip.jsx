@@ -7,43 +7,52 @@ import { Touchable } from '#components/atoms/Touchable';
 import { useStyles } from '#themes/useStyles';
 import { styles } from './TabStrip.styles.js';
 
+const Tab = ({ name, icon, label, badge, isDone, isActive, underlined, navigation }) => {
+  const { s, theme } = useStyles(styles);
+  const ink = isActive ? 'gold' : 'onHeaderQuiet';
+  return (
+    <Touchable
+      role="tab"
+      label={badge ? `${label} (${badge})` : label}
+      aria-selected={isActive}
+      onPress={() => navigation.navigate(name)}
+      style={[s.tab, isActive && underlined && s.underlined]}
+    >
+      <View>
+        <Icon
+          name={isDone ? 'done' : icon}
+          size={20}
+          color={theme.colors[isDone ? 'doneOnHeader' : ink]}
+        />
+        {badge > 0 && (
+          <View style={s.badge}>
+            <Badge count={badge} />
+          </View>
+        )}
+      </View>
+      <Text strong centered variant="caption" color={ink} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
 /** A navigator's tabs on navy. Each takes the width that its label needs, so that none is cut off. */
 export const TabStrip = ({ state, navigation, tabs, underlined }) => {
   const { s, theme } = useStyles(styles);
   return (
     <View style={s.strip}>
       <Row role="tablist" gap="none" style={theme.column}>
-        {state.routes.map(({ name }, index) => {
-          const { icon, label, badge, isDone } = tabs[name];
-          const isActive = index === state.index;
-          const ink = isActive ? 'gold' : 'onHeaderQuiet';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              label={badge ? `${label} (${badge})` : label}
-              aria-selected={isActive}
-              onPress={() => navigation.navigate(name)}
-              style={[s.tab, isActive && underlined && s.underlined]}
-            >
-              <View>
-                <Icon
-                  name={isDone ? 'done' : icon}
-                  size={20}
-                  color={theme.colors[isDone ? 'doneOnHeader' : ink]}
-                />
-                {badge > 0 && (
-                  <View style={s.badge}>
-                    <Badge count={badge} />
-                  </View>
-                )}
-              </View>
-              <Text strong centered variant="caption" color={ink} maxFontSizeMultiplier={1.2}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ name }, index) => (
+          <Tab
+            key={name}
+            name={name}
+            isActive={index === state.index}
+            underlined={underlined}
+            navigation={navigation}
+            {...tabs[name]}
+          />
+        ))}
       </Row>
     </View>
   );

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { calendarDateOf } from '#domain/calendar';
 import { SECOND } from '#domain/durations';
+import { useWhileInFront } from './useWhileInFront.js';
 
 const STEP = 10 * SECOND;
 const listeners = new Set();
@@ -27,6 +28,6 @@ const read = () => {
 export const useAsTimePasses = (valueAt) =>
   useSyncExternalStore(subscribe, () => valueAt(read().now));
 
-export const useNow = () => useAsTimePasses((now) => now);
+export const useNow = () => useWhileInFront(subscribe, () => read().now);
 
 export const useToday = () => useSyncExternalStore(subscribe, () => read().today);

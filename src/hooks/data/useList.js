@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { MINUTE } from '#domain/durations';
 import { rootOf } from '#domain/paths';
@@ -76,8 +77,8 @@ export const usePagedList = (input, { isWanted = true } = {}) => {
     isPartial: !isOnline,
     hasFailed: isOnline && (isError || paging.isError),
     isRefreshing: reloading.isPending,
-    refresh: () => reloading.mutate(),
-    loadMore: () => paging.isPending || paging.mutate(),
+    refresh: useLatestCallback(() => reloading.mutate()),
+    loadMore: useLatestCallback(() => paging.isPending || paging.mutate()),
   };
 };
 

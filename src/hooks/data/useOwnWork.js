@@ -12,14 +12,14 @@ export const useOwnWork = (kept, due) => {
   const { user, link } = useWorkspace();
   const list = useKeptList(kept);
   const now = useNow();
-  const records = useMemo(
+  const own = useMemo(
     () =>
-      list.records.filter(
-        (record) =>
-          kindOf(record.path).responsibleFor(record).includes(user.id) &&
-          (DUE_FILTERS[due]?.(record, now) ?? true),
-      ),
-    [list.records, user, due, now],
+      list.records.filter((record) => kindOf(record.path).responsibleFor(record).includes(user.id)),
+    [list.records, user],
+  );
+  const records = useMemo(
+    () => (DUE_FILTERS[due] ? own.filter((record) => DUE_FILTERS[due](record, now)) : own),
+    [own, due, now],
   );
   return { ...list, records, refresh: list.refresh ?? link.retry };
 };

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/atoms/Card';
+import { Deferred } from '#components/atoms/Deferred';
 import { IconButton } from '#components/atoms/IconButton';
 import { Medallion } from '#components/atoms/Medallion';
 import { Pill } from '#components/atoms/Pill';
@@ -109,14 +110,19 @@ const Client = ({ client }) => {
           ))}
           {sites.length === 0 && <ListRow icon="site" title={t('noSites')} />}
         </RowGroup>
-        <LinkedJobs
-          filters={{ client: client.id }}
-          emptyText={t('noneYet')}
-          prefill={
-            !client.archived && { client: client.id, site: anotherSite ? undefined : onlySite?.id }
-          }
-        />
-        <LinkedFiles filters={{ client: client.id }} />
+        <Deferred>
+          <LinkedJobs
+            filters={{ client: client.id }}
+            emptyText={t('noneYet')}
+            prefill={
+              !client.archived && {
+                client: client.id,
+                site: anotherSite ? undefined : onlySite?.id,
+              }
+            }
+          />
+          <LinkedFiles filters={{ client: client.id }} />
+        </Deferred>
       </Page>
     </Screen>
   );

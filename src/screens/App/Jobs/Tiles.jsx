@@ -37,11 +37,7 @@ export const TileGrid = ({ group, onAdd, children }) => {
       onPress={() => run(() => onAdd(source))}
       style={[s.tile, s.adder]}
     >
-      {isBusy ? (
-        <Spinner size={22} />
-      ) : (
-        <Icon name={source} size={22} color={theme.colors.primary} />
-      )}
+      {isBusy ? <Spinner /> : <Icon name={source} size={22} color={theme.colors.primary} />}
       <Text strong centered variant="caption" color="primary">
         {t(`add.${source}`)}
       </Text>

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '#components/atoms/Fact';
@@ -48,7 +49,8 @@ export const PriorityFact = ({ priority }) => {
 export const UnsentMark = ({ path }) => {
   const { t } = useTranslation('sync');
   const { tones } = useStyles().theme;
-  const state = useUnsent(path);
+  // After the change that it marks.
+  const state = useDeferredValue(useUnsent(path));
   if (!state) return null;
   const isFailed = state === 'failed';
   return (

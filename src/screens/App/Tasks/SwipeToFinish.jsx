@@ -9,13 +9,12 @@ const SLOP = [-12, 12];
 const FAR_ENOUGH = 90;
 
 /** Draws `children(isSwiping)`: a pointer that swipes a row would also press it as it lifts. */
-export const SwipeToFinish = ({ enabled, onSwiped, children }) => {
+export const SwipeToFinish = ({ onSwiped, children }) => {
   const { s, theme } = useStyles(styles);
   const [offset] = useState(() => new Animated.Value(0));
   const [isSwiping, setSwiping] = useState(false);
 
   const swipe = Gesture.Pan()
-    .enabled(enabled)
     .runOnJS(true)
     .activeOffsetX(SLOP)
     .failOffsetY(SLOP)

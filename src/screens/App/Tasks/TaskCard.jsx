@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { Card } from '#components/atoms/Card';
 import { CheckMark } from '#components/atoms/CheckMark';
-import { Row } from '#components/atoms/Layout';
+import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { showToast, useAttempt } from '#hooks/app/useFeedback';
@@ -12,6 +14,7 @@ import { DueFact, PriorityFact, UnsentMark } from '#screens/App/Shared/Marks';
 import { useStyles } from '#themes/useStyles';
 import { SwipeToFinish } from './SwipeToFinish.jsx';
 import { styles } from './TaskCard.styles.js';
+import { HoldRowsContext } from './useHeldRows.js';
 
 export const TaskCard = ({ record }) => {
   const task = { ...record, ...useKnown('tasks', record.id) };
@@ -20,10 +23,11 @@ export const TaskCard = ({ record }) => {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const { finish } = useTaskActions();
+  const holdRows = use(HoldRowsContext);
 
   const toggle = () =>
     attempt(async () => {
-      await finish(task, !task.done);
+      await Promise.all([holdRows(), finish(task, !task.done)]);
       const undo = {
         label: t('undo'),
         onPress: () => attempt(() => finish({ ...task, done: true }, false)),
@@ -31,6 +35,9 @@ export const TaskCard = ({ record }) => {
       if (!task.done) showToast(t('finished'), { action: undo });
     });
 
+  const onSwiped = useLatestCallback(() => task.done || toggle());
+
+  // `record` is the task as the held list has it, so a ticked card keeps its height until it moves.
   const card = (isSwiping) => (
     <Card style={s.card}>
       <Touchable
@@ -47,30 +54,29 @@ export const TaskCard = ({ record }) => {
         style={s.words}
       >
         <Text
-          strong={!task.done}
+          strong={!record.done}
           color={task.done ? 'quiet' : 'text'}
           style={task.done && s.struck}
         >
           {task.title}
         </Text>
-        {!task.done && task.notes && (
+        {!record.done && task.notes && (
           <Text variant="small" color="quiet" numberOfLines={1}>
             {task.notes}
           </Text>
         )}
-        {!task.done && (
+        {!record.done && (
           <Row wrap gap="md" style={s.facts}>
-            <DueFact record={task} />
+            <DueFact record={record} />
             {task.priority !== 'normal' && <PriorityFact priority={task.priority} />}
           </Row>
         )}
       </Touchable>
-      <UnsentMark path={task.path} />
+      <Stack style={s.mark}>
+        <UnsentMark path={task.path} />
+      </Stack>
     </Card>
   );
-  return (
-    <SwipeToFinish enabled={!task.done} onSwiped={toggle}>
-      {card}
-    </SwipeToFinish>
-  );
+  if (record.done) return card(false);
+  return <SwipeToFinish onSwiped={onSwiped}>{card}</SwipeToFinish>;
 };

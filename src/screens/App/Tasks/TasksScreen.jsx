@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { taskGroupOf } from '#domain/due';
@@ -7,25 +7,27 @@ import { useNow } from '#hooks/app/useNow';
 import { useTasks } from '#hooks/tasks/useTasks';
 import { Screen } from '#screens/App/Shared/Screen';
 import { TaskCard } from './TaskCard.jsx';
+import { HoldRowsContext, useHeldRows } from './useHeldRows.js';
 
 export const TasksScreen = ({ navigation }) => {
   const { t } = useTranslation('tasks');
   const { filters, onClearFilters } = useFilters();
-  // A card shows its own tick at once. Moving it to its new group is slower, and can follow.
-  const list = useDeferredValue(useTasks(filters));
+  const [list, holdRows] = useHeldRows(useTasks(filters));
   const now = useNow();
   const groupOf = useCallback((task) => t(`group.${taskGroupOf(task, now)}`), [t, now]);
   const create = () => navigation.navigate('TaskForm');
 
   return (
     <Screen title={t('title')} add={{ label: t('new'), onPress: create }}>
-      <RecordList
-        list={list}
-        Item={TaskCard}
-        headingOf={groupOf}
-        onClearFilters={onClearFilters}
-        empty={invitationTo(t, 'task', create)}
-      />
+      <HoldRowsContext value={holdRows}>
+        <RecordList
+          list={list}
+          Item={TaskCard}
+          headingOf={groupOf}
+          onClearFilters={onClearFilters}
+          empty={invitationTo(t, 'task', create)}
+        />
+      </HoldRowsContext>
     </Screen>
   );
 };

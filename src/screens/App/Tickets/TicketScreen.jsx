@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '#components/atoms/Deferred';
 import { Pill } from '#components/atoms/Pill';
 import { Text } from '#components/atoms/Text';
 import { Callout } from '#components/molecules/Callout';
@@ -59,15 +60,17 @@ const Ticket = ({ ticket }) => {
           )}
         </RowGroup>
         <PlaceGroup job={ticket} />
-        <Photos
-          job={ticket}
-          list={photos}
-          title={t('thread:photos')}
-          canAdd={!tickets.isFinal(ticket)}
-        />
-        <TicketOrders ticket={ticket} />
-        <Comments job={ticket} />
-        <Activity job={ticket} />
+        <Deferred>
+          <Photos
+            job={ticket}
+            list={photos}
+            title={t('thread:photos')}
+            canAdd={!tickets.isFinal(ticket)}
+          />
+          <TicketOrders ticket={ticket} />
+          <Comments job={ticket} />
+          <Activity job={ticket} />
+        </Deferred>
       </Page>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { Card } from '#components/atoms/Card';
 import { CheckMark } from '#components/atoms/CheckMark';
 import { Progress } from '#components/atoms/Progress';
@@ -12,12 +13,35 @@ import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useOrderActions } from '#hooks/workOrders/useWorkOrders';
 
-export const OrderChecklist = ({ order, canTick }) => {
-  const { t } = useTranslation('workOrders');
+const Line = ({ lineKey, text, tickedBy, tickedAt, disabled, onTick }) => {
   const format = useFormat();
   const nameOf = useNames();
+  const isTicked = Boolean(tickedBy);
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isTicked}
+      disabled={disabled}
+      leading={<CheckMark checked={isTicked} />}
+      trailing={null}
+      onPress={() => onTick(lineKey, !isTicked)}
+    >
+      <Text>{text}</Text>
+      {isTicked && (
+        <Text variant="caption" color="quiet">
+          {`${nameOf(tickedBy)} · ${format.moment(tickedAt)}`}
+        </Text>
+      )}
+    </ListRow>
+  );
+};
+
+export const OrderChecklist = ({ order, canTick }) => {
+  const { t } = useTranslation('workOrders');
   const attempt = useAttempt();
   const actions = useOrderActions();
+  // With plain values and one lasting function, a tick draws its own line and no other.
+  const onTick = useLatestCallback((key, done) => attempt(() => actions.tick(order, key, done)));
   const { done, total } = checklistProgressOf(order);
   if (total === 0)
     return <EmptyState icon="task" title={t('noChecklist.title')} body={t('noChecklist.body')} />;
@@ -30,23 +54,15 @@ export const OrderChecklist = ({ order, canTick }) => {
       </Card>
       <RowGroup>
         {checklistOf(order).map(({ key, text, tick }) => (
-          <ListRow
+          <Line
             key={key}
-            role="checkbox"
-            aria-checked={Boolean(tick)}
+            lineKey={key}
+            text={text}
+            tickedBy={tick?.by}
+            tickedAt={tick?.at}
             disabled={!canTick}
-            leading={<CheckMark checked={Boolean(tick)} />}
-            trailing={null}
-            onPress={() => attempt(() => actions.tick(order, key, !tick))}
-          >
-            <Text>{text}</Text>
-            {tick && (
-              <Text
-                variant="caption"
-                color="quiet"
-              >{`${nameOf(tick.by)} · ${format.moment(tick.at)}`}</Text>
-            )}
-          </ListRow>
+            onTick={onTick}
+          />
         ))}
       </RowGroup>
     </>

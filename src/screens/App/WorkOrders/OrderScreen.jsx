@@ -1,8 +1,5 @@
-import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Page } from '#components/molecules/Page';
-import { TabStrip } from '#components/organisms/TabStrip';
 import { checklistProgressOf } from '#domain/checklist';
 import { PHOTO_PHASES } from '#domain/kinds/photos';
 import { canEditOrder, canWorkOrder } from '#domain/kinds/workOrders';
@@ -14,12 +11,10 @@ import { Comments } from '#screens/App/Jobs/Comments';
 import { Photos } from '#screens/App/Jobs/Photos';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
-import { SendingBanner } from '#screens/App/Shared/SendingBanner';
 import { OrderActions, ReportAction } from './OrderActions.jsx';
 import { OrderChecklist } from './OrderChecklist.jsx';
 import { OrderDetails } from './OrderDetails.jsx';
-
-const Tabs = createMaterialTopTabNavigator();
+import { OrderTabs } from './OrderTabs.jsx';
 
 const Order = ({ order }) => {
   const { t } = useTranslation('workOrders');
@@ -64,13 +59,6 @@ const Order = ({ order }) => {
     },
   };
 
-  const tabBar = (props) => (
-    <>
-      <TabStrip underlined tabs={tabs} {...props} />
-      <SendingBanner />
-    </>
-  );
-
   return (
     <Screen
       title={order.number ? t('numbered', { number: order.number }) : t('one')}
@@ -85,13 +73,7 @@ const Order = ({ order }) => {
         )
       }
     >
-      <Tabs.Navigator backBehavior="none" screenOptions={{ lazy: true }} tabBar={tabBar}>
-        {Object.entries(tabs).map(([name, { content }]) => (
-          <Tabs.Screen key={name} name={name}>
-            {() => <Page>{content}</Page>}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <OrderTabs tabs={tabs} />
     </Screen>
   );
 };
