@@ -51,3 +51,17 @@ test('tasks are created, finished, undone, edited and deleted with no signal', a
     .toMatchObject([{ done: false, due_at: expect.any(Number) }]);
   await expect.poll(() => company.read(old.path)).toMatchObject({ deleted: true });
 });
+
+test('a typed hour means what the picker shows beside it', async ({ company, phoneOf }) => {
+  const phone = await phoneOf(await company.person('field'));
+  await phone.launch('/edit/task');
+  for (const [hour, half, shown] of [
+    [12, 'AM', /^12:00\sAM$/],
+    [12, 'PM', /^12:00\sPM$/],
+    [9, 'AM', /^9:00\sAM$/],
+    [17, 'AM', /^5:00\sPM$/],
+  ]) {
+    await phone.pickTime('Due, time', hour, half);
+    await phone.sees(shown);
+  }
+});

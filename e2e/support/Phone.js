@@ -131,11 +131,12 @@ export class Phone {
 
   async pickTime(label, hour, half) {
     await this.tap(new RegExp(`^${label}`));
+    await this.tap('Type the time');
+    const toggle = this.sheet().getByRole('button', named(half));
+    if (await toggle.isEnabled()) await toggle.click();
     const hours = this.sheet().getByRole('textbox').first();
     await hours.focus();
     await hours.fill(String(hour));
-    const toggle = this.sheet().getByRole('button', named(half));
-    if (await toggle.isEnabled()) await toggle.click();
     await this.tap('OK');
   }
 

@@ -1,5 +1,6 @@
 import { createContext, use, useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { Stack } from '#components/atoms/Layout';
 
 const SheetContext = createContext(null);
@@ -16,7 +17,10 @@ export const SheetProvider = ({ children }) => {
   const ask = useCallback(
     (Sheet, props) =>
       new Promise((resolve) => {
-        if (Sheet) Keyboard.dismiss();
+        if (Sheet) {
+          Keyboard.dismiss();
+          Toast.hide();
+        }
         setOpen((previous) => {
           previous?.resolve();
           return Sheet ? { Sheet, props, resolve, key: (previous?.key ?? 0) + 1 } : null;

@@ -83,6 +83,7 @@ export const ICONS = {
   check: faCheck,
   client: faBuilding,
   clock: faClock,
+  keyboard: faKeyboard,
   close: faXmark,
   comment: faComment,
   deactivate: faUserSlash,
@@ -148,8 +149,6 @@ export const ICONS = {
   'calendar-blank': faCalendarDay,
   'chevron-left': faChevronLeft,
   'chevron-right': faChevronRight,
-  'clock-outline': faClock,
-  'keyboard-outline': faKeyboard,
   'menu-down': faChevronDown,
   'pencil-outline': faPen,
 };

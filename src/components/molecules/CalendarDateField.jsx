@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { DayPicker } from '#components/organisms/DatePickers';
+import { DayPicker } from '#components/organisms/DayPicker';
 import { useSheet } from '#context/SheetContext';
 import { calendarDateOf, localMidnightOf } from '#domain/calendar';
 import { useFormat } from '#hooks/app/useFormat';

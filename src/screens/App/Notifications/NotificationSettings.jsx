@@ -6,7 +6,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { Selector } from '#components/molecules/Selector';
 import { SwitchRow } from '#components/molecules/SwitchRow';
-import { ClockPicker } from '#components/organisms/DatePickers';
+import { ClockPicker } from '#components/organisms/ClockPicker';
 import { useApp } from '#context/AppContext';
 import { useSheet } from '#context/SheetContext';
 import { NOTIFICATION_TYPES } from '#domain/kinds/notifications';
