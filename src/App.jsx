@@ -31,11 +31,11 @@ export const App = ({ children }) => {
         <PaperProvider theme={paper} settings={paperSettings}>
           <StatusBar style="light" />
           <ErrorBoundary onError={services.report}>
-            {(hasCrashed) => (
+            {(crashes) => (
               <WorkspaceContext value={workspace}>
                 <LockGate>
                   <SheetProvider>
-                    <RootNavigator theme={navigation} startsAfresh={hasCrashed} />
+                    <RootNavigator theme={navigation} crashes={crashes} />
                     {children}
                   </SheetProvider>
                   <Toasts key={workspace?.user.id} />

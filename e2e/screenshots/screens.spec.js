@@ -49,6 +49,11 @@ const showDialogs = async (phone, t, shoot) => {
   await phone.choose(t('workOrders:repeat.weekdays'));
   await phone.tick(t('workOrders:weekday.0'));
   await shoot(phone, 'repeat-form');
+  await shoot(phone, 'resumed-form', '/');
+  await phone.tap(t('common:back'));
+  await shoot(phone, 'discard-sheet');
+  await phone.confirm(t('common:discardEdits.yes'));
+  await expect.poll(phone.stored).not.toContain('draft/');
   await phone.launch('/import/clients');
   await phone.giveFiles(t('files:chooseFile'), csvFile(...SPREADSHEET));
   await shoot(phone, 'import-preview');

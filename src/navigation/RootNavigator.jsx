@@ -11,7 +11,7 @@ const Stack = createNativeStackNavigator();
 const HOME = { routes: [{ name: 'Tabs' }] };
 const documentTitle = { formatter: () => 'Brightshift' };
 
-export const RootNavigator = ({ theme, startsAfresh }) => {
+export const RootNavigator = ({ theme, crashes }) => {
   const user = useWorkspace()?.user;
   const identity = user && `${user.id} ${user.role}`;
   const navigation = useNavigationContainerRef();
@@ -27,7 +27,7 @@ export const RootNavigator = ({ theme, startsAfresh }) => {
       theme={theme}
       linking={linking}
       documentTitle={documentTitle}
-      initialState={startsAfresh ? HOME : undefined}
+      initialState={crashes > 0 ? HOME : undefined}
       onReady={() => setReady(true)}
       onStateChange={() => ask()}
     >
@@ -44,7 +44,9 @@ export const RootNavigator = ({ theme, startsAfresh }) => {
           />
         ))}
       </Stack.Navigator>
-      {user && isReady && <SessionEffects key={identity} navigation={navigation} />}
+      {user && isReady && (
+        <SessionEffects key={identity} navigation={navigation} crashes={crashes} />
+      )}
     </NavigationContainer>
   );
 };

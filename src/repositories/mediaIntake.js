@@ -47,7 +47,6 @@ export const createMediaIntake = ({ user, outbox }, { camera, disk, storage, clo
 
   return {
     storePhotos,
-    drop,
 
     storeDocument: ({ uri, name, mimeType }) => store(uri, { name, mime: mimeFor(name, mimeType) }),
 

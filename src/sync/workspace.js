@@ -4,11 +4,12 @@ import { removeEveryCopy } from './copy/copyStorage.js';
 import { createReads } from './copy/reads.js';
 import { keepWorkingSet } from './copy/workingSet.js';
 import { openDownloads, removeEveryDownload } from './downloads.js';
+import { openDrafts } from './drafts.js';
 import { SYNCED_AT_KEY, openLink } from './link.js';
 import { openOutbox } from './outbox/outbox.js';
 import { createSender } from './outbox/sender.js';
 
-/** Removes all that anyone has read onto this phone. Outboxes stay, for their authors' return. */
+/** Removes all that anyone has read onto this phone. Outboxes and drafts await their authors. */
 export const clearWorkspaces = ({ storage, disk, imageCache }) =>
   Promise.all([
     removeEveryCopy(storage),
@@ -40,6 +41,8 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     openDownloads({ ...parts, copy, reads }),
   ]);
 
+  const drafts = await openDrafts({ ...parts, outbox });
+
   const ownProfile = { ...recordSpec(user.path), keep: 'me' };
   copy.answer(ownProfile, { records: [user] });
 
@@ -70,10 +73,11 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     outbox,
     link,
     downloads,
+    drafts,
     close: () => {
       isOpen = false;
       stops.forEach((stop) => stop());
-      return Promise.all([outbox.close(), copy.close()]);
+      return Promise.all([outbox.close(), copy.close(), drafts.close()]);
     },
   };
 };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { collectionOf } from '#domain/paths';
+import { Problem } from '#domain/Problem';
 import { newRecordFields } from '#domain/records';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from '#navigation/routes';
 import { commonServices } from '#services/common';
@@ -53,8 +54,7 @@ const answer = (spec) =>
   RECORDS.filter((record) => collectionOf(record.path) === spec.path && matcherOf(spec)(record));
 const doesNothing = (...names) => Object.fromEntries(names.map((name) => [name, async () => null]));
 
-const openApp = async (path, user) => {
-  const storage = createMemoryStorage();
+const openApp = async (path, user, { storage = createMemoryStorage(), camera } = {}) => {
   if (user) await storage.setItem('session', JSON.stringify(user));
   const disk = { ...createMemoryDisk(), download: async () => 'part', sizeOf: async () => 5 };
   const reader = {
@@ -68,6 +68,7 @@ const openApp = async (path, user) => {
   const services = {
     ...commonServices,
     ...{ storage, disk, fileViewer, clock: createManualClock(), newId: randomUUID },
+    camera: { compress: async (uri) => uri, ...camera },
     company: { name: 'Acme Cleaning', currency: 'USD' },
     backend: {
       reader,
@@ -138,6 +139,42 @@ test('pulling the ticket list asks the server again', async () => {
   fireEvent(screen.getByTestId('list'), 'refresh');
   await settle();
   expect(page.mock.calls.map(([spec]) => spec.path)).toEqual(['tickets']);
+});
+
+const tap = async (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+};
+
+test('a denied camera offers the library instead', async () => {
+  const take = () => Promise.reject(new Problem('cameraDenied'));
+  await openApp('edit/ticket', me, { camera: { take, choose: async () => ['file:///old.jpg'] } });
+  await tap('Add photo, Photos');
+  await tap('Choose from library');
+  expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+});
+
+test('a form whose camera outlived the app comes back with its text and that photo', async () => {
+  const take = () => new Promise(() => {});
+  const { storage } = await openApp('edit/ticket', me, { camera: { take } });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Flooded basement');
+  await tap('Add photo, Photos');
+  screen.unmount();
+
+  await openApp('', me, { storage, camera: { recover: async () => ['file:///taken.jpg'] } });
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Flooded basement');
+  expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+});
+
+test('a draft that crashes its form twice gives way to Home', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const storage = createMemoryStorage();
+  const draft = { route: { name: 'TicketForm' }, values: { photos: null }, seen: {}, files: [] };
+  await storage.setItem('draft/1/x/TicketForm', JSON.stringify(draft));
+  await openApp('', me, { storage });
+  await tap('Back to Home');
+  await tap('Back to Home');
+  expect(screen.getByText('My work')).toBeOnTheScreen();
 });
 
 test('a screen that crashes is reported, and offers the way back to Home', async () => {

@@ -21,12 +21,12 @@ export const Breakdown = ({ body, onRestart }) => {
   );
 };
 
-/** `children` is told whether it follows a crash, so that it need not reopen the screen that crashed. */
+/** `children` is told how many crashes it follows, so that it need not reopen what crashed. */
 export class ErrorBoundary extends Component {
-  state = { isBroken: false, hasCrashed: false };
+  state = { isBroken: false, crashes: 0 };
 
   static getDerivedStateFromError() {
-    return { isBroken: true, hasCrashed: true };
+    return { isBroken: true };
   }
 
   componentDidCatch(error) {
@@ -34,8 +34,8 @@ export class ErrorBoundary extends Component {
   }
 
   render() {
-    if (this.state.isBroken)
-      return <Breakdown onRestart={() => this.setState({ isBroken: false })} />;
-    return this.props.children(this.state.hasCrashed);
+    const { isBroken, crashes } = this.state;
+    if (!isBroken) return this.props.children(crashes);
+    return <Breakdown onRestart={() => this.setState({ isBroken: false, crashes: crashes + 1 })} />;
   }
 }

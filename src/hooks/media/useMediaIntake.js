@@ -4,7 +4,7 @@ import { useWorkspace } from '#context/WorkspaceContext';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { createMediaIntake } from '#repositories/mediaIntake';
 
-/** A `source` is "camera", "library" or "documents". */
+/** A `source` is "camera", "library", "documents", or "interrupted" for a pick that outlived the app. */
 export const useMediaIntake = () => {
   const workspace = useWorkspace();
   const { services, lock } = useApp();
@@ -13,6 +13,7 @@ export const useMediaIntake = () => {
 
   const pickPictures = async (source, several) => {
     const fromLibrary = () => lock.duringErrand(() => services.camera.choose({ several }));
+    if (source === 'interrupted') return services.camera.recover();
     if (source === 'library') return fromLibrary();
     try {
       return await lock.duringErrand(services.camera.take);
@@ -24,7 +25,6 @@ export const useMediaIntake = () => {
 
   return {
     recover: intake.recover,
-    drop: intake.drop,
 
     addPhotos: (job, phase, source) =>
       intake.addPhotos(job, phase, () => pickPictures(source, true)),

@@ -39,18 +39,18 @@ const PickedField = () => {
   const { t } = useTranslation('files');
   const { setValues } = useFormikContext();
   const [{ value }, meta] = useField('picked');
-  const collect = useCollectFiles();
-  const take = (picked) =>
+  const collect = useCollectFiles((picked) =>
     setValues((values) => ({
       ...values,
       picked,
       name: !values.name || values.name === values.picked?.name ? picked.name : values.name,
-    }));
+    })),
+  );
   return (
     <FieldFrame label={t('one')} hint={t('limit', { limit: MAX_UPLOAD_BYTES })} meta={meta}>
       <Stack gap="sm">
         {value && <PickedFile file={value} />}
-        <FileSources onPick={(source) => collect(source, take)} />
+        <FileSources onPick={collect} />
       </Stack>
     </FieldFrame>
   );

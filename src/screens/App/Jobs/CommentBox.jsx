@@ -8,7 +8,9 @@ import { Text } from '#components/atoms/Text';
 import { NOTE_LENGTH } from '#domain/fields';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
+import { useEarlierDraft, useKeepDraft } from '#hooks/sync/useDraft';
 import { useCommentActions } from '#hooks/thread/useThread';
+import { commentsRouteOf } from '#navigation/recordRoutes';
 
 export const CommentBox = ({ job }) => {
   const { t } = useTranslation('thread');
@@ -16,9 +18,11 @@ export const CommentBox = ({ job }) => {
   const confirm = useConfirm();
   const { add } = useCommentActions();
   const [run] = useBusy();
-  const [text, setText] = useState('');
+  const route = commentsRouteOf(job.path);
+  const [text, setText] = useState(useEarlierDraft(route).values?.comment ?? '');
   const { length } = text.trim();
   const isTooLong = length > NOTE_LENGTH;
+  useKeepDraft(route, length > 0 ? { comment: text } : null);
 
   // Deferred, because switching the guard draws the whole navigator again.
   usePreventRemove(useDeferredValue(length > 0), async ({ data }) => {

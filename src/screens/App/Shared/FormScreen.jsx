@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove, useRoute } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Text } from '#components/atoms/Text';
@@ -11,14 +11,27 @@ import { idOf } from '#domain/paths';
 import { mapValues } from '#domain/values';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
+import { useEarlierDraft, useKeepDraft } from '#hooks/sync/useDraft';
 import { useNoticeDraft } from '#hooks/sync/useNotices';
 import { Screen } from './Screen.jsx';
+
+// Entered over the form's initial values, so that leaving it still asks first.
+const useLastingValues = () => {
+  const route = useRoute();
+  const { values, dirty, setValues } = useFormikContext();
+  const earlier = useEarlierDraft(route).values;
+  useLayoutEffect(() => {
+    if (earlier) setValues((initial) => ({ ...initial, ...earlier }));
+  }, [earlier, setValues]);
+  useKeepDraft(route, dirty ? values : null);
+};
 
 const Frame = ({ title, subtitle, saveLabel, ending, opens, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { dirty, submitCount, isValid } = useFormikContext();
+  useLastingValues();
 
   usePreventRemove(dirty && !ending, async ({ data }) => {
     if (await confirm('discardEdits', { danger: true })) navigation.dispatch(data.action);

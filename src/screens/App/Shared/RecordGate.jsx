@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '#components/molecules/EmptyState';
 import { Page } from '#components/molecules/Page';
 import { Skeleton } from '#components/molecules/Skeleton';
 import { useRecord } from '#hooks/data/useRecord';
+import { useFirstSeen } from '#hooks/sync/useDraft';
 import { Screen } from './Screen.jsx';
 
 export const UnavailableScreen = ({ state = 'missing' }) => {
@@ -42,7 +42,6 @@ export const RecordGate = ({ collection, id, children }) => {
  */
 export const FormGate = ({ collection, id, children }) => {
   const { state, record } = useRecord(collection, id);
-  const [seen, setSeen] = useState(record);
-  if (record && !seen) setSeen(record);
+  const seen = useFirstSeen(`${collection}/${id}`, record);
   return seen || !id ? children(seen) : <UnavailableScreen state={state} />;
 };

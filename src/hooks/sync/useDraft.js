@@ -1,0 +1,29 @@
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { useStable } from '#hooks/data/useSources';
+
+/** What a route held unsaved when the app or the session last ended. */
+export const useEarlierDraft = (route) => {
+  const { drafts } = useWorkspace();
+  return useState(() => drafts.of(route))[0];
+};
+
+/** Keeps what has been entered on a route, or nothing while `values` is null. */
+export const useKeepDraft = ({ name, params }, values) => {
+  const { drafts } = useWorkspace();
+  const route = useStable({ name, params });
+  useEffect(() => void drafts.keep(route, { values }), [drafts, route, values]);
+};
+
+/** A record as it first appeared on this form, which may have been before a restart. */
+export const useFirstSeen = (path, record) => {
+  const { drafts } = useWorkspace();
+  const route = useRoute();
+  const [seen, setSeen] = useState(useEarlierDraft(route).seen[path] ?? record);
+  if (record && !seen) setSeen(record);
+  useEffect(() => {
+    if (seen) drafts.keep(route, { seen: { ...drafts.of(route).seen, [path]: seen } });
+  }, [drafts, route, path, seen]);
+  return seen;
+};

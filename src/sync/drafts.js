@@ -1,0 +1,88 @@
+import { collectionOf } from '#domain/paths';
+import { createTurns } from './timing.js';
+
+const DRAFT_FORMAT = 1;
+const BLANK = { values: null, seen: {}, files: [], isPicking: false };
+
+// Navigation's own params, which only say which of a screen's tabs is in front.
+const TAB_PARAMS = ['screen', 'params', 'path', 'initial', 'pop'];
+
+const nameOf = ({ name, params = {} }) => {
+  const given = Object.entries(params).filter(
+    ([key, value]) => value != null && !TAB_PARAMS.includes(key),
+  );
+  return [name, ...given.sort()].join();
+};
+
+const holdsWork = (draft) => Boolean(draft?.values || draft?.isPicking || draft?.files.length);
+
+/**
+ * What a user has typed or photographed on an open screen and not yet saved, kept in case the system
+ * ends the app. A draft belongs to a route, and holds:
+ *   values     what has been entered
+ *   seen       the records being edited, by path, as they were when the user began
+ *   files      the names of what has been collected on the disk
+ *   isPicking  whether the camera or the library is open
+ */
+export const openDrafts = async ({ user, outbox, storage, disk, clock, report }) => {
+  const prefix = `draft/${DRAFT_FORMAT}/${user.id}/`;
+  const keyOf = (route) => prefix + nameOf(route);
+  const inTurn = createTurns();
+  const stored = new Map();
+  let isClosed = false;
+
+  for (const key of (await storage.getAllKeys()).filter((each) => each.startsWith(prefix))) {
+    const draft = await storage.getItem(key).then(JSON.parse).catch(report);
+    // What was read in one role is not shown in another.
+    if (draft) stored.set(key, draft.role === user.role ? draft : { ...draft, seen: {} });
+  }
+  const drafts = new Map(stored);
+
+  // On a full disk the form still works, and says so when it is saved.
+  const store = (key) =>
+    inTurn(async () => {
+      const draft = holdsWork(drafts.get(key)) ? drafts.get(key) : undefined;
+      if (draft === stored.get(key)) return;
+      await (draft ? storage.setItem(key, JSON.stringify(draft)) : storage.removeItem(key));
+      stored.set(key, draft);
+    }).catch(() => {});
+
+  const discard = async ([key, { files }]) => {
+    drafts.delete(key);
+    await store(key);
+    const unqueued = files.filter((name) => !outbox.holdsFile(name));
+    await Promise.all(unqueued.map((name) => disk.removeFolder(collectionOf(name))));
+  };
+
+  return {
+    /** The routes that hold unsaved work, in the order in which they were opened. */
+    routes: () =>
+      [...drafts.values()]
+        .filter(holdsWork)
+        .sort((a, b) => a.openedAt - b.openedAt)
+        .map(({ route }) => route),
+
+    of: (route) => drafts.get(keyOf(route)) ?? BLANK,
+
+    /** Resolves once the change would survive a restart. */
+    keep: ({ name, params }, patch) => {
+      const route = { name, params };
+      const key = keyOf(route);
+      const draft = drafts.get(key) ?? { ...BLANK, route, openedAt: clock.now() };
+      drafts.set(key, { ...draft, ...patch, role: user.role });
+      return store(key);
+    },
+
+    /** Discards the drafts of screens that the user has left, with the files that were not queued. */
+    keepOnly: async (openRoutes) => {
+      const open = openRoutes.map(keyOf);
+      if (!isClosed)
+        await Promise.all([...drafts].filter(([key]) => !open.includes(key)).map(discard));
+    },
+
+    close: () => {
+      isClosed = true;
+      return inTurn(() => {});
+    },
+  };
+};
