@@ -113,7 +113,7 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
       onEndReached={more && !hasFailed ? loadMore : undefined}
       onRefresh={refresh}
       refreshing={Boolean(isRefreshing)}
-      initialNumToRender={8}
+      initialNumToRender={5}
       // Rows shown while the answer is awaited may all be replaced, so none is drawn ahead.
       windowSize={isLoading ? 1 : 5}
       strictMode

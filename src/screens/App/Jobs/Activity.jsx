@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '#components/atoms/Card';
@@ -17,7 +18,7 @@ export const Activity = ({ job }) => {
   const { s, theme } = useStyles(styles);
   const format = useFormat();
   const nameOf = useNames();
-  const { entries, isPartial } = useActivity(job);
+  const { entries, isPartial } = useDeferredValue(useActivity(job));
 
   return (
     <Section title={t('activity')}>
