@@ -25,14 +25,15 @@ export const TaskCard = ({ record }) => {
   const { finish } = useTaskActions();
   const holdRows = use(HoldRowsContext);
 
+  // By the time the rows move, the task may have been unticked again.
+  const offerUndo = useLatestCallback(() => {
+    const action = { label: t('undo'), onPress: () => attempt(() => finish(task, false)) };
+    if (task.done) showToast(t('finished'), { action });
+  });
   const toggle = () =>
     attempt(async () => {
       await Promise.all([holdRows(), finish(task, !task.done)]);
-      const undo = {
-        label: t('undo'),
-        onPress: () => attempt(() => finish({ ...task, done: true }, false)),
-      };
-      if (!task.done) showToast(t('finished'), { action: undo });
+      offerUndo();
     });
 
   const onSwiped = useLatestCallback(() => task.done || toggle());
