@@ -8,6 +8,7 @@ import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from '#navigation/routes';
 import { commonServices } from '#services/common';
 import { fileViewer } from '#services/fileViewer';
 import { matcherOf } from '#sync/copy/querySpec';
+import { openDrafts } from '#sync/drafts';
 import { createApp } from '../../src/createApp.jsx';
 import { createManualClock, createMemoryDisk, createMemoryStorage } from '../support/fakes.js';
 import { LEAST_INPUT } from '../support/records.js';
@@ -169,8 +170,11 @@ test('a form whose camera outlived the app comes back with its text and that pho
 test('a draft that crashes its form twice gives way to Home', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const storage = createMemoryStorage();
-  const draft = { route: { name: 'TicketForm' }, values: { photos: null }, seen: {}, files: [] };
-  await storage.setItem('draft/1/x/TicketForm', JSON.stringify(draft));
+  const drafts = await openDrafts({ user: me, storage, clock: createManualClock() });
+  await drafts.keep(
+    { name: 'ContactForm', params: { id: 'x', index: 0 } },
+    { values: { name: 'Luis' }, seen: { 'clients/x': { contacts: null } } },
+  );
   await openApp('', me, { storage });
   await tap('Back to Home');
   await tap('Back to Home');
