@@ -8,6 +8,9 @@ import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { useShareMade } from '#hooks/files/useFileBytes';
 import { serviceReport } from '../../reports/serviceReport.js';
 
+// Any more would wait for a connection, and on a slow link be given up as stalled.
+const DOWNLOADS_AT_ONCE = 4;
+
 /** Gives a function that makes a completed order's PDF on the phone and opens the share sheet. */
 export const useServiceReport = (order, photoList) => {
   const { t } = useTranslation('workOrders');
@@ -29,7 +32,9 @@ export const useServiceReport = (order, photoList) => {
   return async () => {
     if (photoList.isPartial) throw new Problem('needsConnection');
     const records = photoList.records.filter(({ upload_state }) => upload_state !== 'failed');
-    const files = await Promise.all(records.map(fileOf));
+    const files = [];
+    for (let at = 0; at < records.length; at += DOWNLOADS_AT_ONCE)
+      files.push(...(await Promise.all(records.slice(at, at + DOWNLOADS_AT_ONCE).map(fileOf))));
     const photos = [];
     // Fetched side by side, but decoded one at a time to spare a cheap phone's memory.
     for (const [at, file] of files.entries())
