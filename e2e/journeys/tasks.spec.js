@@ -65,3 +65,19 @@ test('a typed hour means what the picker shows beside it', async ({ company, pho
     await phone.sees(shown);
   }
 });
+
+test('a finished task offers Undo even when its list hears of it before the reply comes', async ({
+  company,
+  phoneOf,
+}) => {
+  const maria = await company.person('field');
+  const task = await company.task(maria);
+  const phone = await phoneOf(maria);
+  await phone.openTab('Tasks');
+  await phone.sees(task.title);
+  await phone.context.route(/app-change/, () => {});
+
+  await phone.tick(task.title);
+  await company.update(task, { done: true, done_at: Date.now() });
+  await expect(phone.button('Undo')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { use } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { Card } from '#components/atoms/Card';
@@ -16,8 +16,16 @@ import { SwipeToFinish } from './SwipeToFinish.jsx';
 import { styles } from './TaskCard.styles.js';
 import { HoldRowsContext } from './useHeldRows.js';
 
+// A finished task can leave the open list before the server's reply puts it among the done.
+const useLastKnown = (id) => {
+  const known = useKnown('tasks', id);
+  const [last, setLast] = useState(known);
+  if (known && known !== last) setLast(known);
+  return last;
+};
+
 export const TaskCard = ({ record }) => {
-  const task = { ...record, ...useKnown('tasks', record.id) };
+  const task = { ...record, ...useLastKnown(record.id) };
   const { t } = useTranslation('tasks');
   const { s } = useStyles(styles);
   const navigation = useNavigation();
