@@ -19,7 +19,7 @@ service cloud.firestore {
     function isDeskStaff() { return iAm(['supervisor', 'office', 'admin']); }
     function isManager() { return iAm(['supervisor', 'admin']); }
 
-    // Values. These mirror domain/fields.js.
+    // Values. These mirror domain/input/fields.js.
 
     function isText(value, max) {
       return value is string && value.size() >= 1 && value.size() <= max

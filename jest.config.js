@@ -7,6 +7,8 @@ const ES_MODULES = [
   '@?firebase',
   '@fortawesome/react-native-fontawesome',
   'color',
+  'p-limit',
+  'yocto-queue',
   'standard-navigation',
 ];
 

@@ -1,5 +1,5 @@
 import production from '../app.config.js';
-import { pick } from '../domain/values.js';
+import { pick } from '../domain/shared/values.js';
 
 const SHARED = [
   'name',

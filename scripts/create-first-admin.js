@@ -3,7 +3,7 @@ import { ValidationError } from 'yup';
 import { createProfile } from '../functions/src/accounts/invites.js';
 import { ensureLogin } from '../functions/src/accounts/logins.js';
 import { openServer } from '../functions/src/shared/server.js';
-import { readAll } from '../functions/src/shared/store.js';
+import { readAll } from '../functions/src/shared/firestore.js';
 
 const USAGE =
   'Usage: node scripts/create-first-admin.js --project ID --name "Full Name" --email ADDRESS';

@@ -1,6 +1,6 @@
 import { newsOf } from '../../domain/notifications/audience.js';
 import { composeNotifications } from '../../functions/src/notifications/compose.js';
-import { readRecord } from '../../functions/src/shared/store.js';
+import { readRecord } from '../../functions/src/shared/firestore.js';
 import { DEMO_COMPANY } from '../company.js';
 
 /**

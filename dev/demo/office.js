@@ -1,4 +1,4 @@
-import { PDF_TYPE, PHOTO_TYPE } from '../../domain/media.js';
+import { PDF_TYPE, PHOTO_TYPE } from '../../domain/files/media.js';
 import { writePdf } from './documents.js';
 import { drawRoom } from './pictures.js';
 

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { calendarDateOf } from '../../domain/calendar.js';
-import { HOUR } from '../../domain/durations.js';
-import { atClockTime } from '../../domain/schedule.js';
+import { calendarDateOf } from '../../domain/time/calendar.js';
+import { HOUR } from '../../domain/time/durations.js';
+import { atClockTime } from '../../domain/jobs/orderTimes.js';
 import { seedDirectory } from './directory.js';
 import { seedNotifications } from './notifications.js';
 import { seedOffice } from './office.js';

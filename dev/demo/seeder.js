@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { idOf } from '../../domain/paths.js';
-import { newRecordFields } from '../../domain/records.js';
-import { toStored } from '../../domain/stored.js';
-import { stamped } from '../../functions/src/shared/store.js';
+import { idOf } from '../../domain/records/paths.js';
+import { newRecordFields } from '../../domain/records/registry.js';
+import { toStored } from '../../domain/records/stored.js';
+import { stamped } from '../../functions/src/shared/firestore.js';
 import accounts from '../accounts.json' with { type: 'json' };
 
 export const PASSWORD = accounts[0].password;

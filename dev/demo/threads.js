@@ -1,4 +1,4 @@
-import { PHOTO_TYPE } from '../../domain/media.js';
+import { PHOTO_TYPE } from '../../domain/files/media.js';
 import { drawRoom } from './pictures.js';
 
 export const addPhoto = async (

@@ -1,5 +1,5 @@
-import { checklistOf } from '../../domain/checklist.js';
-import { HOUR, MINUTE } from '../../domain/durations.js';
+import { checklistOf } from '../../domain/jobs/checklist.js';
+import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { counterPathOf } from '../../functions/src/records/numbering.js';
 import { placeAt } from './directory.js';
 import { addHistory, addPhoto } from './threads.js';

@@ -10,7 +10,7 @@ import { useAttempt } from '../../src/hooks/app/useFeedback.js';
 import { useStyles } from '../../src/themes/useStyles.js';
 import accounts from '../accounts.json';
 import { switches } from '../standIns/switches.js';
-import { styles } from './DevPanel.styles.js';
+import { stylesFor } from './DevPanel.styles.js';
 
 const SWITCHES = {
   offline: 'No signal',
@@ -49,7 +49,7 @@ const Tools = ({ onDone }) => {
 
 /** A slim handle on the left edge, which opens the switches and the demo logins. */
 export const DevPanel = () => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const { session } = useApp();
   const ask = useSheet();
   const attempt = useAttempt();
@@ -64,7 +64,12 @@ export const DevPanel = () => {
   };
 
   return (
-    <Touchable label="Developer tools" hitSlop={12} onPress={() => attempt(open)} style={s.handle}>
+    <Touchable
+      label="Developer tools"
+      hitSlop={12}
+      onPress={() => attempt(open)}
+      style={styles.handle}
+    >
       <Icon name="next" size={10} color={theme.colors.onGold} />
     </Touchable>
   );

@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, touch }) => ({
+export const stylesFor = ({ colors, radius, touch }) => ({
   handle: {
     position: 'absolute',
     left: 0,

@@ -1,6 +1,6 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { createElement } from 'react';
-import { safeFileName } from '../../domain/media.js';
+import { safeFileName } from '../../domain/files/media.js';
 import { otherApps } from '../../src/services/otherApps.js';
 import { browserDisk as disk } from './browserDisk.js';
 import { FAKE_MEDIA_FOLDER } from './mediaStore.js';

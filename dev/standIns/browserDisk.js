@@ -1,4 +1,4 @@
-import { Problem } from '../../domain/Problem.js';
+import { Problem } from '../../domain/shared/Problem.js';
 
 const uris = new Map();
 const open = () => caches.open('disk');

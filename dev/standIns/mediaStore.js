@@ -1,4 +1,4 @@
-import { MAX_UPLOAD_BYTES, checkUploadSize } from '../../domain/media.js';
+import { MAX_UPLOAD_BYTES, checkUploadSize } from '../../domain/files/media.js';
 
 export const FAKE_MEDIA_FOLDER = 'fake-media';
 

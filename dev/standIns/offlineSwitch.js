@@ -1,5 +1,5 @@
 import { disableNetwork } from 'firebase/firestore';
-import { mapValues } from '../../domain/values.js';
+import { mapValues } from '../../domain/shared/values.js';
 import { createBackend } from '../../src/services/firebase/backend.js';
 import { switches } from './switches.js';
 

@@ -1,5 +1,5 @@
 import { createTokenRegistry } from '../../src/services/tokenRegistry.js';
-import { createSignal } from '../../src/sync/store.js';
+import { createSignal } from '../../src/utils/observable.js';
 import { switches } from './switches.js';
 
 const TOKEN_KEY = 'dev-push-token';

@@ -1,4 +1,4 @@
-import { createStore } from '../../src/sync/store.js';
+import { createStore } from '../../src/utils/observable.js';
 
 const KEY = 'dev-switches';
 

@@ -1,8 +1,8 @@
 import { object } from 'yup';
 import { clients, siteDetails } from '../kinds/clients.js';
 import { inviteSchema } from '../kinds/profiles.js';
-import { isAdmin, isDeskStaff } from '../roles.js';
-import { comparableOf } from '../search.js';
+import { isAdmin, isDeskStaff } from '../people/roles.js';
+import { comparableOf } from '../records/search.js';
 
 const list = (names) => names.split(', ');
 

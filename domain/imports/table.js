@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import { Problem } from '../Problem.js';
-import { comparableOf } from '../search.js';
-import { mapValues } from '../values.js';
+import { Problem } from '../shared/Problem.js';
+import { comparableOf } from '../records/search.js';
+import { mapValues } from '../shared/values.js';
 
 export const MOST_IMPORT_BYTES = 2 * 1024 * 1024;
 const MOST_IMPORT_ROWS = 5000;

@@ -1,7 +1,7 @@
 import { array, object } from 'yup';
-import { editAction } from '../actions.js';
-import * as field from '../fields.js';
-import { isDeskStaff } from '../roles.js';
+import { editAction } from '../changes/actions.js';
+import * as field from '../input/fields.js';
+import { isDeskStaff } from '../people/roles.js';
 
 export const MOST_CONTACTS = 20;
 

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { NOTE_LENGTH, requiredText } from '../fields.js';
+import { NOTE_LENGTH, requiredText } from '../input/fields.js';
 
 export const comments = {
   parents: ['tickets', 'workOrders'],

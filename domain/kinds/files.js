@@ -1,9 +1,9 @@
 import { object } from 'yup';
-import { deleteAction, editAction } from '../actions.js';
-import * as field from '../fields.js';
-import { mediaFields, pendingMediaAt } from '../media.js';
-import { UNCHANGED, applied, conflict } from '../outcomes.js';
-import { isDeskStaff, isField, isOffice } from '../roles.js';
+import { deleteAction, editAction } from '../changes/actions.js';
+import * as field from '../input/fields.js';
+import { mediaFields, pendingMediaAt } from '../files/media.js';
+import { UNCHANGED, applied, conflict } from '../changes/outcomes.js';
+import { isDeskStaff, isField, isOffice } from '../people/roles.js';
 
 export const FILE_CATEGORIES = ['contract', 'certificate', 'document'];
 

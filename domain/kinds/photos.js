@@ -1,9 +1,9 @@
 import { object, string } from 'yup';
-import { deleteAction } from '../actions.js';
-import { text, time } from '../fields.js';
-import { PHOTO_TYPE, mediaFields, pendingMediaAt } from '../media.js';
-import { kindNameOf } from '../paths.js';
-import { isManager } from '../roles.js';
+import { deleteAction } from '../changes/actions.js';
+import { text, time } from '../input/fields.js';
+import { PHOTO_TYPE, mediaFields, pendingMediaAt } from '../files/media.js';
+import { kindNameOf } from '../records/paths.js';
+import { isManager } from '../people/roles.js';
 import { tickets } from './tickets.js';
 import { workOrders } from './workOrders.js';
 

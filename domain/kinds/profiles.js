@@ -1,6 +1,6 @@
 import { array, object, string } from 'yup';
-import * as field from '../fields.js';
-import { ROLES } from '../roles.js';
+import * as field from '../input/fields.js';
+import { ROLES } from '../people/roles.js';
 import { NOTIFICATION_TYPES } from './notifications.js';
 
 export const LANGUAGES = ['en', 'es'];

@@ -1,8 +1,8 @@
 import { object } from 'yup';
-import { editAction } from '../actions.js';
-import * as field from '../fields.js';
-import { applied } from '../outcomes.js';
-import { isDeskStaff } from '../roles.js';
+import { editAction } from '../changes/actions.js';
+import * as field from '../input/fields.js';
+import { applied } from '../changes/outcomes.js';
+import { isDeskStaff } from '../people/roles.js';
 
 export const RFP_STAGES = ['identified', 'preparing', 'submitted', 'won', 'lost', 'withdrawn'];
 export const OPEN_RFP_STAGES = ['identified', 'preparing'];

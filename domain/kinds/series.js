@@ -1,7 +1,7 @@
 import { array, number } from 'yup';
-import { calendarDateOf } from '../calendar.js';
-import * as field from '../fields.js';
-import { isDeskStaff } from '../roles.js';
+import { calendarDateOf } from '../time/calendar.js';
+import * as field from '../input/fields.js';
+import { isDeskStaff } from '../people/roles.js';
 import { jobSchema } from './workOrders.js';
 
 export const REPEATS = ['daily', 'weekdays', 'fortnightly', 'monthly'];

@@ -1,7 +1,7 @@
 import { object } from 'yup';
-import { deleteAction, editAction } from '../actions.js';
-import * as field from '../fields.js';
-import { applied } from '../outcomes.js';
+import { deleteAction, editAction } from '../changes/actions.js';
+import * as field from '../input/fields.js';
+import { applied } from '../changes/outcomes.js';
 
 export const TASK_PRIORITIES = ['low', 'normal', 'high'];
 

@@ -1,9 +1,9 @@
 import { object } from 'yup';
-import { canMove, editAction, loggedEdit } from '../actions.js';
-import * as field from '../fields.js';
-import { UNCHANGED, applied, conflict, refused } from '../outcomes.js';
-import { isDeskStaff, isManager } from '../roles.js';
-import { pick, unique } from '../values.js';
+import { canMove, editAction, loggedEdit } from '../changes/actions.js';
+import * as field from '../input/fields.js';
+import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
+import { isDeskStaff, isManager } from '../people/roles.js';
+import { pick, unique } from '../shared/values.js';
 
 export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 

@@ -1,11 +1,11 @@
 import { array, object, string } from 'yup';
-import { canMove, editAction, loggedEdit } from '../actions.js';
-import { checklistOf } from '../checklist.js';
-import * as field from '../fields.js';
-import { UNCHANGED, applied, conflict, isLoss, refused } from '../outcomes.js';
-import { isDeskStaff, isManager } from '../roles.js';
-import { LONGEST_ORDER, LONGEST_ORDER_DAYS, orderDueAt } from '../schedule.js';
-import { pick, unique } from '../values.js';
+import { canMove, editAction, loggedEdit } from '../changes/actions.js';
+import { checklistOf } from '../jobs/checklist.js';
+import * as field from '../input/fields.js';
+import { UNCHANGED, applied, conflict, isLoss, refused } from '../changes/outcomes.js';
+import { isDeskStaff, isManager } from '../people/roles.js';
+import { LONGEST_ORDER, LONGEST_ORDER_DAYS, orderDueAt } from '../jobs/orderTimes.js';
+import { pick, unique } from '../shared/values.js';
 
 const MOVES = {
   scheduled: ['in_progress', 'cancelled'],

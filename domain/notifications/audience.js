@@ -1,6 +1,6 @@
-import { kindNameOf } from '../paths.js';
-import { kindOf } from '../records.js';
-import { unique } from '../values.js';
+import { kindNameOf } from '../records/paths.js';
+import { kindOf } from '../records/registry.js';
+import { unique } from '../shared/values.js';
 
 /*
  * Who hears what. A piece of news is `{ type, event, to, toRoles }`: its notification type, the

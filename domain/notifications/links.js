@@ -1,6 +1,6 @@
 import { object } from 'yup';
-import { choice, reference } from '../fields.js';
-import { pick } from '../values.js';
+import { choice, reference } from '../input/fields.js';
+import { pick } from '../shared/values.js';
 
 /** A notification's `entity_type` for each collection that it can point at. */
 export const ENTITY_TYPES = {

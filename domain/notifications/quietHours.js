@@ -1,4 +1,4 @@
-import { clockTimeIn, isKnownZone } from '../zones.js';
+import { clockTimeIn, isKnownZone } from '../time/zones.js';
 
 export const isQuietAt = (quietHours, now) => {
   if (!quietHours || !isKnownZone(quietHours.zone)) return false;

@@ -1,10 +1,10 @@
-import { shiftCalendarDate } from '../calendar.js';
-import { DAY, HOUR, MINUTE } from '../durations.js';
-import { EXPIRY_WARNING_DAYS } from '../expiry.js';
-import { kindNameOf } from '../paths.js';
-import { kindOf } from '../records.js';
-import { OFFICE_ROLES } from '../roles.js';
-import { momentIn } from '../zones.js';
+import { shiftCalendarDate } from '../time/calendar.js';
+import { DAY, HOUR, MINUTE } from '../time/durations.js';
+import { EXPIRY_WARNING_DAYS } from '../files/expiry.js';
+import { kindNameOf } from '../records/paths.js';
+import { kindOf } from '../records/registry.js';
+import { OFFICE_ROLES } from '../people/roles.js';
+import { momentIn } from '../time/zones.js';
 
 /*
  * A step is news that may be sent once, from `at` up to `until`. Its key holds the date that it

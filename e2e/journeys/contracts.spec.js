@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { PDFDocument } from 'pdf-lib';
 import { functionUrl } from '../../dev/launcher/backend.js';
-import { HOUR, MINUTE } from '../../domain/durations.js';
+import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { addresses } from '../../test/support/addresses.js';
 import { csvFile, expect, inDays, photoFile, test } from '../support/fixtures.js';
 

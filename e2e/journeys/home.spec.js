@@ -1,5 +1,5 @@
-import { wholeDayDue } from '../../domain/due.js';
-import { DAY, MINUTE } from '../../domain/durations.js';
+import { wholeDayDue } from '../../domain/time/due.js';
+import { DAY, MINUTE } from '../../domain/time/durations.js';
 import { expect, inDays, test } from '../support/fixtures.js';
 
 const times = (count, make) =>

@@ -1,4 +1,4 @@
-import { MINUTE } from '../../domain/durations.js';
+import { MINUTE } from '../../domain/time/durations.js';
 import { addresses } from '../../test/support/addresses.js';
 import { expect, photoFile, test } from '../support/fixtures.js';
 

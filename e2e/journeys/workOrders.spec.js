@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { stamped } from '../../functions/src/shared/store.js';
+import { stamped } from '../../functions/src/shared/firestore.js';
 import { addresses } from '../../test/support/addresses.js';
 import { expect, photoFile, test } from '../support/fixtures.js';
 

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { drawRoom } from '../../dev/demo/pictures.js';
-import { calendarDateOf, shiftCalendarDate } from '../../domain/calendar.js';
+import { calendarDateOf, shiftCalendarDate } from '../../domain/time/calendar.js';
 import { openCompany } from '../../test/support/company.js';
 import { Phone } from './Phone.js';
 

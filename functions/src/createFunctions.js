@@ -1,14 +1,14 @@
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
-import { recordOf } from '../../domain/stored.js';
+import { recordOf } from '../../domain/records/stored.js';
 import { administer } from './accounts/administer.js';
 import { redeemCode, requestCode } from './accounts/signInCodes.js';
 import { importRows } from './imports/importRows.js';
 import { signMedia } from './media/signMedia.js';
 import { sendTestNotification } from './notifications/announce.js';
 import { releaseToken } from './notifications/devices.js';
-import { sweep } from './notifications/sweep.js';
+import { sweep } from './sweeps/sweep.js';
 import { applyChange } from './records/applyChange.js';
 import { giveNumber } from './records/numbering.js';
 import { reactToWrite } from './records/reactions.js';

@@ -1,5 +1,5 @@
-import { kindNameOf, rootOf } from '#domain/paths';
-import { unique } from '#domain/values';
+import { kindNameOf, rootOf } from '#domain/records/paths';
+import { unique } from '#domain/shared/values';
 
 const TYPED_FIELDS = [
   'title',

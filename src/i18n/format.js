@@ -1,9 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
-import { localMidnightOf } from '#domain/calendar';
-import { isWholeDay } from '#domain/due';
-import { HOUR, MINUTE } from '#domain/durations';
+import { localMidnightOf } from '#domain/time/calendar';
+import { isWholeDay } from '#domain/time/due';
+import { HOUR, MINUTE } from '#domain/time/durations';
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 const KB = 1024;

@@ -1,5 +1,5 @@
 import { ENTITY_TYPES } from '#domain/notifications/links';
-import { idOf, kindNameOf, rootOf } from '#domain/paths';
+import { idOf, kindNameOf, rootOf } from '#domain/records/paths';
 
 const SCREENS = {
   tickets: { detail: 'Ticket', form: 'TicketForm' },

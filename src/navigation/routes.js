@@ -1,4 +1,4 @@
-import { isAdmin, isDeskStaff } from '#domain/roles';
+import { isAdmin, isDeskStaff } from '#domain/people/roles';
 import { PrivacyScreen } from '#screens/App/Account/PrivacyScreen';
 import { ProfileFormScreen } from '#screens/App/Account/ProfileFormScreen';
 import { ProfileScreen } from '#screens/App/Account/ProfileScreen';

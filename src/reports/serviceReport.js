@@ -1,4 +1,4 @@
-import { checklistOf, checklistProgressOf } from '#domain/checklist';
+import { checklistOf, checklistProgressOf } from '#domain/jobs/checklist';
 import { PHOTO_PHASES } from '#domain/kinds/photos';
 import { markup } from './markup.js';
 import { styles } from './serviceReport.styles.js';

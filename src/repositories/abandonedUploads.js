@@ -1,4 +1,4 @@
-import { kindNameOf } from '#domain/paths';
+import { kindNameOf } from '#domain/records/paths';
 import { changeOperation, updateOperation } from '#sync/outbox/operations';
 
 /** A discarded upload's record is already on the server, where it would wait for ever. */

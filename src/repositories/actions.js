@@ -1,4 +1,4 @@
-import { mapValues } from '#domain/values';
+import { mapValues } from '#domain/shared/values';
 
 /**
  * Turns a repository's operation builders into functions that queue them. Each resolves with the

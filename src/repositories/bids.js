@@ -1,4 +1,4 @@
-import { idOf } from '#domain/paths';
+import { idOf } from '#domain/records/paths';
 import { changeOperation, createOperation, subjectOf } from '#sync/outbox/operations';
 import { fileOperations } from './files.js';
 

@@ -1,8 +1,8 @@
-import { shiftCalendarDate } from '#domain/calendar';
-import { EXPIRY_WARNING_DAYS } from '#domain/expiry';
+import { shiftCalendarDate } from '#domain/time/calendar';
+import { EXPIRY_WARNING_DAYS } from '#domain/files/expiry';
 import { folderFiltersOf } from '#domain/kinds/files';
-import { idOf } from '#domain/paths';
-import { isField } from '#domain/roles';
+import { idOf } from '#domain/records/paths';
+import { isField } from '#domain/people/roles';
 import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 

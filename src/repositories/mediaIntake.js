@@ -1,6 +1,6 @@
-import { PHOTO_TYPE, checkUploadSize, mimeFor, safeFileName } from '#domain/media';
-import { collectionOf } from '#domain/paths';
-import { Problem } from '#domain/Problem';
+import { PHOTO_TYPE, checkUploadSize, mimeFor, safeFileName } from '#domain/files/media';
+import { collectionOf } from '#domain/records/paths';
+import { Problem } from '#domain/shared/Problem';
 import { subjectOf } from '#sync/outbox/operations';
 import { photoOperations } from './photos.js';
 

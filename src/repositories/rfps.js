@@ -1,6 +1,6 @@
-import { localMidnightOf, shiftCalendarDate } from '#domain/calendar';
+import { localMidnightOf, shiftCalendarDate } from '#domain/time/calendar';
 import { OPEN_RFP_STAGES } from '#domain/kinds/rfps';
-import { idOf } from '#domain/paths';
+import { idOf } from '#domain/records/paths';
 import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
 import { clientOperations } from './clients.js';
 import { equalTo } from './filters.js';

@@ -1,5 +1,5 @@
 import { UNFINISHED_TICKET_STATUSES } from '#domain/kinds/tickets';
-import { isField } from '#domain/roles';
+import { isField } from '#domain/people/roles';
 import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 import { photoOperations } from './photos.js';

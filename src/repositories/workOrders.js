@@ -1,10 +1,10 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { localMidnightOf } from '#domain/calendar';
-import { DAY } from '#domain/durations';
+import { localMidnightOf } from '#domain/time/calendar';
+import { DAY } from '#domain/time/durations';
 import { UNFINISHED_ORDER_STATUSES } from '#domain/kinds/workOrders';
-import { isField } from '#domain/roles';
-import { LONGEST_ORDER } from '#domain/schedule';
+import { isField } from '#domain/people/roles';
+import { LONGEST_ORDER } from '#domain/jobs/orderTimes';
 import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 

@@ -1,7 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { photoResizeFor } from '#domain/media';
-import { Problem } from '#domain/Problem';
+import { photoResizeFor } from '#domain/files/media';
+import { Problem } from '#domain/shared/Problem';
 
 const IMAGES = { mediaTypes: ['images'], quality: 1 };
 const MOST_AT_ONCE = 20;

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
-import { systemClock } from '#sync/timing';
+import { systemClock } from './clock.js';
 import { camera } from './camera.js';
 import { documents } from './documents.js';
 import { lifecycle } from './lifecycle.js';

@@ -1,5 +1,5 @@
 import * as Sentry from '@sentry/react-native';
-import { isObject, mapValues } from '#domain/values';
+import { isObject, mapValues } from '#domain/shared/values';
 
 // A signed URL's query is a credential.
 const scrubText = (text) =>

@@ -1,4 +1,4 @@
-import { SECOND } from '#domain/durations';
+import { SECOND } from '#domain/time/durations';
 
 export const REQUEST_DEADLINE = 15 * SECOND;
 

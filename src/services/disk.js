@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Problem } from '#domain/Problem';
+import { Problem } from '#domain/shared/Problem';
 
 // Names are relative, because the documents folder moves when iOS updates the app.
 const fileAt = (name) => new File(Paths.document, name);

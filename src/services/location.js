@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { MINUTE, SECOND } from '#domain/durations';
+import { MINUTE, SECOND } from '#domain/time/durations';
 import { withDeadline } from './deadline.js';
 
 const freshFix = () =>

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { Problem } from '#domain/Problem';
+import { Problem } from '#domain/shared/Problem';
 
 const open = (url) =>
   Linking.openURL(url).catch(() => {

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { createTurns } from '#sync/timing';
+import pLimit from 'p-limit';
 
 // Some iOS versions refuse a value of over about 2 KB.
 const CHUNK = /.{1,1800}/g;
@@ -13,7 +13,7 @@ const write = (key, value) => SecureStore.setItemAsync(key, value, OPTIONS);
 const remove = (key) => SecureStore.deleteItemAsync(key, OPTIONS);
 const chunkKeysOf = async (key) => JSON.parse(await read(safe(key))) ?? [];
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 /** Where Firebase Auth keeps the session: a list of chunk keys, and the chunks. */
 export const secureStorage = {

@@ -1,4 +1,4 @@
-import { Problem } from '#domain/Problem';
+import { Problem } from '#domain/shared/Problem';
 
 const REQUIRED = ['FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID', 'FIREBASE_APP_ID', 'COMPANY_NAME'];
 

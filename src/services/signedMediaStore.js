@@ -1,4 +1,4 @@
-import { Problem } from '#domain/Problem';
+import { Problem } from '#domain/shared/Problem';
 
 /** The MediaStore for the company's own store: the server signs a URL, and bytes go straight there. */
 export const createSignedMediaStore = ({ backend, disk }) => {

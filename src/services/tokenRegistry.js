@@ -1,4 +1,4 @@
-import { createTurns } from '#sync/timing';
+import pLimit from 'p-limit';
 
 const PREFIX = 'push/';
 
@@ -7,7 +7,7 @@ const PREFIX = 'push/';
  * with which it can be given up when its user is no longer signed in.
  */
 export const createTokenRegistry = ({ backend: { auth, writer, call }, storage, newId }) => {
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
   const withOwnKey = (job) =>
     inTurn(async () => {
       await auth.ready();

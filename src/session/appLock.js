@@ -1,6 +1,6 @@
-import { MINUTE, SECOND } from '#domain/durations';
-import { Problem } from '#domain/Problem';
-import { createStore } from '#sync/store';
+import { MINUTE, SECOND } from '#domain/time/durations';
+import { Problem } from '#domain/shared/Problem';
+import { createStore } from '#utils/observable';
 
 // Android reports the background for any dialog, and for the camera that the app itself opened.
 const GRACE = 10 * SECOND;
@@ -21,7 +21,7 @@ export const createAppLock = ({
   const isOn = () => preferences.get().lockedFor.includes(userId());
 
   /** Runs something that opens a system screen, without the lock closing behind it. */
-  const duringErrand = async (errand) => {
+  const withoutLocking = async (errand) => {
     errands += 1;
     try {
       return await errand();
@@ -31,7 +31,7 @@ export const createAppLock = ({
   };
 
   const confirmOwner = (message) =>
-    (prompt ??= duringErrand(() => biometrics.confirm(message)).finally(() => (prompt = null)));
+    (prompt ??= withoutLocking(() => biometrics.confirm(message)).finally(() => (prompt = null)));
 
   lifecycle.onChange((isActive) => {
     if (!isActive) {
@@ -52,7 +52,7 @@ export const createAppLock = ({
   return {
     get: state.get,
     subscribe: state.subscribe,
-    duringErrand,
+    withoutLocking,
 
     unlock: async (message) => {
       if (await confirmOwner(message)) state.set({ isLocked: false });

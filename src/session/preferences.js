@@ -1,4 +1,4 @@
-import { createStore } from '#sync/store';
+import { createStore } from '#utils/observable';
 
 const KEY = 'preferences';
 

@@ -1,5 +1,5 @@
 import { isLinkFor } from '#domain/notifications/links';
-import { createSignal, createStore } from '#sync/store';
+import { createSignal, createStore } from '#utils/observable';
 
 /**
  * Ties pushes to the session. The state is `{ permission, tapped }`: a tapped link waits there
@@ -55,7 +55,7 @@ export const createPush = ({
     takeTapped: () => state.set({ tapped: null }),
 
     askPermission: async () => {
-      await lock.duringErrand(pushGateway.askPermission);
+      await lock.withoutLocking(pushGateway.askPermission);
       reconcileIf(true);
     },
 

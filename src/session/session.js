@@ -1,6 +1,6 @@
-import { Problem } from '#domain/Problem';
-import { createStore } from '#sync/store';
-import { createTurns } from '#sync/timing';
+import pLimit from 'p-limit';
+import { Problem } from '#domain/shared/Problem';
+import { createStore } from '#utils/observable';
 import { clearWorkspaces, openWorkspace } from '#sync/workspace';
 import { workingSetOf } from '#repositories/workingSet';
 
@@ -14,7 +14,7 @@ export const createSession = (services) => {
   const { backend, storage, crashReports, report } = services;
   const { auth } = backend;
   const state = createStore({ isReady: false, workspace: null, endedBy: null });
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
 
   const close = async () => {
     await state.get().workspace?.close();

@@ -1,10 +1,10 @@
-import { safeFileName } from '#domain/media';
-import { Problem } from '#domain/Problem';
-import { canRead } from '#domain/records';
+import { safeFileName } from '#domain/files/media';
+import { Problem } from '#domain/shared/Problem';
+import { canRead } from '#domain/records/registry';
 import { recordSpec } from './copy/copy.js';
 import { removeAllUnder } from './copy/copyStorage.js';
-import { createStore } from './store.js';
-import { untilStalled } from './timing.js';
+import { createStore } from '#utils/observable';
+import { abortWhenStalled } from '#utils/transfers';
 
 const ROOT = 'downloads';
 const PREVIEWS = `${ROOT}/previews`;
@@ -59,8 +59,10 @@ export const openDownloads = async ({
     onProgress(0);
     try {
       const url = await mediaStore.getUrl(file.storage_key);
-      const uri = await untilStalled(clock, { onProgress, signal: closing.signal }, (controls) =>
-        disk.download(url, `${scratch}/part`, controls),
+      const uri = await abortWhenStalled(
+        clock,
+        { onProgress, signal: closing.signal },
+        (controls) => disk.download(url, `${scratch}/part`, controls),
       );
       if (closing.signal.aborted) throw new Problem('signedOut');
       if ((await disk.sizeOf(uri)) !== file.size_bytes) throw new Problem('download');

@@ -1,5 +1,5 @@
-import { collectionOf } from '#domain/paths';
-import { createTurns } from './timing.js';
+import pLimit from 'p-limit';
+import { collectionOf } from '#domain/records/paths';
 
 const DRAFT_FORMAT = 1;
 const BLANK = { values: null, seen: {}, files: [], isPicking: false };
@@ -27,7 +27,7 @@ const holdsWork = (draft) => Boolean(draft?.values || draft?.isPicking || draft?
 export const openDrafts = async ({ user, outbox, storage, disk, clock, report }) => {
   const prefix = `draft/${DRAFT_FORMAT}/${user.id}/`;
   const keyOf = (route) => prefix + nameOf(route);
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
   const stored = new Map();
   let isClosed = false;
 

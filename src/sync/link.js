@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from '#domain/durations';
-import { createSignal, createStore } from './store.js';
+import { MINUTE, SECOND } from '#domain/time/durations';
+import { createSignal, createStore } from '#utils/observable';
 
 export const SYNCED_AT_KEY = 'syncedAt';
 

@@ -1,5 +1,5 @@
-import { sumAmounts } from '#domain/money';
-import { idOf } from '#domain/paths';
+import { sumAmounts } from '#domain/input/money';
+import { idOf } from '#domain/records/paths';
 import { matcherOf, mergeInto } from './copy/querySpec.js';
 import { overlay } from './outbox/overlay.js';
 

@@ -8,8 +8,8 @@ const dark = prepare(schemes.dark);
 const noStyles = () => ({});
 
 /** The current tokens, and a `.styles.js` function's sheet, built once a theme. */
-export const useStyles = (styles = noStyles) => {
+export const useStyles = (stylesFor = noStyles) => {
   const { theme, sheets } = useTheme().dark ? dark : light;
-  if (!sheets.has(styles)) sheets.set(styles, StyleSheet.create(styles(theme)));
-  return { s: sheets.get(styles), theme };
+  if (!sheets.has(stylesFor)) sheets.set(stylesFor, StyleSheet.create(stylesFor(theme)));
+  return { styles: sheets.get(stylesFor), theme };
 };

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { collectionOf } from '#domain/paths';
-import { Problem } from '#domain/Problem';
-import { newRecordFields } from '#domain/records';
+import { collectionOf } from '#domain/records/paths';
+import { Problem } from '#domain/shared/Problem';
+import { newRecordFields } from '#domain/records/registry';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from '#navigation/routes';
 import { commonServices } from '#services/common';
 import { fileViewer } from '#services/fileViewer';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { HOUR } from '../../domain/durations.js';
+import { HOUR } from '../../domain/time/durations.js';
 import { staffOf } from '../support/calls.js';
 import { eventually, openCompany } from '../support/company.js';
 

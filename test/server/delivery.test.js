@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
-import { DAY, HOUR } from '../../domain/durations.js';
+import { DAY, HOUR } from '../../domain/time/durations.js';
 import { deliver } from '../../functions/src/notifications/delivery.js';
 import { releaseToken } from '../../functions/src/notifications/devices.js';
-import { sweep } from '../../functions/src/notifications/sweep.js';
+import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { openDirectServer } from '../support/directServer.js';
 
 const { company, server, trigger, change } = openDirectServer('demo-delivery');

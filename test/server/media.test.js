@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { createFakeMediaStore } from '../../dev/standIns/mediaStore.js';
-import { MAX_UPLOAD_BYTES, PHOTO_TYPE } from '../../domain/media.js';
+import { MAX_UPLOAD_BYTES, PHOTO_TYPE } from '../../domain/files/media.js';
 import { signMedia } from '../../functions/src/media/signMedia.js';
 import { createSignedMediaStore } from '../../src/services/signedMediaStore.js';
 import { addresses } from '../support/addresses.js';

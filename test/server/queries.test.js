@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { created } from '../../functions/src/shared/store.js';
+import { created } from '../../functions/src/shared/firestore.js';
 import { adminLog } from '../../src/repositories/administration.js';
 import { ticketList } from '../../src/repositories/tickets.js';
 import { staffOf } from '../support/calls.js';

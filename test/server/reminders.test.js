@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { calendarDateOf, shiftCalendarDate } from '../../domain/calendar.js';
-import { DAY, HOUR } from '../../domain/durations.js';
-import { sweep } from '../../functions/src/notifications/sweep.js';
+import { calendarDateOf, shiftCalendarDate } from '../../domain/time/calendar.js';
+import { DAY, HOUR } from '../../domain/time/durations.js';
+import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { openDirectServer } from '../support/directServer.js';
 
 const { company, server, trigger, change, typesHeardBy } = openDirectServer('demo-reminders');

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { serverTimestamp } from 'firebase/firestore';
-import { collectionOf, idOf } from '../../domain/paths.js';
-import { newRecordFields } from '../../domain/records.js';
+import { collectionOf, idOf } from '../../domain/records/paths.js';
+import { newRecordFields } from '../../domain/records/registry.js';
 import { LEAST_INPUT } from '../support/records.js';
 import { openRules } from '../support/rules.js';
 

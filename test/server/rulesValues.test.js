@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { DAY } from '../../domain/durations.js';
-import { idOf } from '../../domain/paths.js';
-import { kindOf, newRecordFields } from '../../domain/records.js';
-import { pick } from '../../domain/values.js';
+import { DAY } from '../../domain/time/durations.js';
+import { idOf } from '../../domain/records/paths.js';
+import { kindOf, newRecordFields } from '../../domain/records/registry.js';
+import { pick } from '../../domain/shared/values.js';
 import { LEAST_INPUT } from '../support/records.js';
 import { openRules } from '../support/rules.js';
 

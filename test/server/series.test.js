@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { addDays } from 'date-fns/addDays';
-import { describeChange } from '../../domain/changes.js';
-import { HOUR, MINUTE } from '../../domain/durations.js';
-import { atClockTime } from '../../domain/schedule.js';
-import { sweep } from '../../functions/src/notifications/sweep.js';
+import { describeChange } from '../../domain/changes/judging.js';
+import { HOUR, MINUTE } from '../../domain/time/durations.js';
+import { atClockTime } from '../../domain/jobs/orderTimes.js';
+import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { applyChange } from '../../functions/src/records/applyChange.js';
 import { openDirectServer } from '../support/directServer.js';
 

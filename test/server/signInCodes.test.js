@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '../../domain/durations.js';
+import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { redeemCode, requestCode } from '../../functions/src/accounts/signInCodes.js';
 import { openDirectServer } from '../support/directServer.js';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { inMemoryPersistence } from 'firebase/auth';
 import { PASSWORD } from '../../dev/demo/seeder.js';
 import { connectEmulators } from '../../dev/standIns/emulators.js';
-import { describeChange } from '../../domain/changes.js';
+import { describeChange } from '../../domain/changes/judging.js';
 import { createBackend } from '../../src/services/firebase/backend.js';
 import { addresses } from './addresses.js';
 

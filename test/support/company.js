@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { openSeeder } from '../../dev/demo/seeder.js';
-import { HOUR } from '../../domain/durations.js';
-import { PDF_TYPE, PHOTO_TYPE } from '../../domain/media.js';
-import { readAll, readRecord, stamped } from '../../functions/src/shared/store.js';
+import { HOUR } from '../../domain/time/durations.js';
+import { PDF_TYPE, PHOTO_TYPE } from '../../domain/files/media.js';
+import { readAll, readRecord, stamped } from '../../functions/src/shared/firestore.js';
 import { addresses } from './addresses.js';
 
 const fromStandIns = (name) => async () =>

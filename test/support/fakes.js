@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { Problem } from '../../domain/Problem.js';
+import { Problem } from '../../domain/shared/Problem.js';
 
 const MB = 1024 * 1024;
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { judgeChange } from '../../domain/changes.js';
-import { idOf, rootOf } from '../../domain/paths.js';
-import { canRead } from '../../domain/records.js';
-import { mapValues } from '../../domain/values.js';
+import { judgeChange } from '../../domain/changes/judging.js';
+import { idOf, rootOf } from '../../domain/records/paths.js';
+import { canRead } from '../../domain/records/registry.js';
+import { mapValues } from '../../domain/shared/values.js';
 import { bindActions } from '../../src/repositories/actions.js';
 import { commentOperations } from '../../src/repositories/comments.js';
 import { photoOperations } from '../../src/repositories/photos.js';

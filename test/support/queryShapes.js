@@ -1,5 +1,5 @@
-import { ROLES } from '../../domain/roles.js';
-import { unique } from '../../domain/values.js';
+import { ROLES } from '../../domain/people/roles.js';
+import { unique } from '../../domain/shared/values.js';
 import { activityOn } from '../../src/repositories/activity.js';
 import { adminLog, pendingDeletions } from '../../src/repositories/administration.js';
 import { bidsOn } from '../../src/repositories/bids.js';

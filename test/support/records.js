@@ -1,4 +1,4 @@
-import { newRecordFields } from '../../domain/records.js';
+import { newRecordFields } from '../../domain/records/registry.js';
 
 export const personWith = (role, id = role) => ({
   id,

@@ -11,7 +11,7 @@ import {
   setLogLevel,
   updateDoc,
 } from 'firebase/firestore';
-import { toStored } from '../../domain/stored.js';
+import { toStored } from '../../domain/records/stored.js';
 import { addresses } from './addresses.js';
 import { openCompany } from './company.js';
 

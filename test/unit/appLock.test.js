@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE, SECOND } from '../../domain/durations.js';
+import { HOUR, MINUTE, SECOND } from '../../domain/time/durations.js';
 import { createAppLock } from '../../src/session/appLock.js';
-import { createSignal, createStore } from '../../src/sync/store.js';
+import { createSignal, createStore } from '../../src/utils/observable.js';
 import { createManualClock } from '../support/fakes.js';
 import { cleaner } from '../support/records.js';
 
@@ -42,12 +42,12 @@ test('it closes after a spell in the background, but not behind the camera', asy
   session.set({ workspace: null });
   session.set({ workspace: { user: cleaner } });
   await leaveFor(2 * SECOND);
-  await lock.duringErrand(() => leaveFor(MINUTE));
+  await lock.withoutLocking(() => leaveFor(MINUTE));
   assert.ok(!isLocked());
   await leaveFor(MINUTE);
   assert.ok(isLocked());
 
   await lock.unlock('owner');
-  await lock.duringErrand(() => leaveFor(HOUR));
+  await lock.withoutLocking(() => leaveFor(HOUR));
   assert.ok(isLocked());
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { describeChange, judgeChange } from '../../domain/changes.js';
-import { checklistOf } from '../../domain/checklist.js';
+import { describeChange, judgeChange } from '../../domain/changes/judging.js';
+import { checklistOf } from '../../domain/jobs/checklist.js';
 import { aFile, aTicket, anOrder, cleaner, clerk, supervisor } from '../support/records.js';
 
 /** Judges a change made while looking at `seen`, after `meanwhile` happened on the server. */

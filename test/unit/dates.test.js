@@ -1,10 +1,16 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { isDueToday, isOverdue, nextJobOf, taskGroupOf, wholeDayDue } from '../../domain/due.js';
-import { HOUR } from '../../domain/durations.js';
-import { expiryOf } from '../../domain/expiry.js';
+import {
+  isDueToday,
+  isOverdue,
+  nextJobOf,
+  taskGroupOf,
+  wholeDayDue,
+} from '../../domain/time/due.js';
+import { HOUR } from '../../domain/time/durations.js';
+import { expiryOf } from '../../domain/files/expiry.js';
 import { isQuietAt } from '../../domain/notifications/quietHours.js';
-import { endForNewStart, endForPickedTime } from '../../domain/schedule.js';
+import { endForNewStart, endForPickedTime } from '../../domain/jobs/orderTimes.js';
 import { createFormat } from '../../src/i18n/format.js';
 import { orderList } from '../../src/repositories/workOrders.js';
 import { matcherOf } from '../../src/sync/copy/querySpec.js';

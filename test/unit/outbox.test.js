@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE } from '../../domain/durations.js';
+import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { createRig, photoOn } from '../support/outboxRig.js';
 import { aTicket, anOrder } from '../support/records.js';
 

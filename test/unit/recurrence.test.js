@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR } from '../../domain/durations.js';
-import { planSeries, shiftOn } from '../../domain/recurrence.js';
+import { DAY, HOUR } from '../../domain/time/durations.js';
+import { planSeries, shiftOn } from '../../domain/schedule/recurrence.js';
 
 // The server's own zone must play no part.
 process.env.TZ = 'Asia/Tokyo';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SECOND } from '../../domain/durations.js';
+import { SECOND } from '../../domain/time/durations.js';
 import { createRig } from '../support/outboxRig.js';
 import { aTicket, anOrder } from '../support/records.js';
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { amount, email } from '../../domain/fields.js';
-import { checkUploadSize, mimeFor, safeFileName } from '../../domain/media.js';
-import { sumAmounts } from '../../domain/money.js';
-import { searchFor, searchWordsOf, serverWordOf } from '../../domain/search.js';
+import { amount, email } from '../../domain/input/fields.js';
+import { checkUploadSize, mimeFor, safeFileName } from '../../domain/files/media.js';
+import { sumAmounts } from '../../domain/input/money.js';
+import { searchFor, searchWordsOf, serverWordOf } from '../../domain/records/search.js';
 
 const holdsFor = (arbitrary, check) => fc.assert(fc.property(arbitrary, check), { seed: 2027 });
 

@@ -1,10 +1,10 @@
 import { object } from 'yup';
-import { choice } from '../../../domain/fields.js';
+import { choice } from '../../../domain/input/fields.js';
 import { staffDetailsSchema } from '../../../domain/kinds/profiles.js';
-import { Problem } from '../../../domain/Problem.js';
-import { ROLES, isAdmin } from '../../../domain/roles.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { ROLES, isAdmin } from '../../../domain/people/roles.js';
 import { devicesOf } from '../notifications/devices.js';
-import { deleteAll, stamped } from '../shared/store.js';
+import { deleteAll, stamped } from '../shared/firestore.js';
 import { setLoginEnabled } from './logins.js';
 
 const roleSchema = object({ role: choice(ROLES) });

@@ -1,8 +1,8 @@
 import { object } from 'yup';
-import { choice, reference } from '../../../domain/fields.js';
-import { Problem } from '../../../domain/Problem.js';
-import { isAdmin } from '../../../domain/roles.js';
-import { created, readRecord } from '../shared/store.js';
+import { choice, reference } from '../../../domain/input/fields.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { isAdmin } from '../../../domain/people/roles.js';
+import { created, readRecord } from '../shared/firestore.js';
 import { deactivate, editDetails, reactivate, setRole } from './access.js';
 import { completeDeletion, rejectDeletion } from './deletion.js';
 import { invite, sendInvite } from './invites.js';

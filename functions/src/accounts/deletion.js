@@ -1,7 +1,7 @@
 import { rejectionSchema } from '../../../domain/kinds/profiles.js';
-import { Problem } from '../../../domain/Problem.js';
+import { Problem } from '../../../domain/shared/Problem.js';
 import { devicesOf } from '../notifications/devices.js';
-import { deleteAll, readAll, serverTime, stamped } from '../shared/store.js';
+import { deleteAll, readAll, serverTime, stamped } from '../shared/firestore.js';
 import { updateKeepingAnAdmin } from './access.js';
 import { removeLogin } from './logins.js';
 

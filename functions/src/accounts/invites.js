@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { logger } from 'firebase-functions';
-import { Problem } from '../../../domain/Problem.js';
-import { newRecordFields } from '../../../domain/records.js';
-import { created, stamped } from '../shared/store.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { newRecordFields } from '../../../domain/records/registry.js';
+import { created, stamped } from '../shared/firestore.js';
 import { wordingFor } from '../shared/wording.js';
 import { ensureLogin } from './logins.js';
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { Problem } from '../../../domain/Problem.js';
-import { readRecord } from '../shared/store.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { readRecord } from '../shared/firestore.js';
 
 const nullIfAbsent = (error) => {
   if (error.code !== 'auth/user-not-found') throw error;

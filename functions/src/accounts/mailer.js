@@ -1,5 +1,5 @@
 import { createTransport } from 'nodemailer';
-import { SECOND } from '../../../domain/durations.js';
+import { SECOND } from '../../../domain/time/durations.js';
 
 /** Sends plain text through the server at `smtp://user:password@host:587` or `smtps://…:465`. */
 export const createMailer = ({ url, from, requireTLS }) => {

@@ -1,11 +1,11 @@
 import { createHmac, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { logger } from 'firebase-functions';
-import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/durations.js';
-import { Problem } from '../../../domain/Problem.js';
-import { CODE_MINUTES, addressSchema, codeSignInSchema } from '../../../domain/signIn.js';
-import { recordOf, toStored } from '../../../domain/stored.js';
-import { readAll, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/durations.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { CODE_MINUTES, addressSchema, codeSignInSchema } from '../../../domain/people/signIn.js';
+import { recordOf, toStored } from '../../../domain/records/stored.js';
+import { readAll, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 import { wordingFor } from '../shared/wording.js';
 
 const MOST_TRIES = 5;
@@ -24,7 +24,7 @@ const activeProfileAt = async (db, email) => {
 
 /** Stores the `next` state that `decide` gives, if any, and returns its decision. */
 const updateCode = (db, profile, decide) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const snapshot = await db.doc(`${profile.path}/secrets/signInCode`).get();
     const decision = decide(recordOf(snapshot) ?? { sent: [] }, Date.now());
     if (decision.next)

@@ -1,6 +1,6 @@
 import { FILE_CATEGORIES, folderFiltersOf, folderOf } from '../../../domain/kinds/files.js';
-import { pick, same } from '../../../domain/values.js';
-import { stamped, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { pick, same } from '../../../domain/shared/values.js';
+import { stamped, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 
 const COUNTED_FIELDS = [
   'client_id',
@@ -20,7 +20,7 @@ const tally = (files) => ({
 
 // Field staff get counts of their own, so that a number never reveals a file hidden from them.
 const recount = (db, folder) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const refFor = (audience) => db.doc(`folders/${audience}-${folder.kind}-${folder.owner_id}`);
     const [desk, field] = await db.getAll(refFor('desk'), refFor('field'));
     const current = db.collection('files').where('superseded', '==', false);

@@ -1,6 +1,6 @@
-import { recordOf } from '../../../domain/stored.js';
-import { differingFields } from '../../../domain/values.js';
-import { readRecord, stamped, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { recordOf } from '../../../domain/records/stored.js';
+import { differingFields } from '../../../domain/shared/values.js';
+import { readRecord, stamped, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 
 const LINKS = { later: ['successor_id', 'replaces_id'], earlier: ['replaces_id', 'successor_id'] };
 
@@ -14,7 +14,7 @@ const neighbourOf = async (db, file, direction, visited = [file.id]) => {
 };
 
 const settle = (db, path) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const snapshot = await db.doc(path).get();
     const file = recordOf(snapshot);
     if (!file?.successor_id || file.deleted) return;

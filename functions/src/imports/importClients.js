@@ -1,7 +1,7 @@
 import { clientKeyOf, siteKeyOf } from '../../../domain/imports/layouts.js';
-import { newRecordFields } from '../../../domain/records.js';
-import { groupBy } from '../../../domain/values.js';
-import { createIfAbsent, created, derivedId, readAll } from '../shared/store.js';
+import { newRecordFields } from '../../../domain/records/registry.js';
+import { groupBy } from '../../../domain/shared/values.js';
+import { createIfAbsent, created, derivedId, readAll } from '../shared/firestore.js';
 
 export const importClients = async ({ db }, rows, actor) => {
   const known = new Map(

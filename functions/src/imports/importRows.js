@@ -1,7 +1,7 @@
 import { array, object } from 'yup';
-import { choice } from '../../../domain/fields.js';
+import { choice } from '../../../domain/input/fields.js';
 import { IMPORT_LAYOUTS } from '../../../domain/imports/layouts.js';
-import { Problem } from '../../../domain/Problem.js';
+import { Problem } from '../../../domain/shared/Problem.js';
 import { administer } from '../accounts/administer.js';
 import { importClients } from './importClients.js';
 

@@ -1,5 +1,5 @@
 import { AwsClient } from 'aws4fetch';
-import { SECOND } from '../../../domain/durations.js';
+import { SECOND } from '../../../domain/time/durations.js';
 
 const URL_SECONDS = 600;
 

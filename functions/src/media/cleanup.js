@@ -1,4 +1,4 @@
-import { stamped } from '../shared/store.js';
+import { stamped } from '../shared/firestore.js';
 
 export const removeBytes = async (server, { after }) => {
   if (after.deleted) await server.mediaRemover(after.path);

@@ -1,11 +1,11 @@
 import { object, string } from 'yup';
-import { choice } from '../../../domain/fields.js';
-import { checkUploadSize } from '../../../domain/media.js';
-import { rootOf } from '../../../domain/paths.js';
-import { Problem } from '../../../domain/Problem.js';
-import { canRead, isRecordPath } from '../../../domain/records.js';
-import { recordOf } from '../../../domain/stored.js';
-import { unique } from '../../../domain/values.js';
+import { choice } from '../../../domain/input/fields.js';
+import { checkUploadSize } from '../../../domain/files/media.js';
+import { rootOf } from '../../../domain/records/paths.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { canRead, isRecordPath } from '../../../domain/records/registry.js';
+import { recordOf } from '../../../domain/records/stored.js';
+import { unique } from '../../../domain/shared/values.js';
 import { isSharedThroughAnOrder } from '../records/ticketLinks.js';
 
 const isOwner = (actor, record) => record.uploaded_by === actor.id;

@@ -1,7 +1,7 @@
-import { SECOND } from '../../../domain/durations.js';
+import { SECOND } from '../../../domain/time/durations.js';
 import { newsOf } from '../../../domain/notifications/audience.js';
-import { rootOf } from '../../../domain/paths.js';
-import { createIfAbsent, readAll, readRecord } from '../shared/store.js';
+import { rootOf } from '../../../domain/records/paths.js';
+import { createIfAbsent, readAll, readRecord } from '../shared/firestore.js';
 import { composeNotifications } from './compose.js';
 
 const tell = async (server, story) => {

@@ -1,9 +1,9 @@
 import { listenersOf } from '../../../domain/notifications/audience.js';
 import { ENTITY_TYPES } from '../../../domain/notifications/links.js';
-import { kindNameOf } from '../../../domain/paths.js';
-import { canRead } from '../../../domain/records.js';
-import { unique } from '../../../domain/values.js';
-import { created, derivedId, readAll, readRecord } from '../shared/store.js';
+import { kindNameOf } from '../../../domain/records/paths.js';
+import { canRead } from '../../../domain/records/registry.js';
+import { unique } from '../../../domain/shared/values.js';
+import { created, derivedId, readAll, readRecord } from '../shared/firestore.js';
 import { wordNews } from './sentences.js';
 
 const peopleIn = async (db, news) => {

@@ -1,9 +1,9 @@
 import { logger } from 'firebase-functions';
-import { MINUTE } from '../../../domain/durations.js';
+import { MINUTE } from '../../../domain/time/durations.js';
 import { ENTITY_TYPES, linkOf } from '../../../domain/notifications/links.js';
 import { isQuietAt } from '../../../domain/notifications/quietHours.js';
-import { recordOf, toStored } from '../../../domain/stored.js';
-import { readAll, readRecord, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { recordOf, toStored } from '../../../domain/records/stored.js';
+import { readAll, readRecord, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 import { devicesOf } from './devices.js';
 import { unreadOf } from './unread.js';
 
@@ -11,7 +11,7 @@ const MOST_TRIES = 6;
 
 /** Takes the next try, so that a repeated event or a second sweep sends nothing meanwhile. */
 const claim = (db, ref, now) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const snapshot = await ref.get();
     const { tries = 0, reached = [], next_at = now } = recordOf(snapshot) ?? {};
     if (next_at === null || next_at > now) return null;

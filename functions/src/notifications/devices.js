@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { reference } from '../../../domain/fields.js';
+import { reference } from '../../../domain/input/fields.js';
 
 export const devicesOf = (db, userId) =>
   db.collection('deviceTokens').where('user_id', '==', userId);

@@ -1,4 +1,4 @@
-import { SECOND } from '../../../domain/durations.js';
+import { SECOND } from '../../../domain/time/durations.js';
 import { CHANNELS } from '../../../domain/notifications/links.js';
 
 // BadDeviceToken is left out: a relay set to the wrong APNs environment gives it for good tokens.

@@ -1,12 +1,12 @@
 import { planReminders, reminderStepsOf } from '../../../domain/notifications/reminders.js';
-import { recordOf, toStored } from '../../../domain/stored.js';
-import { same } from '../../../domain/values.js';
-import { stamped, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { recordOf, toStored } from '../../../domain/records/stored.js';
+import { same } from '../../../domain/shared/values.js';
+import { stamped, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 import { composeNotifications } from './compose.js';
 
 // The reminder document and its notifications are written together or not at all.
 const updateReminder = (server, path, now, decide) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const { db, company } = server;
     const [item, reminder] = await db.getAll(db.doc(path), db.doc(`${path}/reminders/next`));
     const record = recordOf(item);

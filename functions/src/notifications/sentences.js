@@ -1,4 +1,4 @@
-import { kindNameOf } from '../../../domain/paths.js';
+import { kindNameOf } from '../../../domain/records/paths.js';
 import { languageOf, wordingFor } from '../shared/wording.js';
 
 // With the longest title and names, this keeps a push well inside its 4,096 bytes.

@@ -1,4 +1,4 @@
-import { readAll, stamped } from '../shared/store.js';
+import { readAll, stamped } from '../shared/firestore.js';
 
 export const unreadOf = (db, userId) =>
   db.collection('notifications').where('user_id', '==', userId).where('read', '==', false);

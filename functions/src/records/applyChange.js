@@ -1,15 +1,15 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { number, object, string } from 'yup';
-import { judgeChange } from '../../../domain/changes.js';
-import { DAY } from '../../../domain/durations.js';
-import { reference } from '../../../domain/fields.js';
-import { refused } from '../../../domain/outcomes.js';
-import { rootOf } from '../../../domain/paths.js';
-import { canRead, isRecordPath, kindOf } from '../../../domain/records.js';
-import { recordOf, toStored } from '../../../domain/stored.js';
-import { mapValues, pick, unique } from '../../../domain/values.js';
+import { judgeChange } from '../../../domain/changes/judging.js';
+import { DAY } from '../../../domain/time/durations.js';
+import { reference } from '../../../domain/input/fields.js';
+import { refused } from '../../../domain/changes/outcomes.js';
+import { rootOf } from '../../../domain/records/paths.js';
+import { canRead, isRecordPath, kindOf } from '../../../domain/records/registry.js';
+import { recordOf, toStored } from '../../../domain/records/stored.js';
+import { mapValues, pick, unique } from '../../../domain/shared/values.js';
 import { planOnward } from '../series/onward.js';
-import { created, readRecord, stamped } from '../shared/store.js';
+import { created, readRecord, stamped } from '../shared/firestore.js';
 
 const RECEIPT_LIFE = 365 * DAY;
 const VERDICT_FIELDS = ['outcome', 'reason', 'fields', 'by'];

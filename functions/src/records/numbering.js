@@ -1,10 +1,10 @@
-import { kindNameOf } from '../../../domain/paths.js';
-import { stamped, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { kindNameOf } from '../../../domain/records/paths.js';
+import { stamped, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 
 export const counterPathOf = (collection) => `system/numbers/counters/${collection}`;
 
 export const giveNumber = ({ db }, path) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const [counter, record] = await db.getAll(
       db.doc(counterPathOf(kindNameOf(path))),
       db.doc(path),

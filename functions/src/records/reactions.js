@@ -1,5 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import { kindNameOf } from '../../../domain/paths.js';
+import { kindNameOf } from '../../../domain/records/paths.js';
 import { recountFolders } from '../files/folders.js';
 import { settleRenewal } from '../files/renewal.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';

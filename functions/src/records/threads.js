@@ -1,5 +1,5 @@
-import { kindNameOf, rootOf } from '../../../domain/paths.js';
-import { serverTime } from '../shared/store.js';
+import { kindNameOf, rootOf } from '../../../domain/records/paths.js';
+import { serverTime } from '../shared/firestore.js';
 
 /** Tells the phones that keep a job offline that its comments or photos have moved. */
 export const stampThread = async ({ db }, { after }) => {

@@ -1,15 +1,15 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { workOrders } from '../../../domain/kinds/workOrders.js';
-import { recordOf } from '../../../domain/stored.js';
-import { pick, same } from '../../../domain/values.js';
+import { recordOf } from '../../../domain/records/stored.js';
+import { pick, same } from '../../../domain/shared/values.js';
 import {
   readAll,
   readRecord,
   serverTime,
   stamped,
-  untilUnraced,
+  retryOnContention,
   writeIfUnchanged,
-} from '../shared/store.js';
+} from '../shared/firestore.js';
 
 const COPIED_WHEN_MOVED = ['order_ids', 'number', 'description', 'thread_at'];
 
@@ -21,7 +21,7 @@ export const linkToTicket = async ({ db }, { before, after }) => {
 };
 
 const copyOnto = (db, ticketPath, orderId) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const snapshot = await db.doc(`workOrders/${orderId}`).get();
     const order = recordOf(snapshot);
     if (!order || (order.ticket && workOrders.isFinal(order))) return;

@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { serverTime } from '../shared/store.js';
+import { serverTime } from '../shared/firestore.js';
 
 /** Their orders that already exist keep them, so that those show as work to reassign. */
 export const leaveSeriesCrews = async ({ db }, { before, after }) => {

@@ -1,11 +1,17 @@
-import { newRecordFields } from '../../../domain/records.js';
-import { planSeries, shiftOn } from '../../../domain/recurrence.js';
-import { recordOf } from '../../../domain/stored.js';
-import { created, readRecord, stamped, untilUnraced, writeIfUnchanged } from '../shared/store.js';
+import { newRecordFields } from '../../../domain/records/registry.js';
+import { planSeries, shiftOn } from '../../../domain/schedule/recurrence.js';
+import { recordOf } from '../../../domain/records/stored.js';
+import {
+  created,
+  readRecord,
+  stamped,
+  retryOnContention,
+  writeIfUnchanged,
+} from '../shared/firestore.js';
 
 /** Makes a series' coming orders. They are written with its progress, so no day is made twice. */
 export const makeOrders = ({ db, company }, path, now) =>
-  untilUnraced(async () => {
+  retryOnContention(async () => {
     const snapshot = await db.doc(path).get();
     const series = recordOf(snapshot);
     if (!series) return;

@@ -1,9 +1,9 @@
-import { daysBetween, shiftCalendarDate } from '../../../domain/calendar.js';
-import { describeChange, planChange } from '../../../domain/changes.js';
-import { shiftOn } from '../../../domain/recurrence.js';
-import { recordOf } from '../../../domain/stored.js';
-import { pick } from '../../../domain/values.js';
-import { calendarDateIn } from '../../../domain/zones.js';
+import { daysBetween, shiftCalendarDate } from '../../../domain/time/calendar.js';
+import { describeChange, planChange } from '../../../domain/changes/judging.js';
+import { shiftOn } from '../../../domain/schedule/recurrence.js';
+import { recordOf } from '../../../domain/records/stored.js';
+import { pick } from '../../../domain/shared/values.js';
+import { calendarDateIn } from '../../../domain/time/zones.js';
 
 const TIMES = ['scheduled_start', 'scheduled_end'];
 

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { ValidationError } from 'yup';
-import { Problem } from '../../../domain/Problem.js';
-import { readRecord } from './store.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { readRecord } from './firestore.js';
 
 /** An ID token outlives a deactivation by up to an hour, so every call checks the profile. */
 export const activeCaller = async ({ db }, auth) => {

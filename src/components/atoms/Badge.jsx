@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Badge.styles.js';
+import { stylesFor } from './Badge.styles.js';
 import { Text } from './Text.jsx';
 
 const badgeTextOf = (count) => (count > 99 ? '99+' : String(count));
 
 export const Badge = ({ count }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
-    <View style={s.badge}>
+    <View style={styles.badge}>
       <Text strong centered variant="caption" color="onGold">
         {badgeTextOf(count)}
       </Text>

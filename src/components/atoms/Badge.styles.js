@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius }) => ({
+export const stylesFor = ({ colors, radius }) => ({
   badge: {
     minWidth: 20,
     paddingHorizontal: 6,

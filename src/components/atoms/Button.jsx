@@ -1,5 +1,5 @@
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Button.styles.js';
+import { stylesFor } from './Button.styles.js';
 import { Icon } from './Icon.jsx';
 import { Spinner } from './Spinner.jsx';
 import { Text } from './Text.jsx';
@@ -15,14 +15,20 @@ const INK = {
 };
 
 export const Button = ({ label, icon, kind = 'primary', large, grow, busy, disabled, onPress }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const color = theme.colors[INK[kind]];
   return (
     <Touchable
       label={label}
       disabled={disabled || busy}
       onPress={onPress}
-      style={[s.button, s[kind], large && s.large, grow && s.grow, disabled && s.disabled]}
+      style={[
+        styles.button,
+        styles[kind],
+        large && styles.large,
+        grow && styles.grow,
+        disabled && styles.disabled,
+      ]}
     >
       {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={16} color={color} />}
       <Text strong centered variant={large ? 'heading' : 'body'} color={INK[kind]}>

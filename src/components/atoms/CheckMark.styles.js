@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, tones }) => ({
+export const stylesFor = ({ colors, radius, tones }) => ({
   box: {
     width: 26,
     height: 26,

@@ -1,21 +1,21 @@
 import { View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Chip.styles.js';
+import { stylesFor } from './Chip.styles.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** One of a set of choices or, with an `icon` after its label, a button. */
 export const Chip = ({ label, selected, icon, role = 'radio', onPress }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const ink = selected ? 'onPrimary' : 'text';
   return (
     <Touchable
       onPress={onPress}
-      style={s.target}
+      style={styles.target}
       {...(!icon && { role, 'aria-checked': selected })}
     >
-      <View style={[s.chip, selected && s.selected]}>
+      <View style={[styles.chip, selected && styles.selected]}>
         <Text strong variant="small" color={ink} numberOfLines={1}>
           {label}
         </Text>

@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, space, touch }) => ({
+export const stylesFor = ({ colors, radius, space, touch }) => ({
   target: { minHeight: touch, minWidth: touch, maxWidth: 260, justifyContent: 'center' },
   chip: {
     flexDirection: 'row',

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
 import { Badge } from './Badge.jsx';
 import { Icon } from './Icon.jsx';
-import { styles } from './IconButton.styles.js';
+import { stylesFor } from './IconButton.styles.js';
 import { Touchable } from './Touchable.jsx';
 
 const INK = {
@@ -15,17 +15,17 @@ const INK = {
 };
 
 export const IconButton = ({ icon, label, kind = 'plain', badge, disabled, onPress }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   return (
     <Touchable
       label={label}
       disabled={disabled}
       onPress={onPress}
-      style={[s.button, s[kind], disabled && s.disabled]}
+      style={[styles.button, styles[kind], disabled && styles.disabled]}
     >
       <Icon name={icon} size={kind === 'floating' ? 22 : 19} color={theme.colors[INK[kind]]} />
       {badge > 0 && (
-        <View style={s.badge}>
+        <View style={styles.badge}>
           <Badge count={badge} />
         </View>
       )}

@@ -1,4 +1,4 @@
-export const styles = ({ colors, lift, tones, radius, space, touch }) => {
+export const stylesFor = ({ colors, lift, tones, radius, space, touch }) => {
   const large = { width: touch + space.sm, height: touch + space.sm };
   return {
     button: {

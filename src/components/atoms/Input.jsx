@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Input.styles.js';
+import { stylesFor } from './Input.styles.js';
 
 export const Input = ({ label, lines, error, button, onBlur, ...props }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const [isFocused, setFocused] = useState(false);
 
   const leave = () => {
@@ -13,7 +13,7 @@ export const Input = ({ label, lines, error, button, onBlur, ...props }) => {
   };
 
   return (
-    <View style={[s.box, isFocused && s.focused, error && s.invalid]}>
+    <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
       <TextInput
         aria-label={label}
         multiline={Boolean(lines)}
@@ -22,8 +22,11 @@ export const Input = ({ label, lines, error, button, onBlur, ...props }) => {
         onFocus={() => setFocused(true)}
         onBlur={leave}
         style={[
-          s.input,
-          lines && [s.lines, { minHeight: theme.touch + (lines - 1) * theme.type.body.lineHeight }],
+          styles.input,
+          lines && [
+            styles.lines,
+            { minHeight: theme.touch + (lines - 1) * theme.type.body.lineHeight },
+          ],
         ]}
         {...props}
       />

@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, space, touch, type }) => ({
+export const stylesFor = ({ colors, radius, space, touch, type }) => ({
   box: {
     flexDirection: 'row',
     borderWidth: 1,

@@ -1,6 +1,6 @@
-import { mapValues } from '#domain/values';
+import { mapValues } from '#domain/shared/values';
 
-export const styles = ({ column, space }) => ({
+export const stylesFor = ({ column, space }) => ({
   ...mapValues(space, (gap) => ({ gap })),
   column: { ...column },
   grow: { flex: 1 },

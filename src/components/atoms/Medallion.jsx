@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
 import { Icon } from './Icon.jsx';
-import { styles } from './Medallion.styles.js';
+import { stylesFor } from './Medallion.styles.js';
 import { Text } from './Text.jsx';
 
 const initialsOf = (name) => {
@@ -15,10 +15,10 @@ const initialsOf = (name) => {
 
 /** A tinted disc that holds an icon, or a name's initials under its picture. */
 export const Medallion = ({ icon, name, source, tone = 'blue', size = 40 }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const { tint, text } = theme.tones[tone];
   return (
-    <View aria-hidden style={[s.disc, { width: size, height: size, backgroundColor: tint }]}>
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>
       {icon ? (
         <Icon name={icon} size={size * 0.42} color={text} />
       ) : (

@@ -1,4 +1,4 @@
-export const styles = ({ radius }) => ({
+export const stylesFor = ({ radius }) => ({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-export const styles = ({ radius, space }) => ({
+export const stylesFor = ({ radius, space }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

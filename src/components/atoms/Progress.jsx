@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Progress.styles.js';
+import { stylesFor } from './Progress.styles.js';
 
 export const Progress = ({ fraction, label, tone = 'blue' }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const percent = Math.round(Math.min(fraction || 0, 1) * 100);
   return (
     <View
@@ -13,9 +13,11 @@ export const Progress = ({ fraction, label, tone = 'blue' }) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={s.track}
+      style={styles.track}
     >
-      <View style={[s.fill, { width: `${percent}%`, backgroundColor: theme.tones[tone].solid }]} />
+      <View
+        style={[styles.fill, { width: `${percent}%`, backgroundColor: theme.tones[tone].solid }]}
+      />
     </View>
   );
 };

@@ -1,4 +1,4 @@
-export const styles = ({ radius, tones }) => ({
+export const stylesFor = ({ radius, tones }) => ({
   track: {
     height: 6,
     alignSelf: 'stretch',

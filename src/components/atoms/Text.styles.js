@@ -1,6 +1,6 @@
-import { mapValues } from '#domain/values';
+import { mapValues } from '#domain/shared/values';
 
-export const styles = ({ type, colors, tones }) => ({
+export const stylesFor = ({ type, colors, tones }) => ({
   ...mapValues(type, (font) => ({ ...font, flexShrink: 1 })),
   ...mapValues(colors, (color) => ({ color })),
   ...mapValues(tones, ({ text }) => ({ color: text })),

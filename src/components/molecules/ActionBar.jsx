@@ -1,13 +1,13 @@
 import { Column, Row, Stack } from '#components/atoms/Layout';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './ActionBar.styles.js';
+import { stylesFor } from './ActionBar.styles.js';
 
 /** The screen's next step, pinned under the thumb. */
 export const ActionBar = ({ above, children }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
-    <Stack style={s.bar}>
-      <Column gap="sm" style={s.content}>
+    <Stack style={styles.bar}>
+      <Column gap="sm" style={styles.content}>
         {above}
         <Row>{children}</Row>
       </Column>

@@ -2,7 +2,7 @@ import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { DayPicker } from '#components/organisms/DayPicker';
 import { useSheet } from '#context/SheetContext';
-import { calendarDateOf, localMidnightOf } from '#domain/calendar';
+import { calendarDateOf, localMidnightOf } from '#domain/time/calendar';
 import { useFormat } from '#hooks/app/useFormat';
 import { FieldFrame } from './FieldFrame.jsx';
 import { Selector } from './Selector.jsx';

@@ -3,7 +3,7 @@ import { Icon } from '#components/atoms/Icon';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Callout.styles.js';
+import { stylesFor } from './Callout.styles.js';
 
 const ICON_BY_TONE = { red: 'warning', amber: 'warning', green: 'done' };
 
@@ -14,12 +14,12 @@ export const Callout = ({
   body,
   actions = [],
 }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const buttons = actions.filter(Boolean);
   return (
-    <Stack gap="md" style={[s.callout, { backgroundColor: theme.tones[tone].tint }]}>
+    <Stack gap="md" style={[styles.callout, { backgroundColor: theme.tones[tone].tint }]}>
       <Row top gap="md">
-        <Stack style={s.icon}>
+        <Stack style={styles.icon}>
           <Icon name={icon} size={16} color={theme.tones[tone].text} />
         </Stack>
         <Stack grow role={tone === 'red' ? 'alert' : undefined}>

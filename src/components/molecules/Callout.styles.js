@@ -1,4 +1,4 @@
-export const styles = ({ radius, space }) => ({
+export const stylesFor = ({ radius, space }) => ({
   callout: { padding: space.md, borderRadius: radius.card },
   icon: { paddingTop: 3 },
 });

@@ -2,18 +2,18 @@ import { ScrollView } from 'react-native';
 import { Chip } from '#components/atoms/Chip';
 import { Column, Row } from '#components/atoms/Layout';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './ChipRow.styles.js';
+import { stylesFor } from './ChipRow.styles.js';
 
 /** A row of filters that scrolls sideways under the header. */
 export const ChipRow = ({ children }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
     <Column>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={s.row}
+        contentContainerStyle={styles.row}
       >
         {children}
       </ScrollView>

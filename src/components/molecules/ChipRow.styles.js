@@ -1,3 +1,3 @@
-export const styles = ({ space }) => ({
+export const stylesFor = ({ space }) => ({
   row: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

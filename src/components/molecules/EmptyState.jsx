@@ -3,14 +3,14 @@ import { Stack } from '#components/atoms/Layout';
 import { Medallion } from '#components/atoms/Medallion';
 import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './EmptyState.styles.js';
+import { stylesFor } from './EmptyState.styles.js';
 
 export const EmptyState = ({ icon, tone, title, body, action }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
-    <Stack gap="lg" style={s.state}>
+    <Stack gap="lg" style={styles.state}>
       <Medallion icon={icon} tone={tone} size={72} />
-      <Stack gap="xs" style={s.words}>
+      <Stack gap="xs" style={styles.words}>
         <Text variant="heading" centered>
           {title}
         </Text>

@@ -1,4 +1,4 @@
-export const styles = ({ space }) => ({
+export const stylesFor = ({ space }) => ({
   state: {
     alignItems: 'center',
     paddingHorizontal: space.lg,

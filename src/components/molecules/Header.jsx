@@ -4,15 +4,15 @@ import { IconButton } from '#components/atoms/IconButton';
 import { Column, Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Header.styles.js';
+import { stylesFor } from './Header.styles.js';
 
 export const Header = ({ title, subtitle, onBack, actions = [], children }) => {
   const { t } = useTranslation();
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={s.header}>
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
       <Column>
-        <Row gap="xs" style={[s.bar, !onBack && s.indented]}>
+        <Row gap="xs" style={[styles.bar, !onBack && styles.indented]}>
           {onBack && <IconButton kind="header" icon="back" label={t('back')} onPress={onBack} />}
           <Stack grow>
             <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
@@ -28,7 +28,7 @@ export const Header = ({ title, subtitle, onBack, actions = [], children }) => {
             <IconButton key={action.icon} kind="header" {...action} />
           ))}
         </Row>
-        {children && <Stack style={s.below}>{children}</Stack>}
+        {children && <Stack style={styles.below}>{children}</Stack>}
       </Column>
     </SafeAreaView>
   );

@@ -1,4 +1,4 @@
-export const styles = ({ colors, space }) => ({
+export const stylesFor = ({ colors, space }) => ({
   header: { backgroundColor: colors.header },
   bar: { minHeight: 60, paddingHorizontal: space.xs, paddingVertical: 6 },
   indented: { paddingLeft: space.lg },

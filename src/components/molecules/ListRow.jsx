@@ -3,7 +3,7 @@ import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './ListRow.styles.js';
+import { stylesFor } from './ListRow.styles.js';
 
 /**
  * A row in a card: `label` in small type above `title`, `detail` below. `trailing` is part of the
@@ -22,14 +22,14 @@ export const ListRow = ({
   children,
   ...props
 }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const hasChevron = onPress && trailing === undefined && !aside && !color;
   return (
     <Row gap="none">
-      <Touchable onPress={onPress} style={s.row} {...props}>
+      <Touchable onPress={onPress} style={styles.row} {...props}>
         {leading}
         {icon && (
-          <Stack style={s.icon}>
+          <Stack style={styles.icon}>
             <Icon name={icon} color={theme.colors[color]} />
           </Stack>
         )}
@@ -53,7 +53,7 @@ export const ListRow = ({
         </Stack>
         {hasChevron ? <Icon name="next" size={13} /> : trailing}
       </Touchable>
-      {aside && <Row style={s.aside}>{aside}</Row>}
+      {aside && <Row style={styles.aside}>{aside}</Row>}
     </Row>
   );
 };

@@ -1,4 +1,4 @@
-export const styles = ({ space, touch }) => ({
+export const stylesFor = ({ space, touch }) => ({
   row: {
     flex: 1,
     flexDirection: 'row',

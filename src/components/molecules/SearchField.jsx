@@ -4,13 +4,13 @@ import { Icon } from '#components/atoms/Icon';
 import { IconButton } from '#components/atoms/IconButton';
 import { Row } from '#components/atoms/Layout';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './SearchField.styles.js';
+import { stylesFor } from './SearchField.styles.js';
 
 export const SearchField = ({ label, value, onChange }) => {
   const { t } = useTranslation();
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   return (
-    <Row style={s.field}>
+    <Row style={styles.field}>
       <Icon name="search" size={15} />
       <TextInput
         role="searchbox"
@@ -23,7 +23,7 @@ export const SearchField = ({ label, value, onChange }) => {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={s.input}
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton icon="close" label={t('clearSearch')} onPress={() => onChange('')} />

@@ -5,17 +5,17 @@ import { Card } from '#components/atoms/Card';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Section.styles.js';
+import { stylesFor } from './Section.styles.js';
 
 export const SectionTitle = ({ title, action, color = 'quiet' }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
-    <Row style={s.heading}>
+    <Row style={styles.heading}>
       <Text role="heading" aria-level={2} strong variant="small" color={color}>
         {title}
       </Text>
       {action && (
-        <Stack style={s.action}>
+        <Stack style={styles.action}>
           <Button kind="plain" {...action} />
         </Stack>
       )}

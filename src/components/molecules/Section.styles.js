@@ -1,4 +1,4 @@
-export const styles = ({ space }) => ({
+export const stylesFor = ({ space }) => ({
   heading: {
     justifyContent: 'space-between',
     paddingLeft: space.xs,

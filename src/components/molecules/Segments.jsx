@@ -2,13 +2,13 @@ import { Row } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Segments.styles.js';
+import { stylesFor } from './Segments.styles.js';
 
 /** Switches a whole screen between a few views. It sits in the header. */
 export const Segments = ({ label, options, value, onChange }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
-    <Row role="radiogroup" aria-label={label} gap="none" style={s.track}>
+    <Row role="radiogroup" aria-label={label} gap="none" style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -17,7 +17,7 @@ export const Segments = ({ label, options, value, onChange }) => {
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[s.segment, isChosen && s.chosen]}
+            style={[styles.segment, isChosen && styles.chosen]}
           >
             <Text strong centered variant="small" color={isChosen ? 'onGold' : 'onHeader'}>
               {option.label}

@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, space, touch }) => ({
+export const stylesFor = ({ colors, radius, space, touch }) => ({
   track: { borderRadius: radius.pill, backgroundColor: colors.headerWell },
   segment: {
     flexGrow: 1,

@@ -5,16 +5,16 @@ import { Row } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Selector.styles.js';
+import { stylesFor } from './Selector.styles.js';
 
 /** Looks like a text input, and opens a picker. */
 export const Selector = ({ label, icon, value, placeholder, invalid, grow, onPress, onClear }) => {
   const { t } = useTranslation();
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const shown = value || placeholder;
   return (
-    <Row gap="none" style={[s.box, invalid && s.invalid, grow && s.grow]}>
-      <Touchable label={`${label}: ${shown}`} onPress={onPress} style={s.button}>
+    <Row gap="none" style={[styles.box, invalid && styles.invalid, grow && styles.grow]}>
+      <Touchable label={`${label}: ${shown}`} onPress={onPress} style={styles.button}>
         <Icon name={icon} size={15} />
         <Text color={value ? 'text' : 'quiet'}>{shown}</Text>
       </Touchable>

@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, space, touch }) => ({
+export const stylesFor = ({ colors, radius, space, touch }) => ({
   box: {
     borderWidth: 1,
     borderColor: colors.outline,

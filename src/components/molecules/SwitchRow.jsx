@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
 import { ListRow } from './ListRow.jsx';
-import { styles } from './SwitchRow.styles.js';
+import { stylesFor } from './SwitchRow.styles.js';
 
 /** The whole row is the switch, so that it can be hit in gloves. */
 export const SwitchRow = ({ value, onChange, ...row }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const track = (
-    <View style={[s.track, value && s.trackOn]}>
-      <View style={s.thumb} />
+    <View style={[styles.track, value && styles.trackOn]}>
+      <View style={styles.thumb} />
     </View>
   );
   return (

@@ -7,9 +7,9 @@ import { Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { ListRow } from '#components/molecules/ListRow';
 import { SearchField } from '#components/molecules/SearchField';
-import { searchFor } from '#domain/search';
+import { searchFor } from '#domain/records/search';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './PickerSheet.styles.js';
+import { stylesFor } from './PickerSheet.styles.js';
 import { Sheet } from './Sheet.jsx';
 
 const MOST_WITHOUT_SEARCH = 7;
@@ -20,7 +20,7 @@ const MOST_WITHOUT_SEARCH = 7;
  */
 export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
   const { t } = useTranslation();
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState([value].flat());
   const several = Array.isArray(value);
@@ -54,7 +54,7 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
   const list = (
     <>
       {isLong && (
-        <Stack style={s.search}>
+        <Stack style={styles.search}>
           <SearchField label={t('search')} value={search} onChange={setSearch} />
         </Stack>
       )}
@@ -65,7 +65,7 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
         windowSize={5}
         strictMode
         keyboardShouldPersistTaps="handled"
-        style={isLong ? s.longList : s.shortList}
+        style={isLong ? styles.longList : styles.shortList}
         ListEmptyComponent={
           <Stack padded>
             <Text centered color="quiet">

@@ -4,19 +4,19 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './PictureViewer.styles.js';
+import { stylesFor } from './PictureViewer.styles.js';
 import { createZoom } from './zoom.js';
 
 /** Pinch or double-tap to zoom. Unzoomed, a swipe calls `onSwipe` with 1 or -1. */
 export const PictureViewer = ({ source, label, placeholder, onSwipe }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const [zoom] = useState(createZoom);
   return (
     <GestureDetector gesture={zoom.gestureFor(onSwipe)}>
-      <View collapsable={false} style={s.stage} onLayout={zoom.measure}>
+      <View collapsable={false} style={styles.stage} onLayout={zoom.measure}>
         {source ? (
           <Animated.View
-            style={[StyleSheet.absoluteFill, s.picture, { transform: zoom.transform }]}
+            style={[StyleSheet.absoluteFill, styles.picture, { transform: zoom.transform }]}
           >
             <Image
               source={source}

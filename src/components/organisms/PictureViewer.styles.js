@@ -1,4 +1,4 @@
-export const styles = ({ colors, space }) => ({
+export const stylesFor = ({ colors, space }) => ({
   stage: {
     flex: 1,
     justifyContent: 'center',

@@ -9,7 +9,7 @@ import { EmptyState } from '#components/molecules/EmptyState';
 import { SectionTitle } from '#components/molecules/Section';
 import { Skeleton } from '#components/molecules/Skeleton';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './RecordList.styles.js';
+import { stylesFor } from './RecordList.styles.js';
 
 const withHeadings = (records, headingOf) => {
   let last;
@@ -30,13 +30,13 @@ export const invitationTo = (t, icon, onPress) => ({
 });
 
 const Cell = ({ Item, heading, record }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return heading ? (
-    <Stack style={s.heading}>
+    <Stack style={styles.heading}>
       <SectionTitle title={heading} />
     </Stack>
   ) : (
-    <Stack testID="row" style={s.row}>
+    <Stack testID="row" style={styles.row}>
       <Item record={record} />
     </Stack>
   );
@@ -48,7 +48,7 @@ const Cell = ({ Item, heading, record }) => {
  */
 export const RecordList = ({ list, Item, headingOf, header, footer, empty, onClearFilters }) => {
   const { t } = useTranslation();
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const { records, isLoading, hasFailed, isPartial, more, loadMore, refresh, isRefreshing } = list;
   const rows = useMemo(
     () => (headingOf ? withHeadings(records, headingOf) : records),
@@ -76,7 +76,7 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
   };
 
   const top = (header || isPartial) && (
-    <Stack gap="lg" style={s.row}>
+    <Stack gap="lg" style={styles.row}>
       {isPartial && (
         <Text centered variant="small" color="quiet">
           {t('onlyWhatIsSaved')}
@@ -119,7 +119,7 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
       strictMode
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={s.content}
+      contentContainerStyle={styles.content}
     />
   );
 };

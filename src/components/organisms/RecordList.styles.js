@@ -1,4 +1,4 @@
-export const styles = ({ column, space }) => ({
+export const stylesFor = ({ column, space }) => ({
   // The last row scrolls clear of the + button.
   content: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: 88 },
   row: { paddingBottom: space.sm },

@@ -6,37 +6,37 @@ import { IconButton } from '#components/atoms/IconButton';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Sheet.styles.js';
+import { stylesFor } from './Sheet.styles.js';
 
 /** A dialog at the bottom of the screen, where a thumb can reach it. A `list` scrolls by itself. */
 export const Sheet = ({ title, list, onDone, children }) => {
   const { t } = useTranslation();
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={s.cover}>
+    <KeyboardAvoidingView behavior="padding" style={styles.cover}>
       <Stack grow>
         <Modal
           visible
           onDismiss={() => onDone()}
           overlayAccessibilityLabel={t('dismiss')}
-          style={s.anchor}
-          contentContainerStyle={s.sheet}
+          style={styles.anchor}
+          contentContainerStyle={styles.sheet}
         >
           <Stack
             role="dialog"
             aria-modal
             aria-label={title}
-            style={[s.dialog, { paddingBottom: bottom }]}
+            style={[styles.dialog, { paddingBottom: bottom }]}
           >
-            <Row style={s.heading}>
+            <Row style={styles.heading}>
               <Text role="heading" aria-level={2} variant="heading">
                 {title}
               </Text>
               <IconButton icon="close" label={t('close')} onPress={onDone} />
             </Row>
             {list ?? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={s.body}>
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                 {children}
               </ScrollView>
             )}

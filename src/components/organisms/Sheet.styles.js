@@ -1,4 +1,4 @@
-export const styles = ({ colors, column, space }) => ({
+export const stylesFor = ({ colors, column, space }) => ({
   cover: { position: 'absolute', inset: 0 },
   anchor: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {

@@ -5,10 +5,10 @@ import { Row } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './TabStrip.styles.js';
+import { stylesFor } from './TabStrip.styles.js';
 
 const Tab = ({ name, icon, label, badge, isDone, isActive, underlined, navigation }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const ink = isActive ? 'gold' : 'onHeaderQuiet';
   return (
     <Touchable
@@ -16,7 +16,7 @@ const Tab = ({ name, icon, label, badge, isDone, isActive, underlined, navigatio
       label={badge ? `${label} (${badge})` : label}
       aria-selected={isActive}
       onPress={() => navigation.navigate(name)}
-      style={[s.tab, isActive && underlined && s.underlined]}
+      style={[styles.tab, isActive && underlined && styles.underlined]}
     >
       <View>
         <Icon
@@ -25,7 +25,7 @@ const Tab = ({ name, icon, label, badge, isDone, isActive, underlined, navigatio
           color={theme.colors[isDone ? 'doneOnHeader' : ink]}
         />
         {badge > 0 && (
-          <View style={s.badge}>
+          <View style={styles.badge}>
             <Badge count={badge} />
           </View>
         )}
@@ -39,9 +39,9 @@ const Tab = ({ name, icon, label, badge, isDone, isActive, underlined, navigatio
 
 /** A navigator's tabs on navy. Each takes the width that its label needs, so that none is cut off. */
 export const TabStrip = ({ state, navigation, tabs, underlined }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   return (
-    <View style={s.strip}>
+    <View style={styles.strip}>
       <Row role="tablist" gap="none" style={theme.column}>
         {state.routes.map(({ name }, index) => (
           <Tab

@@ -1,4 +1,4 @@
-export const styles = ({ colors, space, touch }) => ({
+export const stylesFor = ({ colors, space, touch }) => ({
   strip: { backgroundColor: colors.header },
   tab: {
     flexGrow: 1,

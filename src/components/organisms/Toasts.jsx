@@ -5,7 +5,7 @@ import { Column, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Toasts.styles.js';
+import { stylesFor } from './Toasts.styles.js';
 
 // Clear of the tab bar and of a pinned button.
 const BOTTOM_OFFSET = 148;
@@ -18,13 +18,13 @@ const thenHide = (action) =>
   });
 
 const Message = ({ isVisible, text1, text2, props: { icon, action, onPress } }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   if (!isVisible) return null;
   return (
-    <Column role="status" style={s.frame}>
-      <Touchable onPress={thenHide(onPress)} style={s.toast}>
+    <Column role="status" style={styles.frame}>
+      <Touchable onPress={thenHide(onPress)} style={styles.toast}>
         <Icon name={icon} color={theme.colors.gold} />
-        <Stack grow style={s.words}>
+        <Stack grow style={styles.words}>
           <Text strong={Boolean(text2)} color="onHeader">
             {text1}
           </Text>
@@ -35,7 +35,7 @@ const Message = ({ isVisible, text1, text2, props: { icon, action, onPress } }) 
           )}
         </Stack>
         {action && (
-          <Touchable onPress={thenHide(action.onPress)} style={s.action}>
+          <Touchable onPress={thenHide(action.onPress)} style={styles.action}>
             <Text strong color="gold">
               {action.label}
             </Text>

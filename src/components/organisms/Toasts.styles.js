@@ -1,4 +1,4 @@
-export const styles = ({ colors, lift, radius, space, touch }) => ({
+export const stylesFor = ({ colors, lift, radius, space, touch }) => ({
   frame: { paddingHorizontal: space.lg },
   toast: {
     flexDirection: 'row',

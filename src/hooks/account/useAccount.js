@@ -1,6 +1,6 @@
 import { useApp, useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { Problem } from '#domain/Problem';
+import { Problem } from '#domain/shared/Problem';
 import { useActions } from '#hooks/data/useActions';
 import { useKnown, useRecord } from '#hooks/data/useRecord';
 import { requestDeletion } from '#repositories/administration';

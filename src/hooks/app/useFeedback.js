@@ -2,7 +2,7 @@ import { startTransition, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useApp } from '#context/AppContext';
-import { SECOND } from '#domain/durations';
+import { SECOND } from '#domain/time/durations';
 import { describeError } from '#i18n/describeError';
 
 export const showToast = (text, { detail, position, icon = 'done', ...props } = {}) =>

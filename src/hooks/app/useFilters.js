@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { same } from '#domain/values';
+import { same } from '#domain/shared/values';
 import { useSettled } from './useSettled.js';
 
 /** A list's filters and search, which start from its route's params when it has any. */

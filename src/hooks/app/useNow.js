@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
-import { calendarDateOf } from '#domain/calendar';
-import { SECOND } from '#domain/durations';
+import { calendarDateOf } from '#domain/time/calendar';
+import { SECOND } from '#domain/time/durations';
 import { useWhileInFront } from './useWhileInFront.js';
 
 const STEP = 10 * SECOND;

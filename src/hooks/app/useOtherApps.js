@@ -1,5 +1,5 @@
 import { useApp } from '#context/AppContext';
-import { mapValues } from '#domain/values';
+import { mapValues } from '#domain/shared/values';
 import { useAttempt } from './useFeedback.js';
 
 /** The dialler, mail, maps and system settings. */

@@ -3,11 +3,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { MINUTE } from '#domain/durations';
-import { rootOf } from '#domain/paths';
+import { MINUTE } from '#domain/time/durations';
+import { rootOf } from '#domain/records/paths';
 import { queryKeyOf } from '#sync/copy/copy';
 import { listView, totalsView } from '#sync/views';
-import { useIsUnborn } from './useRecord.js';
+import { useIsPendingCreate } from './useRecord.js';
 import { useCopy, useIsOnline, useSources, useStable } from './useSources.js';
 
 const FRESH_FOR = 2 * MINUTE;
@@ -48,10 +48,13 @@ export const useKeptList = (input) => {
 export const useLiveList = (input) => {
   const { reads } = useWorkspace();
   const spec = useStable(input);
-  const isUnborn = useIsUnborn(rootOf(spec.path));
-  useEffect(() => (isUnborn ? undefined : reads.watch(spec)), [reads, spec, isUnborn]);
+  const isPendingCreate = useIsPendingCreate(rootOf(spec.path));
+  useEffect(
+    () => (isPendingCreate ? undefined : reads.watch(spec)),
+    [reads, spec, isPendingCreate],
+  );
   const list = useKeptList(spec);
-  return isUnborn ? { records: list.records } : list;
+  return isPendingCreate ? { records: list.records } : list;
 };
 
 /** A list that the server answers a page at a time. Offline, it is run over the copy. */

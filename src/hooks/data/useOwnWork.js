@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { DUE_FILTERS } from '#domain/due';
-import { kindOf } from '#domain/records';
+import { DUE_FILTERS } from '#domain/time/due';
+import { kindOf } from '#domain/records/registry';
 import { useNow } from '#hooks/app/useNow';
 import { matcherOf } from '#sync/copy/querySpec';
 import { useChanges, useKeptList, usePagedList } from './useList.js';

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { ID_PATTERN, collectionOf } from '#domain/paths';
+import { ID_PATTERN, collectionOf } from '#domain/records/paths';
 import { recordSpec } from '#sync/copy/copy';
 import { overlay } from '#sync/outbox/overlay';
 import { useCopy, useIsOnline, useLedger } from './useSources.js';
@@ -15,7 +15,7 @@ const useVersion = (path) => {
 };
 
 /** Whether a record made on this phone has yet to reach the server. */
-export const useIsUnborn = (path) => useLedger((ledger) => ledger.isUnborn(path));
+export const useIsPendingCreate = (path) => useLedger((ledger) => ledger.isPendingCreate(path));
 
 /** A record that the phone already holds, such as one from a directory. Nothing is fetched. */
 export const useKnown = (collection, id) => useVersion(pathOf(collection, id));
@@ -28,11 +28,11 @@ export const useRecord = (collection, id) => {
   const isOnline = useIsOnline();
   const isAnswered = useCopy((copy) => !path || Boolean(copy.get(recordSpec(path))));
   // Rules would end a listener on a record that the server does not have yet.
-  const isUnborn = useIsUnborn(path);
+  const isPendingCreate = useIsPendingCreate(path);
 
   useEffect(
-    () => (path && !isUnborn ? reads.watch(recordSpec(path)) : undefined),
-    [reads, path, isUnborn],
+    () => (path && !isPendingCreate ? reads.watch(recordSpec(path)) : undefined),
+    [reads, path, isPendingCreate],
   );
 
   if (version && !version.deleted) return { state: 'ready', record: version };

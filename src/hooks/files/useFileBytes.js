@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useApp, useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { PDF_TYPE, isPicture } from '#domain/media';
+import { PDF_TYPE, isPicture } from '#domain/files/media';
 import { useUpload } from '#hooks/media/useMedia';
 
 export const useKeptFiles = () => {
@@ -29,7 +29,7 @@ export const useFileBytes = (file) => {
   const localUri = () => (upload ? disk.uriOf(upload.operation.media) : downloads.localUriOf(file));
   const handOver = (how) => async () => {
     const uri = await localUri();
-    await lock.duringErrand(() => how(uri, file));
+    await lock.withoutLocking(() => how(uri, file));
   };
 
   return {
@@ -54,7 +54,7 @@ export const useShareMade = () => {
     const name = downloads.scratchNameFor(file);
     await write(name);
     const uri = await services.disk.uriOf(name);
-    await lock.duringErrand(() => services.fileViewer.share(uri, file));
+    await lock.withoutLocking(() => services.fileViewer.share(uri, file));
   };
 };
 

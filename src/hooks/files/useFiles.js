@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { FILE_CATEGORIES, folderOf } from '#domain/kinds/files';
-import { groupBy, unique } from '#domain/values';
+import { groupBy, unique } from '#domain/shared/values';
 import { useActions } from '#hooks/data/useActions';
 import { useChanges, useCount, useKeptList, useLiveList, usePagedList } from '#hooks/data/useList';
 import { fileFeed, fileList, fileOperations, folderList } from '#repositories/files';

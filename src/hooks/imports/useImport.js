@@ -3,7 +3,7 @@ import { useApp } from '#context/AppContext';
 import { IMPORT_LAYOUTS } from '#domain/imports/layouts';
 import { markRows } from '#domain/imports/preview';
 import { MOST_IMPORT_BYTES, decodeTable, readTable } from '#domain/imports/table';
-import { checkUploadSize } from '#domain/media';
+import { checkUploadSize } from '#domain/files/media';
 import { useOnlineCall } from '#hooks/account/useAccount';
 import { useClients, useSites, useStaff } from '#hooks/directory/useDirectory';
 import { useShareMade } from '#hooks/files/useFileBytes';
@@ -34,7 +34,7 @@ export const useImport = (kind) => {
   useEffect(() => () => void (hasLeft.current = true), []);
 
   const choose = async () => {
-    const document = await lock.duringErrand(services.documents.choose);
+    const document = await lock.withoutLocking(services.documents.choose);
     if (!document) return;
     checkUploadSize(await services.disk.sizeOf(document.uri), MOST_IMPORT_BYTES);
     const { rows, ignored } = readTable(

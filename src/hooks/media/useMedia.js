@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { MINUTE } from '#domain/durations';
+import { MINUTE } from '#domain/time/durations';
 import { useLedger } from '#hooks/data/useSources';
 
 // A signed URL lasts ten minutes.

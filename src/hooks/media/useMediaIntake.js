@@ -12,11 +12,11 @@ export const useMediaIntake = () => {
   const intake = useMemo(() => createMediaIntake(workspace, services), [workspace, services]);
 
   const pickPictures = async (source, several) => {
-    const fromLibrary = () => lock.duringErrand(() => services.camera.choose({ several }));
+    const fromLibrary = () => lock.withoutLocking(() => services.camera.choose({ several }));
     if (source === 'interrupted') return services.camera.recover();
     if (source === 'library') return fromLibrary();
     try {
-      return await lock.duringErrand(services.camera.take);
+      return await lock.withoutLocking(services.camera.take);
     } catch (error) {
       if (error.code !== 'cameraDenied') throw error;
       return (await confirm('thread:cameraDenied')) ? fromLibrary() : [];
@@ -33,7 +33,7 @@ export const useMediaIntake = () => {
     collect: async (source, onFile, { several = false } = {}) => {
       if (source !== 'documents')
         return intake.storePhotos(await pickPictures(source, several), onFile);
-      const document = await lock.duringErrand(services.documents.choose);
+      const document = await lock.withoutLocking(services.documents.choose);
       return document && onFile(await intake.storeDocument(document));
     },
   };

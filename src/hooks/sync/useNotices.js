@@ -1,6 +1,6 @@
 import { useApp, useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { rootOf } from '#domain/paths';
+import { rootOf } from '#domain/records/paths';
 import { useCopy } from '#hooks/data/useSources';
 import { commentOperations } from '#repositories/comments';
 import { createOperation } from '#sync/outbox/operations';
@@ -27,7 +27,7 @@ export const useNoticeActions = (notice) => {
         ? () => outbox.sendAgain(notice, notes.map(asComment))
         : null,
     share: ({ media, values }) =>
-      lock.duringErrand(async () => fileViewer.share(await disk.uriOf(media), values)),
+      lock.withoutLocking(async () => fileViewer.share(await disk.uriOf(media), values)),
     dismiss: () => outbox.dismiss(notice),
   };
 };

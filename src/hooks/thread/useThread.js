@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { collectionOf } from '#domain/paths';
+import { collectionOf } from '#domain/records/paths';
 import { useActions } from '#hooks/data/useActions';
 import { useLiveList } from '#hooks/data/useList';
 import { useCopy, useLedger } from '#hooks/data/useSources';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { PDF_TYPE } from '#domain/media';
-import { Problem } from '#domain/Problem';
+import { PDF_TYPE } from '#domain/files/media';
+import { Problem } from '#domain/shared/Problem';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { useShareMade } from '#hooks/files/useFileBytes';

@@ -27,7 +27,7 @@ export const useOrderActions = () => {
 
   const recordLocation = async (order) => {
     const coordinates =
-      (await lock.duringErrand(services.location.ask)) && (await services.location.find());
+      (await lock.withoutLocking(services.location.ask)) && (await services.location.find());
     if (coordinates) await actions.locate(order, coordinates);
   };
 

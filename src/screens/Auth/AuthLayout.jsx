@@ -5,16 +5,16 @@ import { Logo } from '#components/atoms/Logo';
 import { Text } from '#components/atoms/Text';
 import { useApp } from '#context/AppContext';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './AuthLayout.styles.js';
+import { stylesFor } from './AuthLayout.styles.js';
 
 export const AuthLayout = ({ title, intro, below, children }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const { company } = useApp().services;
   return (
-    <KeyboardAvoidingView behavior="padding" style={s.screen}>
-      <SafeAreaView style={s.screen}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={s.content}>
-          <Stack style={s.brand}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView style={styles.screen}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Stack style={styles.brand}>
             <Logo size={76} />
             <Text variant="display" color="onHeader">
               Brightshift
@@ -23,7 +23,7 @@ export const AuthLayout = ({ title, intro, below, children }) => {
               {company.name}
             </Text>
           </Stack>
-          <Stack gap="md" style={s.card}>
+          <Stack gap="md" style={styles.card}>
             <Text role="heading" variant="title">
               {title}
             </Text>

@@ -1,4 +1,4 @@
-export const styles = ({ colors, column, space }) => ({
+export const stylesFor = ({ colors, column, space }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   content: {
     ...column,

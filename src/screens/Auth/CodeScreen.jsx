@@ -4,7 +4,7 @@ import { Text } from '#components/atoms/Text';
 import { TextField } from '#components/molecules/TextField';
 import { Form, FormFailure, SubmitButton } from '#components/organisms/Form';
 import { useApp } from '#context/AppContext';
-import { CODE_MINUTES, codeSignInSchema } from '#domain/signIn';
+import { CODE_MINUTES, codeSignInSchema } from '#domain/people/signIn';
 import { showToast, useBusy } from '#hooks/app/useFeedback';
 import { MailStep } from './MailStep.jsx';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { TextField } from '#components/molecules/TextField';
 import { Form, FormFailure, SubmitButton } from '#components/organisms/Form';
-import { addressSchema } from '#domain/signIn';
+import { addressSchema } from '#domain/people/signIn';
 import { AuthLayout } from './AuthLayout.jsx';
 
 /** Asks for an address, has a message sent to it, and then draws `children(email)`. */

@@ -9,7 +9,7 @@ import { TextField } from '#components/molecules/TextField';
 import { Form, FormFailure, SubmitButton } from '#components/organisms/Form';
 import { useApp, useStore } from '#context/AppContext';
 import { LANGUAGES } from '#domain/kinds/profiles';
-import { passwordSignInSchema } from '#domain/signIn';
+import { passwordSignInSchema } from '#domain/people/signIn';
 import { useSignedOutLanguage } from '#hooks/account/useLanguage';
 import { AuthLayout } from './AuthLayout.jsx';
 

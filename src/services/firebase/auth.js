@@ -5,7 +5,7 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
-import { Problem } from '#domain/Problem';
+import { Problem } from '#domain/shared/Problem';
 import { withDeadline } from '../deadline.js';
 
 const PROBLEMS = {

@@ -6,7 +6,7 @@ import {
   setLogLevel as setLiteLogLevel,
 } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
-import { Problem } from '#domain/Problem';
+import { Problem } from '#domain/shared/Problem';
 import { createAuth } from './auth.js';
 import { REQUEST_DEADLINE, withDeadline } from '../deadline.js';
 import { createReader } from './reader.js';

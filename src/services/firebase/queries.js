@@ -1,5 +1,5 @@
-import { serverWordOf } from '#domain/search';
-import { isTimeField } from '#domain/stored';
+import { serverWordOf } from '#domain/records/search';
+import { isTimeField } from '#domain/records/stored';
 import { sortFieldsOf } from '#sync/copy/querySpec';
 
 /** Turns specs into queries for either of Firestore's SDKs, whose values do not mix. */

@@ -1,6 +1,6 @@
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { recordOf } from '#domain/stored';
+import { recordOf } from '#domain/records/stored';
 import { rangeFieldsOf } from '#sync/copy/querySpec';
 import { withDeadline } from '../deadline.js';
 import { createQueries } from './queries.js';

@@ -1,5 +1,5 @@
 import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
-import { recordOf, toStored } from '#domain/stored';
+import { recordOf, toStored } from '#domain/records/stored';
 import { withDeadline } from '../deadline.js';
 
 const stamped = (values, stampedFields = []) => ({

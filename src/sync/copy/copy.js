@@ -1,7 +1,7 @@
 import { QueryClient, hashKey } from '@tanstack/react-query';
-import { collectionOf, idOf, isWithin } from '#domain/paths';
-import { same } from '#domain/values';
-import { createSignal } from '../store.js';
+import { collectionOf, idOf, isWithin } from '#domain/records/paths';
+import { same } from '#domain/shared/values';
+import { createSignal } from '#utils/observable';
 import { persistCopy } from './persistence.js';
 import { matcherOf, mergeInto } from './querySpec.js';
 

@@ -1,4 +1,4 @@
-import { groupBy } from '#domain/values';
+import { groupBy } from '#domain/shared/values';
 
 const ROOT = 'copy/';
 const COPY_FORMAT = 1;

@@ -1,5 +1,5 @@
-import { rootOf } from '#domain/paths';
-import { createTurns } from '../timing.js';
+import pLimit from 'p-limit';
+import { rootOf } from '#domain/records/paths';
 import { createCopyStorage } from './copyStorage.js';
 
 // Android gives AsyncStorage 6 MB in all, and the rest is the outbox's.
@@ -17,7 +17,7 @@ const shortened = (data) =>
 export const persistCopy = async ({ client, user, storage, clock }) => {
   const cache = client.getQueryCache();
   const saved = createCopyStorage({ storage, user });
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
   const sizes = new Map();
   const byLastUse = new Set();
   const unsaved = new Set();

@@ -1,5 +1,5 @@
-import { searchFor, searchTextOf } from '#domain/search';
-import { unique } from '#domain/values';
+import { searchFor, searchTextOf } from '#domain/records/search';
+import { unique } from '#domain/shared/values';
 
 /*
  * A spec says what to read, as plain data, so that the server and the offline copy answer it alike:

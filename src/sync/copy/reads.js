@@ -1,5 +1,5 @@
-import { SECOND } from '#domain/durations';
-import { createStore } from '../store.js';
+import { SECOND } from '#domain/time/durations';
+import { createStore } from '#utils/observable';
 import { hashOf, recordSpec } from './copy.js';
 import { matcherOf } from './querySpec.js';
 

@@ -1,5 +1,5 @@
-import { HOUR } from '#domain/durations';
-import { same } from '#domain/values';
+import { HOUR } from '#domain/time/durations';
+import { same } from '#domain/shared/values';
 
 const THREADS_AT_ONCE = 6;
 

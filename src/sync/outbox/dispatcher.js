@@ -1,5 +1,5 @@
-import { MINUTE } from '#domain/durations';
-import { backoff } from '../timing.js';
+import { MINUTE } from '#domain/time/durations';
+import { backoff } from './retryPolicy.js';
 import { laneOf } from './ledger.js';
 import { buildsOn, isDeletion } from './operations.js';
 
@@ -40,7 +40,7 @@ export const createDispatcher = ({
         buildsOn(operation, earlier) || operation.refs.includes(earlier.path);
       if (state === 'failed' || stuck.some(needs)) {
         stuck.push(operation);
-      } else if (operation.refs.some(ledger.isUnborn)) {
+      } else if (operation.refs.some(ledger.isPendingCreate)) {
         awaitingRefs.add(lane);
         return null;
       } else {

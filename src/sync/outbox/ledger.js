@@ -1,6 +1,6 @@
-import { collectionOf, rootOf } from '#domain/paths';
-import { groupBy } from '#domain/values';
-import { createSignal } from '../store.js';
+import { collectionOf, rootOf } from '#domain/records/paths';
+import { groupBy } from '#domain/shared/values';
+import { createSignal } from '#utils/observable';
 
 const NOTHING = new Map();
 const WAITING = { state: 'waiting', tries: 0 };
@@ -85,7 +85,7 @@ export const createLedger = () => {
     },
 
     /** A record that the server has not confirmed yet. Its create is always its first operation. */
-    isUnborn: (path) => byPath.at(path).values().next().value?.type === 'create',
+    isPendingCreate: (path) => byPath.at(path).values().next().value?.type === 'create',
 
     /** "failed", "waiting" or null, for a record with all that lies under it. */
     stateUnder: (root) => {

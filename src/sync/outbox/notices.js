@@ -1,4 +1,4 @@
-import { groupBy } from '#domain/values';
+import { groupBy } from '#domain/shared/values';
 
 /**
  * A lost operation keeps its storage key and its input, and gains a `loss`. Those lost together

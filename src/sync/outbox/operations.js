@@ -1,6 +1,6 @@
-import { describeChange } from '#domain/changes';
-import { isWithin } from '#domain/paths';
-import { newRecordFields } from '#domain/records';
+import { describeChange } from '#domain/changes/judging';
+import { isWithin } from '#domain/records/paths';
+import { newRecordFields } from '#domain/records/registry';
 
 /*
  * An operation is one thing to send:

@@ -1,5 +1,5 @@
-import { createStore } from '../store.js';
-import { createTurns } from '../timing.js';
+import pLimit from 'p-limit';
+import { createStore } from '#utils/observable';
 import { createDispatcher } from './dispatcher.js';
 import { createLedger } from './ledger.js';
 import { noticesOf } from './notices.js';
@@ -24,7 +24,7 @@ export const openOutbox = async ({
 }) => {
   const stored = createOutboxStorage({ storage, userId, makeRoom: copy.makeRoom });
   const ledger = createLedger();
-  const inTurn = createTurns();
+  const inTurn = pLimit(1);
   const { operations, unreadableIds } = await stored.load();
   let lastOrder = operations.at(-1)?.order ?? 0;
   let lost = operations.filter(({ loss }) => loss);

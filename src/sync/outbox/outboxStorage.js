@@ -1,6 +1,6 @@
-import { Problem } from '#domain/Problem';
-import { isRecordPath } from '#domain/records';
-import { isObject } from '#domain/values';
+import { Problem } from '#domain/shared/Problem';
+import { isRecordPath } from '#domain/records/registry';
+import { isObject } from '#domain/shared/values';
 
 const OUTBOX_FORMAT = 1;
 

@@ -1,5 +1,5 @@
-import { planChange } from '#domain/changes';
-import { idOf } from '#domain/paths';
+import { planChange } from '#domain/changes/judging';
+import { idOf } from '#domain/records/paths';
 
 const EFFECTS = {
   // Version 0, so that whatever the server has replaces it.

@@ -1,8 +1,8 @@
-import { refused } from '#domain/outcomes';
-import { collectionOf } from '#domain/paths';
-import { kindOf } from '#domain/records';
-import { pick } from '#domain/values';
-import { untilStalled } from '../timing.js';
+import { refused } from '#domain/changes/outcomes';
+import { collectionOf } from '#domain/records/paths';
+import { kindOf } from '#domain/records/registry';
+import { pick } from '#domain/shared/values';
+import { abortWhenStalled } from '#utils/transfers';
 
 const CHANGE_FIELDS = ['id', 'user_id', 'path', 'action', 'values', 'seen', 'tapped_at'];
 const DENIALS = ['permission-denied', 'forbidden', 'fileLost'];
@@ -27,7 +27,7 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
     change: (operation) => backend.call('change', pick(operation, CHANGE_FIELDS)),
     upload: async ({ path, media }, controls) => {
       const uri = await disk.uriOf(media);
-      await untilStalled(clock, controls, ({ onProgress, signal }) =>
+      await abortWhenStalled(clock, controls, ({ onProgress, signal }) =>
         mediaStore.upload(uri, path, onProgress, signal),
       );
       await writer.update(path, UPLOADED);

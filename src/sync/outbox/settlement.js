@@ -1,6 +1,6 @@
-import { isLoss } from '#domain/outcomes';
-import { collectionOf, rootOf } from '#domain/paths';
-import { pick } from '#domain/values';
+import { isLoss } from '#domain/changes/outcomes';
+import { collectionOf, rootOf } from '#domain/records/paths';
+import { pick } from '#domain/shared/values';
 import { fallsWith } from './operations.js';
 import { overlay } from './overlay.js';
 import { UPLOADED } from './sender.js';

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { PASSWORD } from '../../../dev/demo/seeder.js';
-import { mapValues } from '../../../domain/values.js';
-import { systemClock } from '../../../src/sync/timing.js';
+import { mapValues } from '../../../domain/shared/values.js';
+import { systemClock } from '../../../src/services/clock.js';
 import { backendOf } from '../../support/calls.js';
 import { createMemoryDisk, createMemoryStorage, failure } from '../../support/fakes.js';
 import { openSync } from '../../support/outboxRig.js';

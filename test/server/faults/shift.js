@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { HOUR } from '../../../domain/durations.js';
+import { HOUR } from '../../../domain/time/durations.js';
 import { createFaultyPhone } from './faultyPhone.js';
 import { TAPS } from './steps.js';
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { checklistOf } from '../../../domain/checklist.js';
-import { MINUTE } from '../../../domain/durations.js';
-import { rootOf } from '../../../domain/paths.js';
-import { groupBy } from '../../../domain/values.js';
+import { checklistOf } from '../../../domain/jobs/checklist.js';
+import { MINUTE } from '../../../domain/time/durations.js';
+import { rootOf } from '../../../domain/records/paths.js';
+import { groupBy } from '../../../domain/shared/values.js';
 import { openCompany } from '../../support/company.js';
 import { workShift } from './shift.js';
 import { shiftOf } from './steps.js';

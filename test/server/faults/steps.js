@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { checklistOf } from '../../../domain/checklist.js';
+import { checklistOf } from '../../../domain/jobs/checklist.js';
 import { ticketMovesFor } from '../../../domain/kinds/tickets.js';
 import { photoOn } from '../../support/outboxRig.js';
 

@@ -6,7 +6,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
-import { ROLES } from '#domain/roles';
+import { ROLES } from '#domain/people/roles';
 import { useAdminister } from '#hooks/admin/useAdmin';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '#components/molecules/ChoiceField';
 import { TextField } from '#components/molecules/TextField';
 import { LANGUAGES, inviteSchema } from '#domain/kinds/profiles';
-import { ROLES } from '#domain/roles';
+import { ROLES } from '#domain/people/roles';
 import { useAdminister } from '#hooks/admin/useAdmin';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 

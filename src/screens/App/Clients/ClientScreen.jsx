@@ -10,7 +10,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup, Section } from '#components/molecules/Section';
 import { MOST_CONTACTS } from '#domain/kinds/clients';
-import { isDeskStaff } from '#domain/roles';
+import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useSites } from '#hooks/directory/useDirectory';
 import { LinkedFiles } from '#screens/App/Files/LinkedFiles';

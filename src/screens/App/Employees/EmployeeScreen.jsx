@@ -3,7 +3,7 @@ import { Card } from '#components/atoms/Card';
 import { Pill } from '#components/atoms/Pill';
 import { Text } from '#components/atoms/Text';
 import { Page } from '#components/molecules/Page';
-import { isAdmin, isManager } from '#domain/roles';
+import { isAdmin, isManager } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useRfps } from '#hooks/rfps/useRfps';

@@ -4,8 +4,8 @@ import { Pill } from '#components/atoms/Pill';
 import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
 import { optionsOf } from '#components/molecules/ChoiceField';
 import { RecordList } from '#components/organisms/RecordList';
-import { ROLES } from '#domain/roles';
-import { searchFor } from '#domain/search';
+import { ROLES } from '#domain/people/roles';
+import { searchFor } from '#domain/records/search';
 import { useStaff } from '#hooks/directory/useDirectory';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 

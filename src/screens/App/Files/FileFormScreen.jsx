@@ -10,15 +10,15 @@ import { FieldFrame } from '#components/molecules/FieldFrame';
 import { PickerField } from '#components/molecules/PickerField';
 import { SwitchRow } from '#components/molecules/SwitchRow';
 import { TextField } from '#components/molecules/TextField';
-import { REQUIRED } from '#domain/fields';
+import { REQUIRED } from '#domain/input/fields';
 import {
   FILE_CATEGORIES,
   fileDetailsSchema,
   forcedVisibilityOf,
   usualVisibilityOf,
 } from '#domain/kinds/files';
-import { MAX_UPLOAD_BYTES } from '#domain/media';
-import { isField } from '#domain/roles';
+import { MAX_UPLOAD_BYTES } from '#domain/files/media';
+import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFileActions } from '#hooks/files/useFiles';
 import { useCollectFiles } from '#hooks/media/useAttachments';

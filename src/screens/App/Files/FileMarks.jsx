@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Medallion } from '#components/atoms/Medallion';
 import { Pill } from '#components/atoms/Pill';
-import { expiryOf } from '#domain/expiry';
-import { PDF_TYPE, isPicture } from '#domain/media';
+import { expiryOf } from '#domain/files/expiry';
+import { PDF_TYPE, isPicture } from '#domain/files/media';
 import { useFormat } from '#hooks/app/useFormat';
 import { useToday } from '#hooks/app/useNow';
 import { useIsKept } from '#hooks/files/useFileBytes';

@@ -3,7 +3,7 @@ import { Progress } from '#components/atoms/Progress';
 import { EmptyState } from '#components/molecules/EmptyState';
 import { Page } from '#components/molecules/Page';
 import { PictureViewer } from '#components/organisms/PictureViewer';
-import { isPicture } from '#domain/media';
+import { isPicture } from '#domain/files/media';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useFileBytes, useLocalFile } from '#hooks/files/useFileBytes';
 import { describeError } from '#i18n/describeError';

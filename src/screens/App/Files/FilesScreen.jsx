@@ -4,7 +4,7 @@ import { Medallion } from '#components/atoms/Medallion';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { RecordList } from '#components/organisms/RecordList';
-import { isDeskStaff } from '#domain/roles';
+import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
 import { useToday } from '#hooks/app/useNow';

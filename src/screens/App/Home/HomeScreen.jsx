@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Page } from '#components/molecules/Page';
-import { isManager, isOffice } from '#domain/roles';
+import { isManager, isOffice } from '#domain/people/roles';
 import { useMe } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
 import { useAsTimePasses } from '#hooks/app/useNow';

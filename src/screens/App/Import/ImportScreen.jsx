@@ -9,7 +9,7 @@ import { Text } from '#components/atoms/Text';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { Callout } from '#components/molecules/Callout';
 import { RecordList } from '#components/organisms/RecordList';
-import { groupBy } from '#domain/values';
+import { groupBy } from '#domain/shared/values';
 import { useAttempt, useBusy, useErrorText } from '#hooks/app/useFeedback';
 import { useImport } from '#hooks/imports/useImport';
 import { Screen } from '#screens/App/Shared/Screen';

@@ -11,11 +11,11 @@ import { useActivity } from '#hooks/thread/useThread';
 import { describeActivity } from '#i18n/describeChanges';
 import { toneOf } from '#themes/tones';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Activity.styles.js';
+import { stylesFor } from './Activity.styles.js';
 
 export const Activity = ({ job }) => {
   const { t } = useTranslation('thread');
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const format = useFormat();
   const nameOf = useNames();
   const { entries, isPartial } = useDeferredValue(useActivity(job));
@@ -28,11 +28,13 @@ export const Activity = ({ job }) => {
             const isLast = index === entries.length - 1;
             return (
               <Row top key={entry.id} gap="md">
-                <View style={s.rail}>
-                  <View style={[s.dot, { backgroundColor: theme.tones[toneOf(entry.to)].solid }]} />
-                  {!isLast && <View style={s.line} />}
+                <View style={styles.rail}>
+                  <View
+                    style={[styles.dot, { backgroundColor: theme.tones[toneOf(entry.to)].solid }]}
+                  />
+                  {!isLast && <View style={styles.line} />}
                 </View>
-                <Stack grow style={!isLast && s.entry}>
+                <Stack grow style={!isLast && styles.entry}>
                   <Text variant="small">{describeActivity(t, entry, nameOf)}</Text>
                   {entry.note && (
                     <Text selectable variant="small" color="quiet">{`“${entry.note}”`}</Text>

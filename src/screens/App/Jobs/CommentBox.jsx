@@ -5,7 +5,7 @@ import { IconButton } from '#components/atoms/IconButton';
 import { Input } from '#components/atoms/Input';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
-import { NOTE_LENGTH } from '#domain/fields';
+import { NOTE_LENGTH } from '#domain/input/fields';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useEarlierDraft, useKeepDraft } from '#hooks/sync/useDraft';

@@ -7,7 +7,7 @@ import { Spinner } from '#components/atoms/Spinner';
 import { Text } from '#components/atoms/Text';
 import { Section } from '#components/molecules/Section';
 import { useFormat } from '#hooks/app/useFormat';
-import { useIsUnborn } from '#hooks/data/useRecord';
+import { useIsPendingCreate } from '#hooks/data/useRecord';
 import { useNames } from '#hooks/directory/useDirectory';
 import { madeAt, useComments } from '#hooks/thread/useThread';
 import { Avatar } from '#screens/App/Shared/Avatar';
@@ -19,7 +19,7 @@ const Comment = ({ comment }) => {
   const { t } = useTranslation('sync');
   const format = useFormat();
   const nameOf = useNames();
-  const isUnsent = useIsUnborn(comment.path);
+  const isUnsent = useIsPendingCreate(comment.path);
   return (
     <Row top gap="md" testID="comment">
       <Avatar id={comment.author_id} size={32} />

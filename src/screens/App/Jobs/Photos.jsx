@@ -4,7 +4,7 @@ import { Pill } from '#components/atoms/Pill';
 import { Progress } from '#components/atoms/Progress';
 import { Text } from '#components/atoms/Text';
 import { Section } from '#components/molecules/Section';
-import { collectionOf } from '#domain/paths';
+import { collectionOf } from '#domain/records/paths';
 import { useMediaSource, useUploadState } from '#hooks/media/useMedia';
 import { useMediaIntake } from '#hooks/media/useMediaIntake';
 import { PictureTile, TileGrid } from './Tiles.jsx';

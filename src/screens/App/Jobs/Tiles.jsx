@@ -8,17 +8,17 @@ import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Tiles.styles.js';
+import { stylesFor } from './Tiles.styles.js';
 
 export const PictureTile = ({ source, label, onPress, children }) => {
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   return (
-    <Touchable label={label} onPress={onPress} style={s.tile}>
+    <Touchable label={label} onPress={onPress} style={styles.tile}>
       <Icon name="photo" size={26} />
       {source && (
         <Image source={source} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
       )}
-      {children && <View style={s.state}>{children}</View>}
+      {children && <View style={styles.state}>{children}</View>}
     </Touchable>
   );
 };
@@ -26,7 +26,7 @@ export const PictureTile = ({ source, label, onPress, children }) => {
 /** Three columns of tiles. With `onAdd(source)`, they end with one for the camera and one for the library. */
 export const TileGrid = ({ group, onAdd, children }) => {
   const { t } = useTranslation('thread');
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const [run, isBusy] = useBusy();
 
   const adders = (onAdd ? ['camera', 'library'] : []).map((source) => (
@@ -35,7 +35,7 @@ export const TileGrid = ({ group, onAdd, children }) => {
       label={`${t(`add.${source}`)}, ${group}`}
       disabled={isBusy}
       onPress={() => run(() => onAdd(source))}
-      style={[s.tile, s.adder]}
+      style={[styles.tile, styles.adder]}
     >
       {isBusy ? <Spinner /> : <Icon name={source} size={22} color={theme.colors.primary} />}
       <Text strong centered variant="caption" color="primary">
@@ -45,9 +45,9 @@ export const TileGrid = ({ group, onAdd, children }) => {
   ));
 
   return (
-    <View style={s.grid}>
+    <View style={styles.grid}>
       {[...Children.toArray(children), ...adders].map((tile) => (
-        <View key={tile.key} style={s.cell}>
+        <View key={tile.key} style={styles.cell}>
           {tile}
         </View>
       ))}

@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, space, tones }) => ({
+export const stylesFor = ({ colors, radius, space, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', padding: space.xs },
   tile: {

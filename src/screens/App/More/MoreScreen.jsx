@@ -3,7 +3,7 @@ import { Badge } from '#components/atoms/Badge';
 import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup } from '#components/molecules/Section';
-import { isAdmin, isDeskStaff } from '#domain/roles';
+import { isAdmin, isDeskStaff } from '#domain/people/roles';
 import { useMe } from '#hooks/account/useAccount';
 import { useUnreadCount } from '#hooks/notifications/useNotifications';
 import { useSendingSummary } from '#hooks/sync/useOutbox';

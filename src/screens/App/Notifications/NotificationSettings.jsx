@@ -10,7 +10,7 @@ import { ClockPicker } from '#components/organisms/ClockPicker';
 import { useApp } from '#context/AppContext';
 import { useSheet } from '#context/SheetContext';
 import { NOTIFICATION_TYPES } from '#domain/kinds/notifications';
-import { atClockTime } from '#domain/schedule';
+import { atClockTime } from '#domain/jobs/orderTimes';
 import { useMe, useProfileActions } from '#hooks/account/useAccount';
 import { showToast, useAttempt, useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';

@@ -7,11 +7,11 @@ import { RFP_STAGES, winRateOf } from '#domain/kinds/rfps';
 import { useFormat } from '#hooks/app/useFormat';
 import { useStageTotals } from '#hooks/rfps/useRfps';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Pipeline.styles.js';
+import { stylesFor } from './Pipeline.styles.js';
 
 const Stage = ({ stage, isChosen, onPress }) => {
   const { t } = useTranslation();
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const format = useFormat();
   const totals = useStageTotals(stage);
   const [name, count, value] = [
@@ -25,7 +25,7 @@ const Stage = ({ stage, isChosen, onPress }) => {
       aria-checked={isChosen}
       label={`${name}: ${count}, ${value}`}
       onPress={onPress}
-      style={[s.stage, isChosen && s.chosen]}
+      style={[styles.stage, isChosen && styles.chosen]}
     >
       <Text variant="caption" color={isChosen ? 'onPrimary' : 'quiet'}>
         {name}

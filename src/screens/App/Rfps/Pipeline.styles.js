@@ -1,4 +1,4 @@
-export const styles = ({ colors, radius, space }) => ({
+export const stylesFor = ({ colors, radius, space }) => ({
   stage: {
     flexBasis: '30%',
     flexGrow: 1,

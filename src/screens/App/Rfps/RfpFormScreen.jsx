@@ -6,7 +6,7 @@ import { MomentField } from '#components/molecules/MomentField';
 import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { RFP_STAGES, rfps } from '#domain/kinds/rfps';
-import { isDeskStaff } from '#domain/roles';
+import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useRfpActions } from '#hooks/rfps/useRfps';
 import { FormScreen } from '#screens/App/Shared/FormScreen';

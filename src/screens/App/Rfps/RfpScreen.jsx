@@ -12,7 +12,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup, Section } from '#components/molecules/Section';
 import { RFP_STAGES, stageSuggestedBy } from '#domain/kinds/rfps';
-import { idOf, rootOf } from '#domain/paths';
+import { idOf, rootOf } from '#domain/records/paths';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { usePlace } from '#hooks/directory/useDirectory';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Fact } from '#components/atoms/Fact';
 import { Icon } from '#components/atoms/Icon';
 import { Pill } from '#components/atoms/Pill';
-import { isOverdue } from '#domain/due';
+import { isOverdue } from '#domain/time/due';
 import { useFormat } from '#hooks/app/useFormat';
 import { useAsTimePasses } from '#hooks/app/useNow';
 import { useUnsent } from '#hooks/data/useRecord';

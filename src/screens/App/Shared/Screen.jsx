@@ -7,23 +7,26 @@ import { IconButton } from '#components/atoms/IconButton';
 import { Stack } from '#components/atoms/Layout';
 import { Header } from '#components/molecules/Header';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './Screen.styles.js';
+import { stylesFor } from './Screen.styles.js';
 import { SendingBanner } from './SendingBanner.jsx';
 
 /** The frame of every signed-in screen. `add` is its + button, and `footer` its pinned action. */
 export const Screen = ({ below, add, footer, hasBanner = true, children, ...header }) => {
   const navigation = useNavigation();
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[s.screen, footer && s.withFooter]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, footer && styles.withFooter]}>
       <Header onBack={isTab ? null : navigation.goBack} {...header}>
         {below}
       </Header>
       {hasBanner && <SendingBanner />}
-      <SafeAreaView edges={isTab ? ['left', 'right'] : ['left', 'right', 'bottom']} style={s.safe}>
-        <Stack style={s.screen}>
+      <SafeAreaView
+        edges={isTab ? ['left', 'right'] : ['left', 'right', 'bottom']}
+        style={styles.safe}
+      >
+        <Stack style={styles.screen}>
           {children}
           {add && <IconButton kind="floating" icon="add" {...add} />}
         </Stack>

@@ -5,10 +5,10 @@ import { Icon } from '#components/atoms/Icon';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
-import { SECOND } from '#domain/durations';
+import { SECOND } from '#domain/time/durations';
 import { useSendingSummary } from '#hooks/sync/useOutbox';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './SendingBanner.styles.js';
+import { stylesFor } from './SendingBanner.styles.js';
 
 // On a good link a change is gone in a moment, and a banner would only make the screen jump.
 const useHasLasted = (condition, span) => {
@@ -28,7 +28,7 @@ const lookOf = ({ isOnline, troubled }) => {
 export const SendingBanner = () => {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const summary = useSendingSummary();
   const { isOnline, waiting, troubled } = summary;
   const isSlow = useHasLasted(waiting > 0, isOnline ? 4 * SECOND : 0);
@@ -42,7 +42,7 @@ export const SendingBanner = () => {
       : waiting > 0 && t('waiting', { count: waiting });
   return (
     <Touchable onPress={() => navigation.navigate('Waiting')} style={{ backgroundColor: tint }}>
-      <Row gap="md" style={s.banner}>
+      <Row gap="md" style={styles.banner}>
         <Icon name={icon} color={text} />
         <Stack grow aria-live="polite">
           <Text strong variant="small" color={tone}>

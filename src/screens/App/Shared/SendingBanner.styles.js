@@ -1,3 +1,3 @@
-export const styles = ({ column, space, touch }) => ({
+export const stylesFor = ({ column, space, touch }) => ({
   banner: { ...column, minHeight: touch, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

@@ -3,14 +3,14 @@ import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon } from '#components/atoms/Icon';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './SwipeToFinish.styles.js';
+import { stylesFor } from './SwipeToFinish.styles.js';
 
 const SLOP = [-12, 12];
 const FAR_ENOUGH = 90;
 
 /** Draws `children(isSwiping)`: a pointer that swipes a row would also press it as it lifts. */
 export const SwipeToFinish = ({ onSwiped, children }) => {
-  const { s, theme } = useStyles(styles);
+  const { styles, theme } = useStyles(stylesFor);
   const [offset] = useState(() => new Animated.Value(0));
   const [isSwiping, setSwiping] = useState(false);
 
@@ -32,7 +32,7 @@ export const SwipeToFinish = ({ onSwiped, children }) => {
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false}>
         {isSwiping && (
-          <View style={s.underlay}>
+          <View style={styles.underlay}>
             {mark}
             {mark}
           </View>

@@ -1,4 +1,4 @@
-export const styles = ({ radius, space, tones }) => ({
+export const stylesFor = ({ radius, space, tones }) => ({
   underlay: {
     position: 'absolute',
     inset: 0,

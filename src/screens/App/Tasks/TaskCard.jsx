@@ -13,7 +13,7 @@ import { useTaskActions } from '#hooks/tasks/useTasks';
 import { DueFact, PriorityFact, UnsentMark } from '#screens/App/Shared/Marks';
 import { useStyles } from '#themes/useStyles';
 import { SwipeToFinish } from './SwipeToFinish.jsx';
-import { styles } from './TaskCard.styles.js';
+import { stylesFor } from './TaskCard.styles.js';
 import { HoldRowsContext } from './useHeldRows.js';
 
 // A finished task can leave the open list before the server's reply puts it among the done.
@@ -27,7 +27,7 @@ const useLastKnown = (id) => {
 export const TaskCard = ({ record }) => {
   const task = { ...record, ...useLastKnown(record.id) };
   const { t } = useTranslation('tasks');
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const navigation = useNavigation();
   const attempt = useAttempt();
   const { finish } = useTaskActions();
@@ -48,24 +48,24 @@ export const TaskCard = ({ record }) => {
 
   // `record` is the task as the held list has it, so a ticked card keeps its height until it moves.
   const card = (isSwiping) => (
-    <Card style={s.card}>
+    <Card style={styles.card}>
       <Touchable
         role="checkbox"
         aria-checked={task.done}
         label={task.title}
         onPress={() => isSwiping || toggle()}
-        style={s.check}
+        style={styles.check}
       >
         <CheckMark round checked={task.done} />
       </Touchable>
       <Touchable
         onPress={() => isSwiping || navigation.navigate('TaskForm', { id: task.id })}
-        style={s.words}
+        style={styles.words}
       >
         <Text
           strong={!record.done}
           color={task.done ? 'quiet' : 'text'}
-          style={task.done && s.struck}
+          style={task.done && styles.struck}
         >
           {task.title}
         </Text>
@@ -75,13 +75,13 @@ export const TaskCard = ({ record }) => {
           </Text>
         )}
         {!record.done && (
-          <Row wrap gap="md" style={s.facts}>
+          <Row wrap gap="md" style={styles.facts}>
             <DueFact record={record} />
             {task.priority !== 'normal' && <PriorityFact priority={task.priority} />}
           </Row>
         )}
       </Touchable>
-      <Stack style={s.mark}>
+      <Stack style={styles.mark}>
         <UnsentMark path={task.path} />
       </Stack>
     </Card>

@@ -1,4 +1,4 @@
-export const styles = ({ space, touch }) => ({
+export const stylesFor = ({ space, touch }) => ({
   card: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
   check: {
     width: touch + space.sm,

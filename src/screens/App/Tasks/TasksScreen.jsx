@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
-import { taskGroupOf } from '#domain/due';
+import { taskGroupOf } from '#domain/time/due';
 import { useFilters } from '#hooks/app/useFilters';
 import { useNow } from '#hooks/app/useNow';
 import { useTasks } from '#hooks/tasks/useTasks';

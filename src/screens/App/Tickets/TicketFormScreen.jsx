@@ -8,7 +8,7 @@ import { MomentField } from '#components/molecules/MomentField';
 import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { TICKET_PRIORITIES, tickets } from '#domain/kinds/tickets';
-import { isManager } from '#domain/roles';
+import { isManager } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useAttachments } from '#hooks/media/useAttachments';
 import { useLocalSource } from '#hooks/media/useMedia';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Section } from '#components/molecules/Section';
 import { tickets } from '#domain/kinds/tickets';
-import { isManager } from '#domain/roles';
+import { isManager } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useOrdersFrom } from '#hooks/workOrders/useWorkOrders';
 import { DatedOrderCard } from '#screens/App/WorkOrders/OrderCard';

@@ -4,8 +4,8 @@ import { Button } from '#components/atoms/Button';
 import { Card } from '#components/atoms/Card';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
-import { isPicture } from '#domain/media';
-import { rootOf } from '#domain/paths';
+import { isPicture } from '#domain/files/media';
+import { rootOf } from '#domain/records/paths';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useNames } from '#hooks/directory/useDirectory';
@@ -20,15 +20,15 @@ import {
 import { detailRouteOf, formRouteOf } from '#navigation/recordRoutes';
 import { PictureTile, TileGrid } from '#screens/App/Jobs/Tiles';
 import { useStyles } from '#themes/useStyles';
-import { styles } from './NoticeCard.styles.js';
+import { stylesFor } from './NoticeCard.styles.js';
 
 const LostOperation = ({ operation, onShare }) => {
   const { t } = useTranslation('sync');
-  const { s } = useStyles(styles);
+  const { styles } = useStyles(stylesFor);
   const source = useLocalSource(isPicture(operation.values) && operation.media);
   const typed = typedTextOf(operation);
   return (
-    <Stack gap="xs" style={s.input}>
+    <Stack gap="xs" style={styles.input}>
       <Text strong variant="small">
         {describeOperation(t, operation)}
       </Text>

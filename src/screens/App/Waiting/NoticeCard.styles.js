@@ -1,3 +1,3 @@
-export const styles = ({ colors, radius, space }) => ({
+export const stylesFor = ({ colors, radius, space }) => ({
   input: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '#components/atoms/Card';
 import { Text } from '#components/atoms/Text';
 import { Section } from '#components/molecules/Section';
-import { isDeskStaff } from '#domain/roles';
+import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useKnown } from '#hooks/data/useRecord';
 import { PhotoTile } from '#screens/App/Jobs/Photos';

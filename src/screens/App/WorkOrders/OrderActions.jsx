@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { ActionBar } from '#components/molecules/ActionBar';
-import { checklistProgressOf } from '#domain/checklist';
+import { checklistProgressOf } from '#domain/jobs/checklist';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { showToast, useBusy } from '#hooks/app/useFeedback';
 import { useServiceReport } from '#hooks/workOrders/useServiceReport';

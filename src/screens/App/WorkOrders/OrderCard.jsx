@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Fact } from '#components/atoms/Fact';
 import { Pill } from '#components/atoms/Pill';
-import { checklistProgressOf } from '#domain/checklist';
+import { checklistProgressOf } from '#domain/jobs/checklist';
 import { hasMissedStart } from '#domain/kinds/workOrders';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNumberText } from '#screens/App/Jobs/JobHeading';

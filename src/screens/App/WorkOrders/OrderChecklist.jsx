@@ -7,7 +7,7 @@ import { Text } from '#components/atoms/Text';
 import { EmptyState } from '#components/molecules/EmptyState';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
-import { checklistOf, checklistProgressOf } from '#domain/checklist';
+import { checklistOf, checklistProgressOf } from '#domain/jobs/checklist';
 import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { checklistProgressOf } from '#domain/checklist';
+import { checklistProgressOf } from '#domain/jobs/checklist';
 import { PHOTO_PHASES } from '#domain/kinds/photos';
 import { canEditOrder, canWorkOrder } from '#domain/kinds/workOrders';
 import { useUser } from '#hooks/account/useAccount';

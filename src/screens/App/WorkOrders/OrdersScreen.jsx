@@ -5,7 +5,7 @@ import { optionsOf } from '#components/molecules/ChoiceField';
 import { Segments } from '#components/molecules/Segments';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { ORDER_STATUSES } from '#domain/kinds/workOrders';
-import { isField } from '#domain/roles';
+import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
 import { useFormat } from '#hooks/app/useFormat';

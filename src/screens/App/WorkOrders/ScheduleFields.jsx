@@ -2,7 +2,12 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { MomentField } from '#components/molecules/MomentField';
-import { atClockTime, clockTimeOf, endForNewStart, endForPickedTime } from '#domain/schedule';
+import {
+  atClockTime,
+  clockTimeOf,
+  endForNewStart,
+  endForPickedTime,
+} from '#domain/jobs/orderTimes';
 import { useFormat } from '#hooks/app/useFormat';
 
 export const ScheduleFields = () => {

@@ -1,4 +1,4 @@
-import { isObject, mapValues } from './values.js';
+import { isObject, mapValues } from '../shared/values.js';
 
 // Records hold times as milliseconds, so they are plain JSON. Firestore holds them as timestamps.
 const TIME_FIELD = /(^|_)at$|^scheduled_(start|end)$/;

@@ -1,6 +1,6 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { daysBetween, localMidnightOf, shiftCalendarDate } from './calendar.js';
-import { calendarDateIn, clockTimeIn, momentIn } from './zones.js';
+import { daysBetween, localMidnightOf, shiftCalendarDate } from '../time/calendar.js';
+import { calendarDateIn, clockTimeIn, momentIn } from '../time/zones.js';
 
 const DAYS_AHEAD = 14;
 

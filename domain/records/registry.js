@@ -1,14 +1,14 @@
-import { clients, sites } from './kinds/clients.js';
-import { comments } from './kinds/comments.js';
-import { files } from './kinds/files.js';
-import { notifications } from './kinds/notifications.js';
-import { photos } from './kinds/photos.js';
-import { profiles } from './kinds/profiles.js';
-import { bids, rfps } from './kinds/rfps.js';
-import { series } from './kinds/series.js';
-import { tasks } from './kinds/tasks.js';
-import { tickets } from './kinds/tickets.js';
-import { workOrders } from './kinds/workOrders.js';
+import { clients, sites } from '../kinds/clients.js';
+import { comments } from '../kinds/comments.js';
+import { files } from '../kinds/files.js';
+import { notifications } from '../kinds/notifications.js';
+import { photos } from '../kinds/photos.js';
+import { profiles } from '../kinds/profiles.js';
+import { bids, rfps } from '../kinds/rfps.js';
+import { series } from '../kinds/series.js';
+import { tasks } from '../kinds/tasks.js';
+import { tickets } from '../kinds/tickets.js';
+import { workOrders } from '../kinds/workOrders.js';
 import { ID_PATTERN, kindNameOf, rootOf } from './paths.js';
 
 const KINDS = new Map(

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
-import { recordOf, toStored } from '../../../domain/stored.js';
+import { recordOf, toStored } from '../../../domain/records/stored.js';
 
 const LOST_RACE = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
 const MOST_RACES = 40;
@@ -37,7 +37,7 @@ export const writeIfUnchanged = (batch, snapshot, fields) =>
  * Repeats a read followed by `writeIfUnchanged` until it wins. On a document that many want at
  * once, transactions would wait for each other's locks and time out.
  */
-export const untilUnraced = async (attempt) => {
+export const retryOnContention = async (attempt) => {
   for (let races = 1; ; races += 1) {
     try {
       return await attempt();

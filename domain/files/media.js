@@ -1,5 +1,5 @@
 import { number, string } from 'yup';
-import { Problem } from './Problem.js';
+import { Problem } from '../shared/Problem.js';
 
 export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 export const PHOTO_TYPE = 'image/jpeg';

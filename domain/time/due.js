@@ -1,5 +1,5 @@
 import { endOfDay } from 'date-fns/endOfDay';
-import { kindOf } from './records.js';
+import { kindOf } from '../records/registry.js';
 
 const isAwaited = (record) => record.due_at != null && kindOf(record.path).isOpen(record);
 

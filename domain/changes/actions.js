@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { UNCHANGED, applied, conflict, refused } from './outcomes.js';
-import { differingFields, pick, same, unique } from './values.js';
+import { differingFields, pick, same, unique } from '../shared/values.js';
 
 /*
  * An action is one way to change a stored record:

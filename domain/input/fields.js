@@ -1,7 +1,7 @@
 import { boolean, number, string } from 'yup';
-import { isCalendarDate } from './calendar.js';
+import { isCalendarDate } from '../time/calendar.js';
 import { MAX_AMOUNT, hasWholeCents, readAmount } from './money.js';
-import { ID_PATTERN } from './paths.js';
+import { ID_PATTERN } from '../records/paths.js';
 
 // A message is `{ key, ...details }`: the app words it in the user's language.
 export const REQUIRED = { key: 'required' };

@@ -1,8 +1,8 @@
 import { logger } from 'firebase-functions';
-import { rootOf } from '../../../domain/paths.js';
+import { rootOf } from '../../../domain/records/paths.js';
 import { makeOrders } from '../series/makeOrders.js';
-import { deliver } from './delivery.js';
-import { sendDueReminders } from './reminders.js';
+import { deliver } from '../notifications/delivery.js';
+import { sendDueReminders } from '../notifications/reminders.js';
 
 const AT_ONCE = 25;
 

@@ -1,4 +1,4 @@
-import { daysBetween } from './calendar.js';
+import { daysBetween } from '../time/calendar.js';
 
 export const EXPIRY_WARNING_DAYS = 30;
 

@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { REQUIRED, email } from './fields.js';
+import { REQUIRED, email } from '../input/fields.js';
 
 export const CODE_MINUTES = 10;
 

@@ -1,4 +1,4 @@
-import { unique } from './values.js';
+import { unique } from '../shared/values.js';
 
 const LONGEST_PREFIX = 12;
 

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { set } from 'date-fns/set';
-import { DAY, HOUR } from './durations.js';
+import { DAY, HOUR } from '../time/durations.js';
 
 const USUAL_SHIFT = 8 * HOUR;
 export const LONGEST_ORDER_DAYS = 31;

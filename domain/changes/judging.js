@@ -1,5 +1,5 @@
 import { UNCHANGED, refused } from './outcomes.js';
-import { kindOf } from './records.js';
+import { kindOf } from '../records/registry.js';
 
 const actionOf = ({ path, action }) => {
   const actions = kindOf(path)?.actions ?? {};
