@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { MISSING_IN_HERMES } from './test/support/missingInHermes.js';
 
 const devCode = { regex: '(^|/)dev/', message: 'Stand-ins are handed in by the dev entry.' };
 const wholeLibraries = {
@@ -22,6 +23,13 @@ const forbid = (files, ...patterns) => ({
   },
 });
 
+const missingOnPhones = [
+  ...MISSING_IN_HERMES.arrayMethods.map((property) => ({ property })),
+  ...Object.entries(MISSING_IN_HERMES.statics).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+].map((builtIn) => ({ ...builtIn, message: 'Hermes, the phones’ engine, does not have it.' }));
+
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', 'functions/build', 'test-results']),
   expo,
@@ -37,6 +45,10 @@ export default defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['index.js', '{src,domain}/**'],
+    rules: { 'no-restricted-properties': ['error', ...missingOnPhones] },
+  },
   forbid(['index.js', 'src/**', 'functions/**']),
   forbid(['domain/**'], packages('react', 'expo', 'firebase'), layers('[a-z0-9]+/src', 'src')),
   forbid(

@@ -36,7 +36,12 @@ export const SheetProvider = ({ children }) => {
 
   return (
     <SheetContext value={ask}>
-      <Stack grow importantForAccessibility={open ? 'no-hide-descendants' : 'auto'}>
+      {/* A view that can be flattened would re-parent the native navigator at each sheet. */}
+      <Stack
+        grow
+        collapsable={false}
+        importantForAccessibility={open ? 'no-hide-descendants' : 'auto'}
+      >
         {children}
       </Stack>
       {open && <open.Sheet key={open.key} {...open.props} onDone={finish} />}

@@ -10,6 +10,8 @@ import { SessionEffects } from './SessionEffects.jsx';
 const Stack = createNativeStackNavigator();
 const HOME = { routes: [{ name: 'Tabs' }] };
 const documentTitle = { formatter: () => 'Brightshift' };
+// iOS 26 would swipe back from anywhere, against the swipes of tabs, rows and pictures.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export const RootNavigator = ({ theme, crashes }) => {
   const user = useWorkspace()?.user;
@@ -32,7 +34,7 @@ export const RootNavigator = ({ theme, crashes }) => {
       onStateChange={() => ask()}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={screenOptions}
         screenLayout={({ children }) => <Fragment key={identity}>{children}</Fragment>}
       >
         {(user ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES).map(({ name, component, openTo }) => (

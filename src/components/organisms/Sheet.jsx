@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '#components/atoms/IconButton';
@@ -8,20 +9,29 @@ import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Sheet.styles.js';
 
+const MOST_OF_HEIGHT = 0.92;
+
 /** A dialog at the bottom of the screen, where a thumb can reach it. A `list` scrolls by itself. */
 export const Sheet = ({ title, list, onDone, children }) => {
   const { t } = useTranslation();
-  const { styles } = useStyles(stylesFor);
-  const { bottom } = useSafeAreaInsets();
+  const { styles, theme } = useStyles(stylesFor);
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [heightAboveKeyboard, setHeightAboveKeyboard] = useState(height);
+  // In points, because on iOS Paper gives limits to an inner layer whose parent fits its content.
+  const size = {
+    width: Math.min(width, theme.column.maxWidth),
+    maxHeight: (heightAboveKeyboard - top) * MOST_OF_HEIGHT,
+  };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.cover}>
-      <Stack grow>
+      <Stack grow onLayout={({ nativeEvent }) => setHeightAboveKeyboard(nativeEvent.layout.height)}>
         <Modal
           visible
           onDismiss={() => onDone()}
           overlayAccessibilityLabel={t('dismiss')}
           style={styles.anchor}
-          contentContainerStyle={styles.sheet}
+          contentContainerStyle={[styles.sheet, size]}
         >
           <Stack
             role="dialog"

@@ -1,9 +1,8 @@
-export const stylesFor = ({ colors, column, space }) => ({
+export const stylesFor = ({ colors, space }) => ({
   cover: { position: 'absolute', inset: 0 },
   anchor: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    ...column,
-    maxHeight: '92%',
+    alignSelf: 'center',
     backgroundColor: colors.card,
     borderTopLeftRadius: space.xl,
     borderTopRightRadius: space.xl,

@@ -4,11 +4,13 @@ import { Icon } from '#components/atoms/Icon';
 import { Column, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
+import { useKeyboardHeight } from '#hooks/app/useKeyboardHeight';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Toasts.styles.js';
 
 // Clear of the tab bar and of a pinned button.
 const BOTTOM_OFFSET = 148;
+const GAP = 8;
 
 const thenHide = (action) =>
   action &&
@@ -50,13 +52,15 @@ const config = { message: (toast) => <Message {...toast} /> };
 
 export const Toasts = () => {
   const { top, bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and Android's window no longer shrinks for it.
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={config}
       type="message"
       position="bottom"
-      topOffset={top + 8}
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      topOffset={top + GAP}
+      bottomOffset={bottom + Math.max(BOTTOM_OFFSET, keyboardHeight + GAP)}
     />
   );
 };

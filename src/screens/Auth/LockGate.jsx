@@ -39,7 +39,8 @@ export const LockGate = ({ children }) => {
   const isLocked = useStore(useApp().lock).isLocked && isSignedIn;
   return (
     <>
-      <Stack grow aria-hidden={isLocked} style={isLocked && { opacity: 0 }}>
+      {/* A view that can be flattened would re-parent the native navigator at each lock. */}
+      <Stack grow collapsable={false} aria-hidden={isLocked} style={isLocked && { opacity: 0 }}>
         {children}
       </Stack>
       {isLocked && (
