@@ -2,6 +2,7 @@ import { array, object } from 'yup';
 import { editAction } from '../changes/actions.js';
 import * as field from '../input/fields.js';
 import { isDeskStaff } from '../people/roles.js';
+import { everyone } from '../records/readers.js';
 
 export const MOST_CONTACTS = 20;
 
@@ -41,7 +42,8 @@ export const clients = {
   owner: 'created_by',
   schema: clientDetails,
   initial: () => ({ contacts: [], archived: false }),
-  canRead: () => true,
+  readers: [everyone],
+  titleField: 'name',
   actions: {
     edit: deskEdit(clientDetails),
     setContacts: deskEdit(
@@ -55,6 +57,8 @@ export const sites = {
   owner: 'created_by',
   schema: siteDetails.shape({ client_id: field.reference().required(field.REQUIRED) }),
   initial: () => ({ archived: false }),
-  canRead: () => true,
+  readers: [everyone],
+  refersTo: { client_id: 'clients' },
+  titleField: 'name',
   actions: { edit: deskEdit(siteDetails, ['lat', 'lng']), archive },
 };

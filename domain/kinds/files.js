@@ -3,7 +3,8 @@ import { deleteAction, editAction } from '../changes/actions.js';
 import * as field from '../input/fields.js';
 import { mediaFields, pendingMediaAt } from '../files/media.js';
 import { UNCHANGED, applied, conflict } from '../changes/outcomes.js';
-import { isDeskStaff, isField, isOffice } from '../people/roles.js';
+import { isField, isOffice } from '../people/roles.js';
+import { deskStaff, everyoneIf, isReaderOf } from '../records/readers.js';
 
 export const FILE_CATEGORIES = ['contract', 'certificate', 'document'];
 
@@ -40,10 +41,10 @@ export const folderFiltersOf = ({ kind, owner_id }) =>
         ['client_id', '==', owner_id],
       ];
 
-const canRead = (person, file) => isDeskStaff(person) || file.field_visible === true;
+const readers = [deskStaff, everyoneIf('field_visible', true)];
 
 export const canManageFile = (person, file) =>
-  isOffice(person) || (file.uploaded_by === person.id && canRead(person, file));
+  isOffice(person) || (file.uploaded_by === person.id && isReaderOf(readers, person, file));
 
 const renew = {
   schema: object({ successor_id: field.reference().required() }),
@@ -73,7 +74,18 @@ export const files = {
       superseded: false,
     };
   },
-  canRead,
+  readers,
+  refersTo: {
+    client_id: 'clients',
+    rfp_id: 'rfps',
+    bid_id: (id, { rfp_id }) => `rfps/${rfp_id}/bids/${id}`,
+    replaces_id: 'files',
+    successor_id: 'files',
+  },
+  titleField: 'name',
+  entityType: 'file',
+  isSearched: true,
+  hasBytes: true,
   actions: {
     edit: editAction({ schema: fileDetailsSchema, allowed: canManageFile }),
     renew,

@@ -1,3 +1,5 @@
+import { personIn } from '../records/readers.js';
+
 export const NOTIFICATION_TYPES = ['assignment', 'ticket_update', 'due_soon', 'overdue'];
 
 export const isUnread = (notification, reader) =>
@@ -5,5 +7,5 @@ export const isUnread = (notification, reader) =>
 
 export const notifications = {
   owner: 'user_id',
-  canRead: (person, notification) => notification.user_id === person.id,
+  readers: [personIn('user_id')],
 };

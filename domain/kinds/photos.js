@@ -27,6 +27,7 @@ export const photos = {
     size_bytes: mediaFields.size_bytes,
   }),
   initial: (values, { path }) => pendingMediaAt(path),
+  hasBytes: true,
   actions: {
     delete: deleteAction({
       allowed: (person, photo, { parent }) => canRemovePhoto(person, photo, parent),

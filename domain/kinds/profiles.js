@@ -2,6 +2,7 @@ import { array, object, string } from 'yup';
 import * as field from '../input/fields.js';
 import { ROLES } from '../people/roles.js';
 import { NOTIFICATION_TYPES } from './notifications.js';
+import { everyone } from '../records/readers.js';
 
 export const LANGUAGES = ['en', 'es'];
 
@@ -46,5 +47,7 @@ export const profiles = {
     quiet_hours: null,
     notifications_read_at: null,
   }),
-  canRead: () => true,
+  readers: [everyone],
+  refersTo: { avatar_path: (path) => path },
+  entityType: 'profile',
 };

@@ -3,6 +3,7 @@ import { editAction } from '../changes/actions.js';
 import * as field from '../input/fields.js';
 import { applied } from '../changes/outcomes.js';
 import { isDeskStaff } from '../people/roles.js';
+import { deskStaff } from '../records/readers.js';
 
 export const RFP_STAGES = ['identified', 'preparing', 'submitted', 'won', 'lost', 'withdrawn'];
 export const OPEN_RFP_STAGES = ['identified', 'preparing'];
@@ -41,7 +42,10 @@ export const winRateOf = ({ won, lost }) => (won + lost > 0 ? won / (won + lost)
 export const rfps = {
   owner: 'created_by',
   schema: rfpDetails,
-  canRead: isDeskStaff,
+  readers: [deskStaff],
+  refersTo: { client_id: 'clients' },
+  titleField: 'title',
+  entityType: 'rfp',
   isOpen: ({ stage }) => OPEN_RFP_STAGES.includes(stage),
   responsibleFor: ({ owner_id }) => [owner_id],
   actions: {

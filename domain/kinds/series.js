@@ -1,7 +1,7 @@
 import { array, number } from 'yup';
 import { calendarDateOf } from '../time/calendar.js';
 import * as field from '../input/fields.js';
-import { isDeskStaff } from '../people/roles.js';
+import { deskStaff } from '../records/readers.js';
 import { jobSchema } from './workOrders.js';
 
 export const REPEATS = ['daily', 'weekdays', 'fortnightly', 'monthly'];
@@ -33,5 +33,7 @@ export const series = {
   owner: 'created_by',
   schema: jobSchema.shape(repeatFields),
   initial: ({ scheduled_start }) => ({ first_at: scheduled_start }),
-  canRead: isDeskStaff,
+  readers: [deskStaff],
+  refersTo: { client_id: 'clients', site_id: 'sites' },
+  titleField: 'title',
 };

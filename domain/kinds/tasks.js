@@ -2,6 +2,7 @@ import { object } from 'yup';
 import { deleteAction, editAction } from '../changes/actions.js';
 import * as field from '../input/fields.js';
 import { applied } from '../changes/outcomes.js';
+import { personIn } from '../records/readers.js';
 
 export const TASK_PRIORITIES = ['low', 'normal', 'high'];
 
@@ -18,7 +19,9 @@ export const tasks = {
   owner: 'owner_id',
   schema: details,
   initial: () => ({ done: false, done_at: null }),
-  canRead: isOwner,
+  readers: [personIn('owner_id')],
+  titleField: 'title',
+  entityType: 'task',
   isOpen: ({ done }) => done === false,
   responsibleFor: ({ owner_id }) => [owner_id],
   actions: {

@@ -2,8 +2,9 @@ import { object } from 'yup';
 import { canMove, editAction, loggedEdit } from '../changes/actions.js';
 import * as field from '../input/fields.js';
 import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
-import { isDeskStaff, isManager } from '../people/roles.js';
+import { isManager } from '../people/roles.js';
 import { pick, unique } from '../shared/values.js';
+import { deskStaff, personIn } from '../records/readers.js';
 
 export const TICKET_PRIORITIES = ['low', 'normal', 'high', 'urgent'];
 
@@ -107,7 +108,12 @@ export const tickets = {
     reopen_count: 0,
     past_assignee_ids: [],
   }),
-  canRead: (person, ticket) => isDeskStaff(person) || isInvolved(person, ticket),
+  readers: [deskStaff, personIn('assignee_id'), personIn('created_by')],
+  refersTo: { client_id: 'clients', site_id: 'sites' },
+  titleField: 'title',
+  entityType: 'ticket',
+  isNumbered: true,
+  isSearched: true,
   isOpen: ({ status }) => UNFINISHED_TICKET_STATUSES.includes(status),
   isFinal,
   responsibleFor: ({ assignee_id }) => [assignee_id].filter(Boolean),

@@ -3,9 +3,10 @@ import { canMove, editAction, loggedEdit } from '../changes/actions.js';
 import { checklistOf } from '../jobs/checklist.js';
 import * as field from '../input/fields.js';
 import { UNCHANGED, applied, conflict, isLoss, refused } from '../changes/outcomes.js';
-import { isDeskStaff, isManager } from '../people/roles.js';
+import { isManager } from '../people/roles.js';
 import { LONGEST_ORDER, LONGEST_ORDER_DAYS, orderDueAt } from '../jobs/orderTimes.js';
 import { pick, unique } from '../shared/values.js';
+import { deskStaff, peopleIn, personIn } from '../records/readers.js';
 
 const MOVES = {
   scheduled: ['in_progress', 'cancelled'],
@@ -185,8 +186,11 @@ export const workOrders = {
     ticks: [],
     past_assignee_ids: [],
   }),
-  canRead: (person, order) =>
-    isDeskStaff(person) || isOnCrew(person, order) || order.created_by === person.id,
+  readers: [deskStaff, peopleIn('assignee_ids'), personIn('created_by')],
+  refersTo: { client_id: 'clients', site_id: 'sites', ticket_id: 'tickets' },
+  titleField: 'title',
+  entityType: 'work_order',
+  isNumbered: true,
   isOpen: (order) => !isFinal(order),
   isFinal,
   responsibleFor: ({ assignee_ids }) => assignee_ids,

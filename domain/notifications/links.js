@@ -1,16 +1,12 @@
 import { object } from 'yup';
 import { choice, reference } from '../input/fields.js';
+import { KINDS, kindsWith } from '../records/registry.js';
 import { pick } from '../shared/values.js';
 
 /** A notification's `entity_type` for each collection that it can point at. */
-export const ENTITY_TYPES = {
-  tickets: 'ticket',
-  workOrders: 'work_order',
-  tasks: 'task',
-  rfps: 'rfp',
-  files: 'file',
-  profiles: 'profile',
-};
+export const ENTITY_TYPES = Object.fromEntries(
+  kindsWith('entityType').map((name) => [name, KINDS.get(name).entityType]),
+);
 
 const linkSchema = object({
   id: reference().required(),

@@ -1,35 +1,15 @@
-import { clients, sites } from '../kinds/clients.js';
-import { comments } from '../kinds/comments.js';
-import { files } from '../kinds/files.js';
-import { notifications } from '../kinds/notifications.js';
-import { photos } from '../kinds/photos.js';
-import { profiles } from '../kinds/profiles.js';
-import { bids, rfps } from '../kinds/rfps.js';
-import { series } from '../kinds/series.js';
-import { tasks } from '../kinds/tasks.js';
-import { tickets } from '../kinds/tickets.js';
-import { workOrders } from '../kinds/workOrders.js';
+import * as kinds from '../kinds/index.js';
 import { ID_PATTERN, kindNameOf, rootOf } from './paths.js';
+import { isReaderOf, readFiltersOf } from './readers.js';
 
-const KINDS = new Map(
-  Object.entries({
-    tickets,
-    workOrders,
-    series,
-    comments,
-    photos,
-    tasks,
-    clients,
-    sites,
-    rfps,
-    bids,
-    files,
-    profiles,
-    notifications,
-  }),
-);
+/** Every kind, by the name of its collection. */
+export const KINDS = new Map(Object.entries(kinds));
 
 export const kindOf = (path) => KINDS.get(kindNameOf(path));
+
+/** The names of the kinds that declare a property. */
+export const kindsWith = (property) =>
+  [...KINDS.keys()].filter((name) => KINDS.get(name)[property]);
 
 export const isRecordPath = (path) => {
   const [top, topId = '', child, childId = '', ...rest] = path.split('/');
@@ -41,7 +21,30 @@ export const isRecordPath = (path) => {
 };
 
 /** Whoever may read a top-level record may read what lies under it. */
-export const canRead = (person, root) => kindOf(rootOf(root.path)).canRead(person, root);
+export const canRead = (person, root) =>
+  isReaderOf(kindOf(rootOf(root.path)).readers, person, root);
+
+/** The query for all that a person may read of a top-level kind, or null if they may read none. */
+export const readableBy = (person, collection) => {
+  const filters = readFiltersOf(KINDS.get(collection).readers, person);
+  if (!filters) return null;
+  const [where, anyOf] = filters.length > 1 ? [[], filters] : [filters, []];
+  return { path: collection, where, anyOf };
+};
+
+/** The paths of the records that some of a record's values point at. */
+export const referencesOf = (path, values) =>
+  Object.entries(kindOf(path).refersTo ?? {}).flatMap(([field, target]) =>
+    [values[field] ?? []]
+      .flat()
+      .map((id) => (typeof target === 'string' ? `${target}/${id}` : target(id, values))),
+  );
+
+/** How to name a record to a user once the record itself is out of sight. */
+export const subjectOf = (record) => ({
+  title: record[kindOf(record.path).titleField] ?? null,
+  number: record.number ?? null,
+});
 
 /** The stored fields of a new record, from what its creator entered. Throws if that is invalid. */
 export const newRecordFields = (path, input, actor) => {

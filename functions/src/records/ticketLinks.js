@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { workOrders } from '../../../domain/kinds/workOrders.js';
+import { canRead } from '../../../domain/records/registry.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { pick, same } from '../../../domain/shared/values.js';
 import {
@@ -58,7 +59,6 @@ export const isSharedThroughAnOrder = async (db, person, photo, { order_ids = []
   const orders = await Promise.all(order_ids.map((id) => readRecord(db, `workOrders/${id}`)));
   return orders.some(
     (order) =>
-      workOrders.canRead(person, order) &&
-      order.ticket?.photos.some(({ path }) => path === photo.path),
+      canRead(person, order) && order.ticket?.photos.some(({ path }) => path === photo.path),
   );
 };

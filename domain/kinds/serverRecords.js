@@ -1,0 +1,11 @@
+import { admins, deskStaff, everyoneIf, personIn } from '../records/readers.js';
+
+// Kinds that phones read, and that never pass through the outbox.
+
+export const activity = { parents: ['tickets', 'workOrders'] };
+
+export const folders = { readers: [deskStaff, everyoneIf('audience', 'field')] };
+
+export const deletionRequests = { readers: [admins, personIn('user_id')] };
+
+export const adminLog = { readers: [admins] };
