@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { created } from '../../functions/src/shared/firestore.js';
+import { appQueriesOf } from '../../scripts/indexes/listedQueries.js';
+import { unlistedQueriesIn } from '../../scripts/indexes/unlistedQueries.js';
 import { adminLog } from '../../src/repositories/administration.js';
 import { ticketList } from '../../src/repositories/tickets.js';
+import { addresses } from '../support/addresses.js';
 import { staffOf } from '../support/calls.js';
 import { eventually, openCompany } from '../support/company.js';
-import { specsFor } from '../support/queryShapes.js';
 
 const company = openCompany();
 await company.reset();
@@ -15,7 +17,7 @@ await company.ticket(staff.office, { id: 'hidden', title: 'Another tap' });
 
 for (const user of Object.values(staff)) {
   test(`the rules allow every query that the app makes for the ${user.role} role`, async () => {
-    for (const spec of specsFor(user)) {
+    for (const spec of appQueriesOf(user)) {
       await assert.doesNotReject(
         spec.sum ? user.api.reader.totals(spec) : user.api.reader.page(spec, { limit: 30 }),
         JSON.stringify(spec),
@@ -48,4 +50,14 @@ test('paging neither skips nor repeats records written in the same microsecond',
     [...first, ...rest].map(({ id }) => id),
     ['e', 'd', 'c', 'b', 'a'],
   );
+});
+
+test('a query that needs an index is noticed if no module lists it', async () => {
+  const projectId = `${addresses.projectId}-unlisted`;
+  const theirs = openCompany(projectId).db.collection('notifications').where('user_id', '==', 'u');
+  await theirs.orderBy('created_at', 'desc').get();
+  await theirs.orderBy('title').get();
+  assert.deepEqual(await unlistedQueriesIn(addresses.urlOf('firestore'), [projectId]), [
+    'notifications (user_id ascending, title ascending)',
+  ]);
 });

@@ -1,0 +1,3 @@
+import { doneTasks } from '#repositories/tasks';
+
+export const app = (user) => [doneTasks(user)];

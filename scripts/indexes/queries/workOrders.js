@@ -1,0 +1,18 @@
+import { orderFeed, orderList } from '#repositories/workOrders';
+import { A_DAY, combinations, latestChangesOf, matching } from '../samples.js';
+
+export const app = (user) => [
+  latestChangesOf(orderFeed(user)),
+  ...combinations({
+    status: ['unfinished', 'completed'],
+    assignee: [user.id],
+    client: ['c'],
+    day: [A_DAY],
+  }).map((filters) => orderList(user, filters)),
+  ...combinations({ status: ['scheduled', 'completed'], assignee: [user.id] }).map((filters) =>
+    orderList(user, { ...filters, missed: true }),
+  ),
+  orderList(user, { ticket: 'own' }),
+];
+
+export const server = [matching('workOrders', 'series_id', 'status')];

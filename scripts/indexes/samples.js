@@ -1,0 +1,18 @@
+export const A_DAY = '2027-01-11';
+
+/** Every way to leave out each filter or give it one of its values. */
+export const combinations = (options) =>
+  Object.entries(options).reduce(
+    (sets, [name, values]) =>
+      sets.flatMap((set) => [undefined, ...values].map((value) => ({ ...set, [name]: value }))),
+    [{}],
+  );
+
+/** A feed as the app listens to it. */
+export const latestChangesOf = (feed) => ({ ...feed, orderBy: ['updated_at', 'desc'] });
+
+/** An unsorted query for one value of each field. */
+export const matching = (path, ...fields) => ({
+  path,
+  where: fields.map((field) => [field, '==', null]),
+});
