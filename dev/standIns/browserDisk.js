@@ -44,6 +44,11 @@ export const browserDisk = {
     await Promise.all(inside.map((key) => cache.delete(key)));
   },
 
+  // A page holds what was picked in its memory alone.
+  picturesPickedSince: async () => [],
+  removePicked: async (uri) => URL.revokeObjectURL(uri),
+  removeAllPicked: async () => {},
+
   download: async (url, name, controls) => {
     const { status, response } = await transfer('GET', url, null, controls);
     if (status !== 200) throw new Error(`The download answered ${status}.`);

@@ -4,12 +4,20 @@ import { Problem } from '#domain/shared/Problem';
 // Names are relative, because the documents folder moves when iOS updates the app.
 const fileAt = (name) => new File(Paths.document, name);
 
+const remove = (entry) => {
+  if (entry.exists) entry.delete();
+};
+
 const emptyFileAt = (name) => {
   const file = fileAt(name);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
-  if (file.exists) file.delete();
+  remove(file);
   return file;
 };
+
+// Where the pickers and converters leave their copies.
+const PICKED_PICTURES = 'ImagePicker';
+const COPIES = [PICKED_PICTURES, 'ImageManipulator', 'DocumentPicker', 'Print'];
 
 export const disk = {
   /** Moves a file out of the cache, which the system may empty at any time. */
@@ -33,10 +41,20 @@ export const disk = {
 
   writeText: async (name, text) => emptyFileAt(name).write(text),
 
-  removeFolder: async (name) => {
-    const folder = new Directory(Paths.document, name);
-    if (folder.exists) folder.delete();
+  removeFolder: async (name) => remove(new Directory(Paths.document, name)),
+
+  /** The URIs of the pictures that the camera or the library has left in the cache since `time`. */
+  picturesPickedSince: async (time) => {
+    const folder = new Directory(Paths.cache, PICKED_PICTURES);
+    // The camera's file is made empty beforehand, and stays so if no photo is taken.
+    return (folder.exists ? folder.list() : [])
+      .filter(({ size, lastModified }) => size > 0 && lastModified >= time)
+      .map(({ uri }) => uri);
   },
+
+  removePicked: async (uri) => remove(new File(uri)),
+
+  removeAllPicked: async () => COPIES.forEach((name) => remove(new Directory(Paths.cache, name))),
 
   download: async (url, name, { onProgress, signal }) => {
     const file = await File.downloadFileAsync(url, emptyFileAt(name), {

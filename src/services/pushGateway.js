@@ -1,10 +1,14 @@
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { CHANNELS } from '#domain/notifications/links';
 import { i18n } from '#i18n/i18n';
 import { createTokenRegistry } from './tokenRegistry.js';
 
 const { AndroidImportance, IosAuthorizationStatus } = Notifications;
+
+const OPENED_KEY = 'openedPushes';
+const MOST_REMEMBERED = 200;
 
 const linkIn = ({ request: { content, trigger } }) =>
   content.data?.entity_id ? content.data : trigger?.payload?.body;
@@ -27,6 +31,14 @@ const createChannels = async () => {
 const permissionIn = ({ granted, canAskAgain, ios }) => {
   if (granted || ios?.status === IosAuthorizationStatus.PROVISIONAL) return 'granted';
   return canAskAgain ? 'unasked' : 'denied';
+};
+
+// Android hands over the tap that first launched the app again whenever it restores the app.
+const isFirstOpening = async (storage, id) => {
+  const opened = JSON.parse(await storage.getItem(OPENED_KEY)) ?? [];
+  const latest = [id, ...opened.filter((other) => other !== id)].slice(0, MOST_REMEMBERED);
+  await storage.setItem(OPENED_KEY, JSON.stringify(latest));
+  return !opened.includes(id);
 };
 
 /** The PushGateway on the phone's own APNs or FCM token. */
@@ -70,13 +82,14 @@ export const createPushGateway = (services) => {
 
     /** Also reports the tap that launched the app, which may come by both ways. */
     onOpen: (listener) => {
-      let lastId;
-      const open = (response) => {
+      const inTurn = pLimit(1);
+      const open = async (response) => {
         const link = response && linkIn(response.notification);
-        if (!link || link.id === lastId) return;
-        lastId = link.id;
+        if (!link) return;
         Notifications.clearLastNotificationResponse();
-        listener(link);
+        // On a full disk, opening twice is better than not at all.
+        if (await inTurn(isFirstOpening, services.storage, link.id).catch(() => true))
+          listener(link);
       };
       Notifications.addNotificationResponseReceivedListener(open);
       open(Notifications.getLastNotificationResponse());

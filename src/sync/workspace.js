@@ -16,6 +16,7 @@ export const clearWorkspaces = ({ storage, disk, imageCache }) =>
     removeEveryDownload({ storage, disk }),
     storage.removeItem(SYNCED_AT_KEY),
     imageCache.clear(),
+    disk.removeAllPicked(),
   ]);
 
 /** Everything that belongs to one sign-in. It opens from the phone alone, and waits on no network. */

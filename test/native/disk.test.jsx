@@ -12,6 +12,12 @@ jest.mock('expo-file-system', () => {
     get exists() {
       return files.has(this.uri);
     }
+    get size() {
+      return this.uri.includes('empty') ? 0 : 5;
+    }
+    get lastModified() {
+      return Number(this.uri.match(/\d+/));
+    }
     async move({ uri }) {
       await Promise.resolve();
       files.delete(this.uri);
@@ -19,7 +25,16 @@ jest.mock('expo-file-system', () => {
     }
   }
   MockFile.prototype.upload = jest.fn(async () => ({ status: 403 }));
-  return { File: MockFile, Paths: { document: 'file:///old/Documents' } };
+  class MockDirectory extends MockFile {
+    list = () =>
+      [...files].filter((uri) => uri.startsWith(`${this.uri}/`)).map((uri) => new MockFile(uri));
+    get exists() {
+      return this.list().length > 0;
+    }
+    delete = () => this.list().forEach(({ uri }) => files.delete(uri));
+  }
+  const paths = { document: 'file:///old/Documents', cache: 'cache' };
+  return { File: MockFile, Directory: MockDirectory, Paths: paths };
 });
 
 test('a kept file is found after the cache is emptied and the documents folder moves', async () => {
@@ -42,4 +57,20 @@ test('an upload is a PUT with the signed headers, and a refusal comes back as it
     'https://store.example/a',
     expect.objectContaining({ httpMethod: 'PUT', headers }),
   );
+});
+
+test('the camera’s photo is found by its time, and nothing picked outlasts a sign-out', async () => {
+  File.files.clear();
+  expect(await disk.picturesPickedSince(200)).toEqual([]);
+  [
+    'ImagePicker/100',
+    'ImagePicker/300',
+    'ImagePicker/400-empty',
+    'DocumentPicker/500',
+    'fonts/600',
+  ].forEach((name) => File.files.add(`cache/${name}`));
+
+  expect(await disk.picturesPickedSince(200)).toEqual(['cache/ImagePicker/300']);
+  await disk.removeAllPicked();
+  expect([...File.files]).toEqual(['cache/fonts/600']);
 });

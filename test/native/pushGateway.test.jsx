@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createPushGateway } from '#services/pushGateway';
+import { createMemoryStorage } from '../support/fakes.js';
 
 const link = { id: 'n', user_id: 'u', entity_type: 'ticket', entity_id: 't' };
 const content = { title: 'Ticket #1', body: 'Assigned' };
@@ -23,27 +24,38 @@ const PAYLOADS = {
   ],
 };
 
-const gateway = () => createPushGateway({ backend: {} });
+const gateway = (storage = createMemoryStorage()) => createPushGateway({ backend: {}, storage });
 const lastListenerOf = (mock) => mock.mock.calls.at(-1)[0];
 
 beforeEach(() => jest.clearAllMocks());
 
 test.each(PAYLOADS[Platform.OS])(
   'payload %# gives its link when it arrives, and once when it launches the app',
-  (request) => {
+  async (request) => {
     const [received, opened] = [jest.fn(), jest.fn()];
     const response = { notification: { request } };
     Notifications.getLastNotificationResponse.mockReturnValue(response);
     gateway().onReceive(received);
     gateway().onOpen(opened);
     lastListenerOf(Notifications.addNotificationReceivedListener)({ request });
-    lastListenerOf(Notifications.addNotificationResponseReceivedListener)(response);
+    await lastListenerOf(Notifications.addNotificationResponseReceivedListener)(response);
 
     expect(received.mock.calls).toEqual([[{ ...content, link }]]);
     expect(opened.mock.calls).toEqual([[link]]);
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   },
 );
+
+test('the tap that once launched the app does not open its item at a later launch', async () => {
+  const [storage, opened] = [createMemoryStorage(), jest.fn()];
+  const tapOn = (id) => ({ notification: { request: { content: { data: { ...link, id } } } } });
+  Notifications.getLastNotificationResponse.mockReturnValue(tapOn('launcher'));
+  for (const id of ['second', 'third']) {
+    gateway(storage).onOpen(opened);
+    await lastListenerOf(Notifications.addNotificationResponseReceivedListener)(tapOn(id));
+  }
+  expect(opened.mock.calls.map(([{ id }]) => id)).toEqual(['launcher', 'second', 'third']);
+});
 
 test('Android has its two channels before the prompt', async () => {
   const channelsAtPrompt = [];

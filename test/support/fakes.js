@@ -42,6 +42,7 @@ export const createMemoryStorage = () => {
 export const createMemoryDisk = () => {
   const files = new Map();
   const uriAt = (name) => `documents/${name}`;
+  const picked = () => [...files.keys()].filter((uri) => uri.startsWith('picker/'));
   return {
     files,
     sizeOf: async (uri) => files.get(uri).length,
@@ -57,6 +58,9 @@ export const createMemoryDisk = () => {
       [...files.keys()]
         .filter((uri) => uri.startsWith(`${uriAt(name)}/`))
         .forEach((uri) => files.delete(uri)),
+    picturesPickedSince: async () => picked(),
+    removePicked: async (uri) => void files.delete(uri),
+    removeAllPicked: async () => picked().forEach((uri) => files.delete(uri)),
     upload: async (uri, url, { headers }) =>
       (await fetch(url, { method: 'PUT', headers, body: files.get(uri) })).status,
     download: async (url, name) => {
