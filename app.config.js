@@ -1,6 +1,9 @@
-import plugins from 'expo/config-plugins.js';
 import { CHANNELS } from './domain/notifications/links.js';
 import manifest from './package.json' with { type: 'json' };
+import { withConnectionLimits } from './plugins/withConnectionLimits.js';
+import { withLargerStorage } from './plugins/withLargerStorage.js';
+import { withoutDocumentBackups } from './plugins/withoutDocumentBackups.js';
+import english from './src/i18n/locales/en/permissions.json' with { type: 'json' };
 import { schemes } from './src/themes/tokens.js';
 
 const { env } = process;
@@ -16,16 +19,16 @@ const SETTINGS = [
   'SENTRY_DSN',
 ];
 
-// Headroom for a long outbox. The app still fits Android's usual 6 MB.
-const withLargerStorage = (config) =>
-  plugins.withGradleProperties(config, (gradle) => {
-    const key = 'AsyncStorage_db_size_in_MB';
-    const others = gradle.modResults.filter((property) => property.key !== key);
-    return { ...gradle, modResults: [...others, { type: 'property', key, value: '32' }] };
-  });
+const reasons = english.ios;
+
+// The stores want a higher number with every upload: 2.1.3 is 2001003.
+const build = manifest.version.split('.').reduce((sum, part) => sum * 1000 + parseInt(part), 0);
+
+const withOwnPlugins = (config) =>
+  withLargerStorage(withConnectionLimits(withoutDocumentBackups(config)));
 
 export default () =>
-  withLargerStorage({
+  withOwnPlugins({
     name: 'Brightshift',
     slug: 'brightshift',
     scheme: 'brightshift',
@@ -40,12 +43,15 @@ export default () =>
     extra: Object.fromEntries(SETTINGS.map((name) => [name, env[name]])),
     ios: {
       bundleIdentifier: appId,
+      buildNumber: String(build),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+      // For "Save Image" in the share sheet.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: reasons.NSPhotoLibraryAddUsageDescription },
     },
     android: {
       package: appId,
+      versionCode: build,
       // A restored backup would bring back an old outbox and send it again.
       allowBackup: false,
       googleServicesFile: env.GOOGLE_SERVICES_FILE || undefined,
@@ -64,32 +70,29 @@ export default () =>
       [
         'expo-image-picker',
         {
-          cameraPermission:
-            'Brightshift uses the camera for photos of jobs, tickets and documents.',
-          photosPermission:
-            'Brightshift attaches the pictures that you choose to a job or a ticket.',
+          cameraPermission: reasons.NSCameraUsageDescription,
+          photosPermission: reasons.NSPhotoLibraryUsageDescription,
           microphonePermission: false,
         },
       ],
       [
         'expo-location',
         {
-          locationWhenInUsePermission:
-            'Brightshift records where you are once, when you start a job.',
+          locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never asked, but the library links CoreMotion, and Apple rejects that with no reason.
+          motionUsagePermission: reasons.NSMotionUsageDescription,
         },
       ],
-      [
-        'expo-local-authentication',
-        { faceIDPermission: 'Brightshift uses Face ID to unlock the app.' },
-      ],
+      ['expo-local-authentication', { faceIDPermission: reasons.NSFaceIDUsageDescription }],
       [
         'expo-notifications',
         { icon: './assets/notification.png', color: gold, defaultChannel: CHANNELS.usual },
       ],
       ['expo-localization', { supportedLocales: ['en', 'es'] }],
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      'expo-background-task',
       'expo-secure-store',
       ...(env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native'] : []),
     ],

@@ -18,3 +18,11 @@ test('the functions bundle needs only its own dependencies, and holds nothing fr
   assert.deepEqual(Object.keys(exported), ['app']);
   assert.equal(exported.app.sweep.__endpoint.scheduleTrigger.schedule, 'every 5 minutes');
 });
+
+// The deployed folder has no lockfile, so a range would bring whatever is newest that day.
+test('the functions deploy with exact versions', () => {
+  const ranges = Object.entries(manifest.dependencies).filter(
+    ([, version]) => !/^\d+\.\d+\.\d+$/.test(version),
+  );
+  assert.deepEqual(ranges, []);
+});
