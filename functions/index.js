@@ -1,4 +1,5 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { checkSettings } from './src/checkSettings.js';
 import { createFunctions } from './src/createFunctions.js';
 import { productionServices } from './src/productionServices.js';
 
@@ -20,5 +21,9 @@ const secrets = {
 
 const params = [...settings, ...Object.values(secrets).flat()];
 const read = (name) => params.find((param) => param.name === name).value();
+
+// A function that cannot start fails its deploy, which is when a wrong setting is best heard of.
+// The CLI also loads this file, with no settings, only to list the functions.
+if (process.env.FUNCTION_TARGET) checkSettings(process.env);
 
 export const app = createFunctions({ services: productionServices(read), secrets });

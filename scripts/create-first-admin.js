@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { ValidationError } from 'yup';
 import { createProfile } from '../functions/src/accounts/invites.js';
 import { ensureLogin } from '../functions/src/accounts/logins.js';
+import { markMigrated } from '../functions/src/shared/migration.js';
 import { openServer } from '../functions/src/shared/server.js';
 import { readAll } from '../functions/src/shared/firestore.js';
 
@@ -25,6 +26,8 @@ const run = async () => {
   if (existing && existing.email !== email.trim().toLowerCase()) {
     throw new Error('This project already has an admin. Invite others from the app.');
   }
+  // A project with nobody in it has nothing to migrate.
+  if ((await server.db.collection('profiles').limit(1).get()).empty) await markMigrated(server.db);
   const admin =
     existing ?? (await createProfile(server, { full_name: name, email, role: 'admin' }));
   await ensureLogin(server, admin);

@@ -23,6 +23,6 @@ const fromStored = (value) => {
 export const recordOf = (snapshot) => {
   const data = snapshot.data();
   if (!data) return null;
-  const { search_words, ...fields } = data;
+  const { search_words, converted_at, ...fields } = data;
   return { ...fromStored(fields), id: snapshot.id, path: snapshot.ref.path };
 };

@@ -1,9 +1,11 @@
+import '../../dev/functions/noMetadataServer.js';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { startMailCatcher } from '../../dev/launcher/mailCatcher.js';
+import { checkSettings } from '../../functions/src/checkSettings.js';
 import { wordNews } from '../../functions/src/notifications/sentences.js';
 import { createRelaySender } from '../../functions/src/notifications/relaySender.js';
 import { productionServices } from '../../functions/src/productionServices.js';
@@ -135,4 +137,30 @@ test('mail is never sent to a server that offers no TLS', async () => {
     { code: 'ETLS' },
   );
   assert.deepEqual(mails, []);
+});
+
+test('wrong settings are all named at once, and no secret is quoted', () => {
+  const right = {
+    COMPANY_NAME: 'Lakeshore',
+    COMPANY_TIME_ZONE: 'America/Chicago',
+    SMTP_URL: 'none',
+  };
+  checkSettings(right);
+  const wrong = {
+    COMPANY_TIME_ZONE: 'Chicago',
+    PUSH_RELAY_URL: 'relay',
+    SMTP_URL: 'me:hunter2@mail',
+  };
+  assert.throws(
+    () => checkSettings({ ...right, ...wrong }),
+    ({ message }) =>
+      /TIME_ZONE.*PUSH_RELAY_URL.*SMTP_URL.*MAIL_FROM/.test(message) &&
+      !message.includes('hunter2'),
+  );
+});
+
+test('a deployed function with a wrong setting does not load', async (t) => {
+  Object.assign(process.env, { FUNCTION_TARGET: 'app.sweep', COMPANY_TIME_ZONE: 'Chicago' });
+  t.after(() => delete process.env.FUNCTION_TARGET);
+  await assert.rejects(import('../../functions/index.js'), /COMPANY_TIME_ZONE must be a zone/);
 });

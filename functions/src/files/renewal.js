@@ -13,7 +13,7 @@ const neighbourOf = async (db, file, direction, visited = [file.id]) => {
   return next.deleted ? neighbourOf(db, next, direction, [...visited, next.id]) : next;
 };
 
-const settle = (db, path) =>
+const followSuccessor = (db, path) =>
   retryOnContention(async () => {
     const snapshot = await db.doc(path).get();
     const file = recordOf(snapshot);
@@ -29,9 +29,9 @@ const settle = (db, path) =>
 /** A file becomes history once its successor's bytes are in, and comes back if that is deleted. */
 export const settleRenewal = async ({ db }, { before, after }) => {
   const moved = (field) => (before?.[field] ?? null) !== (after[field] ?? null);
-  if (moved('successor_id')) await settle(db, after.path);
+  if (moved('successor_id')) await followSuccessor(db, after.path);
   if (moved('upload_state')) {
     const predecessor = await neighbourOf(db, after, 'earlier');
-    if (predecessor) await settle(db, predecessor.path);
+    if (predecessor) await followSuccessor(db, predecessor.path);
   }
 };

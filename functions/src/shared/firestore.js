@@ -16,6 +16,15 @@ export const readRecord = async (db, path) => recordOf(await db.doc(path).get())
 
 export const readAll = async (query) => (await query.get()).docs.map(recordOf);
 
+/** The snapshots that a query finds, a page at a time. */
+export async function* pagesOf(query, size) {
+  for (let next = query; next;) {
+    const { docs } = await next.limit(size).get();
+    if (docs.length > 0) yield docs;
+    next = docs.length === size ? query.startAfter(docs.at(-1)) : null;
+  }
+}
+
 /** The same id for the same parts, so that doing something twice makes one document. */
 export const derivedId = (...parts) =>
   createHash('sha256').update(parts.join(' ')).digest('hex').slice(0, 32);

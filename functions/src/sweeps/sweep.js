@@ -1,29 +1,55 @@
 import { logger } from 'firebase-functions';
+import pLimit from 'p-limit';
 import { rootOf } from '../../../domain/records/paths.js';
-import { makeOrders } from '../series/makeOrders.js';
+import { SECOND } from '../../../domain/time/durations.js';
 import { deliver } from '../notifications/delivery.js';
 import { sendDueReminders } from '../notifications/reminders.js';
+import { makeOrders } from '../series/makeOrders.js';
+import { pagesOf } from '../shared/firestore.js';
+import { isMigrated } from '../shared/migration.js';
 
+export const SWEEP_SECONDS = 280;
+
+// Leaves time to finish what was begun last.
+const TIME_TO_BEGIN = (SWEEP_SECONDS - 40) * SECOND;
 const AT_ONCE = 25;
+const PAGE_SIZE = 100;
 
-const workThrough = async (server, group, now, handle) => {
+/** By collection group: what to do for a record once a document's `next_at` has come. */
+export const CHORES = { deliveries: deliver, reminders: sendDueReminders, series: makeOrders };
+
+const workThrough = async (server, group, now, hasTime) => {
+  const attempt = ({ ref }) =>
+    hasTime() &&
+    // One that fails stays due for the next sweep, and holds up no other.
+    CHORES[group](server, rootOf(ref.path), now).catch((error) => logger.error(ref.path, error));
+
   const due = server.db.collectionGroup(group).where('next_at', '<=', new Date(now));
-  const firstPage = due.orderBy('next_at').limit(AT_ONCE);
-  for (let page = firstPage; page;) {
-    const { docs } = await page.get();
-    await Promise.all(
-      docs.map(({ ref }) =>
-        // One that fails stays due for the next sweep, and holds up no other.
-        handle(server, rootOf(ref.path), now).catch((error) => logger.error(ref.path, error)),
-      ),
-    );
-    page = docs.length === AT_ONCE ? firstPage.startAfter(docs.at(-1)) : null;
+  for await (const page of pagesOf(due.orderBy('next_at').select('next_at'), PAGE_SIZE)) {
+    await pLimit(AT_ONCE).map(page, attempt);
+    if (!hasTime()) {
+      logger.warn(`Time ran out for ${group}. The next sweep goes on with them.`);
+      return;
+    }
   }
 };
 
-/** Does all that is due by `now`, so it catches up after missed runs and reads nothing when idle. */
-export const sweep = async (server, now) => {
-  await workThrough(server, 'deliveries', now, deliver);
-  await workThrough(server, 'series', now, makeOrders);
-  await workThrough(server, 'reminders', now, sendDueReminders);
+/**
+ * Does all that is due by `now`, so it catches up after missed runs. The chores run side by side,
+ * so that one which is slow or failing takes nothing from the others.
+ */
+export const sweep = async (server, now, timeToBegin = TIME_TO_BEGIN) => {
+  const deadline = performance.now() + timeToBegin;
+  const hasTime = () => performance.now() < deadline;
+  const results = await Promise.allSettled(
+    Object.keys(CHORES).map((group) => workThrough(server, group, now, hasTime)),
+  );
+  const failure = results.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+};
+
+/** Between a deploy and its migration, records may have shapes that the chores would misread. */
+export const sweepIfMigrated = async (server) => {
+  if (await isMigrated(server.db)) await sweep(server, Date.now());
+  else logger.error('Reminders and repeating jobs wait until `npm run migrate` has been run.');
 };

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
@@ -32,9 +33,7 @@ export const useServiceReport = (order, photoList) => {
   return async () => {
     if (photoList.isPartial) throw new Problem('needsConnection');
     const records = photoList.records.filter(({ upload_state }) => upload_state !== 'failed');
-    const files = [];
-    for (let at = 0; at < records.length; at += DOWNLOADS_AT_ONCE)
-      files.push(...(await Promise.all(records.slice(at, at + DOWNLOADS_AT_ONCE).map(fileOf))));
+    const files = await pLimit(DOWNLOADS_AT_ONCE).map(records, fileOf);
     const photos = [];
     // Fetched side by side, but decoded one at a time to spare a cheap phone's memory.
     for (const [at, file] of files.entries())

@@ -1,0 +1,6 @@
+export const seriesNews = {
+  records: {
+    workOrders: ({ echo, ...order }) =>
+      echo === undefined ? order : { ...order, announced_with: echo },
+  },
+};
