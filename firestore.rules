@@ -12,8 +12,12 @@ service cloud.firestore {
 
     function isMe(id) { return request.auth != null && request.auth.uid == id; }
     function hasRole(person, roles) { return person.active == true && person.role in roles; }
+    // A token outlives its password by up to an hour.
+    function isAdmitted(me, roles) {
+      return hasRole(me, roles) && request.auth.token.auth_time >= me.get('sessions_from', 0);
+    }
     function iAm(roles) {
-      return request.auth != null && hasRole(stored('profiles', request.auth.uid), roles);
+      return request.auth != null && isAdmitted(stored('profiles', request.auth.uid), roles);
     }
     function isStaff() { return iAm(['field', 'supervisor', 'office', 'admin']); }
     function isDeskStaff() { return iAm(['supervisor', 'office', 'admin']); }
@@ -280,13 +284,17 @@ service cloud.firestore {
     match /profiles/{id} {
       allow read: if isStaff();
       // So that a phone can learn that its account is not active.
-      allow get: if isMe(id);
+      allow get: if isMe(id) && (resource == null || resource.data.active != true);
       allow update: if isStaff() && isMe(id) && isOwnProfile(request.resource.data, id);
 
       match /photos/{photoId} {
         allow create: if isStaff() && isMe(id)
           && isNewPhoto(request.resource.data, photoId, 'profiles/' + id, [null]);
       }
+    }
+
+    match /personnel/{id} {
+      allow read: if isDeskStaff();
     }
 
     match /tasks/{id} {

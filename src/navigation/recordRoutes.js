@@ -11,7 +11,9 @@ const SCREENS = {
   clients: { detail: 'Client', form: 'ClientForm' },
   sites: { detail: 'SiteForm', form: 'SiteForm' },
   files: { detail: 'File', form: 'FileForm' },
-  profiles: { detail: 'Settings' },
+  profiles: { detail: 'Settings', form: 'ProfileForm' },
+  notificationSettings: { detail: 'Settings' },
+  deletionRequests: { detail: 'Employee' },
   notifications: { detail: 'Notifications' },
 };
 

@@ -1,10 +1,11 @@
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { Problem } from '#domain/shared/Problem';
 
-const open = (url) =>
-  Linking.openURL(url).catch(() => {
-    throw new Problem('noApp');
-  });
+const noApp = () => {
+  throw new Problem('noApp');
+};
+
+const open = (url) => Linking.openURL(url).catch(noApp);
 
 export const otherApps = {
   // A comma makes the dialler pause before an extension.
@@ -16,6 +17,8 @@ export const otherApps = {
     const place = encodeURIComponent(lat === null ? address : `${lat},${lng}`);
     return open(Platform.OS === 'ios' ? `maps://?daddr=${place}` : `geo:0,0?q=${place}`);
   },
+
+  shareText: (message) => Share.share({ message }).catch(noApp),
 
   systemSettings: () => Linking.openSettings(),
 };

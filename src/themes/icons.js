@@ -41,6 +41,7 @@ import { faHouse } from '@fortawesome/free-solid-svg-icons/faHouse';
 import { faIdBadge } from '@fortawesome/free-solid-svg-icons/faIdBadge';
 import { faImage } from '@fortawesome/free-solid-svg-icons/faImage';
 import { faImages } from '@fortawesome/free-solid-svg-icons/faImages';
+import { faKey } from '@fortawesome/free-solid-svg-icons/faKey';
 import { faKeyboard } from '@fortawesome/free-solid-svg-icons/faKeyboard';
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
@@ -55,6 +56,7 @@ import { faPhone } from '@fortawesome/free-solid-svg-icons/faPhone';
 import { faPlay } from '@fortawesome/free-solid-svg-icons/faPlay';
 import { faPlugCircleXmark } from '@fortawesome/free-solid-svg-icons/faPlugCircleXmark';
 import { faPlus } from '@fortawesome/free-solid-svg-icons/faPlus';
+import { faQrcode } from '@fortawesome/free-solid-svg-icons/faQrcode';
 import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
@@ -104,6 +106,7 @@ export const ICONS = {
   import: faFileImport,
   info: faCircleInfo,
   invite: faUserPlus,
+  key: faKey,
   language: faGlobe,
   library: faImages,
   lock: faLock,
@@ -124,6 +127,7 @@ export const ICONS = {
   position: faIdBadge,
   previous: faChevronLeft,
   privacy: faShieldHalved,
+  qr: faQrcode,
   remove: faTrashCan,
   renew: faArrowsRotate,
   retry: faRotateRight,

@@ -10,15 +10,15 @@ import { siteDirectory, siteOperations } from '#repositories/sites';
 
 const collator = new Intl.Collator();
 
-const useAlphabetical = (directory) => {
+const isNotErased = ({ erased }) => !erased;
+const isErased = ({ erased }) => erased;
+
+const useAlphabetical = (directory, isListed = isNotErased) => {
   const list = useKeptList(directory);
   const [name] = directory.orderBy;
   const records = useMemo(
-    () =>
-      list.records
-        .filter(({ erased }) => !erased)
-        .sort((a, b) => collator.compare(a[name], b[name])),
-    [list.records, name],
+    () => list.records.filter(isListed).sort((a, b) => collator.compare(a[name], b[name])),
+    [list.records, name, isListed],
   );
   return { ...list, records };
 };
@@ -26,6 +26,7 @@ const useAlphabetical = (directory) => {
 export const useClients = () => useAlphabetical(clientDirectory);
 export const useSites = () => useAlphabetical(siteDirectory);
 export const useStaff = () => useAlphabetical(staffDirectory);
+export const useErasedStaff = () => useAlphabetical(staffDirectory, isErased);
 
 export const useClientActions = () => useActions(clientOperations);
 export const useSiteActions = () => useActions(siteOperations);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useClients, useStaff } from '#hooks/directory/useDirectory';
+import { useClients, useErasedStaff, useStaff } from '#hooks/directory/useDirectory';
 import { Avatar } from './Avatar.jsx';
 
 export const useClientOptions = () =>
@@ -11,9 +11,11 @@ export const useClientOptions = () =>
 
 export const usePeopleOptions = (isEligible = () => true) => {
   const { t } = useTranslation();
-  return useStaff().records.map((person) => ({
+  // The erased are there only to be taken off the work that they left.
+  const people = [...useStaff().records, ...useErasedStaff().records];
+  return people.map((person) => ({
     value: person.id,
-    label: person.full_name,
+    label: person.erased ? t('formerEmployee') : person.full_name,
     detail: person.active ? (person.position ?? t(`role.${person.role}`)) : t('inactive'),
     leading: <Avatar id={person.id} />,
     retired: !person.active || !isEligible(person),
