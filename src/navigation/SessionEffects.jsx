@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp, useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
@@ -40,16 +40,19 @@ const usePushes = (navigation) => {
   );
 };
 
-const useRecoveredPhoto = (navigation) => {
+/** Null until a pick that outlived the app has been delivered, and then its target or `{}`. */
+const useRecovery = () => {
   const { recover } = useMediaIntake();
   const attempt = useAttempt();
-  const resume = useEffectEvent(() =>
-    attempt(async () => {
-      const job = await recover();
-      if (job) navigation.navigate(...detailRouteOf(job.path));
-    }),
-  );
-  useEffect(() => void resume(), []);
+  const [recovery, setRecovery] = useState(null);
+  const resume = useEffectEvent(() => {
+    const targets = [];
+    attempt(() => recover((target) => targets.push(target))).then(() =>
+      setRecovery(targets[0] ?? {}),
+    );
+  });
+  useEffect(() => resume(), []);
+  return recovery;
 };
 
 const useDrafts = (navigation, crashes) => {
@@ -71,11 +74,23 @@ const useDrafts = (navigation, crashes) => {
   }, [navigation, drafts, report]);
 };
 
+/** Opens what awaits the user, with the most pressing on top. */
+const Openings = ({ navigation, crashes, photographedJob }) => {
+  useDrafts(navigation, crashes);
+  useEffect(() => {
+    if (photographedJob) navigation.navigate(...detailRouteOf(photographedJob.path));
+  }, [navigation, photographedJob]);
+  usePushes(navigation);
+  return null;
+};
+
 /** What goes on for as long as someone is signed in, whichever screen is in front. */
 export const SessionEffects = ({ navigation, crashes }) => {
   useProfileLanguage();
-  useDrafts(navigation, crashes);
-  usePushes(navigation);
-  useRecoveredPhoto(navigation);
-  return null;
+  const recovery = useRecovery();
+  return (
+    recovery && (
+      <Openings navigation={navigation} crashes={crashes} photographedJob={recovery.job} />
+    )
+  );
 };

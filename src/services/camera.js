@@ -42,7 +42,7 @@ export const camera = {
       throw new Problem('unreadablePhoto', { count: 1 });
     }),
 
-  /** What the camera returned while Android had ended the app. */
+  /** What the camera returned while Android had ended the app, unless that was for memory. */
   recover: async () => urisIn(await ImagePicker.getPendingResultAsync()),
 
   /** Always encodes afresh: that turns HEIC into JPEG, stands it upright and drops its GPS tag. */

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
+import { FORMAT } from '#domain/records/format';
 import { collectionOf } from '#domain/records/paths';
 
-const DRAFT_FORMAT = 1;
-const BLANK = { values: null, seen: {}, files: [], isPicking: false };
+const BLANK = { values: null, seen: {}, files: [], arrivals: [] };
 
 // Navigation's own params, which only say which of a screen's tabs is in front.
 const TAB_PARAMS = ['screen', 'params', 'path', 'initial', 'pop'];
@@ -14,7 +14,11 @@ const nameOf = ({ name, params = {} }) => {
   return [name, ...given.sort()].join();
 };
 
-const holdsWork = (draft) => Boolean(draft?.values || draft?.isPicking || draft?.files.length);
+const prefixOf = (userId) => `draft/${FORMAT}/${userId}/`;
+
+export const draftKeyOf = (userId, route) => prefixOf(userId) + nameOf(route);
+
+const holdsWork = (draft) => Boolean(draft?.values || draft?.files.length);
 
 /**
  * What a user has typed or photographed on an open screen and not yet saved, kept in case the system
@@ -22,11 +26,11 @@ const holdsWork = (draft) => Boolean(draft?.values || draft?.isPicking || draft?
  *   values     what has been entered
  *   seen       the records being edited, by path, as they were when the user began
  *   files      the names of what has been collected on the disk
- *   isPicking  whether the camera or the library is open
+ *   arrivals   those files, for as long as the form has not taken them into its values
  */
 export const openDrafts = async ({ user, outbox, storage, disk, clock, report }) => {
-  const prefix = `draft/${DRAFT_FORMAT}/${user.id}/`;
-  const keyOf = (route) => prefix + nameOf(route);
+  const prefix = prefixOf(user.id);
+  const keyOf = (route) => draftKeyOf(user.id, route);
   const inTurn = pLimit(1);
   const stored = new Map();
   let isClosed = false;
@@ -54,6 +58,16 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
     await Promise.all(unqueued.map((name) => disk.removeFolder(collectionOf(name))));
   };
 
+  const of = (route) => ({ ...BLANK, ...drafts.get(keyOf(route)) });
+
+  /** Resolves once the change would survive a restart. */
+  const keep = ({ name, params }, patch) => {
+    const route = { name, params };
+    const key = keyOf(route);
+    drafts.set(key, { route, openedAt: clock.now(), ...of(route), ...patch, role: user.role });
+    return store(key);
+  };
+
   return {
     /** The routes that hold unsaved work, in the order in which they were opened. */
     routes: () =>
@@ -62,15 +76,18 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
         .sort((a, b) => a.openedAt - b.openedAt)
         .map(({ route }) => route),
 
-    of: (route) => drafts.get(keyOf(route)) ?? BLANK,
+    of,
+    keep,
 
-    /** Resolves once the change would survive a restart. */
-    keep: ({ name, params }, patch) => {
-      const route = { name, params };
-      const key = keyOf(route);
-      const draft = drafts.get(key) ?? { ...BLANK, route, openedAt: clock.now() };
-      drafts.set(key, { ...draft, ...patch, role: user.role });
-      return store(key);
+    addFile: (route, file) => {
+      const { files, arrivals } = of(route);
+      return keep(route, { files: [...files, file.media], arrivals: [...arrivals, file] });
+    },
+
+    takeArrivals: (route) => {
+      const { arrivals } = of(route);
+      keep(route, { arrivals: [] });
+      return arrivals;
     },
 
     /** Discards the drafts of screens that the user has left, with the files that were not queued. */

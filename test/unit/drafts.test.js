@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openDrafts } from '../../src/sync/drafts.js';
+import { draftKeyOf, openDrafts } from '../../src/sync/drafts.js';
 import { createManualClock, createMemoryDisk, createMemoryStorage } from '../support/fakes.js';
 import { photoOn } from '../support/outboxRig.js';
 import { aTicket, cleaner, supervisor } from '../support/records.js';
@@ -58,6 +58,17 @@ test('leaving a form removes its draft and its files, but not those that it queu
   assert.deepEqual((await launchAs(cleaner)).routes(), [ORDER]);
 });
 
+test('a file that arrives while its form is closed reopens it, and is taken once', async () => {
+  const { launchAs, disk } = aPhone();
+  const photo = photoOn(disk);
+  await (await launchAs(cleaner)).addFile(NEW_TICKET, photo);
+
+  const drafts = await launchAs(cleaner);
+  assert.deepEqual(drafts.routes(), [NEW_TICKET]);
+  assert.deepEqual(drafts.takeArrivals(NEW_TICKET), [photo]);
+  assert.deepEqual(drafts.takeArrivals(NEW_TICKET), []);
+});
+
 test('the screens that close with a session keep their drafts', async () => {
   const { launchAs } = aPhone();
   const drafts = await launchAs(cleaner);
@@ -77,7 +88,7 @@ test('after a change of role a draft has what was typed, and not what was read',
 
 test('neither a full disk nor an unreadable draft stops the others', async () => {
   const { launchAs, storage, reported } = aPhone();
-  await storage.setItem(`draft/1/${cleaner.id}/broken`, '{');
+  await storage.setItem(draftKeyOf(cleaner.id, { name: 'Broken' }), '{');
   const drafts = await launchAs(cleaner);
   storage.capacity = 1000;
   await drafts.keep(NEW_TICKET, { values: { description: 'x'.repeat(1000) } });

@@ -1,56 +1,93 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { createMediaIntake } from '../../src/repositories/mediaIntake.js';
-import { createRig } from '../support/outboxRig.js';
-import { anOrder, cleaner, personWith } from '../support/records.js';
+import { MAX_UPLOAD_BYTES } from '../../domain/files/media.js';
+import { HOUR } from '../../domain/time/durations.js';
+import { createMediaIntake } from '../../src/sync/mediaIntake.js';
+import { createManualClock, createMemoryDisk, createMemoryStorage } from '../support/fakes.js';
+import { cleaner, supervisor } from '../support/records.js';
 
-const order = anOrder();
+const TARGET = { job: { path: 'workOrders/one' }, phase: 'before' };
+const never = () => new Promise(() => {});
 
-const setUp = async () => {
-  const rig = await createRig(order);
-  rig.failWhen('unavailable');
+const aPhone = () => {
+  const [disk, clock, storage] = [createMemoryDisk(), createManualClock(), createMemoryStorage()];
   const camera = {
-    recover: async () => ['taken'],
+    recover: async () => [],
     compress: async (uri) => {
-      if (uri === 'broken') throw new Error('Cannot decode.');
-      rig.disk.files.set(`cache/${uri}`, Buffer.from(`compressed ${uri}`));
-      return `cache/${uri}`;
+      if (uri.endsWith('broken')) throw new Error('Cannot decode.');
+      disk.files.set(`small/${uri}`, Buffer.from(`small ${disk.files.get(uri)}`));
+      return `small/${uri}`;
     },
   };
+  const intakeOf = (user) =>
+    createMediaIntake({ user, camera, disk, clock, storage, newId: randomUUID });
   return {
-    rig,
-    intakeOf: (user) =>
-      createMediaIntake({ user, outbox: rig.outbox }, { ...rig, camera, newId: randomUUID }),
+    ...{ camera, clock, storage, intakeOf },
+    shoot: (name, bytes = Buffer.from(name)) => {
+      disk.files.set(`picker/${name}`, bytes);
+      return `picker/${name}`;
+    },
+    onDisk: () => [...disk.files.values()].map(String),
+    recoveredFor: async (user) => {
+      const recovered = [];
+      await intakeOf(user).recover(({ taken_at }, target) => recovered.push({ taken_at, target }));
+      return recovered;
+    },
   };
 };
 
-test('of three pictures, one that cannot be decoded is left out with one error', async () => {
-  const { rig, intakeOf } = await setUp();
-  const adding = intakeOf(cleaner).addPhotos(order, 'after', async () => [
-    'first',
-    'broken',
-    'third',
-  ]);
+test('of three pictures, one that cannot be decoded gives one error, and no original stays', async () => {
+  const { intakeOf, shoot, onDisk } = aPhone();
+  const photos = [];
+  const pick = async () => ['first', 'broken', 'third'].map((name) => shoot(name));
+  const adding = intakeOf(cleaner).collectPhotos(pick, (photo) => photos.push(photo), TARGET);
   await assert.rejects(adding, { code: 'unreadablePhoto', details: { count: 1 } });
-  assert.equal(rig.outbox.ledger.size(), 2);
-  assert.deepEqual([...rig.disk.files.values()].map(String), [
-    'compressed first',
-    'compressed third',
-  ]);
+  assert.equal(photos.length, 2);
+  assert.deepEqual(onDisk(), ['small first', 'small third']);
 });
 
-test('a photo taken while Android ended the app joins the right order, for its own user only', async () => {
-  const { rig, intakeOf } = await setUp();
-  intakeOf(cleaner).addPhotos(order, 'before', () => new Promise(() => {}));
-  await rig.clock.pass();
-  await rig.restart();
+for (const isRemembered of [true, false]) {
+  const how = isRemembered ? 'with its result kept' : 'for lack of memory';
+  test(`a photo taken while Android ended the app ${how} comes back once, to its own user`, async () => {
+    const { intakeOf, camera, clock, shoot, onDisk, recoveredFor } = aPhone();
+    const taken_at = clock.now();
+    intakeOf(cleaner).collectPhotos(never, assert.fail, TARGET);
+    await clock.pass(HOUR);
+    const uri = shoot('taken');
+    if (isRemembered) camera.recover = async () => [uri];
 
-  assert.equal(await intakeOf(personWith('field', 'other')).recover(), null);
-  assert.equal((await intakeOf(cleaner).recover()).path, order.path);
-  assert.equal(await intakeOf(cleaner).recover(), null);
-  assert.deepEqual(
-    rig.outbox.ledger.under(order.path).map(({ values }) => values.phase),
-    ['before'],
-  );
+    assert.deepEqual(await recoveredFor(supervisor), []);
+    assert.deepEqual(await recoveredFor(cleaner), [{ taken_at, target: TARGET }]);
+    assert.deepEqual(await recoveredFor(cleaner), []);
+    assert.deepEqual(onDisk(), ['small taken']);
+  });
+}
+
+test('a pick that format 1 stored, with no time, still finds its job', async () => {
+  const { camera, storage, shoot, recoveredFor } = aPhone();
+  await storage.setItem(`camera/${cleaner.id}`, JSON.stringify(TARGET));
+  camera.recover = async () => [shoot('taken')];
+  assert.deepEqual((await recoveredFor(cleaner))[0].target, TARGET);
+});
+
+test('a pick that the app survived half of is finished without repeating a picture', async () => {
+  const { intakeOf, camera, clock, shoot, onDisk, recoveredFor } = aPhone();
+  const { compress } = camera;
+  const pick = async () => [shoot('first'), shoot('second')];
+  intakeOf(cleaner).collectPhotos(pick, () => void (camera.compress = never), TARGET);
+  await clock.pass();
+  camera.compress = compress;
+
+  assert.equal((await recoveredFor(cleaner)).length, 1);
+  assert.deepEqual(onDisk(), ['small first', 'small second']);
+});
+
+test('a document that is too large is refused, and its copy does not stay', async () => {
+  const { intakeOf, shoot, onDisk } = aPhone();
+  const uri = shoot('plans', Buffer.alloc(MAX_UPLOAD_BYTES + 1));
+  await assert.rejects(intakeOf(cleaner).storeDocument({ uri, name: 'Plans.pdf' }), {
+    code: 'fileTooLarge',
+  });
+  assert.deepEqual(onDisk(), []);
 });

@@ -2,7 +2,6 @@ import { useRoute } from '@react-navigation/native';
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { useAttempt } from '#hooks/app/useFeedback';
 import { useMediaIntake } from './useMediaIntake.js';
 
 /**
@@ -12,28 +11,15 @@ import { useMediaIntake } from './useMediaIntake.js';
 export const useCollectFiles = (onFile, { several = false } = {}) => {
   const { drafts } = useWorkspace();
   const route = useRoute();
-  const intake = useMediaIntake();
-  const attempt = useAttempt();
+  const { collect } = useMediaIntake();
+  const takeArrivals = () => drafts.takeArrivals(route).forEach((file) => onFile(file));
 
-  const take = async (file) => {
-    await drafts.keep(route, { files: [...drafts.of(route).files, file.media] });
-    onFile(file);
-  };
+  // A photo may have arrived before the form, if Android ended the app while the camera was open.
+  const takeRecovered = useEffectEvent(takeArrivals);
+  useEffect(() => takeRecovered(), []);
 
-  const collect = async (source) => {
-    await drafts.keep(route, { isPicking: true });
-    return intake
-      .collect(source, take, { several })
-      .finally(() => drafts.keep(route, { isPicking: false }));
-  };
-
-  // Android may have ended the app while the camera was open.
-  const resume = useEffectEvent(
-    () => drafts.of(route).isPicking && attempt(() => collect('interrupted')),
-  );
-  useEffect(() => void resume(), []);
-
-  return collect;
+  const target = { route: { name: route.name, params: route.params } };
+  return (source) => collect(source, takeArrivals, { several, target });
 };
 
 /** A form field that holds a list of files. */
