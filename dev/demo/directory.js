@@ -1,3 +1,5 @@
+const withUsername = (username, invitation) => ({ email: null, username, invitation });
+
 const STAFF = [
   ['maria', 'María Santos', 'field', 'Crew lead'],
   ['jose', 'José Muñoz', 'field', 'Floor technician', { language: 'es' }],
@@ -6,6 +8,10 @@ const STAFF = [
   ['linh', 'Linh Tran', 'field', 'Day porter'],
   ['samuel', 'Samuel Okafor', 'field', 'Window technician'],
   ['carl', 'Carl Jensen', 'field', 'Cleaner', { active: false }],
+  ['olga', 'Olga Petrenko', 'field', 'Cleaner', withUsername('olga.petrenko', 'accepted')],
+  ['rosa', 'Rosa Delgado', 'field', 'Cleaner', withUsername('rosa.delgado', 'unsent')],
+  ['wilmer', 'Wilmer Peña', 'field', 'Night porter', withUsername('wilmer.pena', 'sent')],
+  ['nadia', 'Nadia Haddad', 'field', 'Cleaner', { invitation: 'unsent' }],
   ['dana', 'Dana Whitfield', 'supervisor', 'Night supervisor'],
   ['ruben', 'Rubén Ortega', 'supervisor', 'Area manager'],
   ['priya', 'Priya Raman', 'office', 'Contracts and bids'],

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { loginAddressOf } from '../../domain/people/usernames.js';
 import { idOf } from '../../domain/records/paths.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { toStored } from '../../domain/records/stored.js';
@@ -50,10 +51,10 @@ export const openSeeder = (addresses, projectId = addresses.projectId) => {
     },
 
     addPerson: async (facts) => {
-      const person = await add('profiles', null, facts);
+      const person = await add('profiles', null, { invitation: 'accepted', ...facts });
       await auth.createUser({
         uid: person.id,
-        email: person.email,
+        email: loginAddressOf(person),
         password: PASSWORD,
         disabled: !person.active,
       });

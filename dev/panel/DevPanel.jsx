@@ -60,7 +60,7 @@ export const DevPanel = () => {
     if (!account) return;
     switches.set({ offline: false });
     await session.signOut();
-    await session.signInWithPassword(account);
+    await session.signInWithPassword({ login: account.email, password: account.password });
   };
 
   return (

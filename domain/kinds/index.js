@@ -30,7 +30,7 @@ export { photos } from './photos.js';
 export { profiles } from './profiles.js';
 export { bids, rfps } from './rfps.js';
 export { series } from './series.js';
-export { activity, adminLog, deletionRequests, folders } from './serverRecords.js';
+export { activity, adminLog, deletionRequests, folders, personnel } from './serverRecords.js';
 export { tasks } from './tasks.js';
 export { tickets } from './tickets.js';
 export { workOrders } from './workOrders.js';

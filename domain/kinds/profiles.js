@@ -1,6 +1,8 @@
 import { array, object, string } from 'yup';
+import { editAction } from '../changes/actions.js';
 import * as field from '../input/fields.js';
-import { ROLES } from '../people/roles.js';
+import { ROLES, isField } from '../people/roles.js';
+import { mailboxField, usernameField } from '../people/usernames.js';
 import { NOTIFICATION_TYPES } from './notifications.js';
 import { everyone } from '../records/readers.js';
 
@@ -24,24 +26,52 @@ export const ownProfileSchema = ownDetailsSchema.shape({
   notifications_read_at: field.time(),
 });
 
-export const staffDetailsSchema = ownDetailsSchema.shape({
-  position: field.text(field.TITLE_LENGTH),
+/** What a person signs in with: an e-mail or, for field staff who have none, a username. */
+export const signInNameSchema = object({
+  role: field.choice(ROLES, 'field'),
+  email: mailboxField()
+    .test('given', field.REQUIRED, (email, { parent }) => Boolean(email || parent.username))
+    .test(
+      'desk',
+      { key: 'deskNeedsEmail' },
+      (email, { parent }) => !parent.username || isField(parent),
+    ),
+  username: usernameField().when('email', {
+    is: Boolean,
+    then: (username) => username.transform(() => null),
+  }),
 });
 
-export const inviteSchema = staffDetailsSchema.shape({
-  email: field.email().required(field.REQUIRED),
-  role: field.choice(ROLES, 'field'),
+const staffDetailsSchema = ownDetailsSchema.shape({ position: field.text(field.TITLE_LENGTH) });
+
+const profileSchema = staffDetailsSchema.concat(signInNameSchema).shape({
   // With none, the first phone that they sign in on decides.
   language: string().oneOf(LANGUAGES).nullable().default(null),
 });
 
+// Entered with a profile, but stored in `personnel`, which only desk staff read.
+const personnelFields = { payroll_id: field.text(40) };
+
+export const inviteSchema = profileSchema.shape(personnelFields);
+
+export const staffFormEdit = editAction({ schema: staffDetailsSchema.shape(personnelFields) });
+
+export const newDeletionRequest = ({ id }) => ({
+  user_id: id,
+  status: 'pending',
+  processed_at: null,
+  reason: null,
+});
+
 export const rejectionSchema = object({ reason: field.requiredText(500) });
 
+/** `invitation` is "unsent", then "sent" as an e-mail or a joining code, and then "accepted". */
 export const profiles = {
-  schema: inviteSchema,
+  schema: profileSchema,
   initial: () => ({
     active: true,
     erased: false,
+    invitation: 'unsent',
     avatar_path: null,
     muted_types: [],
     quiet_hours: null,
@@ -50,4 +80,10 @@ export const profiles = {
   readers: [everyone],
   refersTo: { avatar_path: (path) => path },
   entityType: 'profile',
+  actions: {
+    edit: editAction({
+      schema: ownDetailsSchema,
+      allowed: (person, profile) => person.id === profile.id,
+    }),
+  },
 };

@@ -6,6 +6,12 @@ export const activity = { parents: ['tickets', 'workOrders'] };
 
 export const folders = { readers: [deskStaff, everyoneIf('audience', 'field')] };
 
-export const deletionRequests = { readers: [admins, personIn('user_id')] };
+export const deletionRequests = {
+  readers: [admins, personIn('user_id')],
+  entityType: 'deletion_request',
+};
+
+/** What only desk staff know of a person, under that person's id: `{ payroll_id }`. */
+export const personnel = { readers: [deskStaff] };
 
 export const adminLog = { readers: [admins] };

@@ -94,11 +94,15 @@ test('an admin edits details and changes a role, but not the last admin’s', as
   await admin.type('Position', 'Night supervisor');
   await admin.tap('Save');
   await admin.pick('Change role', 'Supervisor');
+  await admin.sees('Change the role of Test field to Supervisor?');
+  expect((await company.read(tasha.path)).role).toBe('field');
+  await admin.confirm('Change role');
   await expect
     .poll(() => company.read(tasha.path))
     .toMatchObject({ role: 'supervisor', position: 'Night supervisor' });
   await admin.back();
   await admin.tapText(boss.full_name);
   await admin.pick('Change role', 'Office');
+  await admin.confirm('Change my role');
   await admin.sees(/^The company needs one active admin/);
 });

@@ -65,7 +65,7 @@ test('an invited person gets a real e-mail and signs in with a code', async ({
   await admin.tap('Invite someone');
   await admin.type('Full name', 'Ana Ruiz');
   await admin.type('E-mail', 'Ana@Test.example');
-  await admin.tap('Send invitation');
+  await admin.tap('Invite');
   await admin.sees('ana@test.example');
   expect(await company.mails()).toMatchObject([
     { to: 'ana@test.example', text: expect.stringContaining('E-mail me a code') },

@@ -56,6 +56,9 @@ export const SCREENS = {
     'import-clients': '/import/clients',
     'import-staff': '/import/staff',
     'staff-form': '/edit/employee/tasha',
+    'sign-in-name': '/edit/sign-in/rosa',
+    'employee-not-joined': '/employees/rosa',
+    'not-joined': '/not-joined',
   },
 };
 
@@ -63,6 +66,7 @@ export const SIGNED_OUT_SCREENS = {
   'sign-in': '/sign-in',
   'forgot-password': '/forgot-password',
   code: '/code',
+  join: '/join',
 };
 
 export const demoLogin = (id) => ({ email: `${id}@lakeshore.example` });

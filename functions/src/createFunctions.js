@@ -3,6 +3,8 @@ import { onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { recordOf } from '../../domain/records/stored.js';
 import { administer } from './accounts/administer.js';
+import { join } from './accounts/joiningCodes.js';
+import { admitCaller } from './accounts/sessions.js';
 import { redeemCode, requestCode } from './accounts/signInCodes.js';
 import { importRows } from './imports/importRows.js';
 import { signMedia } from './media/signMedia.js';
@@ -12,7 +14,7 @@ import { sweep } from './sweeps/sweep.js';
 import { applyChange } from './records/applyChange.js';
 import { giveNumber } from './records/numbering.js';
 import { reactToWrite } from './records/reactions.js';
-import { activeCaller, answer } from './shared/calls.js';
+import { answer } from './shared/calls.js';
 import { openServer } from './shared/server.js';
 
 /** Every Cloud Function, bound to the outside services that the entry hands in. */
@@ -27,7 +29,7 @@ export const createFunctions = ({
 
   const forStaff = (handle, secrets = []) =>
     onCall({ secrets }, ({ auth, data }) =>
-      answer(async () => handle(server, data, await activeCaller(server, auth))),
+      answer(async () => handle(server, data, await admitCaller(server, auth))),
     );
 
   const afterWrite = (document, secrets = []) =>
@@ -45,9 +47,12 @@ export const createFunctions = ({
   return {
     change: forStaff(applyChange),
     signMedia: forStaff(signMedia, media),
-    administer: forStaff(administer, [...mail, ...media]),
+    administer: forStaff(administer, [...mail, ...media, ...push]),
     importRows: forStaff(importRows, mail),
     sendTestNotification: forStaff(sendTestNotification),
+    // Admitting its caller is all that it is for: that ends the sessions of an earlier password.
+    noteSignIn: forStaff(() => {}),
+    join: forAnyone(join),
     requestCode: forAnyone(requestCode, mail),
     redeemCode: forAnyone(redeemCode),
     releaseToken: forAnyone(releaseToken),

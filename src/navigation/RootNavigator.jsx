@@ -4,8 +4,9 @@ import { Fragment, useEffect, useState } from 'react';
 import { useSheet } from '#context/SheetContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { UnavailableScreen } from '#screens/App/Shared/RecordGate';
-import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES, linking } from './routes.js';
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes.js';
 import { SessionEffects } from './SessionEffects.jsx';
+import { useLinks } from './useLinks.js';
 
 const Stack = createNativeStackNavigator();
 const HOME = { routes: [{ name: 'Tabs' }] };
@@ -19,6 +20,7 @@ export const RootNavigator = ({ theme, crashes }) => {
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
   const ask = useSheet();
+  const linking = useLinks(navigation, { isReady, isSignedIn: Boolean(user) });
 
   // A sheet belongs to the user, and to the screen, that opened it.
   useEffect(() => () => void ask(), [ask, identity]);

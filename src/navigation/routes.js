@@ -1,10 +1,11 @@
-import { isAdmin, isDeskStaff } from '#domain/people/roles';
+import { isAdmin, isDeskStaff, isManager } from '#domain/people/roles';
 import { PrivacyScreen } from '#screens/App/Account/PrivacyScreen';
 import { ProfileFormScreen } from '#screens/App/Account/ProfileFormScreen';
 import { ProfileScreen } from '#screens/App/Account/ProfileScreen';
 import { SettingsScreen } from '#screens/App/Account/SettingsScreen';
 import { AdminScreen } from '#screens/App/Admin/AdminScreen';
 import { InviteScreen } from '#screens/App/Admin/InviteScreen';
+import { SignInNameScreen } from '#screens/App/Admin/SignInNameScreen';
 import { StaffFormScreen } from '#screens/App/Admin/StaffFormScreen';
 import { ClientFormScreen } from '#screens/App/Clients/ClientFormScreen';
 import { ClientScreen } from '#screens/App/Clients/ClientScreen';
@@ -22,6 +23,7 @@ import { KeptFilesScreen } from '#screens/App/Files/KeptFilesScreen';
 import { RfpFoldersScreen } from '#screens/App/Files/RfpFoldersScreen';
 import { ClientImportScreen, StaffImportScreen } from '#screens/App/Import/ImportScreen';
 import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
+import { JoiningScreen } from '#screens/App/Joining/JoiningScreen';
 import { NotificationsScreen } from '#screens/App/Notifications/NotificationsScreen';
 import { BidFormScreen } from '#screens/App/Rfps/BidFormScreen';
 import { RfpFormScreen } from '#screens/App/Rfps/RfpFormScreen';
@@ -38,17 +40,20 @@ import { OrderScreen } from '#screens/App/WorkOrders/OrderScreen';
 import { OrdersScreen } from '#screens/App/WorkOrders/OrdersScreen';
 import { CodeScreen } from '#screens/Auth/CodeScreen';
 import { ForgotPasswordScreen } from '#screens/Auth/ForgotPasswordScreen';
+import { JoinScreen } from '#screens/Auth/JoinScreen';
 import { SignInScreen } from '#screens/Auth/SignInScreen';
 import { TabsNavigator } from './TabsNavigator.jsx';
 
 const route = (name, component, path, rest) => ({ name, component, path, ...rest });
 const desk = { openTo: isDeskStaff };
+const managers = { openTo: isManager };
 const admins = { openTo: isAdmin };
 
 export const SIGNED_OUT_ROUTES = [
   route('SignIn', SignInScreen, 'sign-in'),
   route('ForgotPassword', ForgotPasswordScreen, 'forgot-password'),
   route('Code', CodeScreen, 'code'),
+  route('Join', JoinScreen, 'join'),
 ];
 
 // The first is where a session starts. A tab's list is here again, to be opened already filtered.
@@ -96,6 +101,8 @@ export const SIGNED_IN_ROUTES = [
   route('ClientImport', ClientImportScreen, 'import/clients', desk),
   route('StaffImport', StaffImportScreen, 'import/staff', admins),
   route('StaffForm', StaffFormScreen, 'edit/employee/:id', admins),
+  route('SignInName', SignInNameScreen, 'edit/sign-in/:id', admins),
+  route('Joining', JoiningScreen, 'not-joined', managers),
 ];
 
 export const linking = {

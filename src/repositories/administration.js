@@ -1,3 +1,4 @@
+import { newDeletionRequest } from '#domain/kinds/profiles';
 import { equalTo } from './filters.js';
 
 export const pendingDeletions = {
@@ -7,12 +8,10 @@ export const pendingDeletions = {
   whole: true,
 };
 
+export const personnelList = { path: 'personnel', orderBy: ['payroll_id', 'asc'], whole: true };
+
 export const adminLog = { path: 'adminLog', orderBy: ['created_at', 'desc'] };
 
 /** Account actions need a connection, so they do not go through the outbox. */
-export const requestDeletion = ({ writer }, { id }) =>
-  writer.set(
-    `deletionRequests/${id}`,
-    { user_id: id, status: 'pending', processed_at: null, reason: null },
-    ['requested_at'],
-  );
+export const requestDeletion = ({ writer }, user) =>
+  writer.set(`deletionRequests/${user.id}`, newDeletionRequest(user), ['requested_at']);

@@ -1,5 +1,5 @@
 import { ownProfileSchema } from '#domain/kinds/profiles';
-import { updateOperation } from '#sync/outbox/operations';
+import { changeOperation, updateOperation } from '#sync/outbox/operations';
 import { photoOperations } from './photos.js';
 
 export const staffDirectory = {
@@ -13,6 +13,8 @@ const update = ({ user }, values) =>
 
 export const profileOperations = {
   update,
+  // An admin can change these too, so the server judges each field.
+  edit: (context, profile, values) => changeOperation(profile, 'edit', values),
   setAvatar: (context, photo) => {
     const avatar = photoOperations.add(context, context.user, photo);
     return [avatar, { ...update(context, { avatar_path: avatar.path }), refs: [avatar.path] }];

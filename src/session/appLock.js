@@ -14,7 +14,7 @@ export const createAppLock = ({
 }) => {
   const state = createStore({ isLocked: false });
   let errands = 0;
-  let locksAt = null;
+  let left = null;
   let prompt = null;
 
   const userId = () => session.get().workspace?.user.id;
@@ -33,13 +33,18 @@ export const createAppLock = ({
   const confirmOwner = (message) =>
     (prompt ??= withoutLocking(() => biometrics.confirm(message)).finally(() => (prompt = null)));
 
+  // The time of day can be set back, and uptime stops in sleep, so both must say so.
+  const wasAwayBriefly = ({ at, uptime, grace }) =>
+    [clock.now() - at, clock.uptime() - uptime].every((span) => span >= 0 && span < grace);
+
   lifecycle.onChange((isActive) => {
     if (!isActive) {
-      locksAt ??= clock.now() + (errands > 0 ? ERRAND_GRACE : GRACE);
+      const grace = errands > 0 ? ERRAND_GRACE : GRACE;
+      left ??= { at: clock.now(), uptime: clock.uptime(), grace };
       return;
     }
-    if (locksAt !== null && clock.now() >= locksAt && isOn()) state.set({ isLocked: true });
-    locksAt = null;
+    if (left && !wasAwayBriefly(left) && isOn()) state.set({ isLocked: true });
+    left = null;
   });
 
   // A session found at start is locked. One that has just been signed in to is not.
@@ -60,7 +65,7 @@ export const createAppLock = ({
 
     setOn: async (on, message) => {
       if (on && !(await biometrics.isAvailable())) throw new Problem('noBiometrics');
-      if (on && !(await confirmOwner(message))) return;
+      if (!(await confirmOwner(message))) return;
       const others = preferences.get().lockedFor.filter((id) => id !== userId());
       await preferences.set({ lockedFor: on ? [...others, userId()] : others });
     },

@@ -1,8 +1,10 @@
 import pLimit from 'p-limit';
+import { addressOfLogin } from '#domain/people/signIn';
 import { Problem } from '#domain/shared/Problem';
 import { createStore } from '#utils/observable';
 import { clearWorkspaces, openWorkspace } from '#sync/workspace';
 import { workingSetOf } from '#repositories/workingSet';
+import { removeWorkOf } from './erasure.js';
 
 const PROFILE_KEY = 'session';
 
@@ -30,12 +32,19 @@ export const createSession = (services) => {
     state.set({ isReady: true, workspace: null, endedBy });
   };
 
+  const dismiss = async ({ id, erased }) => {
+    await end('inactive');
+    if (erased) await removeWorkOf(services, [id]);
+  };
+
   const open = async (user) => {
     await close();
     const onProfile = (profile) =>
       inTurn(async () => {
         if (state.get().workspace !== workspace) return;
-        if (!profile?.active) await end('inactive');
+        // Only a session that has been ended is refused its own profile.
+        if (!profile) await end('expired');
+        else if (!profile.active) await dismiss(profile);
         else if (profile.role !== user.role) await changeRole(profile);
         else await remember(profile);
       }).catch(report);
@@ -66,11 +75,22 @@ export const createSession = (services) => {
         if (!profile?.active) throw new Problem('inactive');
         await remember(profile);
         await open(profile);
+        // Any later call does the same, so this one may fail.
+        backend.call('noteSignIn').catch(() => {});
       } catch (error) {
         await auth.signOut();
         throw error;
       }
     });
+
+  // A refused code may have been spent by this very form, on a try whose reply was lost.
+  const join = (values) => {
+    const enter = () => auth.signInWithPassword(addressOfLogin(values.username), values.password);
+    return backend.call('join', values).then(enter, (error) => {
+      if (error.code !== 'wrongJoiningCode') throw error;
+      return enter().catch(() => Promise.reject(error));
+    });
+  };
 
   return {
     get: state.get,
@@ -96,8 +116,9 @@ export const createSession = (services) => {
       );
     },
 
-    signInWithPassword: ({ email, password }) =>
-      signIn(() => auth.signInWithPassword(email, password)),
+    signInWithPassword: ({ login, password }) =>
+      signIn(() => auth.signInWithPassword(addressOfLogin(login), password)),
+    join: (values) => signIn(() => join(values)),
     signInWithCode: (values) =>
       signIn(async () => auth.signInWithToken((await backend.call('redeemCode', values)).token)),
     requestCode: (email) => backend.call('requestCode', { email }),

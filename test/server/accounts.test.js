@@ -127,12 +127,12 @@ test('a failed e-mail leaves an invitation that can be sent again', async () => 
     admin,
   );
   assert.deepEqual(
-    [mailProblem, (await company.read(`profiles/${user_id}`)).invite_failed],
-    ['mailFailed', true],
+    [mailProblem, (await company.read(`profiles/${user_id}`)).invitation],
+    ['mailFailed', 'unsent'],
   );
   await act('sendInvite', { id: user_id });
   assert.equal((await company.mails()).at(-1).to, 'later@test.example');
-  assert.equal((await company.read(`profiles/${user_id}`)).invite_failed, false);
+  assert.equal((await company.read(`profiles/${user_id}`)).invitation, 'sent');
 });
 
 test('the operator’s script makes the first admin, and no second one', async () => {

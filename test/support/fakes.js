@@ -75,6 +75,7 @@ export const createManualClock = (start = Date.UTC(2027, 0, 11, 18)) => {
   let now = start;
   return {
     now: () => now,
+    uptime: () => now - start,
     after: (delay, run) => {
       const timer = { at: now + delay, run };
       timers.add(timer);

@@ -1,8 +1,7 @@
 import { object } from 'yup';
 import { choice } from '../../../domain/input/fields.js';
-import { staffDetailsSchema } from '../../../domain/kinds/profiles.js';
 import { Problem } from '../../../domain/shared/Problem.js';
-import { ROLES, isAdmin } from '../../../domain/people/roles.js';
+import { ROLES, isAdmin, isField } from '../../../domain/people/roles.js';
 import { devicesOf } from '../notifications/devices.js';
 import { deleteAll, stamped } from '../shared/firestore.js';
 import { setLoginEnabled } from './logins.js';
@@ -22,13 +21,9 @@ export const updateKeepingAnAdmin = ({ db }, person, patch) =>
     transaction.update(db.doc(person.path), stamped(patch));
   });
 
-export const editDetails = async ({ db }, person, values) => {
-  const details = staffDetailsSchema.validateSync(values, { stripUnknown: true });
-  await db.doc(person.path).update(stamped(details));
-};
-
 export const setRole = async (server, person, values) => {
   const { role } = roleSchema.validateSync(values);
+  if (!person.email && !isField({ role })) throw new Problem('needsEmail');
   await updateKeepingAnAdmin(server, person, { role });
   return { role };
 };

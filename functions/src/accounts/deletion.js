@@ -1,5 +1,6 @@
-import { rejectionSchema } from '../../../domain/kinds/profiles.js';
+import { newDeletionRequest, rejectionSchema } from '../../../domain/kinds/profiles.js';
 import { Problem } from '../../../domain/shared/Problem.js';
+import { tell } from '../notifications/announce.js';
 import { devicesOf } from '../notifications/devices.js';
 import { deleteAll, readAll, serverTime, stamped } from '../shared/firestore.js';
 import { updateKeepingAnAdmin } from './access.js';
@@ -10,6 +11,7 @@ const ERASED = {
   erased: true,
   full_name: 'Former employee',
   email: null,
+  username: null,
   phone: null,
   position: null,
   avatar_path: null,
@@ -22,6 +24,7 @@ const erase = async (server, person) => {
 
   await updateKeepingAnAdmin(server, person, ERASED);
   await removeLogin(server, person.id);
+  await db.doc(`personnel/${person.id}`).delete();
 
   const avatars = await readAll(db.collection(`${person.path}/photos`));
   await Promise.all(avatars.map(({ path }) => server.mediaRemover(path)));
@@ -39,6 +42,29 @@ const erase = async (server, person) => {
       devicesOf(db, person.id),
     ].map(deleteAll),
   );
+};
+
+/** Its notifications name their actor, so they go with the rest when the deletion is completed. */
+export const announceDeletionRequest = async (server, { before, after }) => {
+  if (after.status !== 'pending' || before?.status === 'pending' || after.started_by) return;
+  await tell(server, {
+    record: after,
+    occasion: after.requested_at,
+    actorId: after.id,
+    news: [{ type: 'assignment', event: 'deletionRequested', toRoles: ['admin'] }],
+  });
+};
+
+/** Makes the request for someone who has left, and so can no longer make it. */
+export const startDeletion = async ({ db }, person, values, actor) => {
+  if (person.active) throw new Problem('personActive');
+  const ref = db.doc(`deletionRequests/${person.id}`);
+  if ((await ref.get()).get('status') === 'pending') return { isUnchanged: true };
+  await ref.set({
+    ...stamped({ ...newDeletionRequest(person), started_by: actor.id }),
+    requested_at: serverTime(),
+  });
+  return {};
 };
 
 // The request is closed last, so one that fails halfway is still pending and can be run again.

@@ -1,65 +1,50 @@
-import { createHmac, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { logger } from 'firebase-functions';
 import { DAY, HOUR, MINUTE, SECOND } from '../../../domain/time/durations.js';
 import { Problem } from '../../../domain/shared/Problem.js';
 import { CODE_MINUTES, addressSchema, codeSignInSchema } from '../../../domain/people/signIn.js';
-import { recordOf, toStored } from '../../../domain/records/stored.js';
-import { readAll, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
+import { toStored } from '../../../domain/records/stored.js';
+import { derivedId, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 import { wordingFor } from '../shared/wording.js';
+import { activeHolderOf } from './holders.js';
+import { oneTimeCode } from './oneTimeCodes.js';
 
-const MOST_TRIES = 5;
-const SEND_LIMITS = [
-  { most: 5, within: HOUR },
-  { most: 10, within: DAY },
+const REQUEST_LIMITS = [
+  { most: 5, within: HOUR, problem: 'tooManyCodesThisHour' },
+  { most: 10, within: DAY, problem: 'tooManyCodesToday' },
 ];
 const ANSWER_TIME = 2 * SECOND;
 
-const hashOf = (code, salt) => createHmac('sha256', salt).update(code).digest('hex');
+const signInCode = oneTimeCode({
+  name: 'signInCode',
+  letters: '0123456789',
+  length: 6,
+  life: CODE_MINUTES * MINUTE,
+});
 
-const activeProfileAt = async (db, email) => {
-  const [profile] = await readAll(db.collection('profiles').where('email', '==', email).limit(1));
-  return profile?.active ? profile : null;
-};
-
-/** Stores the `next` state that `decide` gives, if any, and returns its decision. */
-const updateCode = (db, profile, decide) =>
+// Counted by address and not by account, so that reaching the limit reveals nobody.
+const countRequest = (db, email) =>
   retryOnContention(async () => {
-    const snapshot = await db.doc(`${profile.path}/secrets/signInCode`).get();
-    const decision = decide(recordOf(snapshot) ?? { sent: [] }, Date.now());
-    if (decision.next)
-      await writeIfUnchanged(db.batch(), snapshot, toStored(decision.next)).commit();
-    return decision;
+    const snapshot = await db.doc(`codeRequests/${derivedId(email)}`).get();
+    const now = Date.now();
+    const madeWithin = (span) => (snapshot.get('times') ?? []).filter((time) => time > now - span);
+    const reached = REQUEST_LIMITS.findLast(
+      ({ most, within }) => madeWithin(within).length >= most,
+    );
+    if (reached) throw new Problem(reached.problem, { most: reached.most });
+    const next = toStored({ times: [...madeWithin(DAY), now], expires_at: now + DAY });
+    await writeIfUnchanged(db.batch(), snapshot, next).commit();
   });
 
 const sendCode = async ({ db, mailer, company }, email) => {
-  const profile = await activeProfileAt(db, email);
+  const profile = await activeHolderOf(db, { email });
   if (!profile) return;
-  const code = String(randomInt(1e6)).padStart(6, '0');
-  const salt = randomUUID();
-
-  const { next } = await updateCode(db, profile, ({ sent }, now) => {
-    const sentWithin = (span) => sent.filter((time) => time > now - span);
-    if (SEND_LIMITS.some(({ most, within }) => sentWithin(within).length >= most)) return {};
-    const expires_at = now + CODE_MINUTES * MINUTE;
-    return {
-      next: {
-        hash: hashOf(code, salt),
-        salt,
-        tries: 0,
-        expires_at,
-        sent: [...sentWithin(DAY), now],
-      },
-    };
-  });
-  if (!next) return;
-
+  const { code } = await signInCode.issue(db, profile);
   const t = wordingFor(profile);
-  const facts = { code, minutes: CODE_MINUTES, company: company.name };
   await mailer.send({
     to: email,
     subject: t('mail.code.subject'),
-    text: t('mail.code.text', facts),
+    text: t('mail.code.text', { code, minutes: CODE_MINUTES, company: company.name }),
   });
 };
 
@@ -67,6 +52,7 @@ const sendCode = async ({ db, mailer, company }, email) => {
 export const requestCode = async (server, request) => {
   const { email } = addressSchema.validateSync(request);
   if (!server.mailer) throw new Problem('noMailServer');
+  await countRequest(server.db, email);
   await Promise.all([
     sendCode(server, email).catch((error) =>
       logger.error('A sign-in code was not sent.', error.code),
@@ -77,14 +63,8 @@ export const requestCode = async (server, request) => {
 
 export const redeemCode = async ({ db, auth }, request) => {
   const { email, code } = codeSignInSchema.validateSync(request);
-  const profile = await activeProfileAt(db, email);
-  if (!profile) throw new Problem('wrongCode');
-
-  const { isRight } = await updateCode(db, profile, ({ hash, salt, tries, expires_at }, now) => {
-    if (!hash || tries >= MOST_TRIES || now > expires_at) return {};
-    const isRight = timingSafeEqual(Buffer.from(hash), Buffer.from(hashOf(code, salt)));
-    return { isRight, next: { tries: tries + 1, hash: isRight ? null : hash } };
-  });
+  const profile = await activeHolderOf(db, { email });
+  const { isRight } = profile ? await signInCode.spend(db, profile, code) : {};
   if (!isRight) throw new Problem('wrongCode');
   return { token: await auth.createCustomToken(profile.id) };
 };

@@ -4,9 +4,11 @@ import { rootOf } from '../../../domain/records/paths.js';
 import { createIfAbsent, readAll, readRecord } from '../shared/firestore.js';
 import { composeNotifications } from './compose.js';
 
-const tell = async (server, story) => {
+/** Stores a story's notifications, and resolves with their paths. */
+export const tell = async (server, story) => {
   const notifications = await composeNotifications(server, story);
   await Promise.all(notifications.map(({ ref, fields }) => createIfAbsent(ref, fields)));
+  return notifications.map(({ ref }) => ref.path);
 };
 
 const tellOfComment = (server, record, comment) =>

@@ -34,7 +34,10 @@ export const wordNews = (event, { reader, record, actor, place, quote, zone }) =
       record.expires_on &&
       format(new Date(record.expires_on), { dateStyle: 'long', timeZone: 'UTC' }),
   });
-  const label = t(`label.${kind}`, { context: record.priority, number: record.number });
+  const label = t([`label.${event}`, `label.${kind}`], {
+    context: record.priority,
+    number: record.number,
+  });
 
   return {
     title: [label, record.title ?? record.name].filter(Boolean).map(shorten).join(': '),

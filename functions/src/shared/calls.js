@@ -1,15 +1,6 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 import { ValidationError } from 'yup';
 import { Problem } from '../../../domain/shared/Problem.js';
-import { readRecord } from './firestore.js';
-
-/** An ID token outlives a deactivation by up to an hour, so every call checks the profile. */
-export const activeCaller = async ({ db }, auth) => {
-  if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-  const profile = await readRecord(db, `profiles/${auth.uid}`);
-  if (!profile?.active) throw new HttpsError('permission-denied', 'This account is not active.');
-  return profile;
-};
 
 /** Runs a callable's work, and passes on the failures that are the caller's to know. */
 export const answer = async (work) => {

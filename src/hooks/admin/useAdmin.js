@@ -2,9 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useOnlineCall } from '#hooks/account/useAccount';
 import { showToast } from '#hooks/app/useFeedback';
 import { useChanges, useLiveList, usePagedList } from '#hooks/data/useList';
-import { adminLog, pendingDeletions } from '#repositories/administration';
+import { adminLog, pendingDeletions, personnelList } from '#repositories/administration';
 
 export const usePendingDeletions = () => useLiveList(pendingDeletions);
+
+/** Each person's payroll id, by their id. For desk staff only. */
+export const usePayrollIds = () =>
+  new Map(useLiveList(personnelList).records.map(({ id, payroll_id }) => [id, payroll_id]));
 
 export const useAdminLog = () => {
   useChanges({ path: adminLog.path });

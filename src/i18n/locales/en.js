@@ -7,6 +7,7 @@ import errors from './en/errors.json';
 import files from './en/files.json';
 import home from './en/home.json';
 import spreadsheets from './en/import.json';
+import joining from './en/joining.json';
 import notifications from './en/notifications.json';
 import rfps from './en/rfps.json';
 import sync from './en/sync.json';
@@ -25,6 +26,7 @@ export const en = {
   files,
   home,
   import: spreadsheets,
+  joining,
   notifications,
   rfps,
   sync,

@@ -7,6 +7,7 @@ import errors from './es/errors.json';
 import files from './es/files.json';
 import home from './es/home.json';
 import spreadsheets from './es/import.json';
+import joining from './es/joining.json';
 import notifications from './es/notifications.json';
 import rfps from './es/rfps.json';
 import sync from './es/sync.json';
@@ -25,6 +26,7 @@ export const es = {
   files,
   home,
   import: spreadsheets,
+  joining,
   notifications,
   rfps,
   sync,

@@ -20,15 +20,18 @@ export const CodeScreen = () => {
       title={t('code.title')}
       intro={t('code.intro')}
       sendLabel={t('code.send')}
+      skipLabel={t('code.haveOne')}
       send={session.requestCode}
     >
-      {(email) => (
+      {({ email, wasSent }) => (
         <Form
           schema={codeSignInSchema}
           initialValues={{ email, code: '' }}
           onSubmit={session.signInWithCode}
         >
-          <Text color="quiet">{t('code.sent', { email, minutes: CODE_MINUTES })}</Text>
+          <Text color="quiet">
+            {t(wasSent ? 'code.sent' : 'code.held', { email, minutes: CODE_MINUTES })}
+          </Text>
           <TextField
             autoFocus
             name="code"

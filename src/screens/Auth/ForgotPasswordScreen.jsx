@@ -10,10 +10,11 @@ export const ForgotPasswordScreen = () => {
     <MailStep
       title={t('forgot.offer')}
       intro={t('forgot.intro')}
+      note={<Callout icon="key" body={t('forgot.noEmail')} />}
       sendLabel={t('forgot.send')}
       send={(email) => session.resetPassword(email, i18n.language)}
     >
-      {(email) => <Callout tone="green" body={t('forgot.sent', { email })} />}
+      {({ email }) => <Callout tone="green" body={t('forgot.sent', { email })} />}
     </MailStep>
   );
 };

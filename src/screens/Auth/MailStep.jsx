@@ -1,4 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
@@ -7,23 +8,35 @@ import { Form, FormFailure, SubmitButton } from '#components/organisms/Form';
 import { addressSchema } from '#domain/people/signIn';
 import { AuthLayout } from './AuthLayout.jsx';
 
-/** Asks for an address, has a message sent to it, and then draws `children(email)`. */
-export const MailStep = ({ title, intro, sendLabel, send, children }) => {
+const SkipButton = ({ label, onSkip }) => {
+  const { values, setFieldTouched } = useFormikContext();
+  const skip = () =>
+    addressSchema.isValidSync(values)
+      ? onSkip(addressSchema.cast(values))
+      : setFieldTouched('email');
+  return <Button kind="outline" label={label} onPress={skip} />;
+};
+
+/**
+ * Asks for an address, has a message sent to it, and then draws `children({ email, wasSent })`.
+ * With a `skipLabel`, someone who holds the message already can go on without another.
+ */
+export const MailStep = ({ title, intro, note, sendLabel, skipLabel, send, children }) => {
   const { t } = useTranslation('auth');
   const navigation = useNavigation();
   const { params } = useRoute();
-  const [sentTo, setSentTo] = useState(null);
+  const [answer, setAnswer] = useState(null);
 
   const submit = async (values) => {
     const { email } = addressSchema.cast(values);
     await send(email);
-    setSentTo(email);
+    setAnswer({ email, wasSent: true });
   };
 
   return (
-    <AuthLayout title={title} intro={!sentTo && intro}>
-      {sentTo ? (
-        children(sentTo)
+    <AuthLayout title={title} intro={!answer && intro}>
+      {answer ? (
+        children(answer)
       ) : (
         <Form
           key="address"
@@ -34,6 +47,8 @@ export const MailStep = ({ title, intro, sendLabel, send, children }) => {
           <TextField name="email" label={t('email')} keypad="email" autoComplete="email" />
           <FormFailure />
           <SubmitButton label={sendLabel} />
+          {skipLabel && <SkipButton label={skipLabel} onSkip={setAnswer} />}
+          {note}
         </Form>
       )}
       <Button kind="plain" label={t('backToSignIn')} onPress={() => navigation.popTo('SignIn')} />

@@ -55,7 +55,8 @@ export const ProfileScreen = ({ navigation }) => {
             title={me.phone ?? t('notGiven')}
             onPress={edit}
           />
-          <ListRow icon="mail" label={t('email')} title={me.email} />
+          {me.email && <ListRow icon="mail" label={t('email')} title={me.email} />}
+          {me.username && <ListRow icon="key" label={t('username')} title={me.username} />}
         </RowGroup>
         <PrivacyAndSignOut />
       </Page>

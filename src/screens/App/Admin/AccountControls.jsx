@@ -1,15 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Spinner } from '#components/atoms/Spinner';
-import { Callout } from '#components/molecules/Callout';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
-import { ROLES } from '#domain/people/roles';
-import { useAdminister } from '#hooks/admin/useAdmin';
+import { canGiveCode } from '#domain/people/joining';
+import { ROLES, isAdmin } from '#domain/people/roles';
+import { useUser } from '#hooks/account/useAccount';
+import { useAdminister, usePendingDeletions } from '#hooks/admin/useAdmin';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
+import { useWayIn } from '../Joining/useWayIn.js';
+import { DeletionRequestCard } from './DeletionRequestCard.jsx';
+
+const BusyRow = ({ busy, ...row }) => (
+  <ListRow trailing={busy ? <Spinner /> : undefined} {...row} />
+);
 
 /** `prepare` asks the admin first, and resolves with the action's values or with nothing. */
 const ActionRow = ({ person, action, prepare = () => ({}), ...row }) => {
@@ -19,57 +26,85 @@ const ActionRow = ({ person, action, prepare = () => ({}), ...row }) => {
     const values = await prepare();
     if (values) await run(() => administer(action, person.id, values));
   };
-  return <ListRow trailing={isBusy ? <Spinner /> : undefined} onPress={start} {...row} />;
+  return <BusyRow busy={isBusy} onPress={start} {...row} />;
 };
 
-export const AccountControls = ({ person }) => {
+const WayInRow = ({ person }) => {
+  const { label, ...row } = useWayIn(person);
+  return <BusyRow title={label} {...row} />;
+};
+
+const RoleRow = ({ person, isSelf }) => {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
   const ask = useSheet();
   const confirm = useConfirm();
 
+  const askForEmail = async () => {
+    if (await confirm('admin:emailFirst', { name: person.full_name })) {
+      navigation.navigate('SignInName', { id: person.id });
+    }
+  };
   const pickRole = async () => {
     const options = ROLES.map((role) => ({
       value: role,
       label: t(`role.${role}`),
       detail: t(`roleMeans.${role}`),
     }));
-    const picked = await ask(PickerSheet, { title: t('changeRole'), options, value: person.role });
-    return picked && picked.value !== person.role && { role: picked.value };
+    const role = (await ask(PickerSheet, { title: t('changeRole'), options, value: person.role }))
+      ?.value;
+    if (!role || role === person.role) return null;
+    const isSure = await confirm(isSelf ? 'admin:giveUpAdmin' : 'admin:giveRole', {
+      name: person.full_name,
+      role: t(`role.${role}`),
+      means: t(`roleMeans.${role}`),
+      danger: isSelf || isAdmin({ role }),
+    });
+    return isSure && { role };
   };
-  const makeSure = async () =>
-    (await confirm('admin:deactivate', { name: person.full_name, danger: true })) && {};
+
+  return (
+    <ActionRow
+      icon="admin"
+      title={t('changeRole')}
+      person={person}
+      action="setRole"
+      prepare={person.email ? pickRole : askForEmail}
+    />
+  );
+};
+
+// Until they have joined, their way in is offered at the top of their page.
+const hasJoined = ({ active, invitation }) => active && invitation === 'accepted';
+
+const AdminControls = ({ person, isSelf }) => {
+  const { t } = useTranslation('admin');
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const request = usePendingDeletions().records.find(({ id }) => id === person.id);
+  const open = (screen) => () => navigation.navigate(screen, { id: person.id });
+
+  const grave = (action) => ({
+    person,
+    action,
+    color: 'danger',
+    title: t(`${action}.yes`),
+    prepare: async () =>
+      (await confirm(`admin:${action}`, { name: person.full_name, danger: true })) && {},
+  });
 
   return (
     <>
-      {person.invite_failed && person.active && (
-        <Callout tone="amber" body={t('errors:mailFailed')} />
-      )}
+      {request && <DeletionRequestCard record={request} isOnTheirPage />}
       <RowGroup title={t('account')}>
-        <ListRow
-          icon="edit"
-          title={t('editDetails')}
-          onPress={() => navigation.navigate('StaffForm', { id: person.id })}
-        />
-        <ActionRow
-          icon="admin"
-          title={t('changeRole')}
-          person={person}
-          action="setRole"
-          prepare={pickRole}
-        />
-        {person.active && (
-          <ActionRow icon="mail" title={t('sendAgain')} person={person} action="sendInvite" />
+        <ListRow icon="edit" title={t('editDetails')} onPress={open('StaffForm')} />
+        {!isSelf && (
+          <ListRow icon="key" title={t('changeSignInName')} onPress={open('SignInName')} />
         )}
+        <RoleRow person={person} isSelf={isSelf} />
+        {hasJoined(person) && <WayInRow person={person} />}
         {person.active ? (
-          <ActionRow
-            icon="deactivate"
-            color="danger"
-            title={t('deactivate.yes')}
-            person={person}
-            action="deactivate"
-            prepare={makeSure}
-          />
+          <ActionRow icon="deactivate" {...grave('deactivate')} />
         ) : (
           <ActionRow
             icon="undo"
@@ -79,7 +114,20 @@ export const AccountControls = ({ person }) => {
             action="reactivate"
           />
         )}
+        {!person.active && !request && <ActionRow icon="remove" {...grave('startDeletion')} />}
       </RowGroup>
     </>
+  );
+};
+
+/** What the user may do to a person's account. For a supervisor, that is only a new joining code. */
+export const AccountControls = ({ person }) => {
+  const { t } = useTranslation('admin');
+  const user = useUser();
+  if (isAdmin(user)) return <AdminControls person={person} isSelf={person.id === user.id} />;
+  return (
+    <RowGroup title={t('account')}>
+      {canGiveCode(user, person) && hasJoined(person) && <WayInRow person={person} />}
+    </RowGroup>
   );
 };

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Card } from '#components/atoms/Card';
 import { Row } from '#components/atoms/Layout';
+import { ListRow } from '#components/molecules/ListRow';
 import { PromptSheet } from '#components/organisms/PromptSheet';
 import { useSheet } from '#context/SheetContext';
 import { rejectionSchema } from '#domain/kinds/profiles';
@@ -12,8 +14,10 @@ import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 
-export const DeletionRequestCard = ({ record: { user_id, requested_at } }) => {
+export const DeletionRequestCard = ({ record, isOnTheirPage }) => {
+  const { user_id, requested_at, started_by } = record;
   const { t } = useTranslation('admin');
+  const navigation = useNavigation();
   const format = useFormat();
   const nameOf = useNames();
   const ask = useSheet();
@@ -23,7 +27,12 @@ export const DeletionRequestCard = ({ record: { user_id, requested_at } }) => {
 
   const complete = async () => {
     if (!(await confirm('admin:erase', { name: nameOf(user_id), danger: true }))) return;
-    await run(() => administer('completeDeletion', user_id).then(() => showToast(t('erased'))));
+    await run(async () => {
+      await administer('completeDeletion', user_id);
+      showToast(t('erased'));
+      // Their page lists the work that they left open.
+      if (!isOnTheirPage) navigation.navigate('Employee', { id: user_id });
+    });
   };
   const reject = () =>
     ask(PromptSheet, {
@@ -35,12 +44,18 @@ export const DeletionRequestCard = ({ record: { user_id, requested_at } }) => {
       onSubmit: (values) => administer('rejectDeletion', user_id, values),
     });
 
+  const story = t(started_by ? 'deletionStarted' : 'askedForDeletion', {
+    when: format.moment(requested_at),
+    actor: started_by && nameOf(started_by),
+  });
+
   return (
     <Card stripe="pending">
-      <PersonRow
-        id={user_id}
-        detail={t('askedForDeletion', { when: format.moment(requested_at) })}
-      />
+      {isOnTheirPage ? (
+        <ListRow icon="privacy" title={story} />
+      ) : (
+        <PersonRow id={user_id} detail={story} />
+      )}
       <Row padded wrap style={{ paddingTop: 0 }}>
         <Button grow kind="outline" label={t('reject')} disabled={isBusy} onPress={reject} />
         <Button grow kind="danger" label={t('completeDeletion')} busy={isBusy} onPress={complete} />

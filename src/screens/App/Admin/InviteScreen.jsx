@@ -1,11 +1,15 @@
 import { useField } from 'formik';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '#components/molecules/ChoiceField';
 import { TextField } from '#components/molecules/TextField';
+import { useApp } from '#context/AppContext';
 import { LANGUAGES, inviteSchema } from '#domain/kinds/profiles';
 import { ROLES } from '#domain/people/roles';
 import { useAdminister } from '#hooks/admin/useAdmin';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
+import { OptionalStaffFields } from './OptionalStaffFields.jsx';
+import { SignInNameFields } from './SignInNameFields.jsx';
 
 const RoleField = () => {
   const { t } = useTranslation('admin');
@@ -24,20 +28,21 @@ const RoleField = () => {
 export const InviteScreen = () => {
   const { t } = useTranslation('admin');
   const administer = useAdminister();
-  const invite = async (values) => `profiles/${(await administer('invite', null, values)).user_id}`;
+  // Made here, so that Retry after a lost reply finds the same person and not a taken address.
+  const [id] = useState(useApp().services.newId);
+  const invite = (values) => administer('invite', id, values).then(() => `profiles/${id}`);
   return (
     <FormScreen
       title={t('invite')}
-      saveLabel={t('sendInvite')}
+      saveLabel={t('inviteThem')}
       schema={inviteSchema}
       onSave={invite}
       opens="Employee"
     >
       <TextField name="full_name" label={t('fullName')} keypad="name" />
-      <TextField name="email" label={t('email')} keypad="email" />
       <RoleField />
-      <TextField optional name="position" label={t('position')} />
-      <TextField optional name="phone" label={t('phone')} keypad="phone" />
+      <SignInNameFields />
+      <OptionalStaffFields />
       <ChoiceField
         name="language"
         label={t('language')}

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '#components/atoms/Card';
 import { Pill } from '#components/atoms/Pill';
 import { Text } from '#components/atoms/Text';
+import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
-import { isAdmin, isManager } from '#domain/people/roles';
+import { RowGroup } from '#components/molecules/Section';
+import { isDeskStaff, isManager } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
+import { useRecord } from '#hooks/data/useRecord';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useRfps } from '#hooks/rfps/useRfps';
 import { AccountControls } from '#screens/App/Admin/AccountControls';
 import { LinkedJobs } from '#screens/App/Jobs/LinkedJobs';
+import { JoiningCallout } from '#screens/App/Joining/JoiningCallouts';
 import { RfpCard } from '#screens/App/Rfps/RfpsScreen';
 import { Avatar } from '#screens/App/Shared/Avatar';
 import { ContactRows } from '#screens/App/Shared/ContactRows';
@@ -34,6 +37,21 @@ const OpenWork = ({ person }) => {
   );
 };
 
+const Details = ({ person }) => {
+  const { t } = useTranslation('admin');
+  const isDesk = isDeskStaff(useUser());
+  const payrollId = useRecord('personnel', isDesk ? person.id : null).record?.payroll_id;
+  return (
+    <RowGroup>
+      {(person.phone || person.email) && <ContactRows contact={person} />}
+      {isDesk && person.username && (
+        <ListRow icon="key" label={t('account:username')} title={person.username} />
+      )}
+      {payrollId && <ListRow icon="position" label={t('payrollId')} title={payrollId} />}
+    </RowGroup>
+  );
+};
+
 const Employee = ({ person }) => {
   const { t } = useTranslation('directory');
   const user = useUser();
@@ -51,11 +69,12 @@ const Employee = ({ person }) => {
           <Pill state={state} label={t(state)} />
         </Heading>
         {!person.erased && (
-          <Card>
-            <ContactRows contact={person} />
-          </Card>
+          <>
+            <JoiningCallout person={person} />
+            <Details person={person} />
+            <AccountControls person={person} />
+          </>
         )}
-        {isAdmin(user) && !person.erased && <AccountControls person={person} />}
         {isManager(user) && <OpenWork person={person} />}
       </Page>
     </Screen>
