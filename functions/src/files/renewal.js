@@ -27,7 +27,7 @@ const followSuccessor = (db, path) =>
   });
 
 /** A file becomes history once its successor's bytes are in, and comes back if that is deleted. */
-export const settleRenewal = async ({ db }, { before, after }) => {
+export const followRenewal = async ({ db }, { before, after }) => {
   const moved = (field) => (before?.[field] ?? null) !== (after[field] ?? null);
   if (moved('successor_id')) await followSuccessor(db, after.path);
   if (moved('upload_state')) {

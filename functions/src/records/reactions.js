@@ -1,7 +1,7 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { kindNameOf } from '../../../domain/records/paths.js';
+import { kindOf } from '../../../domain/records/registry.js';
 import { recountFolders } from '../files/folders.js';
-import { settleRenewal } from '../files/renewal.js';
+import { followRenewal } from '../files/renewal.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
 import { announceComment, announceWrite } from '../notifications/announce.js';
 import { deliverNew } from '../notifications/delivery.js';
@@ -11,32 +11,45 @@ import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
 import { leaveSeriesCrews } from '../series/crews.js';
 import { startSeries } from '../series/makeOrders.js';
+import { droppingPermanentFailure, finishAll } from '../shared/failures.js';
 import { refreshSearchWords } from './searchWords.js';
 import { stampThread } from './threads.js';
 import { copyTicketOntoOrders, linkToTicket } from './ticketLinks.js';
 
 // Events repeat and come out of order, so every reaction is safe to run again.
-const REACTIONS = {
-  tickets: [announceWrite, scheduleReminders, refreshSearchWords, copyTicketOntoOrders],
-  workOrders: [announceWrite, scheduleReminders, linkToTicket],
+const BY_KIND = {
+  tickets: [announceWrite, copyTicketOntoOrders],
+  workOrders: [announceWrite, linkToTicket],
   series: [startSeries],
-  rfps: [announceWrite, scheduleReminders],
-  tasks: [scheduleReminders],
-  files: [remindAtOnce, refreshSearchWords, settleRenewal, recountFolders, removeBytes],
+  rfps: [announceWrite],
+  files: [remindAtOnce, followRenewal, recountFolders],
   comments: [announceComment, stampThread],
-  photos: [stampThread, removeBytes],
+  photos: [stampThread],
   profiles: [dropOldAvatar, markReadUpTo, leaveSeriesCrews, dropDeskNotifications],
   notifications: [deliverNew],
   deviceTokens: [evictEarlierHolders],
 };
 
+// For every kind that declares the property.
+const BY_PROPERTY = {
+  isOpen: scheduleReminders,
+  isSearched: refreshSearchWords,
+  hasBytes: removeBytes,
+};
+
+const reactionsTo = (path) => [
+  ...(BY_KIND[kindNameOf(path)] ?? []),
+  ...Object.keys(BY_PROPERTY)
+    .filter((property) => kindOf(path)?.[property])
+    .map((property) => BY_PROPERTY[property]),
+];
+
 export const reactToWrite = async (server, write) => {
   if (!write.after) return;
-  const reactions = REACTIONS[kindNameOf(write.after.path)] ?? [];
-  const results = await Promise.allSettled(reactions.map((react) => react(server, write)));
-  // Throwing asks for a retry, which cannot bring back a document that is gone.
-  const failure = results.find(
-    ({ status, reason }) => status === 'rejected' && reason.code !== GrpcStatus.NOT_FOUND,
+  const { path } = write.after;
+  await finishAll(
+    reactionsTo(path).map((react) =>
+      droppingPermanentFailure(`${react.name} for ${path}`, () => react(server, write)),
+    ),
   );
-  if (failure) throw failure.reason;
 };

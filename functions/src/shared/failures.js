@@ -27,3 +27,9 @@ export const droppingPermanentFailure = async (label, work) => {
     logger[error.code === NOT_FOUND ? 'info' : 'error'](`Dropped ${label}.`, error);
   }
 };
+
+/** Like `Promise.all`, but a failure waits for the rest: a function that has answered loses its CPU. */
+export const finishAll = async (promises) => {
+  await Promise.allSettled(promises);
+  await Promise.all(promises);
+};

@@ -5,6 +5,7 @@ import { SECOND } from '../../../domain/time/durations.js';
 import { deliver } from '../notifications/delivery.js';
 import { sendDueReminders } from '../notifications/reminders.js';
 import { makeOrders } from '../series/makeOrders.js';
+import { finishAll } from '../shared/failures.js';
 import { pagesOf } from '../shared/firestore.js';
 import { isMigrated } from '../shared/migration.js';
 
@@ -16,7 +17,7 @@ const AT_ONCE = 25;
 const PAGE_SIZE = 100;
 
 /** By collection group: what to do for a record once a document's `next_at` has come. */
-export const CHORES = { deliveries: deliver, reminders: sendDueReminders, series: makeOrders };
+const CHORES = { deliveries: deliver, reminders: sendDueReminders, series: makeOrders };
 
 const workThrough = async (server, group, now, hasTime) => {
   const attempt = ({ ref }) =>
@@ -41,11 +42,7 @@ const workThrough = async (server, group, now, hasTime) => {
 export const sweep = async (server, now, timeToBegin = TIME_TO_BEGIN) => {
   const deadline = performance.now() + timeToBegin;
   const hasTime = () => performance.now() < deadline;
-  const results = await Promise.allSettled(
-    Object.keys(CHORES).map((group) => workThrough(server, group, now, hasTime)),
-  );
-  const failure = results.find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
+  await finishAll(Object.keys(CHORES).map((group) => workThrough(server, group, now, hasTime)));
 };
 
 /** Between a deploy and its migration, records may have shapes that the chores would misread. */

@@ -1,0 +1,58 @@
+import { FORMAT } from '../domain/records/format.js';
+import { draftKeyOf } from '../src/sync/drafts.js';
+import { convertDraft, convertOperation, convertRecord } from './convert.js';
+import { STEPS } from './steps.js';
+
+const OLD_COPY = 'copy/1/';
+
+// By how a key begins: the entries that its value becomes.
+const CONVERSIONS = {
+  session: (steps, key, profile) => [[key, convertRecord(steps, profile)]],
+
+  'downloads/': (steps, key, kept) => [[key, { ...kept, file: convertRecord(steps, kept.file) }]],
+
+  'outbox/': (steps, key, operation) =>
+    operation.format === 1
+      ? convertOperation(steps, operation).map((entry) => [
+          key.replace(/[^/]*$/, entry.id),
+          { ...entry, format: FORMAT },
+        ])
+      : [[key, operation]],
+
+  'draft/1/': (steps, key, stored) => {
+    const draft = convertDraft(steps, stored);
+    return [[draftKeyOf(key.split('/')[2], draft.route), draft]];
+  },
+};
+
+// The old value goes last, so that an app ended halfway converts it again at its next launch.
+const convertKey = async (storage, key, convert) => {
+  const text = await storage.getItem(key);
+  const entries = convert(JSON.parse(text)).map(([name, value]) => [name, JSON.stringify(value)]);
+  const others = entries.filter(([name]) => name !== key);
+  const [, replacement] = entries.find(([name]) => name === key) ?? [];
+  if (others.length > 0) await storage.multiSet(others);
+  if (!replacement) await storage.removeItem(key);
+  else if (replacement !== text) await storage.setItem(key, replacement);
+};
+
+/**
+ * Brings what earlier versions stored on this phone, for all its users, to today's shapes. It runs
+ * before anything else reads storage. A value that cannot be converted is left as it is.
+ */
+export const convertPhone = async ({ storage, report }, steps = STEPS) => {
+  const keys = await storage.getAllKeys();
+  // The server has all that the copy held. Removing it first makes room for the rest.
+  const oldCopy = keys.filter((key) => key.startsWith(OLD_COPY));
+  if (oldCopy.length > 0) await storage.multiRemove(oldCopy).catch(report);
+
+  for (const [start, convert] of Object.entries(CONVERSIONS)) {
+    await Promise.all(
+      keys
+        .filter((key) => key.startsWith(start))
+        .map((key) =>
+          convertKey(storage, key, (value) => convert(steps, key, value)).catch(report),
+        ),
+    );
+  }
+};

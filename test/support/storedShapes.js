@@ -1,0 +1,44 @@
+import { kindNameOf } from '../../domain/records/paths.js';
+import { kindOf } from '../../domain/records/registry.js';
+
+const ON_ANY = ['id', 'path', 'tapped_at', 'created_at', 'updated_at', 'updated_by', 'changed_by'];
+
+/** The fields that a record may gain after it is made. */
+const GAINED = {
+  tickets: ['order_ids', 'thread_at'],
+  workOrders: [
+    'start_missed',
+    'located_by',
+    'ticket',
+    'thread_at',
+    'series_id',
+    'series_day',
+    'repeat',
+    'announced_with',
+  ],
+  series: ['announced', 'made_through', 'next_at'],
+};
+
+/** How a stored record differs from what its kind makes today. */
+export const shapeFaultsOf = (record) => {
+  const { path } = record;
+  const { schema, initial, owner } = kindOf(path) ?? {};
+  if (!schema || record.deleted) return [];
+
+  const entered = Object.keys(schema.fields);
+  const values = Object.fromEntries(entered.map((field) => [field, record[field]]));
+  try {
+    schema.validateSync(values, { strict: true });
+  } catch (error) {
+    return [`${path} has an invalid ${error.path}`];
+  }
+  const first = initial?.(values, { path, actor: { id: record[owner] } }) ?? {};
+  const needed = [...entered, ...Object.keys(first), ...(owner ? [owner] : [])];
+  const known = [...needed, ...ON_ANY, ...(GAINED[kindNameOf(path)] ?? [])];
+  return [
+    ...needed.filter((field) => !(field in record)).map((field) => `${path} lacks ${field}`),
+    ...Object.keys(record)
+      .filter((field) => !known.includes(field))
+      .map((field) => `${path} still has ${field}`),
+  ];
+};

@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { convertPhone } from '../../conversions/phone.js';
+import { FORMAT } from '../../domain/records/format.js';
+import { kindOf } from '../../domain/records/registry.js';
+import { openDrafts } from '../../src/sync/drafts.js';
+import { PHONE_USERS, oldRecord, openOldPhone, openUpgradedPhone } from '../support/format1.js';
+
+// A made-up step that uses each thing a step can do on a phone.
+const sampleStep = {
+  records: {
+    profiles: ({ phone, ...profile }) => profile,
+    sites: ({ address, ...site }) => site,
+    files: (file) => ({ ...file, pages: 1 }),
+  },
+  operations: {
+    comments: (comment) => [comment, { ...comment, id: `${comment.id}-again` }],
+    tasks: () => [],
+  },
+  drafts: { SiteForm: (draft) => ({ ...draft, route: { ...draft.route, name: 'PlaceForm' } }) },
+};
+
+const draftsOf = (phone, id) =>
+  openDrafts({ ...phone, user: oldRecord(`profiles/${id}`), report: assert.ifError });
+
+const textsIn = (value) =>
+  typeof value === 'string' ? value.split('\n') : Object.values(value ?? {}).flatMap(textsIn);
+
+test('every queued change and notice is converted, and names an action that exists today', async () => {
+  const [old, upgraded] = [await openOldPhone(), await openUpgradedPhone()];
+  const noticesIn = (phone) => new Set(phone.valuesUnder('outbox/').map(({ loss }) => loss?.id));
+  assert.deepEqual(noticesIn(upgraded), noticesIn(old));
+  for (const { format, type, path, action } of upgraded.valuesUnder('outbox/')) {
+    assert.equal(format, FORMAT);
+    assert.ok(type !== 'change' || kindOf(path).actions[action], `${path} has no ${action}`);
+  }
+});
+
+test('every draft opens, with all that was typed and picked', async () => {
+  const [old, upgraded] = [await openOldPhone(), await openUpgradedPhone()];
+  for (const id of PHONE_USERS) {
+    const drafts = await draftsOf(upgraded, id);
+    const kept = textsIn(drafts.routes().map((route) => drafts.of(route).values)).join('\n');
+    const typed = textsIn(old.valuesUnder(`draft/1/${id}/`).map(({ values }) => values));
+    const phrases = typed.filter((text) => /[ /]/.test(text));
+    assert.ok(phrases.length > 0);
+    assert.deepEqual(
+      phrases.filter((phrase) => !kept.includes(phrase)),
+      [],
+    );
+  }
+  assert.deepEqual([upgraded.valuesUnder('draft/1/'), upgraded.valuesUnder('copy/1/')], [[], []]);
+});
+
+test('a step reaches the session, kept files, drafts and the outbox', async () => {
+  const phone = await openUpgradedPhone([sampleStep]);
+  assert.equal('phone' in phone.valuesUnder('session')[0], false);
+  assert.equal(phone.valuesUnder('downloads/')[0].file.pages, 1);
+
+  const draft = (await draftsOf(phone, 'priya')).of({
+    name: 'PlaceForm',
+    params: { id: 'harbor-tower' },
+  });
+  assert.equal(draft.values.notes, 'The dock code is now 9035.');
+  assert.equal('address' in draft.seen['sites/harbor-tower'], false);
+
+  const queue = phone.valuesUnder('outbox/maria/').sort((a, b) => a.order - b.order);
+  const [comment, again, next] = queue.slice(queue.findIndex(({ values }) => values.body));
+  assert.deepEqual([again.id, next.values.status], [`${comment.id}-again`, 'completed']);
+  assert.equal(
+    queue.some(({ path }) => path.startsWith('tasks/')),
+    false,
+  );
+});
+
+test('a conversion that is cut off after any write ends the same at the next launch', async () => {
+  const { storage: whole } = await openUpgradedPhone([sampleStep]);
+  for (let allowed = 0, wasCut = true; wasCut; allowed += 1) {
+    const { storage } = await openOldPhone();
+    let left = allowed;
+    const mortal =
+      (name) =>
+      async (...inputs) => {
+        if ((left -= 1) < 0) throw new Error('The app was ended.');
+        return storage[name](...inputs);
+      };
+    const writes = ['setItem', 'multiSet', 'removeItem', 'multiRemove'];
+    const dying = { ...storage, ...Object.fromEntries(writes.map((name) => [name, mortal(name)])) };
+    await convertPhone({ storage: dying, report: () => {} }, [sampleStep]);
+    wasCut = left < 0;
+    await convertPhone({ storage, report: assert.ifError }, [sampleStep]);
+    assert.deepEqual(storage.values, whole.values);
+  }
+});
+
+test('a damaged value is reported and left as it is, and spoils no other', async () => {
+  const { storage, valuesUnder } = await openOldPhone();
+  await storage.setItem('outbox/carl/torn', '{"type":"cre');
+  const reports = [];
+  await convertPhone({ storage, report: (error) => reports.push(error) });
+  assert.deepEqual(
+    [reports.length, await storage.getItem('outbox/carl/torn')],
+    [1, '{"type":"cre'],
+  );
+  assert.ok(valuesUnder('outbox/maria/').every(({ format }) => format === FORMAT));
+});
