@@ -36,7 +36,10 @@ export const app = createFunctions({
       }),
     mediaRemover: (server) => (key) =>
       Promise.all([askStandIns('DELETE', `/media/${key}`), server.bucket?.remove(key)]),
-    pushSender: () => ({ send: (push) => askStandIns('POST', '/pushes', push).then(() => 'sent') }),
+    pushSender: () => ({
+      send: (push) => askStandIns('POST', '/pushes', push).then(() => 'sent'),
+      verify: () => askStandIns('GET', '/pushes'),
+    }),
   },
 });
 

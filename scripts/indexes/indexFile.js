@@ -16,7 +16,7 @@ export const describeIndex = ({ collectionGroup, queryScope, fields }) => {
   return `${collectionGroup}${scope} (${columns.join(', ')})`;
 };
 
-const indexOf = (shape) => ({
+export const indexOf = (shape) => ({
   collectionGroup: shape.collectionGroup,
   queryScope: shape.queryScope,
   fields: fieldsOf(shape),

@@ -3,7 +3,7 @@ import { unique } from '#domain/shared/values';
 import { describeIndex } from './indexFile.js';
 import { listedShapes } from './shapes.js';
 
-const indexesUsedIn = async (emulatorUrl, projectId) => {
+export const indexesUsedIn = async (emulatorUrl, projectId) => {
   const project = `projects/${projectId}`;
   const response = await fetch(
     `${emulatorUrl}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,

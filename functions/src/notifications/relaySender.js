@@ -24,6 +24,17 @@ const forAndroid = ({ badge, silent, collapseKey }) => ({
   },
 });
 
+const post = (url, token, notifications) =>
+  fetch(`${url.replace(/\/$/, '')}/api/push`, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: JSON.stringify({ notifications }),
+    signal: AbortSignal.timeout(20 * SECOND),
+  });
+
 /**
  * The PushSender for a relay that speaks gorush's format. `send` answers "sent" or "dead" (the
  * token is gone for good), and throws when it is worth trying again.
@@ -40,12 +51,7 @@ export const createRelaySender = ({ url, token, appId }) => ({
       data: { body: push.link },
       ...(push.platform === 'ios' ? forIos(push, appId) : forAndroid(push)),
     };
-    const response = await fetch(`${url.replace(/\/$/, '')}/api/push`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
-      body: JSON.stringify({ notifications: [entry] }),
-      signal: AbortSignal.timeout(20 * SECOND),
-    });
+    const response = await post(url, token, [entry]);
     if (!response.ok) throw new Error(`The relay answered ${response.status}.`);
 
     // The relay says "ok" even when a send failed or its platform is switched off.
@@ -55,5 +61,18 @@ export const createRelaySender = ({ url, token, appId }) => ({
     if (failure) throw new Error(failure.error);
     if (!counts) throw new Error(`The relay does not send to ${push.platform}.`);
     return 'sent';
+  },
+
+  /** Throws unless the token, and only the token, gets in. gorush answers 400 to an empty list. */
+  verify: async () => {
+    const statusFor = async (given) => (await post(url, given, [])).status;
+    for (const [what, given] of Object.entries({ 'no token': null, 'a wrong token': 'wrong' })) {
+      const status = await statusFor(given);
+      if (![401, 403].includes(status)) {
+        throw new Error(`It answered ${status} to a request with ${what}, and must refuse that.`);
+      }
+    }
+    const status = await statusFor(token);
+    if (status !== 400) throw new Error(`It answered ${status} to the right token.`);
   },
 });
