@@ -1,6 +1,7 @@
 import { boolean, number, string } from 'yup';
 import { isCalendarDate } from '../time/calendar.js';
 import { MAX_AMOUNT, hasWholeCents, readAmount } from './money.js';
+import { wellFormed } from './unicode.js';
 import { ID_PATTERN } from '../records/paths.js';
 
 // A message is `{ key, ...details }`: the app words it in the user's language.
@@ -11,7 +12,8 @@ export const NOTE_LENGTH = 2000;
 export const LONG_TEXT_LENGTH = 4000;
 
 const YEAR_2100 = Date.UTC(2100, 0, 1);
-const textOrNull = (value) => (typeof value === 'string' && value.trim() ? value : null);
+const textOrNull = (value) =>
+  typeof value === 'string' && value.trim() ? wellFormed(value) : null;
 const optionalString = () => string().transform(textOrNull).trim().min(1).nullable().default(null);
 
 export const text = (max) => optionalString().max(max, { key: 'tooLong', max });

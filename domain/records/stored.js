@@ -1,3 +1,4 @@
+import { wellFormed } from '../input/unicode.js';
 import { isObject, mapValues } from '../shared/values.js';
 
 // Records hold times as milliseconds, so they are plain JSON. Firestore holds them as timestamps.
@@ -8,6 +9,7 @@ export const isTimeField = (field) => TIME_FIELD.test(field);
 export const toStored = (value, field = '') => {
   if (Array.isArray(value)) return value.map((item) => toStored(item));
   if (isObject(value)) return mapValues(value, toStored);
+  if (typeof value === 'string') return wellFormed(value);
   return typeof value === 'number' && isTimeField(field) ? new Date(value) : value;
 };
 
