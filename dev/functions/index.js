@@ -3,6 +3,8 @@ import { onRequest } from 'firebase-functions/v2/https';
 import { createMailer } from '../../functions/src/accounts/mailer.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import { createBucket } from '../../functions/src/media/bucket.js';
+import { markMigrated } from '../../functions/src/shared/migration.js';
+import { openServer } from '../../functions/src/shared/server.js';
 import { addressesFrom } from '../addresses.js';
 import { DEMO_COMPANY } from '../company.js';
 
@@ -43,8 +45,9 @@ export const app = createFunctions({
   },
 });
 
-// The emulator has no scheduler, so the launcher calls this instead.
+// The emulator has no scheduler, so the launcher calls this instead. It holds no old records.
 export const runSweep = onRequest(async (request, response) => {
+  await markMigrated(openServer({}).db);
   await app.sweep.run({});
   response.end();
 });
