@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { settingsPathOf, usualSettingsOf } from '../../domain/kinds/notificationSettings.js';
 import { loginAddressOf } from '../../domain/people/usernames.js';
 import { idOf } from '../../domain/records/paths.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { toStored } from '../../domain/records/stored.js';
-import { stamped } from '../../functions/src/shared/firestore.js';
+import { created, stamped } from '../../functions/src/shared/firestore.js';
 import accounts from '../accounts.json' with { type: 'json' };
 
 export const PASSWORD = accounts[0].password;
@@ -52,6 +53,7 @@ export const openSeeder = (addresses, projectId = addresses.projectId) => {
 
     addPerson: async (facts) => {
       const person = await add('profiles', null, { invitation: 'accepted', ...facts });
+      await db.doc(settingsPathOf(person)).set(created(usualSettingsOf(person)));
       await auth.createUser({
         uid: person.id,
         email: loginAddressOf(person),

@@ -26,6 +26,7 @@ export { clients, sites } from './clients.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
 export { notifications } from './notifications.js';
+export { notificationSettings } from './notificationSettings.js';
 export { photos } from './photos.js';
 export { profiles } from './profiles.js';
 export { bids, rfps } from './rfps.js';
