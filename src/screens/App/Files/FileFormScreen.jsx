@@ -37,15 +37,12 @@ const datedUploadSchema = uploadSchema.shape({
 
 const PickedField = () => {
   const { t } = useTranslation('files');
-  const { setValues } = useFormikContext();
   const [{ value }, meta] = useField('picked');
-  const collect = useCollectFiles((picked) =>
-    setValues((values) => ({
-      ...values,
-      picked,
-      name: !values.name || values.name === values.picked?.name ? picked.name : values.name,
-    })),
-  );
+  const collect = useCollectFiles((values, picked) => ({
+    ...values,
+    picked,
+    name: !values.name || values.name === values.picked?.name ? picked.name : values.name,
+  }));
   return (
     <FieldFrame label={t('one')} hint={t('limit', { limit: MAX_UPLOAD_BYTES })} meta={meta}>
       <Stack gap="sm">
