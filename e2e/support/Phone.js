@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { PASSWORD } from '../../dev/demo/seeder.js';
 import { readWebFile } from '../../scripts/webApp.js';
+import { DOUBLE_TAP } from '../../src/components/atoms/doubleTap.js';
 import { addresses } from '../../test/support/addresses.js';
 
 const APP_URL = addresses.urlOf('app');
@@ -11,10 +12,24 @@ const NETWORK_NOISE = /^Failed to load resource/;
 const isServer = (url) => url.origin !== APP_URL && url.protocol === 'http:';
 const named = (name) => ({ name, exact: true });
 
+const noteTaps = () =>
+  addEventListener('mouseup', ({ x, y }) => (globalThis.lastTap = { x, y }), { capture: true });
+
+// A control that is still out of view could end up anywhere.
+const mayBeUnderFinger = (control, reach) => {
+  const { lastTap } = globalThis;
+  if (!lastTap) return false;
+  const { left, top, width, height } = control.getBoundingClientRect();
+  const [x, y] = [left + width / 2, top + height / 2];
+  const isInView = control.contains(document.elementFromPoint(x, y));
+  return !isInView || Math.hypot(x - lastTap.x, y - lastTap.y) < reach + 2;
+};
+
 /** One phone, driven as its user would drive it. */
 export class Phone {
   errors = [];
   taps = 0;
+  #tappedAt = -Infinity;
 
   static async open(browser, { switches, ...options } = {}) {
     const context = await browser.newContext({
@@ -35,6 +50,7 @@ export class Phone {
       },
       { hidePanel: true, pushPermission: 'denied', ...switches },
     );
+    await context.addInitScript(noteTaps);
     return new this(await context.newPage());
   }
 
@@ -68,9 +84,39 @@ export class Phone {
   sees = (words) => expect(this.text(words)).toBeVisible();
   doesNotSee = (words) => expect(this.text(words)).toHaveCount(0);
 
+  /** One deliberate tap. It pauses only where it would be the second half of a double tap. */
   async press(locator) {
+    const pause = () => this.#tappedAt + DOUBLE_TAP.span - performance.now();
+    if (pause() > 0 && (await locator.evaluate(mayBeUnderFinger, DOUBLE_TAP.reach)))
+      await this.page.waitForTimeout(Math.max(0, pause()));
+    await this.touch(locator);
     this.taps += 1;
+    this.#tappedAt = performance.now();
+  }
+
+  async touch(locator) {
     await locator.click();
+  }
+
+  /**
+   * Taps one spot twice, and `meanwhile` waits for what the first tap brings there. The taps carry
+   * times 300 ms apart, as a finger's do however slowly the phone draws.
+   */
+  async doubleTap(locator, meanwhile) {
+    await this.page.waitForTimeout(DOUBLE_TAP.span);
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    const spot = { x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 };
+    const input = await this.context.newCDPSession(this.page);
+    const tapAt = async (time) => {
+      for (const type of ['mousePressed', 'mouseReleased'])
+        await input.send('Input.dispatchMouseEvent', { type, ...spot, timestamp: time / 1000 });
+    };
+    const [first, gap] = [Date.now(), 300];
+    await tapAt(first);
+    await Promise.all([meanwhile?.(), this.page.waitForTimeout(gap)]);
+    await tapAt(first + gap);
+    await this.page.waitForTimeout(DOUBLE_TAP.span);
   }
 
   tap = (name) => this.press(this.button(name));
@@ -133,7 +179,7 @@ export class Phone {
     await this.tap(new RegExp(`^${label}`));
     await this.tap('Type the time');
     const toggle = this.sheet().getByRole('button', named(half));
-    if (await toggle.isEnabled()) await toggle.click();
+    if (await toggle.isEnabled()) await this.press(toggle);
     const hours = this.sheet().getByRole('textbox').first();
     await hours.focus();
     await hours.fill(String(hour));

@@ -1,7 +1,8 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useSheet } from '#context/SheetContext';
+import { TypedTextProvider } from '#context/TypedTextContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { UnavailableScreen } from '#screens/App/Shared/RecordGate';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes.js';
@@ -24,6 +25,16 @@ export const RootNavigator = ({ theme, crashes }) => {
 
   // A sheet belongs to the user, and to the screen, that opened it.
   useEffect(() => () => void ask(), [ask, identity]);
+  const screenInFront = useRef(null);
+  const noteScreen = () => {
+    const key = navigation.getCurrentRoute()?.key;
+    if (key !== screenInFront.current) ask();
+    screenInFront.current = key;
+  };
+  const start = () => {
+    noteScreen();
+    setReady(true);
+  };
 
   return (
     <NavigationContainer
@@ -32,12 +43,20 @@ export const RootNavigator = ({ theme, crashes }) => {
       linking={linking}
       documentTitle={documentTitle}
       initialState={crashes > 0 ? HOME : undefined}
-      onReady={() => setReady(true)}
-      onStateChange={() => ask()}
+      onReady={start}
+      onStateChange={noteScreen}
     >
       <Stack.Navigator
         screenOptions={screenOptions}
-        screenLayout={({ children }) => <Fragment key={identity}>{children}</Fragment>}
+        screenLayout={({ route, children }) =>
+          user ? (
+            <TypedTextProvider key={identity} route={route}>
+              {children}
+            </TypedTextProvider>
+          ) : (
+            children
+          )
+        }
       >
         {(user ? SIGNED_IN_ROUTES : SIGNED_OUT_ROUTES).map(({ name, component, openTo }) => (
           <Stack.Screen

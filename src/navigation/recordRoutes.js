@@ -3,7 +3,7 @@ import { idOf, kindNameOf, rootOf } from '#domain/records/paths';
 
 const SCREENS = {
   tickets: { detail: 'Ticket', form: 'TicketForm' },
-  workOrders: { detail: 'Order', form: 'OrderForm', commentsTab: 'Activity' },
+  workOrders: { detail: 'Order', form: 'OrderForm' },
   series: { detail: 'FoundOrders', form: 'OrderForm' },
   tasks: { detail: 'TaskForm', form: 'TaskForm' },
   rfps: { detail: 'Rfp', form: 'RfpForm' },
@@ -22,11 +22,6 @@ export const detailRouteOf = (path) => [
   SCREENS[kindNameOf(rootOf(path))].detail,
   { id: idOf(rootOf(path)) },
 ];
-
-export const commentsRouteOf = (path) => {
-  const { detail, commentsTab } = SCREENS[kindNameOf(path)];
-  return { name: detail, params: { id: idOf(path), screen: commentsTab } };
-};
 
 export const linkedPathOf = ({ entity_type, entity_id }) =>
   `${Object.keys(ENTITY_TYPES).find((kind) => ENTITY_TYPES[kind] === entity_type)}/${entity_id}`;

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { FORMAT } from '#domain/records/format';
 import { collectionOf } from '#domain/records/paths';
 
-const BLANK = { values: null, seen: {}, files: [], arrivals: [] };
+const BLANK = { values: null, texts: null, seen: {}, files: [], arrivals: [] };
 
 // Navigation's own params, which only say which of a screen's tabs is in front.
 const TAB_PARAMS = ['screen', 'params', 'path', 'initial', 'pop'];
@@ -18,12 +18,13 @@ const prefixOf = (userId) => `draft/${FORMAT}/${userId}/`;
 
 export const draftKeyOf = (userId, route) => prefixOf(userId) + nameOf(route);
 
-const holdsWork = (draft) => Boolean(draft?.values || draft?.files.length);
+const holdsWork = (draft) => Boolean(draft?.values || draft?.texts || draft?.files.length);
 
 /**
  * What a user has typed or photographed on an open screen and not yet saved, kept in case the system
  * ends the app. A draft belongs to a route, and holds:
- *   values     what has been entered
+ *   values     what has been entered in its form
+ *   texts      what has been typed outside a form, by name: a comment, a dialog's note
  *   seen       the records being edited, by path, as they were when the user began
  *   files      the names of what has been collected on the disk
  *   arrivals   those files, for as long as the form has not taken them into its values
@@ -64,7 +65,7 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
   const keep = ({ name, params }, patch) => {
     const route = { name, params };
     const key = keyOf(route);
-    drafts.set(key, { route, openedAt: clock.now(), ...of(route), ...patch, role: user.role });
+    drafts.set(key, { openedAt: clock.now(), ...of(route), ...patch, route, role: user.role });
     return store(key);
   };
 

@@ -74,4 +74,5 @@ export const scales = {
   touch: 48,
   lift: '0 4px 12px rgba(6, 14, 24, 0.3)',
   column: { width: '100%', maxWidth: 680, alignSelf: 'center' },
+  wideColumn: { width: '100%', maxWidth: 1280, alignSelf: 'center' },
 };

@@ -9,7 +9,7 @@ export const Badge = ({ count }) => {
   const { styles } = useStyles(stylesFor);
   return (
     <View style={styles.badge}>
-      <Text strong centered variant="caption" color="onGold">
+      <Text strong centered variant="caption" color="onGold" maxFontSizeMultiplier={1.2}>
         {badgeTextOf(count)}
       </Text>
     </View>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useColumn } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Layout.styles.js';
 
@@ -27,8 +28,5 @@ export const Row = ({ gap = 'sm', grow, padded, wrap, top, style, ...props }) =>
   );
 };
 
-/** Keeps content at a readable width, centred, on a tablet. */
-export const Column = ({ style, ...props }) => {
-  const { styles } = useStyles(stylesFor);
-  return <Stack style={[styles.column, style]} {...props} />;
-};
+/** Keeps content centred on a tablet, at a readable width unless its screen is `wide`. */
+export const Column = ({ style, ...props }) => <Stack style={[useColumn(), style]} {...props} />;

@@ -1,8 +1,7 @@
 import { mapValues } from '#domain/shared/values';
 
-export const stylesFor = ({ column, space }) => ({
+export const stylesFor = ({ space }) => ({
   ...mapValues(space, (gap) => ({ gap })),
-  column: { ...column },
   grow: { flex: 1 },
   padded: { padding: space.lg },
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,13 +1,20 @@
+import { useId } from 'react';
 import { Pressable, View } from 'react-native';
+import { acceptTap } from './doubleTap.js';
 
-/** A button that dims while pressed. With no `onPress` it is a plain view. */
-export const Touchable = ({ onPress, disabled, label, role = 'button', style, ...props }) =>
-  onPress ? (
+/**
+ * A button that dims while pressed. With no `onPress` it is a plain view. It ignores the second half
+ * of a double tap, unless it took the first under the same `label`, as a "Next day" button does.
+ */
+export const Touchable = ({ onPress, disabled, label, role = 'button', style, ...props }) => {
+  const id = useId();
+  const meaning = role === 'button' && label ? `${id} ${label}` : null;
+  return onPress ? (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => acceptTap(event, meaning) && onPress()}
       style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
       {...props}
     />
@@ -16,3 +23,4 @@ export const Touchable = ({ onPress, disabled, label, role = 'button', style, ..
       {props.children}
     </View>
   );
+};

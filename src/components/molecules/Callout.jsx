@@ -12,6 +12,7 @@ export const Callout = ({
   icon = ICON_BY_TONE[tone] ?? 'info',
   title,
   body,
+  selectable,
   actions = [],
 }) => {
   const { styles, theme } = useStyles(stylesFor);
@@ -28,7 +29,11 @@ export const Callout = ({
               {title}
             </Text>
           )}
-          {body && <Text color={tone}>{body}</Text>}
+          {body && (
+            <Text selectable={selectable} color={tone}>
+              {body}
+            </Text>
+          )}
         </Stack>
       </Row>
       {buttons.length > 0 && (

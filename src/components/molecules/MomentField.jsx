@@ -15,7 +15,7 @@ const onSameDay = (clockTime, value) => atClockTime(value ?? Date.now(), clockTi
 
 /**
  * A date and a time. `withDayAlone` gives the moment when there is no time yet, and `withTime` the
- * moment for a picked time.
+ * moment for a picked time. `onChange` is also told which part was picked: 'day' or 'time'.
  */
 export const MomentField = ({
   name,
@@ -33,17 +33,18 @@ export const MomentField = ({
   const clockTime = value && !isWholeDay(value) ? clockTimeOf(value) : null;
   const invalid = meta.touched && meta.error;
 
-  const change = (moment) => {
+  const change = (moment, part) => {
     setTouched(true, false);
-    (onChange ?? setValue)(moment);
+    if (onChange) onChange(moment, part);
+    else setValue(moment);
   };
   const pickDay = async () => {
     const day = await ask(DayPicker, { label, value });
-    if (day) change(clockTime ? atClockTime(day, clockTime) : withDayAlone(day));
+    if (day) change(clockTime ? atClockTime(day, clockTime) : withDayAlone(day), 'day');
   };
   const pickTime = async () => {
     const picked = await ask(ClockPicker, { label, value: clockTime });
-    if (picked) change(withTime(picked, value));
+    if (picked) change(withTime(picked, value), 'time');
   };
 
   return (

@@ -4,12 +4,16 @@ import { TimePicker } from 'react-native-paper-dates';
 import { Button } from '#components/atoms/Button';
 import { IconButton } from '#components/atoms/IconButton';
 import { Row } from '#components/atoms/Layout';
+import { acceptTap } from '../atoms/doubleTap.js';
 import { Sheet } from './Sheet.jsx';
 
 const USUAL = { hours: 17, minutes: 0 };
 
 // The library reads a typed "12" as noon even beside AM. Its PM button gives 12 only from midnight.
 const meantHours = (hours, before) => (hours === 12 && before > 0 && before < 12 ? 0 : hours % 24);
+
+// Keeps the second half of a double tap from the library's dial, which would set an hour.
+const holdsBack = (event) => !acceptTap(event);
 
 /** `value` and the answer are `{ hours, minutes }`. */
 export const ClockPicker = ({ label, value, onDone }) => {
@@ -25,7 +29,7 @@ export const ClockPicker = ({ label, value, onDone }) => {
 
   const picker = (
     <>
-      <Row style={{ justifyContent: 'center' }}>
+      <Row style={{ justifyContent: 'center' }} onStartShouldSetResponderCapture={holdsBack}>
         <TimePicker
           // It works out AM or PM only as it appears, so a typed "17" would stay beside AM.
           key={time.hours >= 12}

@@ -24,10 +24,13 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState([value].flat());
   const several = Array.isArray(value);
-  const offered = options.filter(
-    (option) => !option.retired || [value].flat().includes(option.value),
-  );
+  const wasChosen = (option) => [value].flat().includes(option.value);
+  const offered = options.filter((option) => !option.retired || wasChosen(option));
   const isLong = offered.length > MOST_WITHOUT_SEARCH;
+  // By what was chosen as it opened, so that a row does not move when it is ticked.
+  const ordered = isLong
+    ? [...offered.filter(wasChosen), ...offered.filter((option) => !wasChosen(option))]
+    : offered;
   const isFound = searchFor(search);
 
   const renderItem = ({ item }) => {
@@ -59,7 +62,7 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
         </Stack>
       )}
       <FlatList
-        data={offered.filter(({ label, detail }) => isFound(`${label} ${detail ?? ''}`))}
+        data={ordered.filter(({ label, detail }) => isFound(`${label} ${detail ?? ''}`))}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderItem}
         windowSize={5}

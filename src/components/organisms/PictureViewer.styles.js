@@ -6,5 +6,6 @@ export const stylesFor = ({ colors, space }) => ({
     backgroundColor: colors.viewer,
     overflow: 'hidden',
   },
+  failure: { alignItems: 'center' },
   picture: { pointerEvents: 'none' },
 });

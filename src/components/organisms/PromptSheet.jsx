@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/TextField';
@@ -5,43 +6,50 @@ import { ConfirmSheet } from './ConfirmSheet.jsx';
 import { Form, FormFailure, SubmitButton } from './Form.jsx';
 import { Sheet } from './Sheet.jsx';
 
-/** Asks for the one text in `schema`, and stays open until `onSubmit` has succeeded. */
-export const PromptSheet = ({
-  title,
-  label,
-  hint,
-  yes,
-  schema,
-  initial = '',
-  onSubmit,
-  onDone,
-}) => {
+const Dialog = ({ name, title, label, hint, yes, initial, onType, onCancel }) => {
   const { t } = useTranslation();
+  const { values, setFieldValue } = useFormikContext();
   const [isLeaving, setLeaving] = useState(false);
+
+  const change = (text) => {
+    setFieldValue(name, text);
+    onType?.(text === initial ? '' : text);
+  };
+
+  return isLeaving ? (
+    <ConfirmSheet
+      danger
+      {...t('discardEdits', { returnObjects: true })}
+      onDone={(sure) => (sure ? onCancel() : setLeaving(false))}
+    />
+  ) : (
+    <Sheet title={title} onDone={() => (values[name] === initial ? onCancel() : setLeaving(true))}>
+      <TextField autoFocus name={name} label={label} hint={hint} lines={3} onChangeText={change} />
+      <FormFailure />
+      <SubmitButton label={yes} />
+    </Sheet>
+  );
+};
+
+/**
+ * Asks for the one text in `schema`, and stays open until `onSubmit` has succeeded. Open it with
+ * `usePrompt`, which keeps what `onType` is told and hands it back as `earlier`.
+ */
+export const PromptSheet = ({ schema, initial = '', earlier, onSubmit, onDone, ...dialog }) => {
   const [name] = Object.keys(schema.fields);
 
+  const close = (answer) => {
+    dialog.onType?.('');
+    onDone(answer);
+  };
   const submit = async (values) => {
     await onSubmit(values);
-    onDone(true);
+    close(true);
   };
 
   return (
-    <Form schema={schema} initialValues={{ [name]: initial }} onSubmit={submit}>
-      {({ dirty }) =>
-        isLeaving ? (
-          <ConfirmSheet
-            danger
-            {...t('discardEdits', { returnObjects: true })}
-            onDone={(sure) => (sure ? onDone() : setLeaving(false))}
-          />
-        ) : (
-          <Sheet title={title} onDone={() => (dirty ? setLeaving(true) : onDone())}>
-            <TextField autoFocus name={name} label={label} hint={hint} lines={3} />
-            <FormFailure />
-            <SubmitButton label={yes} />
-          </Sheet>
-        )
-      }
+    <Form schema={schema} initialValues={{ [name]: earlier || initial }} onSubmit={submit}>
+      <Dialog name={name} initial={initial} onCancel={close} {...dialog} />
     </Form>
   );
 };

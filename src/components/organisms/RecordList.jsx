@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Stack } from '#components/atoms/Layout';
@@ -8,6 +8,7 @@ import { Callout } from '#components/molecules/Callout';
 import { EmptyState } from '#components/molecules/EmptyState';
 import { SectionTitle } from '#components/molecules/Section';
 import { Skeleton } from '#components/molecules/Skeleton';
+import { useColumn } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './RecordList.styles.js';
 
@@ -44,9 +45,18 @@ const Cell = ({ Item, heading, record }) => {
 
 /**
  * A virtualised list with all of its states. `list` is what a list hook gives. `onClearFilters` is
- * passed while filters are on, so that no rows reads as no match.
+ * passed while filters are on, so that no rows reads as no match. Other `filters` open at the top.
  */
-export const RecordList = ({ list, Item, headingOf, header, footer, empty, onClearFilters }) => {
+export const RecordList = ({
+  list,
+  Item,
+  headingOf,
+  header,
+  footer,
+  empty,
+  filters,
+  onClearFilters,
+}) => {
   const { t } = useTranslation();
   const { styles } = useStyles(stylesFor);
   const { records, isLoading, hasFailed, isPartial, more, loadMore, refresh, isRefreshing } = list;
@@ -54,6 +64,12 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
     () => (headingOf ? withHeadings(records, headingOf) : records),
     [records, headingOf],
   );
+  const column = useColumn();
+  const scroller = useRef(null);
+  const filtersKey = JSON.stringify(filters);
+  useLayoutEffect(() => {
+    scroller.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filtersKey]);
   const retry = { label: t('retry'), icon: 'retry', onPress: refresh };
 
   const placeholder = () => {
@@ -89,6 +105,7 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
 
   return (
     <FlatList
+      ref={scroller}
       testID="list"
       tabIndex={0}
       aria-busy={Boolean(isLoading)}
@@ -119,7 +136,7 @@ export const RecordList = ({ list, Item, headingOf, header, footer, empty, onCle
       strictMode
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[column, styles.content]}
     />
   );
 };

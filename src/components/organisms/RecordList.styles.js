@@ -1,6 +1,6 @@
-export const stylesFor = ({ column, space }) => ({
+export const stylesFor = ({ space }) => ({
   // The last row scrolls clear of the + button.
-  content: { ...column, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: 88 },
+  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: 88 },
   row: { paddingBottom: space.sm },
   heading: { paddingBottom: space.sm, paddingTop: space.xs },
 });

@@ -7,12 +7,16 @@ import { IconButton } from '#components/atoms/IconButton';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { useStyles } from '#themes/useStyles';
+import { acceptTap } from '../atoms/doubleTap.js';
 import { stylesFor } from './Sheet.styles.js';
 
 const MOST_OF_HEIGHT = 0.92;
 
-/** A dialog at the bottom of the screen, where a thumb can reach it. A `list` scrolls by itself. */
-export const Sheet = ({ title, list, onDone, children }) => {
+/**
+ * A dialog at the bottom of the screen, where a thumb can reach it. A `list` scrolls by itself, and
+ * `action` is an icon button beside the title.
+ */
+export const Sheet = ({ title, action, list, onDone, children }) => {
   const { t } = useTranslation();
   const { styles, theme } = useStyles(stylesFor);
   const { top, bottom } = useSafeAreaInsets();
@@ -28,7 +32,7 @@ export const Sheet = ({ title, list, onDone, children }) => {
       <Stack grow onLayout={({ nativeEvent }) => setHeightAboveKeyboard(nativeEvent.layout.height)}>
         <Modal
           visible
-          onDismiss={() => onDone()}
+          onDismiss={(event) => acceptTap(event) && onDone()}
           overlayAccessibilityLabel={t('dismiss')}
           style={styles.anchor}
           contentContainerStyle={[styles.sheet, size]}
@@ -40,9 +44,12 @@ export const Sheet = ({ title, list, onDone, children }) => {
             style={[styles.dialog, { paddingBottom: bottom }]}
           >
             <Row style={styles.heading}>
-              <Text role="heading" aria-level={2} variant="heading">
-                {title}
-              </Text>
+              <Stack grow>
+                <Text role="heading" aria-level={2} variant="heading">
+                  {title}
+                </Text>
+              </Stack>
+              {action && <IconButton {...action} />}
               <IconButton icon="close" label={t('close')} onPress={onDone} />
             </Row>
             {list ?? (

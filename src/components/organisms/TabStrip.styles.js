@@ -11,5 +11,6 @@ export const stylesFor = ({ colors, space, touch }) => ({
     borderColor: colors.header,
   },
   underlined: { borderColor: colors.gold },
-  badge: { position: 'absolute', top: -space.sm, left: 18, width: touch, alignItems: 'flex-start' },
+  // It grows leftwards, so that "99+" on the last tab stays on the screen.
+  badge: { position: 'absolute', top: -10, right: -14, width: touch, alignItems: 'flex-end' },
 });

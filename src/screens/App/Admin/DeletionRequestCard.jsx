@@ -4,13 +4,12 @@ import { Button } from '#components/atoms/Button';
 import { Card } from '#components/atoms/Card';
 import { Row } from '#components/atoms/Layout';
 import { ListRow } from '#components/molecules/ListRow';
-import { PromptSheet } from '#components/organisms/PromptSheet';
-import { useSheet } from '#context/SheetContext';
 import { rejectionSchema } from '#domain/kinds/profiles';
 import { useAdminister } from '#hooks/admin/useAdmin';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { showToast, useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
+import { usePrompt } from '#hooks/app/usePrompt';
 import { useNames } from '#hooks/directory/useDirectory';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 
@@ -20,7 +19,6 @@ export const DeletionRequestCard = ({ record, isOnTheirPage }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const nameOf = useNames();
-  const ask = useSheet();
   const confirm = useConfirm();
   const administer = useAdminister();
   const [run, isBusy] = useBusy();
@@ -34,15 +32,14 @@ export const DeletionRequestCard = ({ record, isOnTheirPage }) => {
       if (!isOnTheirPage) navigation.navigate('Employee', { id: user_id });
     });
   };
-  const reject = () =>
-    ask(PromptSheet, {
-      title: t('rejectRequest'),
-      label: t('reason'),
-      hint: t('reasonHint'),
-      yes: t('rejectRequest'),
-      schema: rejectionSchema,
-      onSubmit: (values) => administer('rejectDeletion', user_id, values),
-    });
+  const reject = usePrompt(`rejection ${user_id}`, {
+    title: t('rejectRequest'),
+    label: t('reason'),
+    hint: t('reasonHint'),
+    yes: t('rejectRequest'),
+    schema: rejectionSchema,
+    onSubmit: (values) => administer('rejectDeletion', user_id, values),
+  });
 
   const story = t(started_by ? 'deletionStarted' : 'askedForDeletion', {
     when: format.moment(requested_at),

@@ -88,6 +88,7 @@ export const ClientsScreen = ({ navigation }) => {
       <RecordList
         list={{ ...clients, records }}
         Item={ClientCard}
+        filters={filters}
         onClearFilters={onClearFilters}
         empty={{
           icon: 'client',

@@ -57,6 +57,7 @@ export const StaffList = ({ filters: { group }, setFilter, searchBox, onClearFil
         list={{ ...staff, records }}
         Item={StaffCard}
         header={header}
+        filters={{ group, search: searchBox.value }}
         onClearFilters={onClearFilters}
       />
     </>

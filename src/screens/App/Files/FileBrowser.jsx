@@ -11,7 +11,7 @@ import { FileCard } from './FileCard.jsx';
 import { homeFor } from './LinkedFiles.jsx';
 
 export const FileList = ({ filters, ...list }) => (
-  <RecordList list={useFiles(filters)} Item={FileCard} {...list} />
+  <RecordList list={useFiles(filters)} Item={FileCard} filters={filters} {...list} />
 );
 
 /** The search, category filters and upload button around `Contents`. */

@@ -1,38 +1,29 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton';
 import { Input } from '#components/atoms/Input';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
+import { FieldFrame } from '#components/molecules/FieldFrame';
 import { NOTE_LENGTH } from '#domain/input/fields';
-import { useConfirm } from '#hooks/app/useConfirm';
-import { useBusy } from '#hooks/app/useFeedback';
-import { useEarlierDraft, useKeepDraft } from '#hooks/sync/useDraft';
+import { showToast, useBusy } from '#hooks/app/useFeedback';
+import { useTypedText, useUnsentTexts } from '#hooks/sync/useTypedText';
 import { useCommentActions } from '#hooks/thread/useThread';
-import { commentsRouteOf } from '#navigation/recordRoutes';
 
-export const CommentBox = ({ job }) => {
+export const CommentBox = ({ job, onSent }) => {
   const { t } = useTranslation('thread');
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const { add } = useCommentActions();
   const [run] = useBusy();
-  const route = commentsRouteOf(job.path);
-  const [text, setText] = useState(useEarlierDraft(route).values?.comment ?? '');
+  const typed = useTypedText('comment');
+  const text = useSyncExternalStore(typed.subscribe, typed.get);
   const { length } = text.trim();
   const isTooLong = length > NOTE_LENGTH;
-  useKeepDraft(route, length > 0 ? { comment: text } : null);
-
-  // Deferred, because switching the guard draws the whole navigator again.
-  usePreventRemove(useDeferredValue(length > 0), async ({ data }) => {
-    if (await confirm('thread:discardComment', { danger: true })) navigation.dispatch(data.action);
-  });
 
   const send = () =>
     run(async () => {
       await add(job, text);
-      setText((current) => current.replace(text, ''));
+      typed.set(typed.get().replace(text, ''));
+      onSent?.();
     });
 
   return (
@@ -45,7 +36,7 @@ export const CommentBox = ({ job }) => {
             placeholder={t('writeComment')}
             value={text}
             error={isTooLong}
-            onChangeText={setText}
+            onChangeText={typed.set}
           />
         </Stack>
         <IconButton
@@ -62,5 +53,17 @@ export const CommentBox = ({ job }) => {
         </Text>
       )}
     </Stack>
+  );
+};
+
+/** Lets someone who was taken off a job in mid-sentence finish that comment, and send it. */
+export const UnfinishedComment = ({ path }) => {
+  const { t } = useTranslation();
+  return (
+    useUnsentTexts().names.includes('comment') && (
+      <FieldFrame label={t('unsentText')}>
+        <CommentBox job={{ path }} onSent={() => showToast(t('commentIsQueued'))} />
+      </FieldFrame>
+    )
   );
 };

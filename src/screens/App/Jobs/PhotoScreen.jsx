@@ -5,13 +5,12 @@ import { Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { PictureViewer } from '#components/organisms/PictureViewer';
-import { PromptSheet } from '#components/organisms/PromptSheet';
-import { useSheet } from '#context/SheetContext';
 import { canRemovePhoto, captionSchema } from '#domain/kinds/photos';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
+import { usePrompt } from '#hooks/app/usePrompt';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useMediaSource, useUploadState } from '#hooks/media/useMedia';
 import { usePhotoActions, usePhotos } from '#hooks/thread/useThread';
@@ -38,7 +37,6 @@ const Gallery = ({ job, firstId, onRemoved }) => {
   const user = useUser();
   const format = useFormat();
   const nameOf = useNames();
-  const ask = useSheet();
   const confirm = useConfirm();
   const attempt = useAttempt();
   const actions = usePhotoActions();
@@ -49,18 +47,17 @@ const Gallery = ({ job, firstId, onRemoved }) => {
   const [id, setId] = useState(firstId);
   const index = records.findIndex((each) => each.id === id);
   const photo = records[index];
+  const editCaption = usePrompt(photo && `caption ${id}`, {
+    title: t('editCaption'),
+    label: t('caption'),
+    yes: t('save'),
+    schema: captionSchema,
+    initial: photo?.caption ?? '',
+    onSubmit: (values) => actions.caption(job, photo, values),
+  });
   if (!photo) return <UnavailableScreen state={isLoading ? 'loading' : 'missing'} />;
 
   const step = (by) => setId(records[index + by]?.id ?? id);
-  const editCaption = () =>
-    ask(PromptSheet, {
-      title: t('editCaption'),
-      label: t('caption'),
-      yes: t('save'),
-      schema: captionSchema,
-      initial: photo.caption ?? '',
-      onSubmit: (values) => actions.caption(job, photo, values),
-    });
   const remove = async () => {
     if (!(await confirm('thread:removePhoto', { danger: true }))) return;
     await actions.remove(job, photo);

@@ -52,6 +52,7 @@ export const RfpsScreen = ({ navigation }) => {
         list={useRfps(filters)}
         Item={RfpCard}
         header={!dueSoonAt && pipeline}
+        filters={filters}
         onClearFilters={onClearFilters}
         empty={invitationTo(t, 'rfp', create)}
       />

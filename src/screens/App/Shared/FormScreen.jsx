@@ -67,14 +67,34 @@ const Frame = ({ title, subtitle, saveLabel, ending, opens, children }) => {
   );
 };
 
+const RemovalButton = ({ removal, onRemoved }) => {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [run] = useBusy();
+  const { dirty } = useFormikContext();
+
+  const remove = async () => {
+    const warning = dirty && t('editsWillBeLost');
+    if (!(await confirm(removal.question, { danger: true, warning }))) return;
+    await removal.run();
+    onRemoved();
+  };
+  return (
+    <Button
+      kind="caution"
+      icon={removal.icon ?? 'remove'}
+      label={removal.label}
+      onPress={() => run(remove)}
+    />
+  );
+};
+
 /**
  * A form for `schema`'s fields, starting from `values`. When `onSave` has resolved with a path, it
  * `opens` that record's screen, or else goes back. `removal` is `{ label, question, run }`.
  */
 export const FormScreen = ({ schema, values, onSave, removal, children, ...frame }) => {
   const draft = useNoticeDraft(useRoute().params?.notice);
-  const confirm = useConfirm();
-  const [run] = useBusy();
   const [ending, setEnding] = useState(null);
   const given = { ...values, ...draft.values };
   const initialValues = mapValues(schema.getDefault(), (usual, field) => given[field] ?? usual);
@@ -83,24 +103,12 @@ export const FormScreen = ({ schema, values, onSave, removal, children, ...frame
     const path = await draft.save(input, onSave);
     return path !== false && setEnding({ path });
   };
-  const remove = async () => {
-    if (!(await confirm(removal.question, { danger: true }))) return;
-    await removal.run();
-    setEnding({});
-  };
 
   return (
     <Form schema={schema} initialValues={initialValues} onSubmit={save}>
       <Frame ending={ending} {...frame}>
         {children}
-        {removal && (
-          <Button
-            kind="caution"
-            icon={removal.icon ?? 'remove'}
-            label={removal.label}
-            onPress={() => run(remove)}
-          />
-        )}
+        {removal && <RemovalButton removal={removal} onRemoved={() => setEnding({})} />}
       </Frame>
     </Form>
   );

@@ -5,9 +5,10 @@ import { Page } from '#components/molecules/Page';
 import { Skeleton } from '#components/molecules/Skeleton';
 import { useRecord } from '#hooks/data/useRecord';
 import { useFirstSeen } from '#hooks/sync/useDraft';
+import { UnfinishedComment } from '#screens/App/Jobs/CommentBox';
 import { Screen } from './Screen.jsx';
 
-export const UnavailableScreen = ({ state = 'missing' }) => {
+export const UnavailableScreen = ({ state = 'missing', children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const action = { label: t('goBack'), kind: 'outline', onPress: navigation.goBack };
@@ -25,6 +26,7 @@ export const UnavailableScreen = ({ state = 'missing' }) => {
             action={action}
           />
         )}
+        {children}
       </Page>
     </Screen>
   );
@@ -33,7 +35,13 @@ export const UnavailableScreen = ({ state = 'missing' }) => {
 /** Draws `children(record)` with the live record, or says why it cannot be shown. */
 export const RecordGate = ({ collection, id, children }) => {
   const { state, record } = useRecord(collection, id);
-  return record ? children(record) : <UnavailableScreen state={state} />;
+  return record ? (
+    children(record)
+  ) : (
+    <UnavailableScreen state={state}>
+      {state !== 'loading' && <UnfinishedComment path={`${collection}/${id}`} />}
+    </UnavailableScreen>
+  );
 };
 
 /**

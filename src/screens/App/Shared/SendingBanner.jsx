@@ -1,24 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '#components/atoms/Icon';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { SECOND } from '#domain/time/durations';
+import { useHasLasted } from '#hooks/app/useHasLasted';
 import { useSendingSummary } from '#hooks/sync/useOutbox';
+import { useColumn } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './SendingBanner.styles.js';
-
-// On a good link a change is gone in a moment, and a banner would only make the screen jump.
-const useHasLasted = (condition, span) => {
-  const [hasLasted, setLasted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setLasted(condition), condition ? span : 0);
-    return () => clearTimeout(timer);
-  }, [condition, span]);
-  return condition && hasLasted;
-};
 
 const lookOf = ({ isOnline, troubled }) => {
   if (troubled > 0) return { tone: 'red', icon: 'warning' };
@@ -29,8 +20,10 @@ export const SendingBanner = () => {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { styles, theme } = useStyles(stylesFor);
+  const column = useColumn();
   const summary = useSendingSummary();
   const { isOnline, waiting, troubled } = summary;
+  // On a good link a change is gone in a moment, and a banner would only make the screen jump.
   const isSlow = useHasLasted(waiting > 0, isOnline ? 4 * SECOND : 0);
   if (isOnline && !isSlow && troubled === 0) return null;
 
@@ -42,7 +35,7 @@ export const SendingBanner = () => {
       : waiting > 0 && t('waiting', { count: waiting });
   return (
     <Touchable onPress={() => navigation.navigate('Waiting')} style={{ backgroundColor: tint }}>
-      <Row gap="md" style={styles.banner}>
+      <Row gap="md" style={[column, styles.banner]}>
         <Icon name={icon} color={text} />
         <Stack grow aria-live="polite">
           <Text strong variant="small" color={tone}>

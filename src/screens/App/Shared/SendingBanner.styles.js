@@ -1,3 +1,3 @@
-export const stylesFor = ({ column, space, touch }) => ({
-  banner: { ...column, minHeight: touch, paddingHorizontal: space.lg, paddingVertical: space.xs },
+export const stylesFor = ({ space, touch }) => ({
+  banner: { minHeight: touch, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

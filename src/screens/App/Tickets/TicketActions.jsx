@@ -3,11 +3,11 @@ import { Button } from '#components/atoms/Button';
 import { IconButton } from '#components/atoms/IconButton';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { PickerSheet } from '#components/organisms/PickerSheet';
-import { PromptSheet } from '#components/organisms/PromptSheet';
 import { useSheet } from '#context/SheetContext';
 import { resolutionSchema } from '#domain/kinds/tickets';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
+import { usePrompt } from '#hooks/app/usePrompt';
 import { useTicketActions } from '#hooks/tickets/useTickets';
 
 const ICONS = {
@@ -31,16 +31,18 @@ export const TicketActions = ({ ticket, moves }) => {
     label: t(`move.${value}`),
   }));
 
+  const resolve = usePrompt(moves.includes('resolved') && 'resolution', {
+    title: t('resolve.title'),
+    label: t('resolutionNote'),
+    hint: t('resolve.hint'),
+    yes: t('resolve.yes'),
+    schema: resolutionSchema,
+    onSubmit: ({ resolution_note }) => move(ticket, 'resolved', resolution_note),
+  });
+
   const moveTo = async (status) => {
     if (status === 'resolved') {
-      await ask(PromptSheet, {
-        title: t('resolve.title'),
-        label: t('resolutionNote'),
-        hint: t('resolve.hint'),
-        yes: t('resolve.yes'),
-        schema: resolutionSchema,
-        onSubmit: ({ resolution_note }) => move(ticket, status, resolution_note),
-      });
+      await resolve();
     } else if (status !== 'closed' || (await confirm('tickets:closeQuestion'))) {
       await move(ticket, status);
     }

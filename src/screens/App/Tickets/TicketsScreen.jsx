@@ -57,6 +57,7 @@ export const TicketsScreen = ({ navigation }) => {
       <RecordList
         list={list}
         Item={TicketCard}
+        filters={filters}
         onClearFilters={onClearFilters}
         empty={invitationTo(t, 'ticket', create)}
       />

@@ -78,6 +78,7 @@ export const OrdersScreen = ({ navigation }) => {
         list={list}
         Item={OrderCard}
         headingOf={dayOf}
+        filters={filters}
         onClearFilters={onClearFilters}
         empty={invitationTo(t, 'order', create)}
       />

@@ -6,7 +6,9 @@ import {
   atClockTime,
   clockTimeOf,
   endForNewStart,
+  endForNewStartTime,
   endForPickedTime,
+  startForPickedTime,
 } from '#domain/jobs/orderTimes';
 import { useFormat } from '#hooks/app/useFormat';
 
@@ -19,18 +21,20 @@ export const ScheduleFields = () => {
     end >= start &&
     t(isSameDay(start, end) ? 'lasts' : 'lastsOvernight', { length: format.length(end - start) });
 
+  const moveStart = (moved, part) =>
+    setValues({
+      ...values,
+      scheduled_start: moved,
+      scheduled_end: (part === 'time' ? endForNewStartTime : endForNewStart)(values, moved),
+    });
+
   return (
     <>
       <MomentField
         name="scheduled_start"
         label={t('starts')}
-        onChange={(moved) =>
-          setValues({
-            ...values,
-            scheduled_start: moved,
-            scheduled_end: endForNewStart(values, moved),
-          })
-        }
+        withTime={(clockTime) => startForPickedTime(values, clockTime)}
+        onChange={moveStart}
       />
       <MomentField
         optional
