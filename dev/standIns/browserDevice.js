@@ -36,6 +36,7 @@ export const browserDevice = (standInsUrl) => ({
   },
   imageCache: {
     find: (key) => disk.uriOf(`${FAKE_MEDIA_FOLDER}/${key}/bytes`).catch(() => null),
+    remove: (key) => disk.removeFolder(`${FAKE_MEDIA_FOLDER}/${key}`),
     clear: () => disk.removeFolder(FAKE_MEDIA_FOLDER),
   },
   otherApps: {

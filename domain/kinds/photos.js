@@ -19,6 +19,7 @@ export const canRemovePhoto = (person, photo, parent) => {
 
 export const photos = {
   parents: ['tickets', 'workOrders', 'profiles'],
+  thread: { sortedBy: 'taken_at', pageSize: 60 },
   owner: 'uploaded_by',
   schema: captionSchema.shape({
     phase: string().oneOf(PHOTO_PHASES).nullable().default(null),

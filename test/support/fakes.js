@@ -11,17 +11,20 @@ export const createMemoryStorage = () => {
     values,
     capacity: 6 * MB,
     bytes: 0,
+    bytesWritten: 0,
     getAllKeys: async () => [...values.keys()],
     getItem: async (key) => {
       if (sizes.get(key) > 2 * MB) throw new Error('Row too big to fit into CursorWindow');
       return values.get(key) ?? null;
     },
+    multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])),
     multiSet: async (entries) => {
       for (const [key, value] of entries) {
         const size = Buffer.byteLength(key + value);
         const total = storage.bytes - (sizes.get(key) ?? 0) + size;
         if (total > storage.capacity) throw new Error('database or disk is full');
         storage.bytes = total;
+        storage.bytesWritten += size;
         sizes.set(key, size);
         values.set(key, value);
       }

@@ -1,7 +1,6 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { PickerSheet } from '#components/organisms/PickerSheet';
-import { useSheet } from '#context/SheetContext';
+import { usePicker } from '#components/organisms/LivePicker';
 import { FieldFrame } from './FieldFrame.jsx';
 import { Selector } from './Selector.jsx';
 
@@ -17,13 +16,13 @@ export const PickerField = ({
   onChange,
 }) => {
   const { t } = useTranslation();
-  const ask = useSheet();
   const [{ value }, meta, { setValue }] = useField(name);
   const change = onChange ?? setValue;
   const chosen = options.filter((option) => [value].flat().includes(option.value));
 
+  const ask = usePicker({ title: label, options, value, emptyText });
   const pick = async () => {
-    const picked = await ask(PickerSheet, { title: label, options, value, emptyText });
+    const picked = await ask();
     if (picked) change(picked.value);
   };
 

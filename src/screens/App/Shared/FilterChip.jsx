@@ -1,16 +1,11 @@
 import { Chip } from '#components/atoms/Chip';
-import { PickerSheet } from '#components/organisms/PickerSheet';
-import { useSheet } from '#context/SheetContext';
+import { usePicker } from '#components/organisms/LivePicker';
 
 /** A filter that opens a picker. Its value is undefined while it filters nothing. */
 export const FilterChip = ({ label, anyLabel, options, value, onChange }) => {
-  const ask = useSheet();
+  const ask = usePicker({ title: label, value, options: [{ label: anyLabel }, ...options] });
   const pick = async () => {
-    const picked = await ask(PickerSheet, {
-      title: label,
-      value,
-      options: [{ label: anyLabel }, ...options],
-    });
+    const picked = await ask();
     if (picked) onChange(picked.value);
   };
   const chosen = options.find((option) => option.value === value);

@@ -11,7 +11,7 @@ export const FEW = { limit: 3 };
 /** The first few rows of a list, inside another screen. */
 export const ShortList = ({ title, list, Item, most = FEW.limit, emptyText, onSeeAll, add }) => {
   const { t } = useTranslation();
-  const { records, isLoading, hasFailed, isPartial } = list;
+  const { records, isLoading, hasFailed, isPartial, more } = list;
   const reason = (hasFailed && t('loadFailed')) || (isPartial && t('noneSaved')) || emptyText;
   const placeholder = isLoading ? (
     <Skeleton cards={1} />
@@ -23,7 +23,7 @@ export const ShortList = ({ title, list, Item, most = FEW.limit, emptyText, onSe
   return (
     <Section
       title={title}
-      action={onSeeAll && records.length > 0 && { label: t('seeAll'), onPress: onSeeAll }}
+      action={onSeeAll && (more || records.length > 0) && { label: t('seeAll'), onPress: onSeeAll }}
     >
       {records.slice(0, onSeeAll ? most : undefined).map((record) => (
         <Item key={record.id} record={record} />

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { ListRow } from '#components/molecules/ListRow';
-import { PickerSheet } from '#components/organisms/PickerSheet';
-import { useSheet } from '#context/SheetContext';
+import { usePicker } from '#components/organisms/LivePicker';
 import { canAssignTicket } from '#domain/kinds/tickets';
 import { useUser } from '#hooks/account/useAccount';
 import { useAttempt } from '#hooks/app/useFeedback';
@@ -13,20 +12,16 @@ import { PersonRow } from '#screens/App/Shared/PersonRow';
 
 const AssignButton = ({ ticket }) => {
   const { t } = useTranslation('tickets');
-  const ask = useSheet();
   const attempt = useAttempt();
   const { assign } = useTicketActions();
   const options = [
     { value: null, label: t('unassigned'), leading: <Avatar /> },
     ...usePeopleOptions(),
   ];
+  const ask = usePicker({ title: t('assignee'), options, value: ticket.assignee_id });
 
   const pick = async () => {
-    const picked = await ask(PickerSheet, {
-      title: t('assignee'),
-      options,
-      value: ticket.assignee_id,
-    });
+    const picked = await ask();
     if (picked) await assign(ticket, picked.value);
   };
   return (
