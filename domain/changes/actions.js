@@ -1,23 +1,33 @@
 import { object } from 'yup';
+import { contestedFields } from './conflicts.js';
 import { UNCHANGED, applied, conflict, refused } from './outcomes.js';
-import { differingFields, pick, same, unique } from '../shared/values.js';
+import { differingFields, pick, unique } from '../shared/values.js';
 
-/*
- * An action is one way to change a stored record:
- *   schema    the values it takes (any subset of them, when `partial`)
- *   allowed   whether this person may
- *   describe  what the phone sends: the values, what its user saw, and the fields at stake
- *   plan      the outcome on a given version of the record. The phone runs it to show a pending
- *             change, and the server runs it to make that change.
+/**
+ * One way to change a stored record.
+ * @typedef {object} Action
+ * @property {object} schema The values that it takes: any subset of them, when `partial`.
+ * @property {Function} allowed `(person, record, { values, parent, related, at })`
+ * @property {Function} describe `(record, input)` gives what the phone sends: the `values`, what its
+ *   user has `seen`, and the `fields` at stake.
+ * @property {Function} [reads] `({ id, record, values, seen, actor })` gives lookups by name. What
+ *   they find is handed on as `related`: on the phone, as much of it as the phone holds. An action
+ *   that writes other records declares this too, or the phone does not show those writes.
+ * @property {Function} plan `({ id, record, related, values, seen, actor, at })` gives a Plan. The
+ *   phone runs it to show a pending change, and the server runs it to make that change.
  */
 
 /**
- * Sets fields, each of which conflicts only if someone else changed it. `linked` fields make sense
- * only together, so they stand or fall as one.
+ * Sets fields, each of which conflicts only if someone else changed it. The fields of a group in
+ * `linked` make sense only together, so they stand or fall as one. `planFor(patch, change)` adds
+ * what follows from the fields that stand.
  */
-export const editAction = ({ schema, allowed, linked = [], isFinal, finish }) => {
+export const editAction = ({ schema, allowed, linked = [], isFinal, planFor }) => {
   const withLinked = (fields) =>
-    fields.some((field) => linked.includes(field)) ? unique([...fields, ...linked]) : fields;
+    unique([
+      ...fields,
+      ...linked.filter((group) => group.some((each) => fields.includes(each))).flat(),
+    ]);
   const wholeOf = (record) => pick(record, Object.keys(schema.fields));
 
   return {
@@ -30,12 +40,12 @@ export const editAction = ({ schema, allowed, linked = [], isFinal, finish }) =>
       return { fields, values: pick(wanted, fields), seen: pick(record, fields) };
     },
     plan: (change) => {
-      const { record, values, seen } = change;
+      const { record, values } = change;
       const wanted = differingFields(record, values);
       if (wanted.length === 0) return UNCHANGED;
       if (isFinal?.(record)) return refused('final', record.changed_by?.status);
 
-      const lost = withLinked(wanted.filter((field) => !same(record[field], seen[field])));
+      const lost = withLinked(contestedFields(change, wanted));
       const standing = wanted.filter((field) => !lost.includes(field));
       if (standing.length === 0) return conflict(record, lost);
 
@@ -43,7 +53,7 @@ export const editAction = ({ schema, allowed, linked = [], isFinal, finish }) =>
       if (!schema.isValidSync(wholeOf({ ...record, ...patch }), { context: record })) {
         return refused('invalid');
       }
-      const result = finish?.(patch, change) ?? applied(patch);
+      const result = planFor?.(patch, change) ?? applied(patch);
       return lost.length > 0 ? { ...result, ...conflict(record, lost) } : result;
     },
   };

@@ -1,7 +1,10 @@
 import { UNCHANGED, refused } from './outcomes.js';
 import { kindOf } from '../records/registry.js';
 
-const actionOf = ({ path, action }) => {
+/** The most changes that one request may carry. */
+export const MOST_CHANGES = 100;
+
+export const actionOf = ({ path, action }) => {
   const actions = kindOf(path)?.actions ?? {};
   return Object.hasOwn(actions, action) ? actions[action] : null;
 };
@@ -27,21 +30,31 @@ export const describeChange = (record, action, input) => ({
   ...actionOf({ path: record.path, action }).describe(record, input),
 });
 
+const exists = (record) => Boolean(record) && !record.deleted;
+
+const isWellFormed = (change) =>
+  Boolean(actionOf(change)) && takes(actionOf(change), change.values);
+
+const inputsOf = ({ id, values, seen }) => ({ id, values, seen });
+
+/** What a change needs to read besides its record, by name. */
+export const lookupsOf = (change, { record, actor }) =>
+  exists(record) && actionOf(change)?.reads && isWellFormed(change)
+    ? actionOf(change).reads({ ...inputsOf(change), record, actor })
+    : {};
+
 /** What a permitted change does to a version of its record, at the time `at`. */
-export const planChange = (change, { record, actor, at }) => {
-  if (!record || record.deleted) {
-    return change.action === 'delete' ? UNCHANGED : refused('missing');
-  }
-  return actionOf(change).plan({ record, values: change.values, seen: change.seen, actor, at });
+export const planChange = (change, { record, related, actor, at }) => {
+  if (!exists(record)) return change.action === 'delete' ? UNCHANGED : refused('missing');
+  return actionOf(change).plan({ ...inputsOf(change), record, related, actor, at });
 };
 
 /** The server's whole verdict: whether the change is well formed, permitted and still applies. */
-export const judgeChange = (change, { record, parent, actor, at }) => {
-  const action = actionOf(change);
-  if (!action || !takes(action, change.values)) return refused('invalid');
-  const exists = record && !record.deleted;
-  if (exists && !action.allowed(actor, record, { values: change.values, parent })) {
+export const judgeChange = (change, { record, parent, related, actor, at }) => {
+  if (!isWellFormed(change)) return refused('invalid');
+  const facts = { values: change.values, parent, related, at };
+  if (exists(record) && !actionOf(change).allowed(actor, record, facts)) {
     return refusalFor(actor, record);
   }
-  return planChange(change, { record, actor, at });
+  return planChange(change, { record, related, actor, at });
 };

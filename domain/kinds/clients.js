@@ -60,5 +60,5 @@ export const sites = {
   readers: [everyone],
   refersTo: { client_id: 'clients' },
   titleField: 'name',
-  actions: { edit: deskEdit(siteDetails, ['lat', 'lng']), archive },
+  actions: { edit: deskEdit(siteDetails, [['lat', 'lng']]), archive },
 };

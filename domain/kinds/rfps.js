@@ -52,8 +52,8 @@ export const rfps = {
     edit: editAction({
       schema: rfpDetails,
       allowed: isDeskStaff,
-      linked: ['client_id', 'prospect_name'],
-      finish: (patch) => applied(patch, { mustBeActive: [patch.owner_id].filter(Boolean) }),
+      linked: [['client_id', 'prospect_name']],
+      planFor: (patch) => applied(patch, { mustBeActive: [patch.owner_id].filter(Boolean) }),
     }),
   },
 };

@@ -29,7 +29,7 @@ export const tasks = {
     finish: editAction({
       schema: object({ done: field.flag() }),
       allowed: isOwner,
-      finish: ({ done }, { at }) => applied({ done, done_at: done ? at : null }),
+      planFor: ({ done }, { at }) => applied({ done, done_at: done ? at : null }),
     }),
     delete: deleteAction({ allowed: isOwner, kept: ['owner_id'] }),
   },

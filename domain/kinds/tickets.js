@@ -87,7 +87,7 @@ const assign = editAction({
   schema: assignment,
   allowed: isManager,
   isFinal,
-  finish: ({ assignee_id }, { record }) => {
+  planFor: ({ assignee_id }, { record }) => {
     const added = [assignee_id].filter(Boolean);
     const removed = [record.assignee_id].filter(Boolean);
     return applied(
@@ -123,9 +123,9 @@ export const tickets = {
     edit: editAction({
       schema: details,
       allowed: canWorkOn,
-      linked: ['client_id', 'site_id'],
+      linked: [['client_id', 'site_id']],
       isFinal,
-      finish: loggedEdit,
+      planFor: loggedEdit,
     }),
   },
 };

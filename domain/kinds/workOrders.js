@@ -132,7 +132,7 @@ const assign = editAction({
   schema: crew,
   allowed: isManager,
   isFinal,
-  finish: ({ assignee_ids }, { record }) => {
+  planFor: ({ assignee_ids }, { record }) => {
     const added = assignee_ids.filter((id) => !record.assignee_ids.includes(id));
     const removed = record.assignee_ids.filter((id) => !assignee_ids.includes(id));
     return applied(
@@ -145,9 +145,9 @@ const assign = editAction({
 const edit = editAction({
   schema: details,
   allowed: isEditor,
-  linked: ['client_id', 'site_id'],
+  linked: [['client_id', 'site_id']],
   isFinal,
-  finish: (patch, { record }) => ({
+  planFor: (patch, { record }) => ({
     ...loggedEdit(patch),
     patch: {
       ...patch,

@@ -6,14 +6,15 @@ import { administer } from './accounts/administer.js';
 import { join } from './accounts/joiningCodes.js';
 import { admitCaller } from './accounts/sessions.js';
 import { redeemCode, requestCode } from './accounts/signInCodes.js';
+import { applyChanges } from './changes/applyChanges.js';
 import { importRows } from './imports/importRows.js';
 import { signMedia } from './media/signMedia.js';
 import { sendTestNotification } from './notifications/announce.js';
 import { releaseToken } from './notifications/devices.js';
 import { sweep } from './sweeps/sweep.js';
-import { applyChange } from './records/applyChange.js';
 import { giveNumber } from './records/numbering.js';
 import { reactToWrite } from './records/reactions.js';
+import { fromServedApp } from './shared/appVersions.js';
 import { answer } from './shared/calls.js';
 import { openServer } from './shared/server.js';
 
@@ -29,7 +30,7 @@ export const createFunctions = ({
 
   const forStaff = (handle, secrets = []) =>
     onCall({ secrets }, ({ auth, data }) =>
-      answer(async () => handle(server, data, await admitCaller(server, auth))),
+      answer(async () => handle(server, fromServedApp(data), await admitCaller(server, auth))),
     );
 
   const afterWrite = (document, secrets = []) =>
@@ -45,7 +46,7 @@ export const createFunctions = ({
     );
 
   return {
-    change: forStaff(applyChange),
+    change: forStaff(applyChanges),
     signMedia: forStaff(signMedia, media),
     administer: forStaff(administer, [...mail, ...media, ...push]),
     importRows: forStaff(importRows, mail),

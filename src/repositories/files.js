@@ -3,7 +3,7 @@ import { EXPIRY_WARNING_DAYS } from '#domain/files/expiry';
 import { folderFiltersOf } from '#domain/kinds/files';
 import { idOf } from '#domain/records/paths';
 import { isField } from '#domain/people/roles';
-import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
+import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
 export const fileFeed = (user) => ({
@@ -39,19 +39,15 @@ export const folderList = (user, kind) => ({
 });
 
 const create = ({ user, newId }, { media, ...values }) =>
-  createOperation(user, `files/${newId()}`, values, { media, refs: refsIn(values) });
+  createOperation(user, `files/${newId()}`, values, { media });
 
 export const fileOperations = {
   create,
-  edit: (context, file, values) => changeOperation(file, 'edit', values, { refs: refsIn(values) }),
+  edit: (context, file, values) => changeOperation(file, 'edit', values),
   remove: (context, file) => changeOperation(file, 'delete'),
   renew: (context, file, values) => {
     const { rfp_id, bid_id } = file;
     const successor = create(context, { ...values, rfp_id, bid_id, replaces_id: file.id });
-    const refs = [successor.path];
-    return [
-      successor,
-      changeOperation(file, 'renew', { successor_id: idOf(successor.path) }, { refs }),
-    ];
+    return [successor, changeOperation(file, 'renew', { successor_id: idOf(successor.path) })];
   },
 };

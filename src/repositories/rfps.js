@@ -1,7 +1,7 @@
 import { localMidnightOf, shiftCalendarDate } from '#domain/time/calendar';
 import { OPEN_RFP_STAGES } from '#domain/kinds/rfps';
 import { idOf } from '#domain/records/paths';
-import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
+import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { clientOperations } from './clients.js';
 import { equalTo } from './filters.js';
 
@@ -25,12 +25,10 @@ export const rfpList = ({ stage, owner, dueSoonAt }) => ({
 
 export const stageTotals = (stage) => ({ ...rfpList({ stage }), sum: 'est_value' });
 
-const edit = (context, rfp, values) =>
-  changeOperation(rfp, 'edit', values, { refs: refsIn(values) });
+const edit = (context, rfp, values) => changeOperation(rfp, 'edit', values);
 
 export const rfpOperations = {
-  create: ({ user, newId }, values) =>
-    createOperation(user, `${path}/${newId()}`, values, { refs: refsIn(values) }),
+  create: ({ user, newId }, values) => createOperation(user, `${path}/${newId()}`, values),
   edit,
   makeClient: (context, rfp) => {
     const client = clientOperations.create(context, { name: rfp.prospect_name });

@@ -1,10 +1,9 @@
-import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
+import { changeOperation, createOperation } from '#sync/outbox/operations';
 
 export const siteDirectory = { path: 'sites', keep: 'directory', orderBy: ['name', 'asc'] };
 
 export const siteOperations = {
-  create: ({ user, newId }, values) =>
-    createOperation(user, `sites/${newId()}`, values, { refs: refsIn(values) }),
+  create: ({ user, newId }, values) => createOperation(user, `sites/${newId()}`, values),
   edit: (context, site, values) => changeOperation(site, 'edit', values),
   archive: (context, site, archived) => changeOperation(site, 'archive', { archived }),
 };

@@ -1,6 +1,6 @@
 import { UNFINISHED_TICKET_STATUSES } from '#domain/kinds/tickets';
 import { isField } from '#domain/people/roles';
-import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
+import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 import { photoOperations } from './photos.js';
 
@@ -39,14 +39,12 @@ export const ticketList = (user, { status, assignee, client, search }) => {
 
 export const ticketOperations = {
   create: (context, { photos = [], ...values }) => {
-    const create = createOperation(context.user, `${path}/${context.newId()}`, values, {
-      refs: refsIn(values),
-    });
+    const create = createOperation(context.user, `${path}/${context.newId()}`, values);
     const ticket = { ...create.values, path: create.path };
     return [create, ...photos.map((photo) => photoOperations.add(context, ticket, photo))];
   },
   edit: (context, ticket, values) => [
-    changeOperation(ticket, 'edit', values, { refs: refsIn(values) }),
+    changeOperation(ticket, 'edit', values),
     changeOperation(ticket, 'assign', values),
   ],
   assign: (context, ticket, assignee_id) => changeOperation(ticket, 'assign', { assignee_id }),

@@ -5,7 +5,7 @@ import { DAY } from '#domain/time/durations';
 import { UNFINISHED_ORDER_STATUSES } from '#domain/kinds/workOrders';
 import { isField } from '#domain/people/roles';
 import { LONGEST_ORDER } from '#domain/jobs/orderTimes';
-import { changeOperation, createOperation, refsIn } from '#sync/outbox/operations';
+import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
 const path = 'workOrders';
@@ -67,17 +67,15 @@ export const orderList = (user, { status, assignee, client, day, missed, ticket 
 };
 
 export const orderOperations = {
-  create: ({ user, newId }, values) =>
-    createOperation(user, `${path}/${newId()}`, values, { refs: refsIn(values) }),
-  createSeries: ({ user, newId }, values) =>
-    createOperation(user, `series/${newId()}`, values, { refs: refsIn(values) }),
+  create: ({ user, newId }, values) => createOperation(user, `${path}/${newId()}`, values),
+  createSeries: ({ user, newId }, values) => createOperation(user, `series/${newId()}`, values),
   editOnward: (context, order, values) => [
-    changeOperation(order, 'editOnward', values, { refs: refsIn(values) }),
+    changeOperation(order, 'editOnward', values),
     changeOperation(order, 'assignOnward', values),
   ],
   cancelOnward: (context, order) => changeOperation(order, 'cancelOnward', { status: 'cancelled' }),
   edit: (context, order, values) => [
-    changeOperation(order, 'edit', values, { refs: refsIn(values) }),
+    changeOperation(order, 'edit', values),
     changeOperation(order, 'assign', values),
   ],
   start: (context, order) => changeOperation(order, 'move', { status: 'in_progress' }),

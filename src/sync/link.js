@@ -9,75 +9,75 @@ const RECONNECT_INTERVAL = 2 * PATIENCE;
 
 /**
  * Whether the server can be heard. A phone can have bars and no way out, so the one witness is a
- * listener that is live; anything that casts doubt on it makes it connect again.
+ * listener that is live; anything that casts doubt on it makes it connect again. Its states:
+ *   starting  nothing is known yet, and the user is shown no warning
+ *   live      the listener hears the server
+ *   down      it does not, and connects again every so often
+ *   silent    down, and a request went unanswered too, so the next answer is worth a try at once
  */
 export const openLink = async ({ network, reader, storage, clock }) => {
-  const state = createStore({
+  const shown = createStore({
     online: true,
     syncedAt: Number(await storage.getItem(SYNCED_AT_KEY)) || null,
   });
   const cameOnline = createSignal();
-  let isConnected = true;
-  let isLive = false;
-  let wasAnswered = true;
+  let state;
+  let hasNetwork = true;
   let cancelTimer = () => {};
 
-  const later = (delay, run) => {
+  const enter = (next, delay, onTimeout) => {
+    state = next;
     cancelTimer();
-    cancelTimer = clock.after(delay, run);
+    cancelTimer = clock.after(delay, onTimeout);
   };
 
-  const noteSync = () => {
-    state.set({ online: true, syncedAt: clock.now() });
+  const beLive = () => {
+    enter('live', MINUTE, beLive);
+    shown.set({ online: true, syncedAt: clock.now() });
     // Only a label depends on this, so a full disk may lose it.
     storage.setItem(SYNCED_AT_KEY, String(clock.now())).catch(() => {});
-    later(MINUTE, noteSync);
   };
 
-  const goOffline = () => {
-    isLive = false;
-    state.set({ online: false });
-    later(RECONNECT_INTERVAL, reconnect);
+  const goDown = () => {
+    enter(state === 'silent' ? 'silent' : 'down', RECONNECT_INTERVAL, reconnect);
+    shown.set({ online: false });
   };
 
   // Left alone, Firestore's listeners take up to a minute to come back.
   const reconnect = () => {
-    goOffline();
+    goDown();
     reader.reconnect();
   };
 
   // On a dead link Firestore says nothing at all, because it is waiting for Auth to start.
-  later(PATIENCE, goOffline);
+  enter('starting', PATIENCE, goDown);
 
   const stopWatching = network.onChange((connected) => {
-    if (connected === isConnected) return;
-    isConnected = connected;
+    if (connected === hasNetwork) return;
+    hasNetwork = connected;
     if (connected) reconnect();
-    else goOffline();
+    else goDown();
   });
 
   return {
-    get: state.get,
-    subscribe: state.subscribe,
+    get: shown.get,
+    subscribe: shown.subscribe,
     onOnline: cameOnline.subscribe,
 
-    setLive: (live) => {
-      if (!live) return goOffline();
-      if (isLive) return undefined;
-      const wasOffline = !state.get().online;
-      isLive = true;
-      noteSync();
-      return wasOffline ? cameOnline.emit() : undefined;
+    setLive: (isLive) => {
+      const before = state;
+      if (!isLive) goDown();
+      else if (before !== 'live') beLive();
+      if (isLive && ['down', 'silent'].includes(before)) cameOnline.emit();
     },
 
     /** Tells the link how a request went. */
-    setAnswered: (answered) => {
-      const isNews = answered ? !wasAnswered && !state.get().online : isLive;
-      wasAnswered = answered;
-      if (isNews) reconnect();
+    setAnswered: (wasAnswered) => {
+      if (state === (wasAnswered ? 'silent' : 'live')) reconnect();
+      if (!shown.get().online) state = wasAnswered ? 'down' : 'silent';
     },
 
-    retry: () => !state.get().online && reconnect(),
+    retry: () => !shown.get().online && reconnect(),
 
     close: () => {
       stopWatching();

@@ -7,7 +7,6 @@ import { openDownloads, removeEveryDownload } from './downloads.js';
 import { openDrafts } from './drafts.js';
 import { SYNCED_AT_KEY, openLink } from './link.js';
 import { openOutbox } from './outbox/outbox.js';
-import { createSender } from './outbox/sender.js';
 
 /** Removes all that anyone has read onto this phone. Outboxes and drafts await their authors. */
 export const clearWorkspaces = ({ storage, disk, imageCache }) =>
@@ -30,15 +29,8 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
   const uris = new QueryClient({
     defaultOptions: { queries: { networkMode: 'always', retry: 1 } },
   });
-  const sender = createSender(parts);
-  let isOpen = true;
-  const send = async (operation, controls) => {
-    const result = await sender(operation, controls);
-    if (isOpen) link.setAnswered(result.outcome !== 'unreachable');
-    return result;
-  };
   const [outbox, downloads] = await Promise.all([
-    openOutbox({ ...parts, copy, send }),
+    openOutbox({ ...parts, copy, onAnswered: link.setAnswered }),
     openDownloads({ ...parts, copy, reads }),
   ]);
 
@@ -76,7 +68,6 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     downloads,
     drafts,
     close: () => {
-      isOpen = false;
       stops.forEach((stop) => stop());
       return Promise.all([outbox.close(), copy.close(), drafts.close()]);
     },

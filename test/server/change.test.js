@@ -133,6 +133,7 @@ test('values outside an action’s schema are refused and change nothing', async
     { path, action: 'edit', values: { title: 'x'.repeat(121) } },
     { path, action: 'move', values: { status: 'resolved', resolution_note: null } },
     { path, action: 'constructor', values: {} },
+    { path: 'system/numbers/counters/tickets', action: 'edit', values: {} },
     { path: admin.path, action: 'edit', values: { role: 'field' } },
   ];
   for (const change of changes) {
@@ -146,16 +147,7 @@ test('values outside an action’s schema are refused and change nothing', async
       'invalid',
     );
   }
-  await assert.rejects(
-    admin.api.send({
-      path: 'system/numbers/counters/tickets',
-      action: 'edit',
-      values: {},
-      seen: {},
-    }),
-    { code: 'invalid' },
-  );
-  await assert.rejects(admin.api.send({ ...changes[0], seen: {}, user_id: field.id }), {
+  await assert.rejects(admin.api.call('change', { user_id: field.id, changes: [] }), {
     code: 'unauthenticated',
   });
 });

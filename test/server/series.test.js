@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { addDays } from 'date-fns/addDays';
-import { describeChange } from '../../domain/changes/judging.js';
 import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { atClockTime } from '../../domain/jobs/orderTimes.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
-import { applyChange } from '../../functions/src/records/applyChange.js';
+import { changeOn } from '../support/calls.js';
 import { openDirectServer } from '../support/directServer.js';
 
 const { company, server, trigger, change, typesHeardBy } = openDirectServer('demo-series');
@@ -32,16 +30,7 @@ beforeEach(async () => {
 /** Makes a change, and delivers the events of every order that it touched. */
 const apply = async (actor, order, action, input) => {
   const before = await orders();
-  const reply = await applyChange(
-    server,
-    {
-      ...describeChange(order, action, input),
-      id: randomUUID(),
-      user_id: actor.id,
-      tapped_at: Date.now(),
-    },
-    actor,
-  );
+  const reply = await changeOn(server, actor, order, action, input);
   await Promise.all(before.map((earlier) => trigger(earlier, earlier)));
   return reply;
 };

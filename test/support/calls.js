@@ -3,8 +3,31 @@ import { inMemoryPersistence } from 'firebase/auth';
 import { PASSWORD } from '../../dev/demo/seeder.js';
 import { connectEmulators } from '../../dev/standIns/emulators.js';
 import { describeChange } from '../../domain/changes/judging.js';
+import { applyChanges } from '../../functions/src/changes/applyChanges.js';
 import { createBackend } from '../../src/services/firebase/backend.js';
 import { addresses } from './addresses.js';
+
+export const batchOf = (person, changes) => ({
+  user_id: person.id,
+  changes: changes.map((each) => ({
+    id: randomUUID(),
+    fields: [],
+    tapped_at: Date.now(),
+    ...each,
+  })),
+});
+
+const answerTo = ({ path }, { verdicts, records }) => ({
+  ...verdicts[0],
+  record: records[path],
+  records,
+});
+
+/** Makes one change by calling the server's handler directly. */
+export const changeOn = async (server, actor, record, action, input, extras) => {
+  const change = { ...describeChange(record, action, input), ...extras };
+  return answerTo(change, await applyChanges(server, batchOf(actor, [change]), actor));
+};
 
 /** The app's own backend adapter on the emulators, signed in if there is a person. */
 export const backendOf = async (person) => {
@@ -13,16 +36,12 @@ export const backendOf = async (person) => {
   );
   if (person) await backend.auth.signInWithPassword(person.email, PASSWORD);
 
-  const send = (change) =>
-    backend.call('change', {
-      id: randomUUID(),
-      user_id: person.id,
-      tapped_at: Date.now(),
-      ...change,
-    });
+  const sendAll = (changes) => backend.call('change', batchOf(person, changes));
+  const send = async (change) => answerTo(change, await sendAll([change]));
   return {
     ...backend,
     send,
+    sendAll,
     change: (record, action, input, extras) =>
       send({ ...describeChange(record, action, input), ...extras }),
   };

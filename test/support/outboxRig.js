@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { judgeChange } from '../../domain/changes/judging.js';
-import { idOf, rootOf } from '../../domain/records/paths.js';
-import { canRead } from '../../domain/records/registry.js';
 import { mapValues } from '../../domain/shared/values.js';
 import { bindActions } from '../../src/repositories/actions.js';
 import { commentOperations } from '../../src/repositories/comments.js';
@@ -12,9 +9,9 @@ import { orderOperations } from '../../src/repositories/workOrders.js';
 import { openCopy } from '../../src/sync/copy/copy.js';
 import { openOutbox } from '../../src/sync/outbox/outbox.js';
 import { overlay } from '../../src/sync/outbox/overlay.js';
-import { createSender } from '../../src/sync/outbox/sender.js';
 import { createManualClock, createMemoryDisk, createMemoryStorage, failure } from './fakes.js';
 import { cleaner } from './records.js';
+import { createScriptedServer } from './scriptedServer.js';
 
 const REPOSITORIES = {
   tickets: ticketOperations,
@@ -28,7 +25,7 @@ const REPOSITORIES = {
 export const openSync = async (user, services) => {
   const parts = { user, userId: user.id, newId: randomUUID, ...services };
   const copy = await openCopy(parts);
-  const outbox = await openOutbox({ ...parts, copy, send: createSender(parts) });
+  const outbox = await openOutbox({ ...parts, copy });
   return {
     copy,
     outbox,
@@ -46,69 +43,6 @@ export const photoOn = (disk, facts) => {
   return { media, mime: 'image/jpeg', size_bytes: 5, taken_at: 1, ...facts };
 };
 
-// A server in memory, for the outbox's timing. The real one is met in test/server.
-const createScriptedServer = () => {
-  const server = {
-    records: new Map([[cleaner.path, cleaner]]),
-    arrivals: [],
-    bytes: new Set(),
-    userId: cleaner.id,
-    obstacle: () => {},
-  };
-  const write = (path, values) => {
-    const before = server.records.get(path);
-    server.records.set(path, {
-      ...before,
-      ...values,
-      id: idOf(path),
-      path,
-      updated_at: (before?.updated_at ?? 0) + 1,
-    });
-  };
-  const request =
-    (name, handle) =>
-    async (path, ...inputs) => {
-      await server.obstacle(name, path);
-      if (name !== 'read') server.arrivals.push(`${name} ${path}`);
-      return handle(path, ...inputs);
-    };
-  const change = request('change', (path, operation) => {
-    const context = {
-      record: server.records.get(path),
-      parent: server.records.get(rootOf(path)),
-      actor: cleaner,
-      at: operation.tapped_at,
-    };
-    const { patch, ...verdict } = judgeChange(operation, context);
-    if (patch) write(path, patch);
-    return {
-      ...verdict,
-      record: canRead(cleaner, context.parent) ? server.records.get(path) : null,
-    };
-  });
-
-  return Object.assign(server, {
-    write,
-    mediaStore: { upload: (uri, key) => request('upload', () => server.bytes.add(key))(key) },
-    backend: {
-      auth: {
-        ready: async () => {},
-        userId: () => server.userId,
-        refresh: request('refresh', () => {}),
-      },
-      call: (name, operation) => change(operation.path, operation),
-      writer: {
-        read: request('read', (path) => server.records.get(path) ?? null),
-        update: request('update', write),
-        set: request('set', (path, values) => {
-          if (server.records.has(path)) throw failure('permission-denied');
-          write(path, values);
-        }),
-      },
-    },
-  });
-};
-
 /** A cleaner's phone that holds `records`, with a scripted server and a clock moved by hand. */
 export const createRig = async (...records) => {
   const server = createScriptedServer();
@@ -118,6 +52,7 @@ export const createRig = async (...records) => {
     disk: createMemoryDisk(),
     clock: createManualClock(),
     reports: [],
+    answers: [],
   };
   rig.restart = async () => {
     await rig.close?.();
@@ -131,6 +66,7 @@ export const createRig = async (...records) => {
         clock,
         backend,
         mediaStore,
+        onAnswered: (wasAnswered) => rig.answers.push(wasAnswered),
         report: (error) => rig.reports.push(error),
       }),
     );

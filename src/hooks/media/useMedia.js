@@ -59,6 +59,6 @@ export const useUploadState = (record) => {
     state: state === 'failed' || isMoving ? state : 'pending',
     progress,
     reason,
-    retry: () => outbox.retry(operation.id),
+    retry: outbox.wake,
   };
 };

@@ -22,7 +22,6 @@ export const useOutboxActions = () => {
   return {
     dismissUnreadable: outbox.dismissUnreadable,
     followersOf: outbox.followersOf,
-    retry: (operation) => outbox.retry(operation.id),
     sendNow: () => {
       link.retry();
       outbox.wake();

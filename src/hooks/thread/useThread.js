@@ -15,7 +15,14 @@ const useThreadPart = (job, spec) => {
   return job.thread_at ? list : { records: list.records };
 };
 
-export const useComments = (job) => useThreadPart(job, commentsOn(job.path));
+// Those sent together arrive at one time, which a phone's fast clock would leave them all with.
+const inOrderMade = (a, b) => madeAt(a) - madeAt(b) || a.tapped_at - b.tapped_at;
+
+export const useComments = (job) => {
+  const list = useThreadPart(job, commentsOn(job.path));
+  const records = useMemo(() => [...list.records].sort(inOrderMade), [list.records]);
+  return { ...list, records };
+};
 
 export const usePhotos = (job) => useThreadPart(job, photosOf(job.path));
 

@@ -6,18 +6,18 @@ import {
   setLogLevel as setLiteLogLevel,
 } from 'firebase/firestore/lite';
 import { getFunctions, httpsCallable } from 'firebase/functions';
+import { FORMAT } from '#domain/records/format';
 import { Problem } from '#domain/shared/Problem';
 import { createAuth } from './auth.js';
-import { REQUEST_DEADLINE, withDeadline } from '../deadline.js';
+import { withDeadline } from '../deadline.js';
+import { CALL_DEADLINE, abortLateRequests } from './lateRequests.js';
 import { createReader } from './reader.js';
 import { createWriter } from './writer.js';
-
-// A function that has to start first takes longer than Firestore.
-const CALL_DEADLINE = 2 * REQUEST_DEADLINE;
 
 export const connectFirebase = ({ config, persistence, name }) => {
   // Firestore logs an error for each request made with no signal, which is this app's daily life.
   [setLogLevel, setLiteLogLevel].forEach((set) => set('silent'));
+  abortLateRequests();
   const app = initializeApp(config, name);
   return {
     app,
@@ -38,7 +38,7 @@ export const createBackend = (firebase) => {
     call: async (name, data) => {
       const callable = httpsCallable(firebase.functions, `app-${name}`, { timeout: CALL_DEADLINE });
       try {
-        return (await withDeadline(callable(data), CALL_DEADLINE)).data;
+        return (await withDeadline(callable({ ...data, app_format: FORMAT }), CALL_DEADLINE)).data;
       } catch (error) {
         if (error.details?.problem) throw new Problem(error.details.problem, error.details);
         throw Object.assign(new Error(error.message), {

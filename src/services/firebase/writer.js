@@ -1,4 +1,4 @@
-import { doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore/lite';
+import { doc, getDoc, serverTimestamp, setDoc, writeBatch } from 'firebase/firestore/lite';
 import { recordOf, toStored } from '#domain/records/stored';
 import { withDeadline } from '../deadline.js';
 
@@ -16,6 +16,16 @@ const stamped = (values, stampedFields = []) => ({
 export const createWriter = (liteDb) => ({
   set: (path, values, stampedFields) =>
     withDeadline(setDoc(doc(liteDb, path), stamped(values, stampedFields))),
-  update: (path, values) => withDeadline(updateDoc(doc(liteDb, path), stamped(values))),
+
+  /** Makes all of the writes in one request, or none. */
+  commit: async (writes) => {
+    const batch = writeBatch(liteDb);
+    for (const { path, patch, creates } of writes) {
+      if (creates) batch.set(doc(liteDb, path), stamped(patch, ['created_at']));
+      else batch.update(doc(liteDb, path), stamped(patch));
+    }
+    await withDeadline(batch.commit());
+  },
+
   read: async (path) => recordOf(await withDeadline(getDoc(doc(liteDb, path)))),
 });

@@ -1,141 +1,119 @@
-import { MINUTE } from '#domain/time/durations';
-import { backoff } from './retryPolicy.js';
-import { laneOf } from './ledger.js';
-import { buildsOn, isDeletion } from './operations.js';
-
-const MOST_TRIES = 5;
-const HELD_RECHECK = 10 * MINUTE;
+import { groupBy } from '#domain/shared/values';
+import { LIMITS, nextBatch } from './batching.js';
+import { UNREACHABLE, isSetback, pauseAfter, restAfter, statusAfter } from './retryPolicy.js';
 
 /**
- * Decides what to send next and when to try again. `attempt(operation, { signal, onProgress })`
- * resolves with how it went:
- *   settled      the server has answered for good, and the ledger shows it
- *   unreachable  no answer, or not this user's session. Everything rests, and no try is used up.
- *   trouble      the server is there but failed
- *   held         it cannot go until the company has set something up
+ * Decides when to send. `attempt(operations, { signal, onProgress })` makes one request, and resolves
+ * with a verdict or a setback for each operation once the ledger shows the verdicts. Its states:
+ *   sending  whatever is ready goes
+ *   resting  the server did not answer, so nothing goes until a timer or `wake` says so
+ *   closed   for good
  */
-export const createDispatcher = ({
-  ledger,
-  attempt,
-  clock,
-  widths = { records: 12, bytes: 2 },
-}) => {
-  const pools = {
-    records: { free: widths.records, ready: new Set() },
-    bytes: { free: widths.bytes, ready: new Set() },
-  };
-  const running = new Map();
-  const awaitingRefs = new Set();
-  const retryTimers = new Map();
-  let endRest = null;
-  let silences = 0;
-  let wakings = 0;
-  let isClosed = false;
+export const createDispatcher = ({ ledger, attempt, clock, limits = LIMITS }) => {
+  const requests = new Set();
+  // By operation id, the function that cancels its pause.
+  const pauses = new Map();
+  let state = { name: 'sending', silences: 0 };
 
-  const nextIn = (lane) => {
-    const stuck = [];
-    for (const operation of ledger.lane(lane)) {
-      const { state } = ledger.statusOf(operation.id);
-      const needs = (earlier) =>
-        buildsOn(operation, earlier) || operation.refs.includes(earlier.path);
-      if (state === 'failed' || stuck.some(needs)) {
-        stuck.push(operation);
-      } else if (operation.refs.some(ledger.isPendingCreate)) {
-        awaitingRefs.add(lane);
-        return null;
-      } else {
-        const isUnwanted =
-          operation.type === 'upload' && ledger.at(operation.path).some(isDeletion);
-        return retryTimers.has(operation.id) || isUnwanted ? null : operation;
-      }
-    }
-    return null;
+  const enter = (next) => {
+    if (state.name === 'closed') return;
+    state.cancelTimer?.();
+    state = next;
+    sendReady();
   };
 
-  const fill = (pool) => {
-    for (const lane of pool.ready) {
-      if (isClosed || endRest || pool.free === 0) return;
-      pool.ready.delete(lane);
-      const operation = !running.has(lane) && nextIn(lane);
-      if (operation) run(pool, lane, operation);
-    }
+  const rest = () => {
+    const silences = state.silences + 1;
+    const resume = () => enter({ name: 'sending', silences });
+    enter({ name: 'resting', cancelTimer: clock.after(restAfter(silences), resume) });
   };
 
-  const consider = (lanes) => {
-    lanes.forEach((lane) => pools[lane.startsWith('bytes ') ? 'bytes' : 'records'].ready.add(lane));
-    Object.values(pools).forEach(fill);
-  };
-
-  const stopTimers = () => {
-    [endRest, ...retryTimers.values()].forEach((cancel) => cancel?.());
-    retryTimers.clear();
-    endRest = null;
-  };
-
-  const wake = () => {
-    wakings += 1;
-    stopTimers();
-    consider(ledger.laneKeys());
-  };
-
-  const retryAfter = (delay, operation) =>
-    retryTimers.set(
-      operation.id,
-      clock.after(delay, () => {
-        retryTimers.delete(operation.id);
-        consider([laneOf(operation)]);
-      }),
-    );
-
-  const takeSetback = (operation, { outcome, reason = null }) => {
-    const tries = ledger.statusOf(operation.id).tries + (outcome === 'trouble' ? 1 : 0);
-    const state = tries >= MOST_TRIES ? 'failed' : 'waiting';
-    ledger.setStatus(operation.id, { state, tries, reason });
-    if (outcome === 'unreachable') endRest ??= clock.after(backoff((silences += 1)), wake);
-    if (outcome === 'held') retryAfter(HELD_RECHECK, operation);
-    if (outcome === 'trouble' && state === 'waiting') retryAfter(backoff(tries), operation);
-  };
-
-  const run = async (pool, lane, operation) => {
-    const controller = new AbortController();
-    const wakingsBefore = wakings;
-    running.set(lane, controller);
-    pool.free -= 1;
-    ledger.setStatus(operation.id, { state: 'sending', progress: 0 });
-
-    const result = await attempt(operation, {
-      signal: controller.signal,
-      onProgress: (progress) => ledger.setStatus(operation.id, { progress }),
+  const pause = (operations, delay) => {
+    const cancel = clock.after(delay, () => {
+      operations.forEach(({ id }) => pauses.delete(id));
+      sendReady();
     });
+    operations.forEach(({ id }) => pauses.set(id, cancel));
+  };
 
-    running.delete(lane);
-    pool.free += 1;
-    if (isClosed) return;
-    // A request that set out before the link came back says nothing about the link now.
-    const isOldNews =
-      result.outcome === 'unreachable' && wakings !== wakingsBefore && silences === 0;
-    if (result.outcome === 'settled') silences = 0;
-    else takeSetback(operation, isOldNews || controller.signal.aborted ? {} : result);
+  const endPauses = () => {
+    pauses.forEach((cancel) => cancel());
+    pauses.clear();
+  };
 
-    const unblocked = [...awaitingRefs, ...ledger.at(operation.path).slice(-1).map(laneOf)];
-    awaitingRefs.clear();
-    consider([lane, ...unblocked]);
+  const takeSetback = (operations, setback) => {
+    ledger.setStatus(operations, (status) => statusAfter(setback, status, operations.length));
+    const delay = pauseAfter(setback, ledger.statusOf(operations[0].id));
+    if (delay > 0) pause(operations, delay);
+  };
+
+  const run = async (request) => {
+    const { operations, controller } = request;
+    const stateAtStart = state;
+    ledger.setStatus(operations, () => ({ state: 'sending', progress: 0 }));
+    const results = await attempt(operations, {
+      signal: controller.signal,
+      onProgress: (progress) => ledger.setStatus(operations, () => ({ progress })),
+    });
+    requests.delete(request);
+    if (state.name === 'closed') return;
+
+    const { aborted } = controller.signal;
+    const setbacks = operations
+      .map((operation, index) => ({ operation, ...results[index] }))
+      .filter(isSetback);
+    for (const alike of groupBy(setbacks, ({ outcome }) => outcome).values()) {
+      const affected = alike.map(({ operation }) => operation);
+      takeSetback(affected, aborted ? UNREACHABLE : alike[0]);
+    }
+
+    const wasAnswered = results.some(({ outcome }) => outcome !== 'unreachable');
+    if (wasAnswered && state.name === 'sending') state.silences = 0;
+    // Silence on a request that set out before the last waking says nothing about the link now.
+    if (!aborted && state === stateAtStart && results.includes(UNREACHABLE)) rest();
+    else sendReady();
+  };
+
+  const sendReady = () => {
+    while (state.name === 'sending') {
+      const inTheAir = [...requests];
+      const isIdle = (lane) => !inTheAir.some(({ lanes }) => lanes.has(lane));
+      const batch = nextBatch(ledger, ledger.laneKeys().filter(isIdle), {
+        limits,
+        isPaused: ({ id }) => pauses.has(id),
+        hasRoom: (wanted) =>
+          inTheAir.filter(({ channel }) => channel === wanted).length < limits[wanted].requests,
+      });
+      if (!batch) return;
+      const request = { ...batch, controller: new AbortController() };
+      requests.add(request);
+      request.ended = run(request);
+    }
   };
 
   return {
-    send: (operation) => {
-      if (isDeletion(operation)) running.get(laneOf({ ...operation, type: 'upload' }))?.abort();
-      consider([laneOf(operation)]);
-    },
-    abort: (operation) => running.get(laneOf(operation))?.abort(),
+    sendReady,
+
+    /** Tries everything now, whatever it was waiting out. */
     wake: () => {
-      silences = 0;
-      wake();
+      endPauses();
+      enter({ name: 'sending', silences: 0 });
     },
+
+    /** Resolves once no request is in the air. */
+    whenIdle: async () => {
+      while (requests.size > 0) await Promise.all([...requests].map(({ ended }) => ended));
+    },
+
+    abortUpload: (path) =>
+      [...requests]
+        .filter(({ channel, operations }) => channel === 'upload' && operations[0].path === path)
+        .forEach(({ controller }) => controller.abort()),
+
     close: () => {
-      isClosed = true;
-      stopTimers();
-      running.forEach((controller) => controller.abort());
+      endPauses();
+      enter({ name: 'closed' });
+      requests.forEach(({ controller }) => controller.abort());
     },
   };
 };

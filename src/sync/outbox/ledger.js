@@ -1,115 +1,130 @@
 import { collectionOf, rootOf } from '#domain/records/paths';
 import { groupBy } from '#domain/shared/values';
 import { createSignal } from '#utils/observable';
+import { isCreation, stepsOf } from './overlay.js';
 
 const NOTHING = new Map();
+
+/**
+ * How an operation is getting on. It is not stored, so a launch starts afresh.
+ * @typedef {object} Status
+ * @property {'waiting' | 'sending' | 'failed'} state
+ * @property {number} tries Failures so far on a link that answered.
+ * @property {?string} [reason] Why it is deferred.
+ * @property {number} [largestBatch] The most operations that it may next go with, itself included.
+ * @property {number} [progress] Of an upload, from 0 to 1.
+ */
 const WAITING = { state: 'waiting', tries: 0 };
 
 const createIndex = (keyOf) => {
   const groups = new Map();
   return {
-    at: (key) => groups.get(key) ?? NOTHING,
+    at: (key) => [...(groups.get(key) ?? [])],
+    has: (key) => groups.has(key),
     keys: () => [...groups.keys()],
-    add: (operation) => {
-      const key = keyOf(operation);
-      groups.set(key, (groups.get(key) ?? new Map()).set(operation.id, operation));
-    },
-    remove: (operation) => {
-      const key = keyOf(operation);
-      groups.get(key).delete(operation.id);
+    add: (item) => groups.set(keyOf(item), (groups.get(keyOf(item)) ?? new Set()).add(item)),
+    remove: (item) => {
+      const key = keyOf(item);
+      groups.get(key).delete(item);
       if (groups.get(key).size === 0) groups.delete(key);
     },
   };
 };
 
-/** A record's operations share a lane and go in order. Each upload has a lane to itself. */
-export const laneOf = ({ type, path }) => (type === 'upload' ? `bytes ${path}` : rootOf(path));
+/** A record's operations share a lane, which has one request at a time. An upload has its own. */
+const laneOf = ({ type, path }) => (type === 'upload' ? `bytes ${path}` : rootOf(path));
 
 /** The unsent operations in memory, indexed so that adding one costs the same however many wait. */
 export const createLedger = () => {
-  const operations = new Map();
-  const statuses = new Map();
-  const failedIds = new Set();
+  const entries = new Map();
+  const failed = new Set();
   const byLane = createIndex(laneOf);
   const byRoot = createIndex(({ path }) => rootOf(path));
   const byPath = createIndex(({ path }) => path);
   const byCollection = createIndex(({ path }) => collectionOf(path));
-  const indexes = [byLane, byRoot, byPath, byCollection];
   const { emit, subscribe } = createSignal();
 
   // Views are rebuilt when next asked for, and keep their identity until then.
   const pendingViews = new Map();
   let itemsView = null;
 
-  const changed = (operation) => {
-    if (operation) pendingViews.delete(collectionOf(operation.path));
+  const changed = () => {
     itemsView = null;
     emit();
   };
 
-  const drop = (id) => {
-    const operation = operations.get(id);
-    if (operation) indexes.forEach((index) => index.remove(operation));
-    [operations, statuses, failedIds].forEach((collection) => collection.delete(id));
-    return operation;
+  const index = (how, { operation, steps }) => {
+    byLane[how](operation);
+    for (const step of steps) {
+      [byRoot, byPath, byCollection].forEach((each) => each[how](step));
+      pendingViews.delete(collectionOf(step.path));
+    }
   };
 
-  const statusOf = (id) => statuses.get(id) ?? WAITING;
-  const at = (path) => [...byPath.at(path).values()];
+  const drop = ({ id }) => {
+    if (entries.has(id)) index('remove', entries.get(id));
+    [entries, failed].forEach((collection) => collection.delete(id));
+  };
 
   return {
     subscribe,
-    statusOf,
-    at,
-    get: (id) => operations.get(id),
-    size: () => operations.size,
-    failures: () => failedIds.size,
+    get: (id) => entries.get(id)?.operation,
+    statusOf: (id) => entries.get(id)?.status ?? WAITING,
+    size: () => entries.size,
+    failures: () => failed.size,
     laneKeys: byLane.keys,
-    lane: (key) => byLane.at(key).values(),
-    under: (root) => [...byRoot.at(root).values()],
+    lane: byLane.at,
 
-    put: (operation) => {
-      drop(operation.id);
-      operations.set(operation.id, operation);
-      indexes.forEach((index) => index.add(operation));
-      changed(operation);
+    /** The pending steps of one record, and of a top-level record with all that lies under it. */
+    at: byPath.at,
+    under: byRoot.at,
+
+    put: (operations) => {
+      for (const operation of operations) {
+        drop(operation);
+        entries.set(operation.id, { operation, steps: stepsOf(operation), status: WAITING });
+        index('add', entries.get(operation.id));
+      }
+      changed();
     },
-    remove: (id) => changed(drop(id)),
-    setStatus: (id, patch) => {
-      if (!operations.has(id)) return;
-      const status = { ...statusOf(id), ...patch };
-      statuses.set(id, status);
-      if (status.state === 'failed') failedIds.add(id);
-      else failedIds.delete(id);
+    remove: (operations) => {
+      operations.forEach(drop);
+      changed();
+    },
+    setStatus: (operations, patchFor) => {
+      for (const { id } of operations.filter((operation) => entries.has(operation.id))) {
+        const entry = entries.get(id);
+        entry.status = { ...entry.status, ...patchFor(entry.status) };
+        // It stays counted through its retries, so that the warning does not flicker.
+        if (entry.status.state === 'failed') failed.add(id);
+      }
       changed();
     },
 
-    /** A record that the server has not confirmed yet. Its create is always its first operation. */
-    isPendingCreate: (path) => byPath.at(path).values().next().value?.type === 'create',
+    /** Whether a record is one that the server has not confirmed yet. */
+    isPendingCreate: (path) => byPath.at(path).some(isCreation),
 
     /** "failed", "waiting" or null, for a record with all that lies under it. */
     stateUnder: (root) => {
-      const pending = byRoot.at(root);
-      if (pending.size === 0) return null;
-      return [...failedIds].some((id) => pending.has(id)) ? 'failed' : 'waiting';
+      if (!byRoot.has(root)) return null;
+      return byRoot.at(root).some(({ id }) => failed.has(id)) ? 'failed' : 'waiting';
     },
 
-    /** A collection's operations, by record path. */
+    /** A collection's pending steps, by record path. */
     pendingIn: (collection) => {
-      const pending = byCollection.at(collection);
-      if (pending.size === 0) return NOTHING;
+      if (!byCollection.has(collection)) return NOTHING;
       if (!pendingViews.has(collection)) {
         pendingViews.set(
           collection,
-          groupBy(pending.values(), ({ path }) => path),
+          groupBy(byCollection.at(collection), ({ path }) => path),
         );
       }
       return pendingViews.get(collection);
     },
 
     items: () =>
-      (itemsView ??= [...operations.values()]
-        .sort((a, b) => a.order - b.order)
-        .map((operation) => ({ id: operation.id, operation, ...statusOf(operation.id) }))),
+      (itemsView ??= [...entries.values()]
+        .map(({ operation, status }) => ({ id: operation.id, operation, ...status }))
+        .sort((a, b) => a.operation.order - b.operation.order)),
   };
 };

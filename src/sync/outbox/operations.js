@@ -1,25 +1,31 @@
 import { describeChange } from '#domain/changes/judging';
-import { isWithin } from '#domain/records/paths';
-import { newRecordFields } from '#domain/records/registry';
+import { newRecordFields, referencesOf, subjectOf } from '#domain/records/registry';
 
-/*
- * An operation is one thing to send:
- *   create  a new record, written directly. With `media`, it then turns into an upload.
- *   update  fields that their owner writes directly.
- *   change  an action that the server judges.
- *   upload  a record's bytes, and then its `uploaded` state.
- * `fields` are what it touches, `refs` the records that must reach the server before it, and
- * `subject` is how to name it to the user once the record itself is out of sight.
+/**
+ * One thing to send. A repository drafts it, and the outbox adds `id`, `user_id`, `order`,
+ * `tapped_at` and `foreseen`.
+ * @typedef {object} Operation
+ * @property {'create' | 'update' | 'change' | 'upload'} type A create and an update are written
+ *   directly, and a change is judged by the server. A create with `media` then becomes an upload.
+ * @property {string} path Its record.
+ * @property {object} values
+ * @property {string[]} fields What it touches.
+ * @property {string[]} refs Records that must reach the server before it.
+ * @property {{ title: ?string, number: ?number }} subject Names it once its record is out of sight.
+ * @property {string} [action] A change's action.
+ * @property {object} [seen] What the user saw when they made a change.
+ * @property {{ related: object, writes: object[] }} [foreseen] What a change read and wrote on the
+ *   phone besides its own record. It is only shown: the server works it out afresh.
+ * @property {string} [media] The name on the disk of its record's bytes.
+ * @property {object} [loss] The verdict that turned it into a notice.
  */
 
-export const subjectOf = ({ title, name, number }) => ({
-  title: title ?? name ?? null,
-  number: number ?? null,
-});
+export { subjectOf };
 
 export const createOperation = (actor, path, input, extras) => {
   const values = newRecordFields(path, input, actor);
-  return { type: 'create', path, values, subject: subjectOf(values), ...extras };
+  const subject = subjectOf({ ...values, path });
+  return { type: 'create', path, values, refs: referencesOf(path, values), subject, ...extras };
 };
 
 export const updateOperation = (record, values, extras) => ({
@@ -27,6 +33,7 @@ export const updateOperation = (record, values, extras) => ({
   path: record.path,
   values,
   fields: Object.keys(values),
+  refs: referencesOf(record.path, values),
   subject: subjectOf(record),
   ...extras,
 });
@@ -35,25 +42,11 @@ export const updateOperation = (record, values, extras) => ({
 export const changeOperation = (record, action, input, extras) => {
   const change = describeChange(record, action, input);
   if (change.fields.length === 0) return null;
-  return { type: 'change', ...change, subject: subjectOf(record), ...extras };
+  const refs = referencesOf(record.path, change.values);
+  return { type: 'change', ...change, refs, subject: subjectOf(record), ...extras };
 };
-
-const REFERENCES = { client_id: 'clients', site_id: 'sites', rfp_id: 'rfps', ticket_id: 'tickets' };
-
-export const refsIn = (values) =>
-  Object.entries(REFERENCES)
-    .filter(([field]) => values[field])
-    .map(([field, collection]) => `${collection}/${values[field]}`);
 
 export const isDeletion = (operation) => operation.action === 'delete';
 
-/** Whether `later` makes no sense unless `earlier` has been sent. */
-export const buildsOn = (later, earlier) =>
-  earlier.type === 'create'
-    ? isWithin(later.path, earlier.path)
-    : later.path === earlier.path && later.fields.some((field) => earlier.fields.includes(field));
-
-/** Whether `later` is lost with `earlier`: it touches nothing but what `earlier` lost. */
-export const fallsWith = (later, earlier, lostFields = earlier.fields) =>
-  buildsOn(later, earlier) &&
-  (earlier.type === 'create' || later.fields.every((field) => lostFields.includes(field)));
+/** What an upload writes once its bytes are stored. */
+export const UPLOADED = { upload_state: 'uploaded' };

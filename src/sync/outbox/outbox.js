@@ -1,27 +1,28 @@
 import pLimit from 'p-limit';
+import { FAILURE } from '#domain/changes/outcomes';
 import { createStore } from '#utils/observable';
+import { followersOf } from './dependencies.js';
 import { createDispatcher } from './dispatcher.js';
 import { createLedger } from './ledger.js';
 import { noticesOf } from './notices.js';
+import { isDeletion } from './operations.js';
 import { createOutboxStorage } from './outboxStorage.js';
+import { foresee } from './overlay.js';
+import { UNREACHABLE, isSetback } from './retryPolicy.js';
+import { createSender } from './sender.js';
 import { createSettlement } from './settlement.js';
 
 // Long enough for the screen to show a change before the work of sending it begins.
 const DRAW_FIRST = 100;
-const SETBACKS = ['unreachable', 'trouble', 'held'];
 
-/** One user's unsent work: stored before it is shown, and kept until the server has answered. */
-export const openOutbox = async ({
-  userId,
-  send,
-  copy,
-  storage,
-  disk,
-  clock,
-  newId,
-  report,
-  widths,
-}) => {
+/**
+ * One user's unsent work: stored before it is shown, and kept until the server has answered.
+ * `onAnswered` hears whether each request got an answer.
+ */
+export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }) => {
+  const { storage, disk, clock, newId, report } = services;
+  const userId = user.id;
+  const send = createSender({ ...services, userId });
   const stored = createOutboxStorage({ storage, userId, makeRoom: copy.makeRoom });
   const ledger = createLedger();
   const inTurn = pLimit(1);
@@ -30,7 +31,11 @@ export const openOutbox = async ({
   let lost = operations.filter(({ loss }) => loss);
   let isClosed = false;
 
-  const notices = createStore({ list: noticesOf(lost), unreadable: unreadableIds.length });
+  const notices = createStore({
+    list: noticesOf(lost),
+    unreadable: unreadableIds.length,
+    isOutdated: false,
+  });
   const setLost = (next) => {
     lost = next;
     notices.set({ list: noticesOf(lost) });
@@ -38,27 +43,28 @@ export const openOutbox = async ({
   const closeNotice = (notice) => setLost(lost.filter(({ loss }) => loss.id !== notice.id));
 
   const onLost = (more) => setLost([...lost, ...more]);
-  const { settle, forget, followersOf } = createSettlement({
-    ledger,
-    stored,
-    copy,
-    disk,
-    clock,
-    onLost,
-  });
+  const { settle, forget } = createSettlement({ ledger, stored, copy, disk, clock, onLost });
 
-  const attempt = async (operation, controls) => {
-    const result = await send(operation, controls);
-    if (isClosed || SETBACKS.includes(result.outcome)) return result;
+  const noteWhetherServed = ([{ type }], { verdicts: [verdict] }) => {
+    const isOutdated = verdict.reason === 'outdated';
+    const isKnown = isOutdated || (type === 'change' && !isSetback(verdict));
+    if (isKnown && isOutdated !== notices.get().isOutdated) notices.set({ isOutdated });
+  };
+
+  const attempt = async (batch, controls) => {
+    const answer = await send(batch, controls);
+    if (isClosed) return answer.verdicts;
+    onAnswered?.(!answer.verdicts.includes(UNREACHABLE));
+    noteWhetherServed(batch, answer);
     try {
-      await settle(operation, result);
-      return { outcome: 'settled' };
+      await settle(batch, answer);
+      return answer.verdicts;
     } catch (error) {
       report(error);
-      return { outcome: 'trouble' };
+      return batch.map(() => FAILURE);
     }
   };
-  const dispatcher = createDispatcher({ ledger, attempt, clock, widths });
+  const dispatcher = createDispatcher({ ledger, attempt, clock, limits });
 
   /**
    * Stores all of the drafts or none, and resolves once they are safe on the phone. It still stores
@@ -66,7 +72,7 @@ export const openOutbox = async ({
    */
   const add = (drafts) =>
     inTurn(async () => {
-      const added = drafts.map((draft) => ({
+      const numbered = drafts.map((draft) => ({
         fields: [],
         refs: [],
         tapped_at: clock.now(),
@@ -75,17 +81,19 @@ export const openOutbox = async ({
         user_id: userId,
         order: (lastOrder += 1),
       }));
+      const added = foresee(numbered, { copy, ledger, actor: user });
       if (added.length === 0) return added;
       await stored.save(added).catch(async (error) => {
         await stored.remove(added.map(({ id }) => id)).catch(report);
         throw error;
       });
-      added.forEach(ledger.put);
-      clock.after(DRAW_FIRST, () => added.forEach(dispatcher.send));
+      ledger.put(added);
+      added.filter(isDeletion).forEach(({ path }) => dispatcher.abortUpload(path));
+      clock.after(DRAW_FIRST, dispatcher.sendReady);
       return added;
     });
 
-  operations.filter(({ loss }) => !loss).forEach(ledger.put);
+  ledger.put(operations.filter(({ loss }) => !loss));
   if (unreadableIds.length > 0) report(new Error('The outbox holds an entry that cannot be read.'));
   dispatcher.wake();
 
@@ -93,12 +101,14 @@ export const openOutbox = async ({
     ledger,
     notices,
     add,
+
+    /** Tries everything now: on a reconnect, on coming to the front, and for Retry. */
     wake: dispatcher.wake,
 
-    retry: (id) => {
-      if (ledger.statusOf(id).state === 'failed')
-        ledger.setStatus(id, { state: 'waiting', tries: 0 });
+    /** Tries everything now, and resolves once all that can go has gone. */
+    drain: () => {
       dispatcher.wake();
+      return dispatcher.whenIdle();
     },
 
     holdsFile: (name) =>
@@ -107,13 +117,13 @@ export const openOutbox = async ({
       ),
 
     /** What else would go if this operation were discarded. */
-    followersOf,
+    followersOf: (operation) => followersOf(ledger, operation),
 
     discard: async (id) => {
       const operation = ledger.get(id);
       if (!operation) return;
-      dispatcher.abort(operation);
-      await forget([...followersOf(operation), operation]);
+      await forget([...followersOf(ledger, operation), operation]);
+      if (operation.type === 'upload') dispatcher.abortUpload(operation.path);
       dispatcher.wake();
     },
 
@@ -134,9 +144,11 @@ export const openOutbox = async ({
       notices.set({ unreadable: 0 });
     },
 
+    /** Resolves once what was being added is stored. */
     close: () => {
+      isClosed = true;
       dispatcher.close();
-      return inTurn(() => (isClosed = true));
+      return inTurn(() => {});
     },
   };
 };

@@ -1,15 +1,16 @@
+import { actionOf } from '#domain/changes/judging';
+import { FORMAT } from '#domain/records/format';
 import { Problem } from '#domain/shared/Problem';
 import { isRecordPath } from '#domain/records/registry';
 import { isObject } from '#domain/shared/values';
 
-const OUTBOX_FORMAT = 1;
-
 const TYPES = ['create', 'update', 'change', 'upload'];
 
 const isOperation = (value) =>
-  value.format === OUTBOX_FORMAT &&
+  value.format === FORMAT &&
   TYPES.includes(value.type) &&
   isRecordPath(value.path) &&
+  (value.type !== 'change' || Boolean(actionOf(value))) &&
   Number.isFinite(value.order) &&
   [value.values, value.fields, value.refs, value.subject].every(isObject);
 
@@ -20,7 +21,7 @@ export const createOutboxStorage = ({ storage, userId, makeRoom }) => {
     storage.multiSet(
       operations.map((operation) => [
         prefix + operation.id,
-        JSON.stringify({ ...operation, format: OUTBOX_FORMAT }),
+        JSON.stringify({ ...operation, format: FORMAT }),
       ]),
     );
 

@@ -1,40 +1,80 @@
-import { planChange } from '#domain/changes/judging';
-import { idOf } from '#domain/records/paths';
+import { actionOf, lookupsOf, planChange } from '#domain/changes/judging';
+import { afterWrite, creating, isFoundBy, updating, writesOf } from '#domain/changes/writes';
+import { collectionOf } from '#domain/records/paths';
+import { mapValues, unique } from '#domain/shared/values';
 
-const EFFECTS = {
-  // Version 0, so that whatever the server has replaces it.
-  create: (record, { path, values, tapped_at }) =>
-    record ?? { ...values, id: idOf(path), path, tapped_at, created_at: tapped_at, updated_at: 0 },
-
-  update: (record, { values }) => record && { ...record, ...values },
-
-  upload: (record) => record,
-
-  change: (record, operation, actor) => {
-    const { patch, replaces } = planChange(operation, { record, actor, at: operation.tapped_at });
-    if (!patch) return record;
-    const { id, path, updated_at } = record;
-    return { ...(replaces ? { id, path, updated_at } : record), ...patch };
-  },
+/** An operation, and a step of type "write" for each other record that it is foreseen to write. */
+export const stepsOf = (operation) => {
+  const { id, order, tapped_at, foreseen } = operation;
+  const writes = foreseen?.writes ?? [];
+  return [operation, ...writes.map((write) => ({ ...write, type: 'write', id, order, tapped_at }))];
 };
 
-/** A record as it will be once its pending operations are sent. */
-export const overlay = (record, operations, actor) =>
-  operations.reduce(
-    (current, operation) => EFFECTS[operation.type](current, operation, actor),
+export const isCreation = (step) => step.type === 'create' || step.creates === true;
+
+const nothingFor = (lookup) => (typeof lookup === 'string' ? null : []);
+
+const planOn = (record, change, actor) => {
+  const unread = mapValues(lookupsOf(change, { record, actor }), nothingFor);
+  const related = { ...unread, ...change.foreseen?.related };
+  return planChange(change, { record, related, actor, at: change.tapped_at });
+};
+
+const WRITES = {
+  create: ({ path, values }) => creating(path, values),
+  update: ({ path, values }) => updating(path, values),
+  upload: ({ path }) => ({ path }),
+  change: (change, record, actor) => writesOf(change.path, planOn(record, change, actor))[0],
+  write: (step) => step,
+};
+
+/** A record as it will be once its pending steps are sent. */
+export const overlay = (record, steps, actor) =>
+  steps.reduce(
+    (current, step) => afterWrite(current, WRITES[step.type](step, current, actor), step.tapped_at),
     record ?? null,
   );
 
-/** The activity entries that a record's pending operations will make. */
-export const pendingActivity = (held, operations, actor) => {
-  let record = held;
-  return operations.flatMap((operation) => {
-    const at = operation.tapped_at;
-    const { activity } =
-      operation.type === 'change' ? planChange(operation, { record, actor, at }) : {};
-    record = overlay(record, [operation], actor);
+/** The activity entries that a record's pending steps will make. */
+export const pendingActivity = (confirmed, steps, actor) => {
+  let record = confirmed;
+  return steps.flatMap((step) => {
+    const { activity } = WRITES[step.type](step, record, actor);
+    record = overlay(record, [step], actor);
     return activity
-      ? { ...activity, id: operation.id, actor_id: actor.id, at, isUnsent: true }
+      ? { ...activity, id: step.id, actor_id: actor.id, at: step.tapped_at, isUnsent: true }
       : [];
+  });
+};
+
+/**
+ * Adds `foreseen` to each of some new operations whose action reads other records, and so may write
+ * them. Each is planned on what the phone shows, with those before it laid over that.
+ */
+export const foresee = (operations, { copy, ledger, actor }) => {
+  const steps = [];
+  const shownAt = (path) => {
+    const pending = [...ledger.at(path), ...steps.filter((step) => step.path === path)];
+    return overlay(copy.find(path), pending, actor);
+  };
+  const look = (lookup) => {
+    if (typeof lookup === 'string') return shownAt(lookup);
+    const paths = [...copy.known(lookup.path).values(), ...steps].map(({ path }) => path);
+    return unique([...paths, ...ledger.pendingIn(lookup.path).keys()])
+      .filter((path) => collectionOf(path) === lookup.path)
+      .map(shownAt)
+      .filter((record) => isFoundBy(lookup, record));
+  };
+  const withForesight = (change) => {
+    const record = shownAt(change.path);
+    const related = mapValues(lookupsOf(change, { record, actor }), look);
+    const { writes = [] } = planOn(record, { ...change, foreseen: { related } }, actor);
+    return { ...change, foreseen: { related, writes } };
+  };
+
+  return operations.map((operation) => {
+    const whole = actionOf(operation)?.reads ? withForesight(operation) : operation;
+    steps.push(...stepsOf(whole));
+    return whole;
   });
 };

@@ -1,36 +1,52 @@
-import { refused } from '#domain/changes/outcomes';
+import pLimit from 'p-limit';
+import { FAILURE, UNCHANGED, refused } from '#domain/changes/outcomes';
+import { creating, updating } from '#domain/changes/writes';
 import { collectionOf } from '#domain/records/paths';
 import { kindOf } from '#domain/records/registry';
 import { pick } from '#domain/shared/values';
 import { abortWhenStalled } from '#utils/transfers';
+import { LIMITS, channelOf } from './batching.js';
+import { UPLOADED } from './operations.js';
+import { UNREACHABLE, deferred } from './retryPolicy.js';
 
-const CHANGE_FIELDS = ['id', 'user_id', 'path', 'action', 'values', 'seen', 'tapped_at'];
+const CHANGE_FIELDS = ['id', 'path', 'action', 'fields', 'values', 'seen', 'tapped_at'];
 const DENIALS = ['permission-denied', 'forbidden', 'fileLost'];
 const REFUSALS = ['invalid', 'emptyFile', 'fileTooLarge'];
+const DEFERRALS = ['noMediaStore', 'uploadLimit', 'outdated'];
 const APPLIED = { outcome: 'applied' };
-const UNREACHABLE = { outcome: 'unreachable' };
-
-export const UPLOADED = { upload_state: 'uploaded' };
 
 /**
- * Sends one operation and works out what the answer means. It never throws. In a verdict, `record`
- * is the server's version, null if the user may no longer read it, or absent if it was not read.
+ * What came of sending a batch.
+ * @typedef {object} Answer
+ * @property {object[]} verdicts For each operation, its verdict or else a setback.
+ * @property {object} records The server's versions that came with it, by path. Null is for a record
+ *   that the user may no longer read.
  */
+
+const forAll = (batch, verdict, records = {}) => ({ verdicts: batch.map(() => verdict), records });
+
+const directWriteOf = ({ type, path, values, tapped_at }) =>
+  type === 'create' ? creating(path, { ...values, tapped_at }) : updating(path, values);
+
+/** Makes a function that sends one batch and works out its Answer. It never throws. */
 export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
   const { auth, writer } = backend;
   const isOwnSession = () => auth.userId() === userId;
+  const aFewAtATime = pLimit(LIMITS.direct.requests);
 
-  const SENDERS = {
-    create: ({ path, values, tapped_at }) =>
-      writer.set(path, { ...values, tapped_at }, ['created_at']),
-    update: ({ path, values }) => writer.update(path, values),
-    change: (operation) => backend.call('change', pick(operation, CHANGE_FIELDS)),
-    upload: async ({ path, media }, controls) => {
+  const REQUESTS = {
+    direct: (batch) => writer.commit(batch.map(directWriteOf)),
+    change: (batch) =>
+      backend.call('change', {
+        user_id: userId,
+        changes: batch.map((change) => pick(change, CHANGE_FIELDS)),
+      }),
+    upload: async ([{ path, media }], controls) => {
       const uri = await disk.uriOf(media);
       await abortWhenStalled(clock, controls, ({ onProgress, signal }) =>
         mediaStore.upload(uri, path, onProgress, signal),
       );
-      await writer.update(path, UPLOADED);
+      await writer.commit([updating(path, UPLOADED)]);
     },
   };
 
@@ -40,40 +56,64 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
       return null;
     });
 
+  const isStillActive = async () => (await readIfAllowed(`profiles/${userId}`))?.active;
+
   // Rules also deny a create that is sent again after its reply was lost.
-  const explainDenial = async ({ type, path }, code) => {
-    const record = await readIfAllowed(path);
-    if (type === 'create' && record?.[kindOf(path).owner] === userId) return { ...APPLIED, record };
-    if (type === 'upload' && record?.upload_state === 'uploaded') return { ...APPLIED, record };
+  const verdictOnDenial = async ({ type, path }, record, code) => {
+    if (type === 'create' && record?.[kindOf(path).owner] === userId) return APPLIED;
+    if (type === 'upload' && record?.upload_state === 'uploaded') return APPLIED;
     if (type === 'upload' && record?.deleted) await mediaStore.remove(path);
 
-    const profile = await readIfAllowed(`profiles/${userId}`);
-    if (!profile?.active) return UNREACHABLE;
-    if (type === 'change') return { outcome: 'trouble' };
+    if (!(await isStillActive())) return UNREACHABLE;
     const isMoot = record ? record.deleted : collectionOf(path) === 'notifications';
-    if (isMoot) return { outcome: 'unchanged', record };
-    return refused(code === 'fileLost' ? code : 'forbidden');
+    if (isMoot) return UNCHANGED;
+    if (code === 'fileLost') return refused(code);
+    // Newer rules may deny what an old app writes, and only a function can say that it is old.
+    return REQUESTS.change([]).then(
+      () => refused('forbidden'),
+      (error) => (error.code === 'outdated' ? deferred(error.code) : FAILURE),
+    );
   };
 
-  const explain = async (operation, { code }) => {
-    if (DENIALS.includes(code)) return explainDenial(operation, code);
-    if (REFUSALS.includes(code)) return refused(code);
-    if (code === 'noMediaStore') return { outcome: 'held', reason: code };
-    if (code === 'deadline-exceeded') return UNREACHABLE;
+  // Rules deny a batch as a whole, and do not say for which write.
+  const sendSingly = async (batch) => {
+    const answers = await aFewAtATime.map(batch, (operation) => send([operation]));
+    return {
+      verdicts: answers.flatMap(({ verdicts }) => verdicts),
+      records: Object.assign({}, ...answers.map(({ records }) => records)),
+    };
+  };
+
+  const explainDenial = async (batch, code) => {
+    const [{ type, path }] = batch;
+    if (type === 'change') return forAll(batch, (await isStillActive()) ? FAILURE : UNREACHABLE);
+    if (batch.length > 1) return sendSingly(batch);
+    const record = await readIfAllowed(path);
+    const verdict = await verdictOnDenial(batch[0], record, code);
+    return forAll(batch, verdict, verdict === UNREACHABLE ? {} : { [path]: record });
+  };
+
+  const explain = async (batch, { code }) => {
+    if (DENIALS.includes(code)) return explainDenial(batch, code);
+    if (DEFERRALS.includes(code)) return forAll(batch, deferred(code));
+    if (REFUSALS.includes(code) && batch.length === 1) return forAll(batch, refused(code));
     if (code === 'unauthenticated') await auth.refresh();
     // A dead link and a failing server give the same errors. Only the server can answer a read.
     await writer.read(`profiles/${userId}`);
-    return { outcome: 'trouble' };
+    return forAll(batch, FAILURE);
   };
 
-  return async (operation, controls) => {
+  const send = async (batch, controls) => {
+    const silence = forAll(batch, UNREACHABLE);
     await auth.ready();
-    if (!isOwnSession()) return UNREACHABLE;
+    if (!isOwnSession()) return silence;
     try {
-      return (await SENDERS[operation.type](operation, controls)) ?? APPLIED;
+      return (await REQUESTS[channelOf(batch[0])](batch, controls)) ?? forAll(batch, APPLIED);
     } catch (error) {
-      const result = await explain(operation, error).catch(() => UNREACHABLE);
-      return isOwnSession() ? result : UNREACHABLE;
+      const answer = await explain(batch, error).catch(() => silence);
+      return isOwnSession() ? answer : silence;
     }
   };
+
+  return send;
 };

@@ -1,78 +1,81 @@
-import { isLoss } from '#domain/changes/outcomes';
-import { collectionOf, rootOf } from '#domain/records/paths';
+import { VERDICT_FIELDS, isLoss } from '#domain/changes/outcomes';
+import { collectionOf } from '#domain/records/paths';
 import { pick } from '#domain/shared/values';
-import { fallsWith } from './operations.js';
+import { followersOf } from './dependencies.js';
+import { UPLOADED } from './operations.js';
 import { overlay } from './overlay.js';
-import { UPLOADED } from './sender.js';
+import { isSetback } from './retryPolicy.js';
 
 /**
  * What happens on the phone once the server has answered for good. Each step is ordered so that a
- * stop between any two only makes the operation go again, which is harmless.
+ * stop between any two only makes operations go again, which is harmless.
  */
 export const createSettlement = ({ ledger, stored, copy, disk, clock, onLost }) => {
-  const followersOf = (operation, lostFields) =>
-    ledger
-      .under(rootOf(operation.path))
-      .filter((later) => later.order > operation.order && fallsWith(later, operation, lostFields));
+  const isQueued = ({ id }) => Boolean(ledger.get(id));
 
   const forget = async (operations) => {
     await stored.remove(operations.map(({ id }) => id));
-    operations.forEach(({ id }) => ledger.remove(id));
+    ledger.remove(operations);
     const files = operations.flatMap(({ media }) => media ?? []);
     await Promise.all(files.map((name) => disk.removeFolder(collectionOf(name))));
   };
 
-  // A direct write returns no record. The server's version is the known one, a moment later.
-  const presumedResultOf = (operation) => {
+  // A direct write returns no record, so the version on the phone takes its values.
+  const confirmDirectWrite = (operation) => {
     const known = copy.find(operation.path);
-    if (operation.type === 'create') return overlay(known, [operation]);
-    const values = operation.type === 'upload' ? UPLOADED : operation.values;
-    return known && { ...known, ...values, updated_at: known.updated_at + 0.001 };
+    const written =
+      operation.type === 'upload' ? { ...operation, type: 'update', values: UPLOADED } : operation;
+    const record = overlay(known, [written]);
+    return record && record !== known && copy.confirm(record);
   };
 
-  const updateCopy = (operation, verdict) => {
-    if (verdict.record === null) return copy.forget(operation.path);
-    const record = verdict.record ?? (!isLoss(verdict) && presumedResultOf(operation));
-    return record ? copy.confirm(record) : undefined;
-  };
+  const updateCopy = (records, accepted) =>
+    Promise.all([
+      ...Object.entries(records).map(([path, record]) =>
+        record ? copy.confirm(record) : copy.forget(path),
+      ),
+      ...accepted.filter(({ path }) => !(path in records)).map(confirmDirectWrite),
+    ]);
 
   const lose = async (operation, verdict) => {
-    const loss = {
-      ...pick(verdict, ['outcome', 'reason', 'fields', 'by']),
-      id: operation.id,
-      at: clock.now(),
-    };
-    const markLost = async (operations) => {
-      const lost = operations.map((each) => ({ ...each, loss }));
-      await stored.save(lost);
-      onLost(lost);
-      lost.forEach(({ id }) => ledger.remove(id));
-    };
-    const followers = followersOf(operation, verdict.fields ?? undefined);
-    if (followers.length > 0) await markLost(followers);
-    await markLost([operation]);
+    const loss = { ...pick(verdict, VERDICT_FIELDS), id: operation.id, at: clock.now() };
+    // Itself last, and all out of the ledger at once, so that no follower is ever free to go.
+    const fallen = [...followersOf(ledger, operation, verdict).reverse(), operation];
+    const lost = fallen.map((each) => ({ ...each, loss }));
+    await stored.save(lost);
+    onLost(lost);
+    ledger.remove(lost);
   };
 
-  const finish = async (operation, { record }) => {
-    if (record?.deleted) {
-      const uploads = ledger
-        .at(operation.path)
-        .filter(({ type, id }) => type === 'upload' && id !== operation.id);
-      return forget([...uploads, operation]);
+  /** An accepted create with bytes goes on as their upload. All else that was accepted is done. */
+  const advance = async (accepted, records) => {
+    const isDeleted = ({ path }) => records[path]?.deleted;
+    const hasBytesToSend = (each) => each.type === 'create' && each.media && !isDeleted(each);
+    const uploads = accepted
+      .filter(hasBytesToSend)
+      .map((create) => ({ ...create, type: 'upload', refs: [] }));
+    if (uploads.length > 0) {
+      await stored.save(uploads);
+      ledger.put(uploads);
     }
-    if (operation.type !== 'create' || !operation.media) return forget([operation]);
-    const upload = { ...operation, type: 'upload', refs: [] };
-    await stored.save([upload]);
-    return ledger.put(upload);
+    const unwanted = accepted
+      .filter(isDeleted)
+      .flatMap(({ path }) => ledger.at(path).filter(({ type }) => type === 'upload'));
+    await forget([...unwanted, ...accepted.filter((each) => !hasBytesToSend(each))]);
   };
 
   return {
     forget,
-    followersOf,
-    settle: async (operation, verdict) => {
-      await updateCopy(operation, verdict);
-      const wasDiscarded = !ledger.get(operation.id);
-      if (!wasDiscarded) await (isLoss(verdict) ? lose : finish)(operation, verdict);
+
+    /** Takes in a batch's Answer. An operation that was discarded meanwhile stays discarded. */
+    settle: async (batch, { verdicts, records }) => {
+      if (verdicts.every(isSetback)) return;
+      const accepted = batch.filter((_, at) => !isSetback(verdicts[at]) && !isLoss(verdicts[at]));
+      await updateCopy(records, accepted);
+      await advance(accepted.filter(isQueued), records);
+      for (const [at, operation] of batch.entries()) {
+        if (isLoss(verdicts[at]) && isQueued(operation)) await lose(operation, verdicts[at]);
+      }
     },
   };
 };

@@ -8,6 +8,10 @@ import { openSync } from '../../support/outboxRig.js';
 
 const never = () => new Promise(() => {});
 
+// A request is a call with changes, a list of writes, or a read or upload of one path.
+const pathsIn = (first, second) =>
+  [second?.changes ?? first].flat().map((each) => each.path ?? each);
+
 /**
  * A phone that runs the real outbox and senders. `world.nextFault()` spoils its requests, and it
  * can be killed at any await: from then on, nothing that the dead app had begun goes any further.
@@ -19,14 +23,14 @@ export const createFaultyPhone = async (world) => {
   const spoiled =
     (request) =>
     async (...inputs) => {
-      const path = inputs[1]?.path ?? inputs[0];
+      const paths = pathsIn(...inputs);
       const fault = phone.isCut ? 'cut' : world.nextFault();
       if (fault === 'cut') throw failure('unavailable');
       if (fault === 'late') {
-        world.holdBack(path, () => request(...inputs));
+        world.holdBack(paths, () => request(...inputs));
         throw failure('deadline-exceeded');
       }
-      await world.echo(path);
+      await world.deliverStrays(paths);
       if (fault === 'slow') await pause(120);
       const reply = request(...inputs);
       if (fault !== 'lost') return reply;

@@ -12,10 +12,12 @@ const createWorld = (faults, tally) => {
     bytes: new Set(),
     errors: [],
     nextTime: () => (time += 1),
-    holdBack: (path, request) => heldBack.push({ path, request }),
+    holdBack: (paths, request) => heldBack.push({ paths, request }),
     // A stray copy of a held-back request lands just before each later one on the same record.
-    echo: async (path) => {
-      const strays = heldBack.filter((held) => held.path === path).slice(-2);
+    deliverStrays: async (paths) => {
+      const strays = heldBack
+        .filter((each) => each.paths.some((path) => paths.includes(path)))
+        .slice(-2);
       for (const { request } of strays) await request().catch(() => {});
     },
     deliverLate: async () => {

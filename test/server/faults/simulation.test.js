@@ -61,17 +61,20 @@ const checkOperation = async (operation, traces, { attempted, lost, bytes }) => 
 };
 
 const checkRecord = async (root, operations, result) => {
-  const activity = await company.all(`${root}/activity`);
+  const activity = (await company.all(`${root}/activity`)).sort(
+    (a, b) => a.created_at - b.created_at,
+  );
   const lastArrival = new Map();
   for (const operation of operations) {
     const traces = await tracesOf(operation, activity);
     await checkOperation(operation, traces, result);
-    for (const { created_at } of traces) {
+    // Comments and photos go ahead of changes, and are shown by the time of their taps.
+    for (const entry of operation.type === 'change' ? traces : []) {
       assert.ok(
-        created_at > (lastArrival.get(operation.user_id) ?? 0),
+        activity.indexOf(entry) > (lastArrival.get(operation.user_id) ?? -1),
         `Out of order: ${JSON.stringify(operation)}`,
       );
-      lastArrival.set(operation.user_id, created_at);
+      lastArrival.set(operation.user_id, activity.indexOf(entry));
     }
   }
 };

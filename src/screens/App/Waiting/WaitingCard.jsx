@@ -55,12 +55,7 @@ export const WaitingCard = ({ record: { operation, state, progress, reason } }) 
           <Text variant="small" color="quiet">
             {trouble}
           </Text>
-          <Button
-            kind="outline"
-            icon="retry"
-            label={t('retry')}
-            onPress={() => actions.retry(operation)}
-          />
+          <Button kind="outline" icon="retry" label={t('retry')} onPress={actions.sendNow} />
         </>
       )}
     </Card>

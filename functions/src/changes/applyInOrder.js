@@ -1,0 +1,97 @@
+import { restsOnLostFields } from '../../../domain/changes/conflicts.js';
+import { judgeChange, lookupsOf } from '../../../domain/changes/judging.js';
+import { VERDICT_FIELDS, isLoss, refused } from '../../../domain/changes/outcomes.js';
+import { writesOf } from '../../../domain/changes/writes.js';
+import { PHOTO_TYPE } from '../../../domain/files/media.js';
+import { rootOf } from '../../../domain/records/paths.js';
+import { canRead } from '../../../domain/records/registry.js';
+import { toStored } from '../../../domain/records/stored.js';
+import { pick, unique } from '../../../domain/shared/values.js';
+import { DAY } from '../../../domain/time/durations.js';
+import { planOnward } from '../series/onward.js';
+import { createStaging } from './staging.js';
+
+const RECEIPT_LIFE = 365 * DAY;
+
+const movesToAnotherClientsSite = async (staging, record, patch = {}) => {
+  const { client_id, site_id } = { ...record, ...patch };
+  if (!site_id || !('site_id' in patch || 'client_id' in patch)) return false;
+  return (await staging.read(`sites/${site_id}`))?.client_id !== client_id;
+};
+
+const reasonAgainst = async (staging, record, { patch, mustBeActive = [], mustHavePhoto }) => {
+  if (await movesToAnotherClientsSite(staging, record, patch)) return 'invalid';
+  for (const id of mustBeActive) {
+    const person = await staging.read(`profiles/${id}`);
+    if (!person?.active || !canRead(person, { ...record, ...patch })) return 'assignee';
+  }
+  if (mustHavePhoto) {
+    // Tombstones have no type.
+    const photos = { path: `${record.path}/photos`, where: { mime: PHOTO_TYPE }, limit: 1 };
+    if ((await staging.read(photos)).length === 0) return 'photo';
+  }
+  return null;
+};
+
+/** Judges one change and stages its writes. Gives its receipt: the verdict, and the paths written. */
+const stageChange = async (server, staging, change, actor) => {
+  const { path, at } = change;
+  const record = await staging.read(path);
+  const parent = path === rootOf(path) ? undefined : await staging.read(rootOf(path));
+  const related = {};
+  for (const [name, lookup] of Object.entries(lookupsOf(change, { record, actor }))) {
+    related[name] = await staging.read(lookup);
+  }
+
+  const judged = judgeChange(change, { record, parent, related, actor, at });
+  const reason = await reasonAgainst(staging, record, judged);
+  const plan = reason ? refused(reason) : judged;
+  const onward = plan.onward
+    ? await planOnward(server, staging, { change, record, actor, at }, plan.onward)
+    : [];
+  const writes = [...writesOf(path, plan), ...onward];
+  const paths = unique(writes.map((write) => write.path));
+  await staging.load(paths);
+  for (const write of writes) await staging.write(write, at);
+  return { ...pick(plan, VERDICT_FIELDS), paths };
+};
+
+/**
+ * Applies the changes to one record, and to what lies under it, in order and in one transaction.
+ * Each sees what those before it wrote. Gives a receipt for each: a replay is answered from its own.
+ */
+export const applyInOrder = (server, changes, actor) =>
+  server.db.runTransaction(async (transaction) => {
+    const staging = createStaging(server.db, transaction, actor);
+    const receiptPathOf = ({ id }) => `profiles/${actor.id}/receipts/${id}`;
+    await staging.load(
+      changes.flatMap((each) => [receiptPathOf(each), each.path, rootOf(each.path)]),
+    );
+    const lookups = await Promise.all(
+      changes.map(async (each) =>
+        lookupsOf(each, { record: await staging.read(each.path), actor }),
+      ),
+    );
+    await staging.load(lookups.flatMap(Object.values).filter((each) => typeof each === 'string'));
+
+    const answered = [];
+    for (const change of changes) {
+      const earlierReceipt = await staging.read(receiptPathOf(change));
+      const cause = answered.find(
+        (each) => isLoss(each.receipt) && restsOnLostFields(change, each.change, each.receipt),
+      );
+      const receipt =
+        earlierReceipt ??
+        (cause
+          ? pick(cause.receipt, VERDICT_FIELDS)
+          : await stageChange(server, staging, change, actor));
+      answered.push({ change, receipt, isNew: !earlierReceipt });
+    }
+
+    staging.commit();
+    const expires_at = Date.now() + RECEIPT_LIFE;
+    for (const { change, receipt } of answered.filter(({ isNew }) => isNew)) {
+      transaction.set(server.db.doc(receiptPathOf(change)), toStored({ ...receipt, expires_at }));
+    }
+    return answered.map(({ receipt }) => receipt);
+  });
