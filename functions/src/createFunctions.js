@@ -7,6 +7,7 @@ import { join } from './accounts/joiningCodes.js';
 import { admitCaller } from './accounts/sessions.js';
 import { redeemCode, requestCode } from './accounts/signInCodes.js';
 import { applyChanges } from './changes/applyChanges.js';
+import { checkServices } from './deployment/checkServices.js';
 import { importRows } from './imports/importRows.js';
 import { signMedia } from './media/signMedia.js';
 import { sendTestNotification } from './notifications/announce.js';
@@ -60,6 +61,14 @@ export const createFunctions = ({
     afterRecord: afterWrite('{collection}/{id}', [...media, ...push]),
     afterComment: afterWrite('{collection}/{id}/comments/{commentId}'),
     afterPhoto: afterWrite('{collection}/{id}/photos/{photoId}', media),
+    checkDeployment: onDocumentCreated(
+      {
+        document: 'deploymentChecks/{id}',
+        secrets: [...mail, ...media, ...push],
+        timeoutSeconds: 170,
+      },
+      async ({ data }) => data.ref.update({ findings: await checkServices(server) }),
+    ),
     numberTicket: numbering('tickets'),
     numberOrder: numbering('workOrders'),
     sweep: onSchedule({ schedule: 'every 5 minutes', secrets: push, timeoutSeconds: 280 }, () =>
