@@ -16,7 +16,11 @@ const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/native'],
   testMatch: ['**/*.test.jsx'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/setup.js'],
+  setupFiles: [
+    '<rootDir>/test/native/likeHermes.js',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/native/setup.js',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULES.join('|')})`],
 });

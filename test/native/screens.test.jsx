@@ -54,10 +54,18 @@ const RECORDS = [
 const answer = (spec) =>
   RECORDS.filter((record) => collectionOf(record.path) === spec.path && matcherOf(spec)(record));
 const doesNothing = (...names) => Object.fromEntries(names.map((name) => [name, async () => null]));
+const aDisk = () => ({
+  ...createMemoryDisk(),
+  download: async () => 'part',
+  sizeOf: async () => 5,
+});
 
-const openApp = async (path, user, { storage = createMemoryStorage(), camera } = {}) => {
+const openApp = async (
+  path,
+  user,
+  { storage = createMemoryStorage(), disk = aDisk(), camera } = {},
+) => {
   if (user) await storage.setItem('session', JSON.stringify(user));
-  const disk = { ...createMemoryDisk(), download: async () => 'part', sizeOf: async () => 5 };
   const reader = {
     page: jest.fn(async (spec) => answer(spec)),
     totals: async (spec) => ({ count: answer(spec).length, sum: 0 }),
@@ -112,12 +120,7 @@ const linksOf = ({ path, screens = { self: '' } }) =>
       .join('/'),
   );
 
-beforeAll(() => {
-  // Hermes has neither.
-  delete Intl.PluralRules;
-  delete Intl.RelativeTimeFormat;
-  jest.useFakeTimers();
-});
+beforeAll(() => void jest.useFakeTimers());
 
 const CASES = [
   ...SIGNED_IN_ROUTES.flatMap(linksOf).map((path) => [path, me]),
@@ -155,16 +158,32 @@ test('a denied camera offers the library instead', async () => {
   expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
 });
 
-test('a form whose camera outlived the app comes back with its text and that photo', async () => {
+test('a form whose picker outlived the app comes back with its text and those photos', async () => {
   const take = () => new Promise(() => {});
   const { storage } = await openApp('edit/ticket', me, { camera: { take } });
   fireEvent.changeText(screen.getByLabelText('Title'), 'Flooded basement');
   await tap('Add photo, Photos');
   screen.unmount();
 
-  await openApp('', me, { storage, camera: { recover: async () => ['file:///taken.jpg'] } });
+  await openApp('', me, {
+    storage,
+    camera: { recover: async () => ['file:///1.jpg', 'file:///2.jpg'] },
+  });
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Flooded basement');
-  expect(screen.getByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: 'Remove photo' })).toHaveLength(2);
+});
+
+test('a job’s photo that outlived a low-memory kill opens the job, and waits to be sent', async () => {
+  const take = () => new Promise(() => {});
+  const { storage, disk } = await openApp('tickets/x', me, { camera: { take } });
+  await tap('Add photo, Photos');
+  screen.unmount();
+  disk.files.set('picker/taken.jpg', 'bytes');
+
+  await openApp('', me, { storage, disk, camera: { recover: async () => [] } });
+  expect(screen.getByRole('button', { name: 'Add photo, Photos' })).toBeOnTheScreen();
+  const queued = [...storage.values].filter(([key]) => key.startsWith('outbox/'));
+  expect(queued.filter(([, value]) => value.includes('tickets/x/photos/'))).toHaveLength(1);
 });
 
 test('a draft that crashes its form twice gives way to Home', async () => {
