@@ -55,11 +55,12 @@ service cloud.firestore {
 
     // New records
 
-    function isNew(data, id, owner, fields) {
-      let expected = fields.concat([owner, 'tapped_at', 'created_at', 'updated_at']);
+    // A field added after a release is optional, and read with `get`: installed phones do not send it.
+    function isNew(data, id, owner, fields, optional) {
+      let required = fields.concat([owner, 'tapped_at', 'created_at', 'updated_at']);
       return isId(id) && isMe(data[owner])
-        && data.keys().toSet() == expected.toSet()
-        && data.tapped_at is timestamp
+        && data.keys().hasAll(required) && data.keys().hasOnly(required.concat(optional))
+        && isTime(data.tapped_at)
         && data.created_at == request.time && data.updated_at == request.time;
     }
 
@@ -69,12 +70,17 @@ service cloud.firestore {
         && data.mime.matches('[a-z0-9.+-]{1,40}/[a-z0-9.+_-]{1,100}');
     }
 
+    function isAtClientsSite(data) {
+      return data.site_id == null
+        || (isId(data.site_id) && stored('sites', data.site_id).client_id == data.client_id);
+    }
+
     function isNewTicket(data, id) {
-      return isNew(data, id, 'created_by', ['title', 'description', 'client_id', 'site_id', 'priority',
+      return isNew(data, id, 'created_by', ['title', 'client_id', 'site_id', 'priority',
           'due_at', 'assignee_id', 'status', 'number', 'resolution_note', 'resolved_at',
-          'reopen_count', 'past_assignee_ids'])
-        && isText(data.title, 120) && maybeText(data.description, 4000)
-        && maybeId(data.client_id) && maybeId(data.site_id) && maybeTime(data.due_at)
+          'reopen_count', 'past_assignee_ids'], ['description'])
+        && isText(data.title, 120) && maybeText(data.get('description', null), 4000)
+        && maybeId(data.client_id) && isAtClientsSite(data) && maybeTime(data.due_at)
         && data.priority in ['low', 'normal', 'high', 'urgent']
         && (data.assignee_id == null
           || (isManager() && isId(data.assignee_id) && stored('profiles', data.assignee_id).active == true))
@@ -88,20 +94,20 @@ service cloud.firestore {
           && ids.join(' ').matches('[A-Za-z0-9-]{1,64}( [A-Za-z0-9-]{1,64})*')));
     }
 
-    function isNewJob(data, id, fields) {
+    function isNewJob(data, id, fields, optional) {
       let start = data.scheduled_start;
       let end = data.scheduled_end;
       return isNew(data, id, 'created_by', fields.concat(['title', 'client_id', 'site_id', 'checklist',
-          'scheduled_start', 'scheduled_end', 'assignee_ids']))
+          'scheduled_start', 'scheduled_end', 'assignee_ids']), optional)
         && isText(data.title, 120) && maybeText(data.checklist, 4000)
-        && isId(data.client_id) && maybeId(data.site_id) && isTime(start)
+        && isId(data.client_id) && isAtClientsSite(data) && isTime(start)
         && (end == null || (end >= start && end <= start + duration.value(31, 'd')))
         && isCrew(data.assignee_ids);
     }
 
     // A short id leaves room for the date in the ids of its orders.
     function isNewSeries(data, id) {
-      return isNewJob(data, id, ['repeat', 'weekdays', 'ends_on', 'first_at']) && id.size() <= 50
+      return isNewJob(data, id, ['repeat', 'weekdays', 'ends_on', 'first_at'], []) && id.size() <= 50
         && data.repeat in ['daily', 'weekdays', 'fortnightly', 'monthly']
         && data.weekdays is list && data.weekdays.size() <= 7
         && data.weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6])
@@ -109,9 +115,11 @@ service cloud.firestore {
         && maybeDay(data.ends_on) && data.first_at == data.scheduled_start;
     }
 
+    // Ids that end in a date are kept for the orders of series.
     function isNewOrder(data, id) {
       return isNewJob(data, id, ['ticket_id', 'status', 'number', 'due_at', 'started_at',
-          'completed_at', 'start_lat', 'start_lng', 'ticks', 'past_assignee_ids'])
+          'completed_at', 'start_lat', 'start_lng', 'ticks', 'past_assignee_ids'], [])
+        && !id.matches('.*-\\d{4}-\\d\\d-\\d\\d')
         && data.due_at == (data.scheduled_end == null
           ? data.scheduled_start + duration.value(8, 'h') : data.scheduled_end)
         && (data.ticket_id == null || (isId(data.ticket_id) && isManager()))
@@ -122,28 +130,29 @@ service cloud.firestore {
     }
 
     function isNewPhoto(data, id, parentPath, phases) {
-      return isNew(data, id, 'uploaded_by', ['caption', 'phase', 'taken_at', 'mime', 'size_bytes',
-          'storage_key', 'upload_state'])
+      return isNew(data, id, 'uploaded_by', ['phase', 'taken_at', 'mime', 'size_bytes',
+          'storage_key', 'upload_state'], ['caption'])
         && isPendingMedia(data, parentPath + '/photos/' + id) && data.mime == 'image/jpeg'
-        && maybeText(data.caption, 200) && data.phase in phases && isTime(data.taken_at);
+        && maybeText(data.get('caption', null), 200) && data.phase in phases && isTime(data.taken_at);
     }
 
     function isNewTask(data, id) {
-      return isNew(data, id, 'owner_id', ['title', 'notes', 'due_at', 'priority', 'done', 'done_at'])
-        && isText(data.title, 120) && maybeText(data.notes, 2000) && maybeTime(data.due_at)
+      return isNew(data, id, 'owner_id', ['title', 'due_at', 'priority', 'done', 'done_at'], ['notes'])
+        && isText(data.title, 120) && maybeText(data.get('notes', null), 2000) && maybeTime(data.due_at)
         && data.priority in ['low', 'normal', 'high'] && data.done == false && data.done_at == null;
     }
 
     function isNewClient(data, id) {
-      return isNew(data, id, 'created_by', ['name', 'contact_name', 'phone', 'email', 'notes',
-          'contacts', 'archived'])
-        && isText(data.name, 120) && maybeText(data.contact_name, 120) && maybeText(data.notes, 2000)
-        && maybePhone(data.phone) && maybeEmail(data.email)
+      return isNew(data, id, 'created_by', ['name', 'contacts', 'archived'],
+          ['contact_name', 'phone', 'email', 'notes'])
+        && isText(data.name, 120) && maybeText(data.get('contact_name', null), 120)
+        && maybePhone(data.get('phone', null)) && maybeEmail(data.get('email', null))
+        && maybeText(data.get('notes', null), 2000)
         && data.contacts == [] && data.archived == false;
     }
 
     function isNewSite(data, id) {
-      return isNew(data, id, 'created_by', ['client_id', 'name', 'address', 'notes', 'lat', 'lng', 'archived'])
+      return isNew(data, id, 'created_by', ['client_id', 'name', 'address', 'notes', 'lat', 'lng', 'archived'], [])
         && isId(data.client_id) && isText(data.name, 120) && isText(data.address, 300)
         && maybeText(data.notes, 2000) && data.archived == false
         && ((data.lat == null && data.lng == null)
@@ -152,7 +161,7 @@ service cloud.firestore {
 
     function isNewRfp(data, id) {
       return isNew(data, id, 'created_by', ['title', 'client_id', 'prospect_name', 'issued_on', 'due_at',
-          'est_value', 'stage', 'owner_id'])
+          'est_value', 'stage', 'owner_id'], [])
         && isText(data.title, 120) && maybeId(data.client_id) && maybeText(data.prospect_name, 120)
         && (data.client_id != null || data.prospect_name != null)
         && maybeDay(data.issued_on) && isTime(data.due_at)
@@ -163,15 +172,15 @@ service cloud.firestore {
     }
 
     function isNewBid(data, id) {
-      return isNew(data, id, 'created_by', ['amount', 'submitted_on', 'status', 'notes'])
-        && isAmount(data.amount) && maybeDay(data.submitted_on) && maybeText(data.notes, 2000)
+      return isNew(data, id, 'created_by', ['amount', 'submitted_on', 'status'], ['notes'])
+        && isAmount(data.amount) && maybeDay(data.submitted_on) && maybeText(data.get('notes', null), 2000)
         && data.status in ['draft', 'submitted', 'accepted', 'rejected'];
     }
 
     function isNewFile(data, id) {
       return isNew(data, id, 'uploaded_by', ['name', 'category', 'client_id', 'expires_on',
           'field_visible', 'rfp_id', 'bid_id', 'replaces_id', 'mime', 'size_bytes', 'storage_key',
-          'upload_state', 'from_field', 'successor_id', 'superseded'])
+          'upload_state', 'from_field', 'successor_id', 'superseded'], [])
         && isPendingMedia(data, 'files/' + id) && isText(data.name, 255)
         && data.category in ['contract', 'certificate', 'document'] && maybeDay(data.expires_on)
         && maybeId(data.client_id) && maybeId(data.replaces_id)
@@ -264,7 +273,7 @@ service cloud.firestore {
       allow read: if sees(jobs, id);
       allow get: if isStaff() && isMe(resource.data.author_id);
       allow create: if (sees(jobs, id) || wasAssigned(jobs, id))
-        && isNew(request.resource.data, commentId, 'author_id', ['body'])
+        && isNew(request.resource.data, commentId, 'author_id', ['body'], [])
         && isText(request.resource.data.body, 2000);
     }
 
@@ -272,7 +281,7 @@ service cloud.firestore {
       allow read: if sees(jobs, id);
       allow get: if isStaff() && isMe(resource.data.uploaded_by);
       allow update: if isOwnUpload() && changesOnly(['caption', 'upload_state'])
-        && maybeText(request.resource.data.caption, 200);
+        && maybeText(request.resource.data.get('caption', null), 200);
     }
 
     match /{jobs}/{id}/activity/{entryId} {
@@ -358,7 +367,7 @@ service cloud.firestore {
           'requested_at': request.time, 'updated_at': request.time
         };
       }
-      allow read: if iAm(['admin']);
+      allow read: if iAm(['admin']) || (isStaff() && isMe(resource.data.user_id));
       allow get: if isStaff() && isMe(id);
       allow create: if isOwnRequest();
       allow update: if isOwnRequest() && resource.data.status == 'rejected';

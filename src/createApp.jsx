@@ -1,6 +1,7 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { Breakdown } from '#components/organisms/ErrorBoundary';
 import { AppContext } from '#context/AppContext';
+import { convertPhone } from '#conversions/phone';
 import { phoneLanguageOf } from '#hooks/account/useLanguage';
 import { describeError } from '#i18n/describeError';
 import { i18n } from '#i18n/i18n';
@@ -20,6 +21,7 @@ const assemble = (connected) => {
 
 const start = async ({ services, preferences, session, push }) => {
   i18n.changeLanguage(phoneLanguageOf(services));
+  await convertPhone(services).catch(services.report);
   await preferences.load();
   // Push is a convenience, so the app opens whether or not the phone supports it.
   await Promise.resolve().then(push.start).catch(services.report);

@@ -30,8 +30,8 @@ const ticketNews = (before, after) => [
 
 const orderNews = (before, after) => {
   const news = (event, to) => ({ type: 'assignment', event, to });
-  // In a series, one order carries the news and the others only echo it.
-  if ((after.echo ?? null) !== (before?.echo ?? null)) return [];
+  // In a series, one order carries the news for the others.
+  if ((after.announced_with ?? null) !== (before?.announced_with ?? null)) return [];
   if (after.status === 'cancelled') {
     return [before && before.status !== 'cancelled' && news('cancelled', after.assignee_ids)];
   }

@@ -4,7 +4,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { recordOf } from '../../domain/records/stored.js';
 import { administer } from './accounts/administer.js';
 import { join } from './accounts/joiningCodes.js';
-import { admitCaller } from './accounts/sessions.js';
+import { admitCaller, followPasswordResets } from './accounts/sessions.js';
 import { redeemCode, requestCode } from './accounts/signInCodes.js';
 import { applyChanges } from './changes/applyChanges.js';
 import { checkServices } from './deployment/checkServices.js';
@@ -12,11 +12,13 @@ import { importRows } from './imports/importRows.js';
 import { signMedia } from './media/signMedia.js';
 import { sendTestNotification } from './notifications/announce.js';
 import { releaseToken } from './notifications/devices.js';
-import { sweep } from './sweeps/sweep.js';
+import { SWEEP_SECONDS, sweepIfMigrated } from './sweeps/sweep.js';
 import { giveNumber } from './records/numbering.js';
 import { reactToWrite } from './records/reactions.js';
 import { fromServedApp } from './shared/appVersions.js';
 import { answer } from './shared/calls.js';
+import { finishAll } from './shared/failures.js';
+import { isConversion } from './shared/migration.js';
 import { openServer } from './shared/server.js';
 
 /** Every Cloud Function, bound to the outside services that the entry hands in. */
@@ -36,7 +38,9 @@ export const createFunctions = ({
 
   const afterWrite = (document, secrets = []) =>
     onDocumentWritten({ document, secrets, retry: true }, ({ data }) =>
-      reactToWrite(server, { before: recordOf(data.before), after: recordOf(data.after) }),
+      isConversion(data)
+        ? null
+        : reactToWrite(server, { before: recordOf(data.before), after: recordOf(data.after) }),
     );
 
   // One at a time, because every new record needs the same counter.
@@ -71,8 +75,9 @@ export const createFunctions = ({
     ),
     numberTicket: numbering('tickets'),
     numberOrder: numbering('workOrders'),
-    sweep: onSchedule({ schedule: 'every 5 minutes', secrets: push, timeoutSeconds: 280 }, () =>
-      sweep(server, Date.now()),
+    sweep: onSchedule(
+      { schedule: 'every 5 minutes', secrets: push, timeoutSeconds: SWEEP_SECONDS },
+      () => finishAll([sweepIfMigrated(server), followPasswordResets(server, Date.now())]),
     ),
   };
 };

@@ -1,7 +1,7 @@
 import { ENTITY_TYPES } from '#domain/notifications/links';
 import { idOf, kindNameOf, rootOf } from '#domain/records/paths';
 
-const SCREENS = {
+export const SCREENS = {
   tickets: { detail: 'Ticket', form: 'TicketForm' },
   workOrders: { detail: 'Order', form: 'OrderForm' },
   series: { detail: 'FoundOrders', form: 'OrderForm' },

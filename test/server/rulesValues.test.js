@@ -12,6 +12,7 @@ const { company, as } = await openRules('demo-values');
 const admin = await company.person('admin', { id: 'admin' });
 await company.person('office', { id: 'office' });
 await company.ticket(admin, { id: 't' });
+await company.site(admin, { id: 'c' }, { id: 'of-c' });
 await company.rfp(admin, { id: 'r' });
 
 const letters = (count) => 'x'.repeat(count);
@@ -171,3 +172,42 @@ for (const collection of Object.keys(CASES)) {
     }
   });
 }
+
+const OPTIONAL = {
+  tickets: ['description'],
+  'tickets/t/photos': ['caption'],
+  tasks: ['notes'],
+  clients: ['contact_name', 'email', 'notes', 'phone'],
+  'rfps/r/bids': ['notes'],
+};
+
+for (const collection of Object.keys(CASES)) {
+  test(`a new record in ${collection} may leave out its optional fields, and no other`, async () => {
+    const needless = [];
+    for (const field of Object.keys(draftIn(collection).fields).sort()) {
+      const { path, fields } = draftIn(collection);
+      delete fields[field];
+      if (await as('admin').create(path, fields)) needless.push(field);
+    }
+    assert.deepEqual(needless, OPTIONAL[collection] ?? []);
+  });
+}
+
+for (const collection of ['tickets', 'workOrders', 'series']) {
+  test(`a new record in ${collection} can be only at a site of its own client`, async () => {
+    const verdicts = [];
+    for (const client_id of ['c', 'other']) {
+      for (const site_id of ['of-c', 'absent']) {
+        const { path, fields } = draftIn(collection);
+        verdicts.push(await as('admin').create(path, { ...fields, client_id, site_id }));
+      }
+    }
+    assert.deepEqual(verdicts, [true, false, false, false]);
+  });
+}
+
+test('a phone cannot take the id of a series’ coming order', async () => {
+  const { fields } = draftIn('workOrders');
+  assert.equal(await as('admin').create('workOrders/porter-2027-03-01', fields), false);
+  assert.equal(await as('admin').create('workOrders/porter', fields), true);
+});

@@ -34,12 +34,11 @@ const apply = async (actor, order, action, input) => {
   await Promise.all(before.map((earlier) => trigger(earlier, earlier)));
   return reply;
 };
-const numberAll = async () =>
-  Promise.all((await orders()).map((order, index) => change(order, { number: index + 1 })));
+const announceAll = async () => Promise.all((await orders()).map((order) => trigger(order)));
 
 test('14 days are made once, a cancelled one stays cancelled, and the crew hears once', async () => {
   await trigger(series);
-  const [, second] = await numberAll();
+  const [, second] = await announceAll();
   assert.deepEqual([(await orders()).length, await typesHeardBy(cleaner)], [14, ['assignment']]);
   await apply(supervisor, second, 'move', { status: 'cancelled' });
   await Promise.all([sweep(server, nightOf(1)), sweep(server, nightOf(1))]);
@@ -51,7 +50,7 @@ test('14 days are made once, a cancelled one stays cancelled, and the crew hears
 });
 
 test('an edit to this and all later reaches those to come, but no earlier or started one', async () => {
-  const [, second, third] = await numberAll();
+  const [, second, third] = await announceAll();
   await apply(cleaner, third, 'move', { status: 'in_progress' });
   await apply(supervisor, second, 'editOnward', {
     title: 'Earlier',

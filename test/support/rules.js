@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import {
+import * as sdk from 'firebase/firestore';
+import { toStored } from '../../domain/records/stored.js';
+import { createQueries } from '../../src/services/firebase/queries.js';
+import { addresses } from './addresses.js';
+import { openCompany } from './company.js';
+
+const {
   collection,
   deleteDoc,
   doc,
@@ -10,10 +16,7 @@ import {
   setDoc,
   setLogLevel,
   updateDoc,
-} from 'firebase/firestore';
-import { toStored } from '../../domain/records/stored.js';
-import { addresses } from './addresses.js';
-import { openCompany } from './company.js';
+} = sdk;
 
 const isAllowed = (request) =>
   request.then(
@@ -53,6 +56,9 @@ export const openRules = async (projectId) => {
       set,
       get: (path) => isAllowed(getDoc(doc(db, path))),
       list: (path) => isAllowed(getDocs(collection(db, path))),
+      /** The ids that a query spec finds. */
+      find: async (spec) =>
+        (await getDocs(createQueries(sdk, db).unsorted(spec))).docs.map(({ id }) => id),
       create: (path, fields) =>
         set(
           path,

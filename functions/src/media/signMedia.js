@@ -7,6 +7,7 @@ import { canRead, isRecordPath } from '../../../domain/records/registry.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { unique } from '../../../domain/shared/values.js';
 import { isSharedThroughAnOrder } from '../records/ticketLinks.js';
+import { spendAllowance } from './allowance.js';
 
 const isOwner = (actor, record) => record.uploaded_by === actor.id;
 const hasBytes = (record) => record.storage_key === record.path;
@@ -22,20 +23,21 @@ const INTENTS = {
         isSharedThroughAnOrder(db, actor, record, parent)
       );
     },
-    run: async (bucket, record) => ({ url: await bucket.signDownload(record.path) }),
+    run: async ({ bucket }, record) => ({ url: await bucket.signDownload(record.path) }),
   },
   write: {
     allowed: (actor, record) => hasBytes(record) && isOwner(actor, record),
-    run: async (bucket, record) => {
+    run: async (server, record) => {
       checkUploadSize(record.size_bytes);
-      if (await bucket.has(record.path)) return { stored: true };
-      return bucket.signUpload(record.path, record);
+      if (await server.bucket.has(record.path)) return { stored: true };
+      await spendAllowance(server, record, Date.now());
+      return server.bucket.signUpload(record.path, record);
     },
   },
   // For bytes that landed after their record was deleted.
   remove: {
     allowed: (actor, record) => record.deleted && isOwner(actor, record),
-    run: async (bucket, record) => {
+    run: async ({ bucket }, record) => {
       await bucket.remove(record.path);
     },
   },
@@ -55,5 +57,5 @@ export const signMedia = async (server, request, actor) => {
   if (!record || !(await INTENTS[intent].allowed(actor, record, parent, server.db)))
     throw new Problem('forbidden');
   if (!server.bucket) throw new Problem('noMediaStore');
-  return INTENTS[intent].run(server.bucket, record);
+  return INTENTS[intent].run(server, record);
 };
