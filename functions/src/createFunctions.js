@@ -17,7 +17,7 @@ import { giveNumber } from './records/numbering.js';
 import { reactToWrite } from './records/reactions.js';
 import { fromServedApp } from './shared/appVersions.js';
 import { answer } from './shared/calls.js';
-import { finishAll } from './shared/failures.js';
+import { droppingPermanentFailure, finishAll } from './shared/failures.js';
 import { isConversion } from './shared/migration.js';
 import { openServer } from './shared/server.js';
 
@@ -43,11 +43,16 @@ export const createFunctions = ({
         : reactToWrite(server, { before: recordOf(data.before), after: recordOf(data.after) }),
     );
 
-  // One at a time, because every new record needs the same counter.
+  // One instance, where new records take turns at the counter. A series' orders come numbered, and
+  // pass through side by side.
   const numbering = (collection) =>
     onDocumentCreated(
-      { document: `${collection}/{id}`, retry: true, maxInstances: 1, concurrency: 1 },
-      ({ data }) => (data.get('number') === null ? giveNumber(server, data.ref.path) : null),
+      { document: `${collection}/{id}`, retry: true, maxInstances: 1, concurrency: 500 },
+      ({ data }) =>
+        data.get('number') === null &&
+        droppingPermanentFailure(`the number of ${data.ref.path}`, () =>
+          giveNumber(server, data.ref.path),
+        ),
     );
 
   return {
