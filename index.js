@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { getReactNativePersistence } from 'firebase/auth';
+import { background } from '#services/background';
 import { biometrics } from '#services/biometrics';
 import { commonServices } from '#services/common';
 import { startCrashReports } from '#services/crashReports';
@@ -23,6 +24,7 @@ const connect = () => {
     ...commonServices,
     company,
     backend,
+    background,
     biometrics,
     disk,
     fileViewer,

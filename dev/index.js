@@ -6,6 +6,7 @@ import { commonServices } from '../src/services/common.js';
 import { addressesFrom } from './addresses.js';
 import { DEMO_COMPANY } from './company.js';
 import { DevPanel } from './panel/DevPanel.jsx';
+import { noBackground } from './standIns/background.js';
 import { browserDevice } from './standIns/browserDevice.js';
 import { connectEmulators } from './standIns/emulators.js';
 import { createFakeMediaStore } from './standIns/mediaStore.js';
@@ -32,6 +33,7 @@ const connect = () => {
 
   return {
     ...services,
+    background: noBackground,
     company: DEMO_COMPANY,
     crashReports: { capture: (error) => console.error(error), identify: () => {} },
     mediaStore: createFakeMediaStore({ disk: device.disk, switches, standInsUrl }),

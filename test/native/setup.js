@@ -19,6 +19,7 @@ jest.mock('@sentry/react-native', () => ({
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { LOW: 4, HIGH: 6 },
   IosAuthorizationStatus: { PROVISIONAL: 3 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   ...Object.fromEntries(
     [
       'setNotificationHandler',
@@ -33,9 +34,29 @@ jest.mock('expo-notifications', () => ({
       'clearLastNotificationResponse',
       'setBadgeCountAsync',
       'dismissAllNotificationsAsync',
+      'scheduleNotificationAsync',
+      'cancelScheduledNotificationAsync',
+      'dismissNotificationAsync',
     ].map((name) => [name, jest.fn()]),
   ),
 }));
+
+jest.mock('expo-task-manager', () => {
+  const tasks = new Map();
+  return { tasks, defineTask: (name, run) => tasks.set(name, run) };
+});
+jest.mock('expo-background-task', () => {
+  const registered = new Map();
+  return {
+    registered,
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: async (name, options) => {
+      if (!require('expo-task-manager').tasks.has(name)) throw new Error('Task is not defined.');
+      registered.set(name, options);
+    },
+    unregisterTaskAsync: async (name) => registered.delete(name),
+  };
+});
 
 // With the limits that the real store documents.
 jest.mock('expo-secure-store', () => {

@@ -5,9 +5,10 @@ import { closingOperationsFor } from '#repositories/abandonedUploads';
 import { useNotices } from './useNotices.js';
 
 export const useSendingSummary = () => {
-  const { list, unreadable } = useNotices();
+  const { list, unreadable, isOutdated } = useNotices();
   return {
     isOnline: useIsOnline(),
+    isOutdated,
     waiting: useLedger((ledger) => ledger.size()),
     troubled: useLedger((ledger) => ledger.failures()) + list.length + unreadable,
   };

@@ -11,8 +11,8 @@ import { useColumn } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './SendingBanner.styles.js';
 
-const lookOf = ({ isOnline, troubled }) => {
-  if (troubled > 0) return { tone: 'red', icon: 'warning' };
+const lookOf = ({ isOnline, isOutdated, troubled }) => {
+  if (isOutdated || troubled > 0) return { tone: 'red', icon: 'warning' };
   return isOnline ? { tone: 'blue', icon: 'unsent' } : { tone: 'amber', icon: 'offline' };
 };
 
@@ -22,10 +22,10 @@ export const SendingBanner = () => {
   const { styles, theme } = useStyles(stylesFor);
   const column = useColumn();
   const summary = useSendingSummary();
-  const { isOnline, waiting, troubled } = summary;
+  const { isOnline, isOutdated, waiting, troubled } = summary;
   // On a good link a change is gone in a moment, and a banner would only make the screen jump.
   const isSlow = useHasLasted(waiting > 0, isOnline ? 4 * SECOND : 0);
-  if (isOnline && !isSlow && troubled === 0) return null;
+  if (isOnline && !isSlow && !isOutdated && troubled === 0) return null;
 
   const { tone, icon } = lookOf(summary);
   const { tint, text } = theme.tones[tone];
@@ -39,7 +39,9 @@ export const SendingBanner = () => {
         <Icon name={icon} color={text} />
         <Stack grow aria-live="polite">
           <Text strong variant="small" color={tone}>
-            {[!isOnline && t('offline'), count].filter(Boolean).join(' · ')}
+            {[!isOnline && t('offline'), isOutdated && t('outdated.title'), count]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Stack>
         <Icon name="next" size={13} color={text} />

@@ -21,7 +21,9 @@ export const WaitingCard = ({ record: { operation, state, progress, reason } }) 
   const attempt = useAttempt();
   const actions = useOutboxActions();
   const words = operation.values.body ?? operation.values.resolution_note;
-  const trouble = state === 'failed' ? t('keepsFailing') : reason && t(`errors:${reason}`);
+  // An app that is too old says so once, above the list.
+  const deferral = reason && reason !== 'outdated' && t(`errors:${reason}`);
+  const trouble = state === 'failed' && !reason ? t('keepsFailing') : deferral;
 
   const discard = async () => {
     const count = actions.followersOf(operation).length;

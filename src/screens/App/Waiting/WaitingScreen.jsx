@@ -20,7 +20,7 @@ export const WaitingScreen = () => {
   const format = useFormat();
   const confirm = useConfirm();
   const attempt = useAttempt();
-  const { isOnline, waiting, troubled } = useSendingSummary();
+  const { isOnline, isOutdated, waiting, troubled } = useSendingSummary();
   const { list: notices, unreadable } = useNotices();
   const { sendNow, dismissUnreadable } = useOutboxActions();
   const records = useWaitingItems();
@@ -31,6 +31,7 @@ export const WaitingScreen = () => {
 
   const header = (
     <>
+      {isOutdated && <Callout tone="red" title={t('outdated.title')} body={t('outdated.body')} />}
       <Callout
         tone={isOnline ? 'green' : 'amber'}
         icon={isOnline ? 'done' : 'offline'}
