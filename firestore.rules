@@ -210,12 +210,15 @@ service cloud.firestore {
     function isClockTime(value) { return value.matches('([01]\\d|2[0-3]):[0-5]\\d'); }
 
     function isOwnProfile(data, id) {
-      let quiet = data.quiet_hours;
-      return changesOnly(['full_name', 'phone', 'language', 'avatar_path', 'muted_types', 'quiet_hours',
-          'notifications_read_at'])
+      return changesOnly(['full_name', 'phone', 'language', 'avatar_path'])
         && isText(data.full_name, 120) && maybePhone(data.phone) && data.language in ['en', 'es', null]
         && (data.avatar_path == null
-          || data.avatar_path.matches('profiles/' + id + '/photos/[A-Za-z0-9-]{1,64}'))
+          || data.avatar_path.matches('profiles/' + id + '/photos/[A-Za-z0-9-]{1,64}'));
+    }
+
+    function isOwnSettings(data) {
+      let quiet = data.quiet_hours;
+      return isMe(data.user_id) && changesOnly(['muted_types', 'quiet_hours', 'notifications_read_at'])
         && data.muted_types is list && data.muted_types.size() <= 4
         && data.muted_types.hasOnly(['assignment', 'ticket_update', 'due_soon', 'overdue'])
         && (quiet == null || (quiet.size() == 3 && isClockTime(quiet.from) && isClockTime(quiet.to)
@@ -346,6 +349,11 @@ service cloud.firestore {
       allow read: if isStaff() && isMe(resource.data.user_id);
       allow update: if isStaff() && isMe(resource.data.user_id)
         && changesOnly(['read']) && request.resource.data.read is bool;
+    }
+
+    match /notificationSettings/{id} {
+      allow read: if isStaff() && isMe(resource.data.user_id);
+      allow update: if isStaff() && isOwnSettings(request.resource.data);
     }
 
     match /deviceTokens/{id} {

@@ -1,17 +1,11 @@
-import { array, object, string } from 'yup';
+import { object, string } from 'yup';
 import { editAction } from '../changes/actions.js';
 import * as field from '../input/fields.js';
 import { ROLES, isField } from '../people/roles.js';
 import { mailboxField, usernameField } from '../people/usernames.js';
-import { NOTIFICATION_TYPES } from './notifications.js';
 import { everyone } from '../records/readers.js';
 
 export const LANGUAGES = ['en', 'es'];
-
-const clockTime = () =>
-  string()
-    .required()
-    .matches(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const ownDetailsSchema = object({ full_name: field.title(), phone: field.phone() });
 
@@ -19,11 +13,6 @@ export const ownDetailsSchema = object({ full_name: field.title(), phone: field.
 export const ownProfileSchema = ownDetailsSchema.shape({
   language: field.choice(LANGUAGES, 'en'),
   avatar_path: field.text(200),
-  muted_types: array(field.choice(NOTIFICATION_TYPES)).required(),
-  quiet_hours: object({ from: clockTime(), to: clockTime(), zone: field.requiredText(64) })
-    .nullable()
-    .default(null),
-  notifications_read_at: field.time(),
 });
 
 /** What a person signs in with: an e-mail or, for field staff who have none, a username. */
@@ -73,9 +62,6 @@ export const profiles = {
     erased: false,
     invitation: 'unsent',
     avatar_path: null,
-    muted_types: [],
-    quiet_hours: null,
-    notifications_read_at: null,
   }),
   readers: [everyone],
   refersTo: { avatar_path: (path) => path },

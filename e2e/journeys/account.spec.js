@@ -24,7 +24,7 @@ test('acceptance 11: a deletion request shows as pending, and a second is blocke
   expect(await company.all('deletionRequests')).toMatchObject([{ status: 'pending' }]);
 });
 
-test('an admin rejects one request and completes the next, leaving "Former employee"', async ({
+test('an admin rejects one request and completes the next, leaving "Former employee" and work to reassign', async ({
   company,
   phoneOf,
 }) => {
@@ -33,6 +33,7 @@ test('an admin rejects one request and completes the next, leaving "Former emplo
     await company.person('field', { full_name: 'Carl Jensen' }),
   ];
   await company.comment(carl, await company.ticket(carl), 'I mopped it');
+  const order = await company.order(boss, { assignee_ids: [carl.id] });
   const [admin, phone] = await Promise.all([phoneOf(boss), phoneOf(carl)]);
   await phone.openFromMore('Profile');
   await requestDeletion(phone);
@@ -44,12 +45,22 @@ test('an admin rejects one request and completes the next, leaving "Former emplo
   await phone.sees('Your last request was rejected: Return your keys first');
 
   await requestDeletion(phone);
+  await phone.tapText('Not given');
+  await phone.type('Phone', '312 555 0177');
+  await phone.hasStored('312 555 0177');
   await admin.tap('Complete deletion');
   await admin.confirm('Delete for good');
-  await admin.sees('No deletion requests');
   await phone.sees('Account not active, contact your administrator.');
-  await admin.back();
-  await admin.openTab('Tickets');
+  await expect.poll(phone.stored).not.toMatch(/Carl|312 555 0177/);
+
+  await admin.sees('Open work to reassign');
+  await admin.tapText('Nightly clean');
+  await admin.tap(/^Edit/);
+  await admin.tap(/^Crew/);
+  await admin.tick('Former employee');
+  await admin.tap('Done');
+  await expect.poll(async () => (await company.read(order.path)).assignee_ids).toEqual([]);
+  await admin.launch('/tickets');
   await admin.tapText('Leaking tap');
   await expect(admin.all('comment')).toHaveText(/^Former employee.*I mopped it$/);
   await admin.sees('Former employee created this');

@@ -110,7 +110,7 @@ test('Settings leads to system settings, stores toggles and quiet hours, and sen
   await phone.toggle('Quiet hours');
   await phone.pickTime('Quiet hours: Until', 2, 'PM');
   await expect
-    .poll(() => company.read(maria.path))
+    .poll(() => company.read(`notificationSettings/${maria.id}`))
     .toMatchObject({
       muted_types: ['assignment'],
       quiet_hours: { from: '08:00', to: '14:00', zone: 'America/Chicago' },

@@ -24,7 +24,7 @@ test('sign-in explains each failure inline, and Forgot password sends a link', a
   });
   const phone = await phoneOf(null);
 
-  await phone.submitSignIn({ email: 'not an address' });
+  await phone.submitSignIn({ email: 'not an@address' });
   await phone.sees('Enter an e-mail like name@example.com.');
   await phone.submitSignIn(selfMade);
   await phone.sees(NOT_ACTIVE);
@@ -34,7 +34,9 @@ test('sign-in explains each failure inline, and Forgot password sends a link', a
   await phone.sees(NOT_ACTIVE);
   await hideUnknownAddresses(true);
   await phone.submitSignIn(cleaner, 'wrong');
-  await phone.sees(`Check your e-mail and password. If they are right: ${NOT_ACTIVE}`);
+  await phone.sees(
+    `Check your e-mail or username, and your password. If they are right: ${NOT_ACTIVE}`,
+  );
 
   await phone.tap('Forgot password');
   await phone.tap('Send reset link');
@@ -56,7 +58,7 @@ test('a language chosen before sign-in is kept on the profile', async ({ company
   await (await phoneOf(cleaner)).sees('Mi trabajo');
 });
 
-test('an invited person gets a real e-mail and signs in with a code', async ({
+test('an invited person gets a real e-mail and signs in with a code, after a restart', async ({
   company,
   phoneOf,
 }) => {
@@ -79,6 +81,10 @@ test('an invited person gets a real e-mail and signs in with a code', async ({
   await ana.type('E-mail', 'ana@test.example');
   await ana.tap('Send code');
   await ana.sees(/a code is on its way/);
+  await ana.launch('/');
+  await ana.type('E-mail or username', 'ana@test.example');
+  await ana.tap('E-mail me a code');
+  await ana.tap('I already have a code');
   await ana.type('Six-digit code', /\d{6}/.exec((await company.mails())[1].text)[0]);
   await ana.tap('Sign in');
   await ana.sees(/^Good \w+, Ana$/);

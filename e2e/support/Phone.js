@@ -194,9 +194,9 @@ export class Phone {
     await (await chooser).setFiles(files);
   }
 
-  async submitSignIn({ email }, password = PASSWORD) {
+  async submitSignIn({ email, username }, password = PASSWORD) {
     if (this.page.url() === 'about:blank') await this.page.goto('/');
-    await this.type(/^(E-mail|Correo)$/, email);
+    await this.type(/^(E-mail or username|Correo o usuario)$/, email ?? username);
     await this.type(/^(Password|Contraseña)$/, password);
     await this.tap(/^(Sign in|Entrar)$/);
   }

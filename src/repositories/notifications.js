@@ -1,3 +1,4 @@
+import { notificationSettings, settingsPathOf } from '#domain/kinds/notificationSettings';
 import { updateOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
@@ -22,9 +23,18 @@ export const unreadNotifications = (user) => ({
   limit: MOST_COUNTED_UNREAD,
 });
 
+export const ownSettings = ({ id }) => ({ path: 'notificationSettings', id, keep: 'settings' });
+
+const updateSettings = ({ user }, values) =>
+  updateOperation(
+    { path: settingsPathOf(user) },
+    notificationSettings.schema.pick(Object.keys(values)).validateSync(values),
+  );
+
 export const notificationOperations = {
+  updateSettings,
   markRead: (context, id) => updateOperation({ path: `notifications/${id}` }, { read: true }),
   // By the newest one's own time, so that the phone's clock plays no part.
-  markAllRead: ({ user }, newest) =>
-    updateOperation(user, { notifications_read_at: Math.ceil(newest.created_at) }),
+  markAllRead: (context, newest) =>
+    updateSettings(context, { notifications_read_at: Math.ceil(newest.created_at) }),
 };

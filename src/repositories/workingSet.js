@@ -1,6 +1,6 @@
 import { clientDirectory } from './clients.js';
 import { commentsOn } from './comments.js';
-import { newestNotifications, unreadNotifications } from './notifications.js';
+import { newestNotifications, ownSettings, unreadNotifications } from './notifications.js';
 import { photosOf } from './photos.js';
 import { staffDirectory } from './profiles.js';
 import { siteDirectory } from './sites.js';
@@ -18,6 +18,7 @@ export const workingSetOf = (user) => ({
       openTasks(user),
       newestNotifications(user),
       unreadNotifications(user),
+      ownSettings(user),
     ],
     directories: [clientDirectory, siteDirectory, staffDirectory],
   }),

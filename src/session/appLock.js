@@ -64,8 +64,10 @@ export const createAppLock = ({
     },
 
     setOn: async (on, message) => {
-      if (on && !(await biometrics.isAvailable())) throw new Problem('noBiometrics');
-      if (!(await confirmOwner(message))) return;
+      // A phone that has lost its fingerprints can still have the lock switched off.
+      const canAsk = await biometrics.isAvailable();
+      if (on && !canAsk) throw new Problem('noBiometrics');
+      if (canAsk && !(await confirmOwner(message))) return;
       const others = preferences.get().lockedFor.filter((id) => id !== userId());
       await preferences.set({ lockedFor: on ? [...others, userId()] : others });
     },

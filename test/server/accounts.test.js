@@ -1,16 +1,25 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DEMO_COMPANY } from '../../dev/company.js';
-import { administer } from '../../functions/src/accounts/administer.js';
+import { staffFormEdit } from '../../domain/kinds/profiles.js';
+import { ADMIN_ACTIONS, administer } from '../../functions/src/accounts/administer.js';
 import { backendOf, staffOf } from '../support/calls.js';
-import { openCompany } from '../support/company.js';
+import { eventually, openCompany } from '../support/company.js';
 
 const company = openCompany();
 await company.reset();
 const { admin, ...others } = await staffOf(company);
 
-const STAFF_CALLABLES = ['change', 'signMedia', 'administer', 'importRows', 'sendTestNotification'];
+const STAFF_CALLABLES = [
+  'change',
+  'signMedia',
+  'administer',
+  'importRows',
+  'sendTestNotification',
+  'noteSignIn',
+];
 const act = (action, person, values = {}) =>
   admin.api.call('administer', { action, user_id: person?.id, values });
 const inviteOf = (email) => ({ full_name: 'Ana Ruiz', email, role: 'field' });
@@ -29,7 +38,7 @@ test('every staff callable refuses someone signed out, and an account with no pr
 
 test('the callables that need no session refuse malformed input', async () => {
   const stranger = await backendOf();
-  for (const name of ['requestCode', 'redeemCode', 'releaseToken']) {
+  for (const name of ['requestCode', 'redeemCode', 'join', 'releaseToken']) {
     for (const data of [null, { email: {}, secret: 'short' }])
       await assert.rejects(stranger.call(name, data), { code: 'invalid' });
   }
@@ -37,16 +46,7 @@ test('the callables that need no session refuse malformed input', async () => {
 
 test('every admin action is refused to each other role', async () => {
   for (const user of Object.values(others)) {
-    for (const action of [
-      'invite',
-      'sendInvite',
-      'editDetails',
-      'setRole',
-      'deactivate',
-      'reactivate',
-      'completeDeletion',
-      'rejectDeletion',
-    ]) {
+    for (const action of ADMIN_ACTIONS) {
       await assert.rejects(
         user.api.call('administer', { action, user_id: user.id, values: { role: 'admin' } }),
         { code: 'forbidden' },
@@ -133,6 +133,63 @@ test('a failed e-mail leaves an invitation that can be sent again', async () => 
   await act('sendInvite', { id: user_id });
   assert.equal((await company.mails()).at(-1).to, 'later@test.example');
   assert.equal((await company.read(`profiles/${user_id}`)).invitation, 'sent');
+});
+
+test('while the mail server hangs, the person shows as having no invitation', async () => {
+  let giveUp;
+  const mailer = { send: () => new Promise((resolve, reject) => (giveUp = reject)) };
+  const request = {
+    action: 'invite',
+    user_id: randomUUID(),
+    values: inviteOf('hung@test.example'),
+  };
+  const inviting = administer({ ...company, company: DEMO_COMPANY, mailer }, request, admin);
+  await eventually(() => assert.ok(giveUp));
+  assert.equal((await company.read(`profiles/${request.user_id}`)).invitation, 'unsent');
+  giveUp(new Error('Timed out.'));
+  await inviting;
+});
+
+test('an invitation repeated after a lost reply makes one person, one e-mail and one log entry', async () => {
+  const [person, values] = [{ id: randomUUID() }, inviteOf('twice@test.example')];
+  await act('invite', person, values);
+  assert.equal((await act('invite', person, values)).user_id, person.id);
+  assert.equal((await company.mails()).filter(({ to }) => to === values.email).length, 1);
+  assert.equal((await company.all('adminLog', ['user_id', '==', person.id])).length, 1);
+  await assert.rejects(act('invite', others.field, values), { code: 'alreadyAdded' });
+});
+
+test('a person’s edit and an admin’s both stand, and on one field the first does', async () => {
+  const { api, ...seen } = others.field;
+  const adminEdits = (values) => act('editDetails', seen, staffFormEdit.describe(seen, values));
+  await adminEdits({ ...seen, full_name: 'Tasha Greene' });
+  await api.change(seen, 'edit', { ...seen, phone: '312 555 0100' });
+  const late = await adminEdits({ ...seen, position: 'Crew lead', phone: '312 555 0199' });
+  const own = await api.change(seen, 'edit', { ...seen, full_name: 'Tash' });
+
+  const { full_name, phone, position } = await company.read(seen.path);
+  assert.deepEqual([full_name, phone, position], ['Tasha Greene', '312 555 0100', 'Crew lead']);
+  assert.deepEqual([late.lostFields, own.outcome, own.by], [['phone'], 'conflict', admin.id]);
+  const meddling = await others.supervisor.api.change(seen, 'edit', { phone: '312 555 0111' });
+  assert.equal(meddling.reason, 'forbidden');
+});
+
+test('a payroll id belongs to one person, and only desk staff can read it', async () => {
+  const { user_id } = await act('invite', null, {
+    ...inviteOf('paid@test.example'),
+    payroll_id: 'E-0417',
+  });
+  assert.ok(!JSON.stringify(await company.read(`profiles/${user_id}`)).includes('E-0417'));
+  assert.equal((await others.office.api.writer.read(`personnel/${user_id}`)).payroll_id, 'E-0417');
+  await assert.rejects(others.field.api.writer.read(`personnel/${user_id}`), {
+    code: 'permission-denied',
+  });
+
+  const give = (payroll_id) =>
+    act('editDetails', others.office, { values: { payroll_id }, seen: {} });
+  await assert.rejects(give('E-0417'), { code: 'payrollIdTaken' });
+  await give('E-0418');
+  assert.equal((await company.read(`personnel/${others.office.id}`)).payroll_id, 'E-0418');
 });
 
 test('the operator’s script makes the first admin, and no second one', async () => {

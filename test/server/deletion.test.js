@@ -32,6 +32,7 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
     email: 'zq.leaver@test.example',
     phone: '312-555-0199',
     role: 'field',
+    payroll_id: 'PAY-7781',
   };
   const { user_id } = await api.call('administer', { action: 'invite', values: details });
   const person = await company.read(`profiles/${user_id}`);
@@ -51,14 +52,17 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
   await company.set(`deviceTokens/${user_id}_a`, { user_id, token: 'their-push-token' });
   await company.set(`deletionRequests/${user_id}`, { user_id, status: 'pending' });
   await eventually(async () =>
-    assert.equal((await company.db.collectionGroup('deliveries').get()).size, 3),
+    assert.equal((await company.db.collectionGroup('deliveries').get()).size, 4),
   );
+  const heard = (await company.notificationsOf(admin)).map(({ body }) => body);
+  assert.ok(heard.includes('Zelda Quintanilla asked for their data to be deleted'));
 
   const traces = [
     'Zelda',
     'Quintanilla',
     details.email,
     details.phone,
+    details.payroll_id,
     avatar.id,
     '41.878113',
     'Private errand',
@@ -87,4 +91,13 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
   assert.equal((await company.read(`deletionRequests/${user_id}`)).status, 'completed');
   assert.equal((await company.read(comment.path)).body, comment.body);
   assert.deepEqual(await company.mediaKeys(), [photo.path]);
+});
+
+test('an admin starts a deletion only for someone who has left, and it frees their username', async () => {
+  const api = await backendOf(await company.person('admin'));
+  const leaver = await company.person('field', { email: null, username: 'wilmer.pena' });
+  const act = (action) => api.call('administer', { action, user_id: leaver.id });
+  await assert.rejects(act('startDeletion'), { code: 'personActive' });
+  for (const action of ['deactivate', 'startDeletion', 'completeDeletion']) await act(action);
+  assert.ok(!(await everything()).includes('wilmer.pena'));
 });

@@ -124,16 +124,18 @@ test('a dead token is dropped', async () => {
   assert.deepEqual([await company.all('deviceTokens'), await outcome()], [[], 'no_device']);
 });
 
+const settingsOf = ({ id }) => ({ path: `notificationSettings/${id}` });
+
 test('a toggle silences the push and keeps the in-app item', async () => {
   await register(cleaner, 'phone');
-  await company.update(cleaner, { muted_types: ['assignment'] });
+  await company.update(settingsOf(cleaner), { muted_types: ['assignment'] });
   const { outcome } = await assign();
   assert.deepEqual([sent, await outcome()], [[], 'muted']);
 });
 
 test('in quiet hours only an urgent ticket makes a sound', async () => {
   await register(cleaner, 'phone');
-  await company.update(cleaner, {
+  await company.update(settingsOf(cleaner), {
     quiet_hours: { from: '08:00', to: '15:00', zone: 'America/Chicago' },
   });
   const [morning, evening] = ['09:00', '19:00'].map((time) =>
@@ -171,7 +173,7 @@ test('a token is given up with its secret, and with nothing else', async () => {
 test('"mark all read" reaches what came before it and nothing after', async () => {
   const { notification: earlier } = await assign();
   const { notification: later } = await assign();
-  await change(cleaner, { notifications_read_at: Math.ceil(earlier.created_at) });
+  await change(settingsOf(cleaner), { notifications_read_at: Math.ceil(earlier.created_at) });
   assert.deepEqual(
     [(await company.read(earlier.path)).read, (await company.read(later.path)).read],
     [true, false],

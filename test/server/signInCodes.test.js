@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { redeemCode, requestCode } from '../../functions/src/accounts/signInCodes.js';
+import { derivedId } from '../../functions/src/shared/firestore.js';
 import { openDirectServer } from '../support/directServer.js';
 
 // Called directly, because the emulator runs only a few requests at once.
@@ -24,7 +25,7 @@ const [once, guessed, expired] = await Promise.all([withCode(), withCode(), with
 test('a code is stored only as a hash, lasts ten minutes, and signs in once when sent twice at once', async () => {
   const secret = await secretOf(once.person);
   assert.ok(!Object.values(secret).includes(once.code));
-  assert.equal(secret.expires_at - secret.sent[0], 10 * MINUTE);
+  assert.equal(Math.round((secret.expires_at - Date.now()) / MINUTE), 10);
   const results = await Promise.allSettled([redeemCode(server, once), redeemCode(server, once)]);
   assert.deepEqual(results.map(({ status }) => status).sort(), ['fulfilled', 'rejected']);
 });
@@ -44,15 +45,18 @@ test('an expired code is refused', async () => {
   await assert.rejects(redeemCode(server, expired), { code: 'wrongCode' });
 });
 
-test('at most five codes an hour and ten a day go to an address', async () => {
+test('at most five codes an hour and ten a day go to an address, and any address is told so', async () => {
   const [hourly, daily] = [await company.person('field'), await company.person('field')];
-  await company.set(`${daily.path}/secrets/signInCode`, {
-    sent: Array(8).fill(Date.now() - 2 * HOUR),
+  await company.set(`codeRequests/${derivedId(daily.email)}`, {
+    times: Array(8).fill(Date.now() - 2 * HOUR),
   });
-  await Promise.all(
-    [hourly, daily].flatMap((person) =>
-      Array.from({ length: 7 }, () => requestCode(server, person)),
-    ),
+  const refusalsOfSix = async (person) =>
+    (
+      await Promise.allSettled(Array.from({ length: 6 }, () => requestCode(server, person)))
+    ).flatMap(({ reason }) => reason?.code ?? []);
+  assert.deepEqual(
+    await Promise.all([hourly, { email: 'unknown@test.example' }, daily].map(refusalsOfSix)),
+    [['tooManyCodesThisHour'], ['tooManyCodesThisHour'], Array(4).fill('tooManyCodesToday')],
   );
   assert.deepEqual([codesOf(hourly).length, codesOf(daily).length], [5, 2]);
 });

@@ -1,3 +1,4 @@
+import { settingsPathOf } from '../../../domain/kinds/notificationSettings.js';
 import { newDeletionRequest, rejectionSchema } from '../../../domain/kinds/profiles.js';
 import { Problem } from '../../../domain/shared/Problem.js';
 import { tell } from '../notifications/announce.js';
@@ -15,7 +16,6 @@ const ERASED = {
   phone: null,
   position: null,
   avatar_path: null,
-  quiet_hours: null,
 };
 
 const erase = async (server, person) => {
@@ -25,6 +25,7 @@ const erase = async (server, person) => {
   await updateKeepingAnAdmin(server, person, ERASED);
   await removeLogin(server, person.id);
   await db.doc(`personnel/${person.id}`).delete();
+  await db.doc(settingsPathOf(person)).delete();
 
   const avatars = await readAll(db.collection(`${person.path}/photos`));
   await Promise.all(avatars.map(({ path }) => server.mediaRemover(path)));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { logger } from 'firebase-functions';
+import { settingsPathOf, usualSettingsOf } from '../../../domain/kinds/notificationSettings.js';
 import { inviteSchema, signInNameSchema } from '../../../domain/kinds/profiles.js';
 import { Problem } from '../../../domain/shared/Problem.js';
 import { differingFields } from '../../../domain/shared/values.js';
@@ -29,6 +30,7 @@ export const createProfile = ({ db }, input, id = randomUUID()) => {
 
     const fields = newRecordFields(ref.path, values);
     transaction.create(ref, created(fields));
+    transaction.create(db.doc(settingsPathOf({ id })), created(usualSettingsOf({ id })));
     return { ...fields, id, path: ref.path };
   });
 };

@@ -1,5 +1,6 @@
 import { logger } from 'firebase-functions';
 import { MINUTE } from '../../../domain/time/durations.js';
+import { settingsPathOf, usualSettingsOf } from '../../../domain/kinds/notificationSettings.js';
 import { ENTITY_TYPES, linkOf } from '../../../domain/notifications/links.js';
 import { isQuietAt } from '../../../domain/notifications/quietHours.js';
 import { recordOf, toStored } from '../../../domain/records/stored.js';
@@ -25,17 +26,17 @@ const claim = (db, ref, now) =>
     return attempt;
   });
 
-const isMuted = (person, { type, entity_type }) =>
-  entity_type !== ENTITY_TYPES.profiles && person.muted_types.includes(type);
+const isMuted = (settings, { type, entity_type }) =>
+  entity_type !== ENTITY_TYPES.profiles && settings.muted_types.includes(type);
 
-const push = async ({ db, pushSender }, notification, person, devices, now) => {
+const push = async ({ db, pushSender }, notification, settings, devices, now) => {
   const message = {
     title: notification.title,
     body: notification.body,
     link: linkOf(notification),
     collapseKey: notification.entity_id,
-    badge: (await unreadOf(db, person.id).count().get()).data().count,
-    silent: !notification.urgent && isQuietAt(person.quiet_hours, now),
+    badge: (await unreadOf(db, notification.user_id).count().get()).data().count,
+    silent: !notification.urgent && isQuietAt(settings.quiet_hours, now),
   };
   return Promise.all(
     devices.map(async ({ id, path, token, platform }) => {
@@ -56,13 +57,14 @@ const tryDelivery = async (server, path, attempt, now) => {
   const notification = await readRecord(db, path);
   const person = notification && (await readRecord(db, `profiles/${notification.user_id}`));
   if (!person?.active) return { outcome: 'inactive' };
-  if (isMuted(person, notification)) return { outcome: 'muted' };
+  const settings = (await readRecord(db, settingsPathOf(person))) ?? usualSettingsOf(person);
+  if (isMuted(settings, notification)) return { outcome: 'muted' };
   if (!server.pushSender) return { outcome: 'no_relay' };
 
   const devices = await readAll(devicesOf(db, person.id));
   const unreached = devices.filter(({ id }) => !attempt.reached.includes(id));
   const results =
-    unreached.length > 0 ? await push(server, notification, person, unreached, now) : [];
+    unreached.length > 0 ? await push(server, notification, settings, unreached, now) : [];
   const idsThat = (outcome) =>
     results.filter((result) => result.outcome === outcome).map(({ id }) => id);
   const reached = [...attempt.reached, ...idsThat('sent')];

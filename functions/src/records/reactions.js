@@ -1,5 +1,6 @@
 import { kindNameOf } from '../../../domain/records/paths.js';
 import { kindOf } from '../../../domain/records/registry.js';
+import { announceDeletionRequest } from '../accounts/deletion.js';
 import { recountFolders } from '../files/folders.js';
 import { followRenewal } from '../files/renewal.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
@@ -25,7 +26,9 @@ const BY_KIND = {
   files: [remindAtOnce, followRenewal, recountFolders],
   comments: [announceComment, stampThread],
   photos: [stampThread],
-  profiles: [dropOldAvatar, markReadUpTo, leaveSeriesCrews, dropDeskNotifications],
+  profiles: [dropOldAvatar, leaveSeriesCrews, dropDeskNotifications],
+  notificationSettings: [markReadUpTo],
+  deletionRequests: [announceDeletionRequest],
   notifications: [deliverNew],
   deviceTokens: [evictEarlierHolders],
 };

@@ -1,10 +1,12 @@
 import { useApp, useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { isUnread } from '#domain/kinds/notifications';
+import { usualSettingsOf } from '#domain/kinds/notificationSettings';
 import { linkOf } from '#domain/notifications/links';
-import { useMe, useOnlineCall } from '#hooks/account/useAccount';
+import { useOnlineCall, useUser } from '#hooks/account/useAccount';
 import { useActions } from '#hooks/data/useActions';
 import { useKeptList, usePagedList } from '#hooks/data/useList';
+import { useKnown } from '#hooks/data/useRecord';
 import {
   newestNotifications,
   notificationList,
@@ -16,9 +18,16 @@ export const useNotifications = () => usePagedList(notificationList(useWorkspace
 
 export const useNewestNotifications = () => useKeptList(newestNotifications(useWorkspace().user));
 
+/** The user's toggles, quiet hours and read mark, with unsent changes. */
+export const useNotificationSettings = () => {
+  const user = useUser();
+  return useKnown('notificationSettings', user.id) ?? usualSettingsOf(user);
+};
+
 export const useUnreadCount = () => {
-  const me = useMe();
-  return useKeptList(unreadNotifications(me)).records.filter((each) => isUnread(each, me)).length;
+  const settings = useNotificationSettings();
+  const { records } = useKeptList(unreadNotifications(useUser()));
+  return records.filter((each) => isUnread(each, settings)).length;
 };
 
 export const useNotificationActions = () => useActions(notificationOperations);

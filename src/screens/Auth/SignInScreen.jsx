@@ -26,7 +26,7 @@ export const SignInScreen = ({ navigation }) => {
         {({ values: { login }, submitForm, submitCount }) => (
           <>
             {endedBy && submitCount === 0 && <Callout tone="amber" body={t(`errors:${endedBy}`)} />}
-            <TextField name="login" label={t('email')} keypad="email" autoComplete="username" />
+            <TextField name="login" label={t('login')} keypad="email" autoComplete="username" />
             <PasswordField onSubmitEditing={submitForm} />
             <FormFailure />
             <SubmitButton label={t('signIn')} offersRetry={false} />

@@ -6,18 +6,23 @@ import { optionsOf } from '#components/molecules/ChoiceField';
 import { RecordList } from '#components/organisms/RecordList';
 import { ROLES } from '#domain/people/roles';
 import { searchFor } from '#domain/records/search';
-import { useStaff } from '#hooks/directory/useDirectory';
+import { useJoiningState, useNotJoined } from '#hooks/admin/useJoining';
+import { useErasedStaff, useStaff } from '#hooks/directory/useDirectory';
+import { JoiningMark, NotJoinedCard } from '#screens/App/Joining/JoiningCallouts';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 
 const StaffCard = ({ record: person }) => {
   const { t } = useTranslation();
+  const joining = useJoiningState()(person);
   return (
     <Card>
       <PersonRow
         id={person.id}
         detail={person.position ?? t(`role.${person.role}`)}
         trailing={person.active ? undefined : <Pill label={t('inactive')} />}
-      />
+      >
+        {joining && <JoiningMark state={joining} />}
+      </PersonRow>
     </Card>
   );
 };
@@ -31,8 +36,11 @@ const isInGroup = (person, group, isSearching) => {
 export const StaffList = ({ filters: { group }, setFilter, searchBox, onClearFilters, header }) => {
   const { t } = useTranslation();
   const staff = useStaff();
+  const erased = useErasedStaff().records;
+  const notJoinedCount = useNotJoined().records.length;
   const isFound = searchFor(searchBox.value);
-  const records = staff.records.filter(
+  // The page of someone who was deleted still lists the work that they left open.
+  const records = [...staff.records, ...(group === 'inactive' ? erased : [])].filter(
     (person) =>
       isInGroup(person, group, searchBox.value !== '') &&
       isFound([person.full_name, person.position, t(`role.${person.role}`)].join(' ')),
@@ -56,7 +64,14 @@ export const StaffList = ({ filters: { group }, setFilter, searchBox, onClearFil
       <RecordList
         list={{ ...staff, records }}
         Item={StaffCard}
-        header={header}
+        header={
+          (header || notJoinedCount > 0) && (
+            <>
+              {header}
+              {notJoinedCount > 0 && <NotJoinedCard count={notJoinedCount} />}
+            </>
+          )
+        }
         filters={{ group, search: searchBox.value }}
         onClearFilters={onClearFilters}
       />

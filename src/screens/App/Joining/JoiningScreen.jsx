@@ -4,11 +4,10 @@ import { Card } from '#components/atoms/Card';
 import { IconButton } from '#components/atoms/IconButton';
 import { Stack } from '#components/atoms/Layout';
 import { Spinner } from '#components/atoms/Spinner';
-import { Text } from '#components/atoms/Text';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { SearchField } from '#components/molecules/SearchField';
 import { RecordList } from '#components/organisms/RecordList';
-import { JOINING_CODE_DAYS, hasWayIn, joinsByCode, needsCode } from '#domain/people/joining';
+import { JOINING_CODE_DAYS, joinsByCode, needsCode } from '#domain/people/joining';
 import { searchFor } from '#domain/records/search';
 import { useJoiningState, useNotJoined, usePrintedCodes } from '#hooks/admin/useJoining';
 import { useConfirm } from '#hooks/app/useConfirm';
@@ -17,10 +16,10 @@ import { useFilters } from '#hooks/app/useFilters';
 import { useNow } from '#hooks/app/useNow';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 import { Screen } from '#screens/App/Shared/Screen';
+import { JoiningMark } from './JoiningCallouts.jsx';
 import { useWayIn } from './useWayIn.js';
 
 const NewcomerCard = ({ record: person }) => {
-  const { t } = useTranslation('joining');
   const state = useJoiningState()(person);
   const { busy, label, ...button } = useWayIn(person);
   const action = busy ? (
@@ -33,9 +32,7 @@ const NewcomerCard = ({ record: person }) => {
   return (
     <Card>
       <PersonRow id={person.id} detail={person.email ?? person.username} aside={action}>
-        <Text strong variant="small" color={hasWayIn(state) ? 'blue' : 'amber'}>
-          {t(`state.${state}`)}
-        </Text>
+        {state && <JoiningMark state={state} />}
       </PersonRow>
     </Card>
   );

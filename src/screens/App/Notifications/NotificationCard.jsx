@@ -4,9 +4,11 @@ import { Row, Stack } from '#components/atoms/Layout';
 import { Medallion } from '#components/atoms/Medallion';
 import { Text } from '#components/atoms/Text';
 import { isUnread } from '#domain/kinds/notifications';
-import { useMe } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
-import { useOpenNotification } from '#hooks/notifications/useNotifications';
+import {
+  useNotificationSettings,
+  useOpenNotification,
+} from '#hooks/notifications/useNotifications';
 import { toneOf } from '#themes/tones';
 
 export const TYPE_ICONS = {
@@ -20,7 +22,7 @@ export const NotificationCard = ({ record }) => {
   const { t } = useTranslation('notifications');
   const format = useFormat();
   const open = useOpenNotification();
-  const isNew = isUnread(record, useMe());
+  const isNew = isUnread(record, useNotificationSettings());
   return (
     <Card padded stripe={isNew && 'open'} onPress={() => open(record)}>
       <Row top gap="md">

@@ -11,11 +11,14 @@ import { useApp } from '#context/AppContext';
 import { useSheet } from '#context/SheetContext';
 import { NOTIFICATION_TYPES } from '#domain/kinds/notifications';
 import { atClockTime } from '#domain/jobs/orderTimes';
-import { useMe, useProfileActions } from '#hooks/account/useAccount';
 import { showToast, useAttempt, useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useOtherApps } from '#hooks/app/useOtherApps';
-import { usePushPermission } from '#hooks/notifications/useNotifications';
+import {
+  useNotificationActions,
+  useNotificationSettings,
+  usePushPermission,
+} from '#hooks/notifications/useNotifications';
 import { TYPE_ICONS } from './NotificationCard.jsx';
 import { PushOffer } from './PushOffer.jsx';
 
@@ -49,21 +52,21 @@ const QuietTime = ({ edge, value, onChange }) => {
 export const NotificationSettings = () => {
   const { t } = useTranslation('notifications');
   const { region } = useApp().services;
-  const { muted_types, quiet_hours } = useMe();
+  const { muted_types, quiet_hours } = useNotificationSettings();
   const { permission, sendTest } = usePushPermission();
   const { systemSettings } = useOtherApps();
-  const { update } = useProfileActions();
+  const { updateSettings } = useNotificationActions();
   const attempt = useAttempt();
   const [run, isSending] = useBusy();
 
   const setType = (type, on) =>
     attempt(() =>
-      update({
+      updateSettings({
         muted_types: on ? muted_types.filter((other) => other !== type) : [...muted_types, type],
       }),
     );
   const setQuiet = (hours) =>
-    attempt(() => update({ quiet_hours: hours && { ...hours, zone: region.zone() } }));
+    attempt(() => updateSettings({ quiet_hours: hours && { ...hours, zone: region.zone() } }));
 
   return (
     <>
