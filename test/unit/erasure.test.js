@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { removeWorkOf } from '../../src/session/erasure.js';
+import { draftKeyOf } from '../../src/sync/drafts.js';
 import { openUpgradedPhone } from '../support/format1.js';
 
 test('a deleted person’s drafts, unsent work and photos leave a shared phone, and nobody else’s', async () => {
@@ -16,4 +17,15 @@ test('a deleted person’s drafts, unsent work and photos leave a shared phone, 
 
   await removeWorkOf(phone, ['maria']);
   assert.deepEqual([namesOf('maria'), namesOf('priya')], [[], others]);
+});
+
+test('so does an admin’s draft of their details', async () => {
+  const phone = await openUpgradedPhone();
+  for (const id of ['carl', 'tasha'])
+    await phone.storage.setItem(
+      draftKeyOf('alex', { name: 'StaffForm', params: { id } }),
+      `"${id}"`,
+    );
+  await removeWorkOf(phone, ['carl']);
+  assert.deepEqual(phone.valuesUnder(draftKeyOf('alex', { name: 'StaffForm' })), ['tasha']);
 });
