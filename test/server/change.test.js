@@ -166,3 +166,12 @@ test('tickets made at once get distinct numbers with no gaps', async () => {
     );
   });
 });
+
+test('an edit cannot put a job at another client’s site', async () => {
+  const site = await company.site(office, { id: 'harbor' });
+  for (const job of [await company.ticket(field), await company.order(field)]) {
+    const moveTo = async (client_id) =>
+      (await field.api.change(job, 'edit', { client_id, site_id: site.id })).outcome;
+    assert.deepEqual([await moveTo('elmwood'), await moveTo('harbor')], ['refused', 'applied']);
+  }
+});

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { systemClock } from '../../src/services/clock.js';
+import { backendOf } from '../support/calls.js';
+import { eventually, openCompany } from '../support/company.js';
+import {
+  PHONE_USERS,
+  loadOldCompany,
+  migrateCompany,
+  oldRecord,
+  openOldPhone,
+  openUpgradedPhone,
+} from '../support/format1.js';
+import { openSync } from '../support/outboxRig.js';
+
+const company = openCompany();
+
+test('a migration tells nobody, though triggers hear its writes and phones can', async () => {
+  await loadOldCompany(company);
+  const started = Date.now() - 1;
+  const reassign = { records: { tickets: (ticket) => ({ ...ticket, assignee_id: 'samuel' }) } };
+  await migrateCompany(company);
+  await migrateCompany(company, { steps: [reassign] });
+  const tickets = await company.all('tickets');
+  assert.ok(
+    tickets.every(
+      ({ assignee_id, updated_at }) => assignee_id === 'samuel' && updated_at > started,
+    ),
+  );
+
+  // An ordinary write to a converted record is told, so by then the migration's would have been.
+  await company.update({ path: 'tickets/salt' }, { assignee_id: 'linh' });
+  const told = async () =>
+    (await company.all('notifications'))
+      .filter(({ path }) => !oldRecord(path))
+      .map(({ user_id }) => user_id);
+  await eventually(async () => assert.ok((await told()).includes('linh')));
+  assert.deepEqual(await told(), ['linh']);
+});
+
+const sendAllOf = async (id, phone, uploaded) => {
+  const user = await company.read(`profiles/${id}`);
+  const sync = await openSync(user, {
+    ...phone,
+    backend: await backendOf(user),
+    mediaStore: { upload: async (uri, key) => uploaded.add(key), remove: async () => {} },
+    clock: systemClock,
+    report: assert.ifError,
+  });
+  await eventually(() =>
+    assert.deepEqual(
+      phone.valuesUnder(`outbox/${id}/`).filter(({ loss }) => !loss),
+      [],
+    ),
+  ).finally(sync.close);
+};
+
+const EFFECTS = {
+  'workOrders/harbor-tonight': { status: 'completed', start_lat: 41.8889 },
+  'workOrders/harbor-next': { assignee_ids: ['maria', 'samuel'] },
+  'workOrders/oak': { status: 'cancelled' },
+  'workOrders/porter-2027-01-20': {
+    title: 'Morning lobby round',
+    assignee_ids: ['linh', 'samuel'],
+  },
+  'workOrders/porter-2027-01-22': { status: 'cancelled' },
+  'tickets/leak': { status: 'resolved', resolution_note: 'The plumber replaced the trap.' },
+  'tickets/stain': { priority: 'high' },
+  'tickets/salt': { assignee_id: 'linh' },
+  'tickets/recycling': { status: 'closed' },
+  'clients/kessler': { notes: 'Invoices go to accounts.' },
+  'clients/northfield': { archived: true },
+  'sites/prairie-loop': { name: 'Loop main branch' },
+  'sites/northfield-campus': { archived: true },
+  'rfps/library': { stage: 'submitted' },
+  'rfps/library/bids/library-0': { status: 'submitted' },
+  'files/safety': { name: 'Safety data sheet.pdf', field_visible: false },
+  'files/scope': { deleted: true },
+  'profiles/maria': { phone: '(773) 555-0199' },
+};
+
+test('work queued by version 1.1.0 all arrives after the upgrade', async () => {
+  await loadOldCompany(company);
+  await migrateCompany(company);
+  const [old, phone] = [await openOldPhone(), await openUpgradedPhone()];
+  const notices = phone.valuesUnder('outbox/').filter(({ loss }) => loss);
+  const uploaded = new Set();
+  for (const id of PHONE_USERS) await sendAllOf(id, phone, uploaded);
+
+  assert.deepEqual(phone.valuesUnder('outbox/'), notices);
+  for (const { path, media } of old.valuesUnder('outbox/')) {
+    const record = await company.read(path);
+    assert.ok(record, `${path} did not arrive`);
+    if (media && !record.deleted) {
+      assert.deepEqual([record.upload_state, uploaded.has(path)], ['uploaded', true], path);
+    }
+  }
+  for (const [path, fields] of Object.entries(EFFECTS)) {
+    const record = await company.read(path);
+    assert.deepEqual(record, { ...record, ...fields });
+  }
+});
