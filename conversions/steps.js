@@ -1,3 +1,4 @@
+import { searchWords } from './steps/searchWords.js';
 import { seriesNews } from './steps/seriesNews.js';
 
 /**
@@ -26,4 +27,5 @@ import { seriesNews } from './steps/seriesNews.js';
 export const STEPS = [
   // One a line.
   seriesNews,
+  searchWords,
 ];

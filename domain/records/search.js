@@ -13,6 +13,17 @@ const wordsOf = (text) =>
 /** A text with its case, accents and punctuation left out, to tell when two are the same name. */
 export const comparableOf = (text) => wordsOf(text).join(' ');
 
+/** The words of a text, grouped where only punctuation parts them, as in "W-9". */
+const compoundsOf = (text) =>
+  text
+    .split(/\s+/)
+    .map(wordsOf)
+    .filter((words) => words.length > 0);
+
+// Each word runs on to the end of its compound, so "W-9" is found by "w9" and by "9".
+const findableWordsOf = (text) =>
+  compoundsOf(text).flatMap((words) => words.map((_, at) => words.slice(at).join('')));
+
 const prefixesOf = (word) => {
   const letters = [...word].slice(0, LONGEST_PREFIX);
   return letters.map((_, index) => letters.slice(0, index + 1).join(''));
@@ -21,20 +32,24 @@ const prefixesOf = (word) => {
 /** What a search looks through in a ticket or a file. */
 export const searchTextOf = ({ title, name, number }) => `${title ?? name ?? ''} ${number ?? ''}`;
 
-export const searchWordsOf = (text) => unique(wordsOf(text).flatMap(prefixesOf));
+export const searchWordsOf = (text) => unique(findableWordsOf(text).flatMap(prefixesOf));
 
 /** The one stored word that the server is asked for: the longest typed, as the rarest. */
 export const serverWordOf = (typed) => {
-  const [longest] = wordsOf(typed).sort((a, b) => b.length - a.length);
+  // Only a compound's first word is stored both for "W9" and for "W 9".
+  const [longest] = compoundsOf(typed)
+    .map(([first]) => first)
+    .sort((a, b) => b.length - a.length);
   return longest ? prefixesOf(longest).at(-1) : null;
 };
 
-/** A test that every typed word starts some word of a text, whatever the case and accents. */
+/** A test that every typed word starts some word of a text, whatever the case, accents and punctuation. */
 export const searchFor = (typed) => {
-  const starts = wordsOf(typed);
-  if (starts.length === 0) return () => true;
+  const compounds = compoundsOf(typed);
+  if (compounds.length === 0) return () => true;
   return (text) => {
-    const words = wordsOf(text);
-    return starts.every((start) => words.some((word) => word.startsWith(start)));
+    const words = findableWordsOf(text);
+    const isFound = (start) => words.some((word) => word.startsWith(start));
+    return compounds.every((parts) => isFound(parts.join('')) || parts.every(isFound));
   };
 };

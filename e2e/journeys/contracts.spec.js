@@ -250,7 +250,7 @@ test('import: staff are previewed, invited once, and a badly saved file says how
     ...file,
     buffer: Buffer.from('Name,Email\nJosé,a@test.example', 'latin1'),
   });
-  await phone.sees(/choose Save As and then “CSV UTF-8”/);
+  await phone.sees(/choose Save As and then “Excel Workbook/);
   await phone.giveFiles('Choose file', csvFile('x'.repeat(2 * 1024 * 1024 + 1)));
   await phone.sees('That file is 2.1 MB, and the limit is 2 MB.');
 

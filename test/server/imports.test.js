@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { Query } from 'firebase-admin/firestore';
+import { importRows } from '../../functions/src/imports/importRows.js';
 import { staffOf } from '../support/calls.js';
 import { openCompany } from '../support/company.js';
+import { openDirectServer } from '../support/directServer.js';
 
 const company = openCompany();
 await company.reset();
@@ -48,4 +51,62 @@ test('wrong roles, wrong rows and oversized chunks are refused whole', async () 
     await assert.rejects(importAs(admin, 'clients', rows), { code: 'invalid' });
   }
   assert.deepEqual(await company.all('clients', ['name', '==', 'Refused']), []);
+});
+
+test('staff with no e-mail are added once, and their payroll id stays off the profile', async () => {
+  const ana = { full_name: 'Ana Ruiz', username: 'ana.ruiz', payroll_id: 'P-0042' };
+  const { states } = await importAs(admin, 'staff', [
+    ana,
+    ana,
+    { ...ana, full_name: 'Bo Li', username: 'bo.li' },
+  ]);
+  assert.deepEqual(states, ['added', 'present', 'wrong']);
+  const [profile] = await company.all('profiles', ['username', '==', 'ana.ruiz']);
+  assert.doesNotMatch(JSON.stringify(profile), /P-0042/);
+  assert.equal((await company.read(`personnel/${profile.id}`)).payroll_id, 'P-0042');
+});
+
+test('an invitation that never went out is sent by the next import, once', async () => {
+  const person = await company.person('field');
+  await company.update(person, { invitation: 'unsent' });
+  const row = { full_name: person.full_name, email: person.email };
+  assert.deepEqual((await importAs(admin, 'staff', [row, row])).states, ['added', 'present']);
+  assert.deepEqual(
+    (await company.mails()).map(({ to }) => to),
+    [person.email],
+  );
+});
+
+const direct = openDirectServer('demo-imports');
+const importDirectly = async (rows) =>
+  (await importRows(direct.server, { kind: 'clients', rows }, office)).states;
+
+test('a new client gets the contact of each of its rows', async () => {
+  await direct.company.reset();
+  await importDirectly(
+    ['Joan', 'Raj'].map((contact_name) => ({ client: { name: 'Mill', contact_name } })),
+  );
+  const [{ contact_name, contacts }] = await direct.company.all('clients');
+  assert.deepEqual([contact_name, contacts.map(({ name }) => name)], ['Joan', ['Raj']]);
+});
+
+test('a chunk reads the same however much is there, and still finds what was typed in long before', async (t) => {
+  await direct.company.reset();
+  const bank = await direct.company.client(office, { name: 'Bank' });
+  await direct.company.site(office, bank, { name: 'Vault', address: '1 Main St' });
+
+  const queries = t.mock.method(Query.prototype, 'get');
+  const reads = [];
+  for (let chunk = 0; chunk < 4; chunk += 1) {
+    queries.mock.resetCalls();
+    await importDirectly(
+      Array.from({ length: 100 }, (_, at) =>
+        siteRow(at % 2 ? 'Bank' : `Client ${chunk} ${at}`, `Site ${chunk} ${at}`),
+      ),
+    );
+    const answers = await Promise.all(queries.mock.calls.map(({ result }) => result));
+    reads.push(answers.reduce((sum, { size }) => sum + Math.max(size, 1), 0));
+  }
+  assert.deepEqual(reads.slice(1), [201, 201, 201]);
+  assert.deepEqual(await importDirectly([siteRow('Bank', 'Vault')]), ['present']);
 });

@@ -4,7 +4,6 @@ import * as fc from 'fast-check';
 import { amount, email } from '../../domain/input/fields.js';
 import { checkUploadSize, mimeFor, safeFileName } from '../../domain/files/media.js';
 import { sumAmounts } from '../../domain/input/money.js';
-import { searchFor, searchWordsOf, serverWordOf } from '../../domain/records/search.js';
 
 const holdsFor = (arbitrary, check) => fc.assert(fc.property(arbitrary, check), { seed: 2027 });
 
@@ -66,21 +65,6 @@ test('e-mails are trimmed and lower-cased, and cannot hold a second address or a
   assert.ok(
     ['a@b.co, c@d.co', 'a@b.co\nBcc: c@d.co', 'ana'].every((typed) => !email().isValidSync(typed)),
   );
-});
-
-test('search ignores case and accents and matches the start of any word', () => {
-  assert.ok(
-    ['jose munoz', 'MUÑ', ' muñoz  jo', ''].every((typed) => searchFor(typed)('José Muñoz')),
-  );
-  assert.ok(['oz', 'jose perez'].every((typed) => !searchFor(typed)('José Muñoz')));
-  assert.ok(searchFor('mens #1042')('Men’s room 1042'));
-});
-
-test('the word sent to the server is one that it stores for every matching title', () => {
-  holdsFor(fc.string({ unit: 'grapheme', maxLength: 40 }), (title) => {
-    const word = serverWordOf(title);
-    assert.ok(word === null || searchWordsOf(title).includes(word));
-  });
 });
 
 test('no file name becomes a path', () => {

@@ -1,42 +1,58 @@
-import { clientKeyOf, siteKeyOf } from '../../../domain/imports/layouts.js';
+import { clientsIn } from '../../../domain/imports/clients/contacts.js';
+import { clientKeyOf, siteKeyOf } from '../../../domain/imports/clients/keys.js';
 import { newRecordFields } from '../../../domain/records/registry.js';
-import { groupBy } from '../../../domain/shared/values.js';
 import { createIfAbsent, created, derivedId, readAll } from '../shared/firestore.js';
 
-export const importClients = async ({ db }, rows, actor) => {
-  const known = new Map(
-    (await readAll(db.collection('clients').select('name'))).map((client) => [
-      clientKeyOf(client),
-      client.id,
-    ]),
+const LATEST_CHANGES = 25;
+
+const latestOf = (collection) =>
+  readAll(collection.orderBy('updated_at', 'desc').limit(LATEST_CHANGES));
+
+const findExactly = async (collection, fields) => {
+  const query = Object.entries(fields).reduce(
+    (narrowed, [field, value]) => narrowed.where(field, '==', value),
+    collection,
   );
-  const added = new Set();
+  return (await readAll(query.limit(1)))[0];
+};
 
-  // The id comes from the name, so two imports at once still make one record.
-  const add = async (row, path, values) => {
-    if (await createIfAbsent(db.doc(path), created(newRecordFields(path, values, actor))))
-      added.add(row);
+/**
+ * The phone has compared its rows with the whole directory. So this reads only exact matches and
+ * the latest changes, which the phone may not have heard. Ids come from names, so two imports at
+ * once still make one record.
+ */
+export const importClients = async ({ db }, rows, actor) => {
+  const [clients, sites] = [db.collection('clients'), db.collection('sites')];
+  const [latestClients, latestSites] = await Promise.all([clients, sites].map(latestOf));
+
+  const create = (ref, values, more) =>
+    createIfAbsent(ref, created({ ...newRecordFields(ref.path, values, actor), ...more }));
+
+  const addClient = async (key, client) => {
+    const found =
+      (await findExactly(clients, { name: client.name })) ??
+      latestClients.find((latest) => clientKeyOf(latest) === key);
+    if (found) return { id: found.id, isAdded: false };
+    const ref = clients.doc(derivedId(key));
+    return { id: ref.id, isAdded: await create(ref, client, { contacts: client.contacts }) };
   };
 
-  const importClient = async ([key, ownRows]) => {
-    const client_id = known.get(key) ?? derivedId(key);
-    // A client's details may be on any of its rows. The first to give each one wins.
-    const given = ownRows
-      .flatMap(({ client }) => Object.entries(client).filter(([, value]) => value))
-      .reverse();
-    if (!known.has(key)) await add(ownRows[0], `clients/${client_id}`, Object.fromEntries(given));
-
-    const sites = new Set(
-      (await readAll(db.collection('sites').where('client_id', '==', client_id))).map(siteKeyOf),
-    );
-    const missing = ownRows.filter(({ site }) => site && !sites.has(siteKeyOf(site)));
-    await Promise.all(
-      missing.map((row) =>
-        add(row, `sites/${derivedId(client_id, siteKeyOf(row.site))}`, { ...row.site, client_id }),
-      ),
-    );
+  const addSite = async (client_id, site) => {
+    const key = siteKeyOf(site);
+    const isPresent =
+      latestSites.some((latest) => latest.client_id === client_id && siteKeyOf(latest) === key) ||
+      (await findExactly(sites, { client_id, name: site.name, address: site.address }));
+    return !isPresent && create(sites.doc(derivedId(client_id, key)), { ...site, client_id });
   };
 
-  await Promise.all([...groupBy(rows, ({ client }) => clientKeyOf(client))].map(importClient));
-  return rows.map((row) => (added.has(row) ? 'added' : 'present'));
+  const outcomes = new Map(
+    [...clientsIn(rows)].map(([key, client]) => [key, addClient(key, client)]),
+  );
+  return Promise.all(
+    rows.map(async ({ client, site }) => {
+      const { id, isAdded } = await outcomes.get(clientKeyOf(client));
+      const isSiteAdded = site && (await addSite(id, site));
+      return isAdded || isSiteAdded ? 'added' : 'present';
+    }),
+  );
 };

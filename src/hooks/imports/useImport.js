@@ -1,62 +1,82 @@
 import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useApp } from '#context/AppContext';
-import { IMPORT_LAYOUTS } from '#domain/imports/layouts';
-import { markRows } from '#domain/imports/preview';
-import { MOST_IMPORT_BYTES, decodeTable, readTable } from '#domain/imports/table';
 import { checkUploadSize } from '#domain/files/media';
+import { markRows } from '#domain/imports/preview';
+import { MOST_IMPORT_BYTES, readTables } from '#domain/imports/table';
 import { useOnlineCall } from '#hooks/account/useAccount';
-import { useClients, useSites, useStaff } from '#hooks/directory/useDirectory';
 import { useShareMade } from '#hooks/files/useFileBytes';
 
-const useExisting = (kind) => {
-  const clients = useClients().records;
-  const sites = useSites().records;
-  const staff = useStaff().records;
-  if (kind === 'staff') return staff;
-  const byId = new Map(clients.map((client) => [client.id, client]));
-  return [
-    ...clients.map((client) => ({ client })),
-    ...sites
-      .map((site) => ({ client: byId.get(site.client_id), site }))
-      .filter(({ client }) => client),
-  ];
-};
-
-/** An import from choosing its file to its last chunk. `table` is `{ name, rows, ignored }`. */
-export const useImport = (kind) => {
+/**
+ * An import from choosing its file to its last chunk. `preview` holds the file's `name` and `tables`,
+ * the user's choices (`table`, `meanings`, `decided`, `owner`) and the `rows` that follow from them.
+ */
+export const useImport = (layout, existing) => {
   const { lock, services } = useApp();
-  const layout = IMPORT_LAYOUTS[kind];
-  const existing = useExisting(kind);
   const call = useOnlineCall();
   const shareMade = useShareMade();
-  const [table, setTable] = useState(null);
+  const [preview, setPreview] = useState(null);
   const hasLeft = useRef(false);
   useEffect(() => () => void (hasLeft.current = true), []);
 
-  const choose = async () => {
+  // Choices arrive from a picker, and the directory may have changed while it was open.
+  const revise = useLatestCallback((choices) => {
+    const next = { ...preview, ...choices };
+    setPreview({ ...next, rows: markRows(next.table, layout, { ...next, existing }) });
+  });
+  const guessesFor = (table) => ({
+    table,
+    meanings: layout.guessMeanings(table.columns),
+    decided: [],
+    owner: null,
+  });
+  const replaceRows = (rows) => {
+    const byLine = new Map(rows.map((row) => [row.line, row]));
+    setPreview((current) => ({
+      ...current,
+      rows: current.rows.map((row) => byLine.get(row.line) ?? row),
+    }));
+  };
+
+  const chooseFile = async () => {
     const document = await lock.withoutLocking(services.documents.choose);
     if (!document) return;
     checkUploadSize(await services.disk.sizeOf(document.uri), MOST_IMPORT_BYTES);
-    const { rows, ignored } = readTable(
-      decodeTable(await services.disk.bytesOf(document.uri)),
-      layout,
-    );
-    setTable({ name: document.name, ignored, rows: markRows(rows, layout, existing) });
+    const tables = await readTables(await services.disk.bytesOf(document.uri), layout);
+    revise({ name: document.name, tables, ...guessesFor(tables[0]) });
   };
+
+  const chooseMeaning = (column, meaning) => {
+    const replaced = meaning ? [preview.meanings.indexOf(meaning)] : [];
+    revise({
+      meanings: layout.changeMeaning(preview.meanings, column, meaning, preview.table.columns),
+      decided: [...preview.decided, column, ...replaced],
+      ...(meaning === 'client' && { owner: null }),
+    });
+  };
+
+  const answerTwins = (rows, state) =>
+    replaceRows(
+      rows.map((row) => ({ ...row, state, notes: row.notes.filter(({ key }) => key !== 'twin') })),
+    );
 
   // Rows change state chunk by chunk, so after a failure this sends only what is left.
   const send = async () => {
-    const waiting = table.rows.filter(({ state }) => state === 'new');
+    const waiting = preview.rows.filter(({ state }) => state === 'new');
+    const complete = layout.completerOf?.(waiting.map(({ values }) => values));
     while (waiting.length > 0 && !hasLeft.current) {
       const chunk = waiting.splice(0, layout.chunkSize);
+      const rows = chunk.map(({ values }) => complete?.(values) ?? values);
       const { states } = await call((backend) =>
-        backend.call('importRows', { kind, rows: chunk.map(({ values }) => values) }),
+        backend.call('importRows', { kind: layout.name, rows }),
       );
-      const sent = new Map(chunk.map((row, index) => [row.line, { ...row, state: states[index] }]));
-      setTable((current) => ({
-        ...current,
-        rows: current.rows.map((row) => sent.get(row.line) ?? row),
-      }));
+      replaceRows(
+        chunk.map((row, at) => ({
+          ...row,
+          state: states[at],
+          fault: states[at] === 'wrong' ? { key: 'taken' } : null,
+        })),
+      );
     }
   };
 
@@ -66,5 +86,15 @@ export const useImport = (kind) => {
       services.disk.writeText(target, `\ufeff${text}`),
     );
 
-  return { table, choose, send, shareTemplate };
+  return {
+    preview,
+    question: preview && layout.questionOf?.(preview.table.columns, preview),
+    chooseFile,
+    chooseTable: (table) => revise(guessesFor(table)),
+    chooseOwner: (owner) => revise({ owner }),
+    chooseMeaning,
+    answerTwins,
+    send,
+    shareTemplate,
+  };
 };

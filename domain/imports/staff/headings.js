@@ -1,0 +1,52 @@
+import { tellsActivity } from '../cells.js';
+import { anyOf, keepBest, meaningOfHeading, nameOf, wordsOfHeading } from '../columns.js';
+
+const PERSON =
+  'employee|emp|ee|staff|worker|associate|person|(team |staff )?member|cleaner|empleado|trabajador';
+
+// The first that fits decides, so "Employee #" is no name, and "Position status" no position.
+export const HEADINGS = [
+  [
+    null,
+    anyOf(
+      'emergency|emergencia|supervisors?|managers?|reports|spouse|middle|fax|marital|filing|civil',
+    ),
+  ],
+  ['email', anyOf('e ?mails?|emailaddress|correo')],
+  [
+    'phone',
+    anyOf('phones?|phonenumber|telephone|tel|mobile|cell|telefono|celular|movil|contact number'),
+  ],
+  ['username', anyOf('user ?name|usuario')],
+  ['ended', anyOf('inactive|archived|terminated|(termination|term|separation|release) date|baja')],
+  ['status', anyOf('status|active|estatus|estado|activo')],
+  [
+    'payrollId',
+    anyOf(
+      `(${PERSON}|payroll|file|badge) ?(id|number|no|num|code)|^id$|nomina|(numero|no|id) de empleado`,
+    ),
+  ],
+  [null, anyOf('id|number|code|date|fecha')],
+  ['role', anyOf('role|access|rol')],
+  ['language', anyOf('language|idioma')],
+  ['position', anyOf('position|(job ?)?title|puesto|cargo')],
+  ['name', /\b(first\b.*\blast|last\b.*\bfirst|nombres? y apellidos?)\b/],
+  ['first', anyOf('first ?name|given name|^first$|^nombres$')],
+  ['last', anyOf('last ?name|surname|family name|^last$|apellidos?')],
+  ['name', nameOf(`${PERSON}|full|legal|payroll|display`)],
+  ['name', /^(name|nombre|nombre completo)$/],
+];
+
+const PREFERRED = anyOf('work|business|legal|payroll|mobile|cell|job|trabajo|celular');
+const AVOIDED = anyOf('personal|home|other|preferred');
+
+const rankOf = (column, meaning) => {
+  if (meaning === 'status') return Number(tellsActivity(column));
+  const words = wordsOfHeading(column.heading);
+  return Number(PREFERRED.test(words)) - Number(AVOIDED.test(words));
+};
+
+export const guessMeanings = (columns) => {
+  const found = columns.map(({ heading }) => meaningOfHeading(heading, { headings: HEADINGS }));
+  return keepBest(found, (at) => rankOf(columns[at], found[at]));
+};
