@@ -28,7 +28,7 @@ export const useLinks = (navigation, { isReady, isSignedIn }) => {
   const { link } = useStore(waiting);
 
   const follow = useEffectEvent(() => {
-    if (link.needsSession === isSignedIn) {
+    if (link?.needsSession === isSignedIn) {
       waiting.set({ link: null });
       navigation.dispatch(getActionFromState(link.state, linking.config));
     } else if (isSignedIn) {
