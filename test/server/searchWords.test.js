@@ -10,6 +10,8 @@ const filesFoundBy = (typed) =>
 
 test('a W-9 stored in format 1 is found by w9 after the migration, which rewrites it once', async () => {
   await loadOldCompany(company);
+  const search_words = ['w', '9', 'a', 'ac', 'acm', 'acme', 'p', 'pd', 'pdf'];
+  await company.update({ path: 'files/scope' }, { name: 'W-9 Acme.pdf', search_words });
   assert.deepEqual(await filesFoundBy('w9'), []);
   await migrateCompany(company);
   const found = await filesFoundBy('w9');
