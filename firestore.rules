@@ -341,6 +341,11 @@ service cloud.firestore {
       allow update: if isOwnUpload() && changesOnly(['upload_state']);
     }
 
+    match /hints/{id} {
+      allow read: if isStaff() && (request.auth.uid in resource.data.user_ids
+        || stored('profiles', request.auth.uid).role in resource.data.roles);
+    }
+
     match /folders/{id} {
       allow read: if isDeskStaff() || (isStaff() && resource.data.audience == 'field');
     }

@@ -20,11 +20,15 @@
  * @property {(record: object) => boolean} [isOpen] Whether its `due_at` still calls for reminders.
  * @property {(record: object) => boolean} [isFinal] Whether it can no longer be edited.
  * @property {(record: object) => string[]} [responsibleFor] The people whose work it is.
+ * @property {(record: object) => string[]} [keptBy] The people whose phones keep its thread.
+ * @property {{ sortedBy: string, pageSize?: number }} [thread] It is a part of its parent's thread,
+ *   which is read newest first: a page at a time, or whole if it has no `pageSize`.
  */
 
 export { clients, sites } from './clients.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
+export { hints } from './hints.js';
 export { notifications } from './notifications.js';
 export { notificationSettings } from './notificationSettings.js';
 export { photos } from './photos.js';

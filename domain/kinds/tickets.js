@@ -116,6 +116,7 @@ export const tickets = {
   isSearched: true,
   isOpen: ({ status }) => UNFINISHED_TICKET_STATUSES.includes(status),
   isFinal,
+  keptBy: ({ assignee_id, created_by }) => [assignee_id, created_by].filter(Boolean),
   responsibleFor: ({ assignee_id }) => [assignee_id].filter(Boolean),
   actions: {
     move,

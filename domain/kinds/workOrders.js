@@ -193,6 +193,7 @@ export const workOrders = {
   isNumbered: true,
   isOpen: (order) => !isFinal(order),
   isFinal,
+  keptBy: ({ assignee_ids }) => assignee_ids,
   responsibleFor: ({ assignee_ids }) => assignee_ids,
   actions: {
     move,
