@@ -8,7 +8,7 @@ import { readyIn } from './dependencies.js';
  */
 export const LIMITS = {
   direct: { requests: 4, operations: 50, lanes: 12 },
-  change: { requests: 3, operations: MOST_CHANGES, lanes: 25 },
+  change: { requests: 4, operations: MOST_CHANGES, lanes: 25 },
   upload: { requests: 2, operations: 1, lanes: 1 },
 };
 
