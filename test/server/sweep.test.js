@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { setTimeout as pause } from 'node:timers/promises';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { toStored } from '../../domain/records/stored.js';
-import { DAY, SECOND } from '../../domain/time/durations.js';
+import { DAY } from '../../domain/time/durations.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { eventually } from '../support/company.js';
 import { openDirectServer } from '../support/directServer.js';
@@ -40,17 +39,18 @@ test('while 780 pushes wait on a relay that hangs, orders and reminders go on, a
   const job = { title: 'Nightly', client_id: 'c', scheduled_start: Date.now() + DAY };
   await company.add('series', supervisor, { ...job, repeat: 'daily', next_at: 1 });
   await trigger(await company.task(supervisor, { due_at: Date.now() - 1 }));
-  let timeOut;
-  const hanging = new Promise((resolve) => (timeOut = resolve));
-  server.pushSender = { send: () => hanging.then(() => Promise.reject(new Error('Timed out'))) };
+  const hanging = [];
+  server.pushSender = { send: () => new Promise((resolve, reject) => hanging.push(reject)) };
 
-  const timeToBegin = 5 * SECOND;
-  const [sweeping, timeUp] = [sweep(server, Date.now(), timeToBegin), pause(timeToBegin + 50)];
+  const time = new AbortController();
+  const sweeping = sweep(server, Date.now(), time.signal);
   await eventually(async () => {
+    assert.equal(hanging.length, 25);
     assert.notEqual((await company.all('workOrders')).length, 0);
     assert.deepEqual(await typesHeardBy(supervisor), ['overdue']);
   });
-  await timeUp.then(timeOut);
+  time.abort();
+  hanging.forEach((reject) => reject(new Error('Timed out')));
   await sweeping;
 
   const due = company.db.collectionGroup('deliveries').where('next_at', '<=', new Date());

@@ -19,16 +19,16 @@ const PAGE_SIZE = 100;
 /** By collection group: what to do for a record once a document's `next_at` has come. */
 const CHORES = { deliveries: deliver, reminders: sendDueReminders, series: makeOrders };
 
-const workThrough = async (server, group, now, hasTime) => {
+const workThrough = async (server, group, now, timeUp) => {
   const attempt = ({ ref }) =>
-    hasTime() &&
+    !timeUp.aborted &&
     // One that fails stays due for the next sweep, and holds up no other.
     CHORES[group](server, rootOf(ref.path), now).catch((error) => logger.error(ref.path, error));
 
   const due = server.db.collectionGroup(group).where('next_at', '<=', new Date(now));
   for await (const page of pagesOf(due.orderBy('next_at').select('next_at'), PAGE_SIZE)) {
     await pLimit(AT_ONCE).map(page, attempt);
-    if (!hasTime()) {
+    if (timeUp.aborted) {
       logger.warn(`Time ran out for ${group}. The next sweep goes on with them.`);
       return;
     }
@@ -39,10 +39,8 @@ const workThrough = async (server, group, now, hasTime) => {
  * Does all that is due by `now`, so it catches up after missed runs. The chores run side by side,
  * so that one which is slow or failing takes nothing from the others.
  */
-export const sweep = async (server, now, timeToBegin = TIME_TO_BEGIN) => {
-  const deadline = performance.now() + timeToBegin;
-  const hasTime = () => performance.now() < deadline;
-  await finishAll(Object.keys(CHORES).map((group) => workThrough(server, group, now, hasTime)));
+export const sweep = async (server, now, timeUp = AbortSignal.timeout(TIME_TO_BEGIN)) => {
+  await finishAll(Object.keys(CHORES).map((group) => workThrough(server, group, now, timeUp)));
 };
 
 /** Between a deploy and its migration, records may have shapes that the chores would misread. */
