@@ -1,0 +1,44 @@
+import { settingsPathOf } from '../../domain/kinds/notificationSettings.js';
+import { idOf } from '../../domain/records/paths.js';
+import { pick } from '../../domain/shared/values.js';
+
+const SETTINGS = ['muted_types', 'quiet_hours', 'notifications_read_at'];
+
+const invitationOf = async ({ id, invite_failed }, auth) => {
+  const [login] = (await auth.getUsers([{ uid: id }])).users;
+  if (login?.metadata.lastSignInTime) return 'accepted';
+  // An invitation that hung left no mark at all.
+  return invite_failed === false ? 'sent' : 'unsent';
+};
+
+/** Notification settings leave the profile, which gains `username` and `invitation`. */
+export const accounts = {
+  server: {
+    profiles: async (profile, { auth }) => {
+      if (!('muted_types' in profile)) return null;
+      const settings = {
+        ...pick(profile, [...SETTINGS, 'created_at']),
+        path: settingsPathOf(profile),
+        user_id: profile.id,
+      };
+      return {
+        fields: { invitation: profile.invitation ?? (await invitationOf(profile, auth)) },
+        additions: profile.erased ? [] : [settings],
+      };
+    },
+  },
+  records: {
+    profiles: ({ muted_types, quiet_hours, notifications_read_at, invite_failed, ...profile }) => ({
+      username: null,
+      invitation: 'accepted',
+      ...profile,
+    }),
+  },
+  operations: {
+    // Each setting was queued by itself, never with a name or a phone.
+    profiles: (operation) =>
+      SETTINGS.some((field) => field in operation.values)
+        ? { ...operation, path: settingsPathOf({ id: idOf(operation.path) }) }
+        : operation,
+  },
+};
