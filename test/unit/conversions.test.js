@@ -40,7 +40,12 @@ test('every draft opens, with all that was typed and picked', async () => {
   const [old, upgraded] = [await openOldPhone(), await openUpgradedPhone()];
   for (const id of PHONE_USERS) {
     const drafts = await draftsOf(upgraded, id);
-    const kept = textsIn(drafts.routes().map((route) => drafts.of(route).values)).join('\n');
+    const kept = textsIn(
+      drafts
+        .routes()
+        .map(drafts.of)
+        .map(({ values, texts }) => [values, texts]),
+    ).join('\n');
     const typed = textsIn(old.valuesUnder(`draft/1/${id}/`).map(({ values }) => values));
     const phrases = typed.filter((text) => /[ /]/.test(text));
     assert.ok(phrases.length > 0);
@@ -50,6 +55,12 @@ test('every draft opens, with all that was typed and picked', async () => {
     );
   }
   assert.deepEqual([upgraded.valuesUnder('draft/1/'), upgraded.valuesUnder('copy/1/')], [[], []]);
+});
+
+test('an unsent comment is back in its job’s comment box', async () => {
+  const drafts = await draftsOf(await openUpgradedPhone(), 'maria');
+  const { values, texts } = drafts.of({ name: 'Order', params: { id: 'clinic-next' } });
+  assert.deepEqual([values, texts], [null, { comment: 'I will need the side door key' }]);
 });
 
 test('a step reaches the session, kept files, drafts and the outbox', async () => {

@@ -1,0 +1,3 @@
+const withCommentAsText = (draft) => ({ ...draft, values: null, texts: draft.values });
+
+export const typedComments = { drafts: { Ticket: withCommentAsText, Order: withCommentAsText } };
