@@ -8,7 +8,7 @@ const PHONE_LABEL =
 
 const ACTIVE = /^(active|activ[oa]|current|yes|y|si|true|1|a)$/;
 const INACTIVE =
-  /^(no|n|false|falso|0|i|t)$|^(inactiv|not active|no activ|non ?active|terminat|termed|archiv|deactivat|disabled|deleted|former|separated|resigned|quit|retired|deceased|cancel|closed|baja|despedid)/;
+  /^(no|n|false|falso|0|i)$|^(inactiv|not active|no activ|non ?active|terminat|termed|archiv|deactivat|disabled|deleted|former|separated|resigned|quit|retired|deceased|cancel|closed|baja|despedid)/;
 const NEGATIVE = /^(no|n|false|falso|0)$/;
 
 const PHONE = field.phone();
@@ -57,8 +57,10 @@ export const tellsActivity = ({ samples }) =>
   samples.map(comparableOf).some((word) => ACTIVE.test(word) || INACTIVE.test(word));
 
 /** Which of a row's cells marks it inactive, if one does: "status" or "ended". */
-export const inactiveMarkOf = ({ status, ended }) => {
-  if (INACTIVE.test(comparableOf(status))) return 'status';
+export const inactiveMarkOf = ({ status, ended }, headings) => {
+  // "T" is "terminated" as a status, but "true" under a heading such as "Active".
+  const initial = /activ/i.test(headings.status) ? 'f' : 't';
+  if (comparableOf(status) === initial || INACTIVE.test(comparableOf(status))) return 'status';
   // Someone who was hired again keeps their old leaving date.
   const isBack = ACTIVE.test(comparableOf(status)) && /\d\D+\d/.test(ended);
   return unlessNothing(ended) && !NEGATIVE.test(comparableOf(ended)) && !isBack ? 'ended' : null;

@@ -49,7 +49,7 @@ export const markRows = ({ columns, rows }, layout, { meanings, existing, owner 
     const wrong = (fault) => ({ line, values, state: 'wrong', notes: [], fault });
     if (isRagged) return wrong({ key: 'raggedRow' });
 
-    const mark = inactiveMarkOf(activity);
+    const mark = inactiveMarkOf(activity, headings);
     if (mark) {
       const note = { key: 'inactive', heading: headings[mark], value: activity[mark] };
       return { line, values, state: 'skipped', notes: [note] };

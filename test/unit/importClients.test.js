@@ -175,6 +175,8 @@ test('an inactive client is left out with the sites listed under it', async () =
   for (const [heading, off, on] of [
     ['Status', 'Inactive', 'Active'],
     ['Active?', 'No', 'Yes'],
+    ['Active', 'F', 'T'],
+    ['Status', 'T', 'A'],
     ['Archived', 'TRUE', 'FALSE'],
     ['Estado', 'Inactivo', 'Activo'],
   ]) {
@@ -195,4 +197,18 @@ test('a near twin of a site is asked about, but neighbours in one file are not',
     ['twin', 'twin', 'twin', 'new', 'new', 'twin', 'new'],
   );
   assert.equal(preview.rows[0].notes[0].name, 'Harbor · Annex · 2 W Lake St');
+});
+
+test('notes on a building never become the client’s, which everyone reads', async () => {
+  const notesUnder = async (heading) =>
+    (await previewOf(`Client,${heading}\nMill,Ring twice`)).rows[0].values.client.notes;
+  assert.deepEqual(
+    await Promise.all(['Notes', 'Site notes', 'Access instructions'].map(notesUnder)),
+    ['Ring twice', null, null],
+  );
+});
+
+test('a wrapped name, and digits formatted as an amount, read as typed', async () => {
+  const preview = await previewOf('Client,Address,Zip\n"Old\nMill",1 Elm St,"60,601.00"');
+  assert.deepEqual(placesOf(preview), ['Old Mill|1 Elm St|1 Elm St, 60601']);
 });

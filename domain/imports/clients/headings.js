@@ -65,6 +65,9 @@ const ADDRESS =
 
 export const isCompanyHeading = (heading) => nameOf(COMPANY).test(wordsOfHeading(heading));
 
+export const isGeneralNotesHeading = (heading) =>
+  /^(notes?|comments?|memo|notas?|comentarios)$/.test(wordsOfHeading(heading));
+
 const headingMeaningOf = (column) => {
   const meaning = meaningOfHeading(column.heading, { headings: HEADINGS });
   // "Estado" is both.

@@ -1,7 +1,7 @@
 import { TITLE_LENGTH } from '../../input/fields.js';
 import { joined, optionalCells, unlessNothing, plainDigitsOf } from '../cells.js';
 import { bringsContact, mergeClient } from './contacts.js';
-import { isCompanyHeading } from './headings.js';
+import { isCompanyHeading, isGeneralNotesHeading } from './headings.js';
 import { clientKeyOf, likenessesOf, siteKeyOf } from './keys.js';
 
 const zipOf = (cell) => plainDigitsOf(cell).replace(/^\d{3,4}$/, (zip) => zip.padStart(5, '0'));
@@ -13,6 +13,10 @@ const linesOf = (address, addressees) =>
     .map((line) => line.trim())
     .filter((line, at, lines) => line && (at === lines.length - 1 || !addressees.includes(line)))
     .map((line, at, lines) => (at < lines.length - 1 ? line.replace(/,$/, '') : line));
+
+/** A site's name and address, or only the address if the name was taken from it. */
+export const describeSite = ({ name, address }) =>
+  joined(' · ', name !== address.split(',')[0] && name, address);
 
 const siteOf = (cells, addressees) => {
   const { house, street, spareAddress, notes, lat, lng } = cells;
@@ -34,6 +38,8 @@ const siteOf = (cells, addressees) => {
 export const rowReader = ({ headings, owner }) => {
   // Where there is a column for the company, a row with none is a private customer.
   const listsPeople = isCompanyHeading(headings.client) && !headings.site;
+  // Everyone reads a client's notes, and a site's hold its door codes.
+  const areNotesGeneral = isGeneralNotesHeading(headings.notes);
   let above = null;
 
   return (cells, line) => {
@@ -60,7 +66,7 @@ export const rowReader = ({ headings, owner }) => {
       contact_name,
       phone: phone(cells.phone),
       email: email(cells.email),
-      notes: cells.clientNotes || (site ? null : cells.notes),
+      notes: cells.clientNotes || (!site && areNotesGeneral ? cells.notes : null),
       contacts: hasOther ? [{ name: cells.otherName || name, ...other }] : [],
     };
     if (!site && !hasOther) notes.push({ key: 'noSite' });
@@ -78,7 +84,7 @@ export const rowMatcher = ({ clients = [], sites = [] }) => {
   const keyOf = (client, site) => `${clientKeyOf(client)}|${siteKeyOf(site)}`;
   const remember = (client, site, likenesses) => {
     siteKeys.add(keyOf(client, site));
-    const name = joined(' · ', client.name, site.name, site.address);
+    const name = joined(' · ', client.name, describeSite(site));
     for (const likeness of likenesses) lookalikes.set(likeness, name);
   };
 

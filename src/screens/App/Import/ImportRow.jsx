@@ -6,6 +6,7 @@ import { Row, Stack } from '#components/atoms/Layout';
 import { Pill } from '#components/atoms/Pill';
 import { Text } from '#components/atoms/Text';
 import { joined } from '#domain/imports/cells';
+import { describeSite } from '#domain/imports/clients/rows';
 import { ImportContext } from './ImportContext.jsx';
 
 // In the order shown: what needs attention comes first.
@@ -64,7 +65,7 @@ const factsOf = ({ values, fault }, t) => {
   if (client) {
     const others = client.contacts.map(({ name }) => name);
     return [
-      [site?.name, site?.address],
+      [site && describeSite(site)],
       [client.contact_name, client.phone, client.email, ...others],
     ];
   }
