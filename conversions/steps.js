@@ -1,5 +1,7 @@
+import { accounts } from './steps/accounts.js';
 import { searchWords } from './steps/searchWords.js';
 import { seriesNews } from './steps/seriesNews.js';
+import { threadStamps } from './steps/threadStamps.js';
 
 /**
  * A step brings one subject from format 1 to today's shapes, on the server and on a phone. The app
@@ -27,5 +29,7 @@ import { seriesNews } from './steps/seriesNews.js';
 export const STEPS = [
   // One a line.
   seriesNews,
+  threadStamps,
+  accounts,
   searchWords,
 ];

@@ -1,4 +1,6 @@
 import { readdirSync } from 'node:fs';
+import { unique } from '#domain/shared/values';
+import { changesOf } from '#sync/reads/changes';
 
 /**
  * Each file in queries/ lists one module's queries, as specs with sample values, and may export:
@@ -11,7 +13,12 @@ const modules = await Promise.all(
   readdirSync(new URL('queries', import.meta.url)).map((name) => import(`./queries/${name}`)),
 );
 
-export const appQueriesOf = (user) => modules.flatMap(({ app }) => app?.(user) ?? []);
+/** With the query for the changes of each collection that is listed, which keeps its lists live. */
+export const appQueriesOf = (user) => {
+  const listed = modules.flatMap(({ app }) => app?.(user) ?? []);
+  const paths = unique(listed.filter(({ id }) => !id).map(({ path }) => path));
+  return [...listed, ...paths.map((path) => changesOf(user, path))];
+};
 
 export const serverQueries = modules.flatMap(({ server = [] }) => server);
 

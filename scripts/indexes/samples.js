@@ -8,9 +8,6 @@ export const combinations = (options) =>
     [{}],
   );
 
-/** A feed as the app listens to it. */
-export const latestChangesOf = (feed) => ({ ...feed, orderBy: ['updated_at', 'desc'] });
-
 /** An unsorted query for one value of each field. */
 export const matching = (path, ...fields) => ({
   path,

@@ -1,5 +1,4 @@
 export const activityOn = (path) => ({
   path: `${path}/activity`,
   orderBy: ['created_at', 'asc'],
-  whole: true,
 });

@@ -5,10 +5,9 @@ export const pendingDeletions = {
   path: 'deletionRequests',
   where: equalTo({ status: 'pending' }),
   orderBy: ['requested_at', 'asc'],
-  whole: true,
 };
 
-export const personnelList = { path: 'personnel', orderBy: ['payroll_id', 'asc'], whole: true };
+export const personnelList = { path: 'personnel', orderBy: ['payroll_id', 'asc'] };
 
 export const adminLog = { path: 'adminLog', orderBy: ['created_at', 'desc'] };
 

@@ -5,7 +5,6 @@ import { fileOperations } from './files.js';
 export const bidsOn = (path) => ({
   path: `${path}/bids`,
   orderBy: ['created_at', 'desc'],
-  whole: true,
 });
 
 export const bidOperations = {

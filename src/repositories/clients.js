@@ -1,6 +1,7 @@
+import { DIRECTORY } from '#sync/copy/querySpec';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 
-export const clientDirectory = { path: 'clients', keep: 'directory', orderBy: ['name', 'asc'] };
+export const clientDirectory = { path: 'clients', keep: DIRECTORY, orderBy: ['name', 'asc'] };
 
 export const clientOperations = {
   create: ({ user, newId }, values) => createOperation(user, `clients/${newId()}`, values),

@@ -3,22 +3,18 @@ import { EXPIRY_WARNING_DAYS } from '#domain/files/expiry';
 import { folderFiltersOf } from '#domain/kinds/files';
 import { idOf } from '#domain/records/paths';
 import { isField } from '#domain/people/roles';
+import { readableBy } from '#domain/records/registry';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
-
-export const fileFeed = (user) => ({
-  path: 'files',
-  where: isField(user) ? equalTo({ field_visible: true }) : [],
-});
 
 /** Current versions only. With `expiringAt` (a date), those that need attention then, soonest first. */
 export const fileList = (
   user,
   { folder, owner = null, client, bid, category, search, expiringAt },
 ) => {
-  const { path, where } = fileFeed(user);
+  const { where, ...readable } = readableBy(user, 'files');
   return {
-    path,
+    ...readable,
     search,
     where: [
       ...where,

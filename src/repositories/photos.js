@@ -6,12 +6,6 @@ import {
   updateOperation,
 } from '#sync/outbox/operations';
 
-export const photosOf = (path) => ({
-  path: `${path}/photos`,
-  orderBy: ['taken_at', 'asc'],
-  whole: true,
-});
-
 export const photoOperations = {
   /** `photo` is one that the media intake has put on the disk. */
   add: ({ user, newId }, parent, { media, ...photo }) =>

@@ -9,8 +9,6 @@ const path = 'rfps';
 const SOON_DAYS = 7;
 const AWAITED = ['open', ...OPEN_RFP_STAGES];
 
-export const rfpFeed = { path };
-
 /** `stage` may be "open". Deadlines still to be met come first; others run from the latest. */
 export const rfpList = ({ stage, owner, dueSoonAt }) => ({
   path,

@@ -1,6 +1,7 @@
+import { DIRECTORY } from '#sync/copy/querySpec';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 
-export const siteDirectory = { path: 'sites', keep: 'directory', orderBy: ['name', 'asc'] };
+export const siteDirectory = { path: 'sites', keep: DIRECTORY, orderBy: ['name', 'asc'] };
 
 export const siteOperations = {
   create: ({ user, newId }, values) => createOperation(user, `sites/${newId()}`, values),

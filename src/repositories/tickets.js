@@ -1,5 +1,6 @@
 import { UNFINISHED_TICKET_STATUSES } from '#domain/kinds/tickets';
 import { isField } from '#domain/people/roles';
+import { readableBy } from '#domain/records/registry';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 import { photoOperations } from './photos.js';
@@ -8,8 +9,6 @@ const path = 'tickets';
 const orderBy = ['created_at', 'desc'];
 
 const involving = ({ id }) => equalTo({ assignee_id: id, created_by: id });
-
-export const ticketFeed = (user) => ({ path, anyOf: isField(user) ? involving(user) : [] });
 
 export const ownTickets = (user) => ({
   path,
@@ -25,7 +24,7 @@ export const ticketList = (user, { status, assignee, client, search }) => {
   const creator =
     isField(user) && assignee !== undefined && assignee !== user.id ? user.id : undefined;
   return {
-    ...(assignee === undefined ? ticketFeed(user) : { path }),
+    ...(assignee === undefined ? readableBy(user, path) : { path }),
     orderBy,
     search,
     where: equalTo({

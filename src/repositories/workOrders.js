@@ -5,6 +5,7 @@ import { DAY } from '#domain/time/durations';
 import { UNFINISHED_ORDER_STATUSES } from '#domain/kinds/workOrders';
 import { isField } from '#domain/people/roles';
 import { LONGEST_ORDER } from '#domain/jobs/orderTimes';
+import { readableBy } from '#domain/records/registry';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
@@ -18,8 +19,6 @@ const ownedBy = (user) => [
   onCrew(user),
   ...(isField(user) ? equalTo({ created_by: user.id }) : []),
 ];
-
-export const orderFeed = (user) => ({ path, anyOf: isField(user) ? ownedBy(user) : [] });
 
 export const ownOrders = (user) => ({
   path,
@@ -51,7 +50,7 @@ const overlapping = (day) => {
 export const orderList = (user, { status, assignee, client, day, missed, ticket }) => {
   const isHistory = !day && (!status || FINISHED.includes(status));
   return {
-    ...(assignee ? { path } : orderFeed(user)),
+    ...(assignee ? { path } : readableBy(user, path)),
     where: [
       ...equalTo({
         status: status === 'unfinished' ? UNFINISHED_ORDER_STATUSES : status,

@@ -1,10 +1,9 @@
 import { clientDirectory } from './clients.js';
-import { commentsOn } from './comments.js';
 import { newestNotifications, ownSettings, unreadNotifications } from './notifications.js';
-import { photosOf } from './photos.js';
 import { staffDirectory } from './profiles.js';
 import { siteDirectory } from './sites.js';
 import { openTasks } from './tasks.js';
+import { keptThreadOf } from './threads.js';
 import { ownTickets } from './tickets.js';
 import { ownOrders, ownRecentOrders } from './workOrders.js';
 
@@ -20,7 +19,7 @@ export const workingSetOf = (user) => ({
       unreadNotifications(user),
       ownSettings(user),
     ],
-    directories: [clientDirectory, siteDirectory, staffDirectory],
+    directories: [clientDirectory, siteDirectory, staffDirectory(user)],
   }),
-  threadsOf: ({ path }) => [commentsOn(path), photosOf(path)],
+  threadsOf: (record) => keptThreadOf(user, record),
 });

@@ -1,8 +1,8 @@
 import { safeFileName } from '#domain/files/media';
 import { Problem } from '#domain/shared/Problem';
 import { canRead } from '#domain/records/registry';
-import { recordSpec } from './copy/copy.js';
 import { removeAllUnder } from './copy/copyStorage.js';
+import { recordSpec } from './copy/querySpec.js';
 import { createStore } from '#utils/observable';
 import { abortWhenStalled } from '#utils/transfers';
 
@@ -43,12 +43,13 @@ export const openDownloads = async ({
     await storage.removeItem(homeOf(id));
   };
 
-  const hold = (entry) => {
-    const { id } = entry.file;
-    const onAnswer = ([file]) => (!file || file.deleted) && remove(id).catch(report);
+  // The file may have been deleted or hidden while its bytes were coming.
+  const hold = async (entry) => {
+    const { id, path } = entry.file;
     setEntry('kept', id, entry);
-    copy.answer(specOf(id), { records: [entry.file] });
-    stops.set(id, reads.watch(specOf(id), { onAnswer }));
+    copy.hold(specOf(id), entry.file);
+    stops.set(id, reads.watch(specOf(id)));
+    if (!copy.find(path) || copy.find(path).deleted) await remove(id);
   };
 
   // Under a temporary name until the size is right, so that a broken download leaves nothing.
@@ -83,7 +84,7 @@ export const openDownloads = async ({
       .getItem(key)
       .then(JSON.parse)
       .catch(() => null);
-    if (entry && canRead(user, entry.file)) hold(entry);
+    if (entry && canRead(user, entry.file)) await hold(entry);
     else await remove(key.slice(homeOf('').length));
   }
 
@@ -96,6 +97,17 @@ export const openDownloads = async ({
     }
     return previews.get(file.id);
   };
+
+  const dropBytesOf = async ({ id, path }) => {
+    if (state.get().kept[id]?.file.path === path) await remove(id);
+    const preview = previews.get(id);
+    if (!previews.delete(id)) return;
+    await Promise.allSettled([preview]);
+    await disk.removeFolder(`${PREVIEWS}/${id}`);
+  };
+  const stopDropping = copy.onChange(({ before, after }) => {
+    if (before && (!after || after.deleted)) dropBytesOf(before).catch(report);
+  });
 
   return {
     get: state.get,
@@ -111,7 +123,7 @@ export const openDownloads = async ({
         await disk.removeFolder(homeOf(file.id));
         throw new Problem('storageFull');
       });
-      hold(entry);
+      await hold(entry);
     },
 
     /** The file on this phone's disk, fetched for the time being if it is not kept. */
@@ -123,6 +135,7 @@ export const openDownloads = async ({
 
     close: () => {
       closing.abort();
+      stopDropping();
       stops.forEach((stop) => stop());
     },
   };

@@ -1,38 +1,25 @@
-import { sumAmounts } from '#domain/input/money';
 import { idOf } from '#domain/records/paths';
-import { matcherOf, mergeInto } from './copy/querySpec.js';
+import { rowsAmong } from './copy/querySpec.js';
+import { shiftTotals } from './copy/tally.js';
 import { overlay } from './outbox/overlay.js';
 
 /*
- * What screens show: the server's answers with pending operations laid over them. `held` is every
- * known record of the collection by id, and `pending` is its operations by record path.
+ * What screens show: the copy with pending operations laid over it. `held` is every known record of
+ * the collection by id, and `pending` is its operations by record path.
  */
 
-const pendingVersions = ({ held, pending, actor }) =>
+const pendingChanges = ({ held, pending, actor }) =>
   [...pending].map(([path, operations]) => {
     const before = held.get(idOf(path));
     return { before, after: overlay(before, operations, actor) };
   });
 
-/** With no answer from the server, the spec is run over whatever the phone holds. */
-export const listView = ({ spec, answer, ...sources }) => {
-  const records = answer?.records ?? mergeInto({ spec, records: [] }, [...sources.held.values()]);
-  const changed = pendingVersions(sources).flatMap(({ after }) => after ?? []);
-  return mergeInto({ spec, records, more: answer?.more }, changed);
+/** A list as far as `edge`. With none, it is run over all that the phone holds. */
+export const listView = ({ spec, edge, ...sources }) => {
+  const untouched = [...sources.held.values()].filter(({ path }) => !sources.pending.has(path));
+  const changed = pendingChanges(sources).flatMap(({ after }) => after ?? []);
+  return rowsAmong([...untouched, ...changed], spec, edge);
 };
 
-export const totalsView = ({ spec, totals, ...sources }) => {
-  const matches = matcherOf(spec);
-  const versions = pendingVersions(sources);
-  const counted = (side) =>
-    versions.map((version) => version[side]).filter((record) => record && matches(record));
-  const [leaving, entering] = [counted('before'), counted('after')];
-  return {
-    count: totals.count + entering.length - leaving.length,
-    sum: sumAmounts([
-      totals.sum,
-      ...entering.map((record) => record[spec.sum]),
-      ...leaving.map((record) => -(record[spec.sum] ?? 0)),
-    ]),
-  };
-};
+export const totalsView = ({ spec, totals, ...sources }) =>
+  shiftTotals(spec, totals, pendingChanges(sources));

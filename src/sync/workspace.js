@@ -1,12 +1,14 @@
 import { QueryClient } from '@tanstack/react-query';
-import { openCopy, recordSpec } from './copy/copy.js';
+import { openCopy } from './copy/copy.js';
 import { removeEveryCopy } from './copy/copyStorage.js';
-import { createReads } from './copy/reads.js';
-import { keepWorkingSet } from './copy/workingSet.js';
+import { recordSpec } from './copy/querySpec.js';
 import { openDownloads, removeEveryDownload } from './downloads.js';
 import { openDrafts } from './drafts.js';
 import { SYNCED_AT_KEY, openLink } from './link.js';
 import { openOutbox } from './outbox/outbox.js';
+import { dropUnnamedPictures } from './pictures.js';
+import { createReads } from './reads/reads.js';
+import { keepWorkingSet } from './reads/workingSet.js';
 
 /** Removes all that anyone has read onto this phone. Outboxes and drafts await their authors. */
 export const clearWorkspaces = ({ storage, disk, imageCache }) =>
@@ -20,7 +22,7 @@ export const clearWorkspaces = ({ storage, disk, imageCache }) =>
 
 /** Everything that belongs to one sign-in. It opens from the phone alone, and waits on no network. */
 export const openWorkspace = async ({ user, services, workingSet, onProfile }) => {
-  const { backend, network, lifecycle } = services;
+  const { backend, network, lifecycle, imageCache, report } = services;
   const parts = { ...services, user, userId: user.id, reader: backend.reader };
 
   const [copy, link] = await Promise.all([openCopy(parts), openLink(parts)]);
@@ -37,23 +39,32 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
   const drafts = await openDrafts({ ...parts, outbox });
 
   const ownProfile = { ...recordSpec(user.path), keep: 'me' };
-  copy.answer(ownProfile, { records: [user] });
+  copy.hold(ownProfile, user);
+  copy.pin(() => outbox.ledger.items().map(({ operation }) => operation.path));
+  const dropPicture = (key) => {
+    uris.removeQueries({ queryKey: ['uri', key] });
+    imageCache.remove(key).catch(report);
+  };
 
   const stops = [
     reads.watch(ownProfile, { onLive: link.setLive, onAnswer: ([profile]) => onProfile(profile) }),
-    keepWorkingSet({ ...parts, ...workingSet, reads, copy, link }),
+    keepWorkingSet({ ...parts, ...workingSet, reads, copy }),
+    dropUnnamedPictures(copy, dropPicture),
+    // On a full phone, a picture can outlast a record that was never stored.
+    reads.hearHints((path) => copy.find(path) ?? dropPicture(path)),
     network.onChange((connected) => connected && outbox.wake()),
     link.onOnline(() => {
       outbox.wake();
-      copy.client.invalidateQueries();
+      reads.retry();
       uris.refetchQueries({ type: 'active', stale: true });
     }),
     lifecycle.onChange((isActive) => {
       if (!isActive) return copy.flush();
       outbox.wake();
       link.retry();
-      return copy.client.refetchQueries({ type: 'active', stale: true });
+      return reads.retry();
     }),
+    reads.close,
     link.close,
     downloads.close,
   ];

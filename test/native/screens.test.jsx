@@ -19,7 +19,7 @@ const built = (path, facts) => {
   return stored(path, { ...newRecordFields(path, input, { id: 'x', role: 'admin' }), ...facts });
 };
 
-const place = { client_id: 'x', site_id: 'x', number: 1, thread_at: 1 };
+const place = { client_id: 'x', site_id: 'x', number: 1 };
 const me = built('profiles/x', {
   full_name: 'Alex Brennan',
   email: 'alex@test.example',
@@ -69,6 +69,7 @@ const openApp = async (
   const reader = {
     page: jest.fn(async (spec) => answer(spec)),
     totals: async (spec) => ({ count: answer(spec).length, sum: 0 }),
+    pastServerTime: () => 0,
     watch: (spec, range, { onRecords }) => {
       Promise.resolve().then(() => onRecords(answer(spec)));
       return () => {};
@@ -84,7 +85,8 @@ const openApp = async (
       auth: { ...doesNothing('ready', 'onChange', 'signOut'), userId: () => null },
     },
     crashReports: { capture: jest.fn(), identify: () => {} },
-    imageCache: doesNothing('find', 'clear'),
+    background: doesNothing('onRun', 'startRuns', 'stopRuns', 'remindAfter', 'withdrawReminder'),
+    imageCache: doesNothing('find', 'remove', 'clear'),
     mediaStore: { getUrl: async () => 'file:///bytes' },
     pushGateway: doesNothing(
       'onOpen',

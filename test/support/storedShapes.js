@@ -5,17 +5,17 @@ const ON_ANY = ['id', 'path', 'tapped_at', 'created_at', 'updated_at', 'updated_
 
 /** The fields that a record may gain after it is made. */
 const GAINED = {
-  tickets: ['order_ids', 'thread_at'],
+  tickets: ['order_ids'],
   workOrders: [
     'start_missed',
     'located_by',
     'ticket',
-    'thread_at',
     'series_id',
     'series_day',
     'repeat',
     'announced_with',
   ],
+  profiles: ['sessions_from', 'code_expires_at'],
   series: ['announced', 'made_through', 'next_at'],
 };
 

@@ -46,7 +46,7 @@ const CASES = {
     heard({ after: aTicket(), comment: { author_id: 'office' } }),
     { field: 'ticket_update commented', supervisor: 'ticket_update commented' },
   ],
-  'the server’s own stamps are no news': [after(aTicket(), { thread_at: 9 }), {}],
+  'the server’s own stamps are no news': [after(aTicket(), { order_ids: ['o'] }), {}],
   'a crew hears of being added or removed, once each': [
     after(anOrder(), { assignee_ids: ['mate'], scheduled_start: 5, updated_by: 'supervisor' }),
     { field: 'assignment removed', mate: 'assignment assigned' },

@@ -13,9 +13,10 @@ import { markReadUpTo } from '../notifications/unread.js';
 import { leaveSeriesCrews } from '../series/crews.js';
 import { startSeries } from '../series/makeOrders.js';
 import { droppingPermanentFailure, finishAll } from '../shared/failures.js';
+import { hintDeparture } from './departures.js';
 import { refreshSearchWords } from './searchWords.js';
-import { stampThread } from './threads.js';
-import { copyTicketOntoOrders, linkToTicket } from './ticketLinks.js';
+import { hintNewKeepers, hintThread } from './threads.js';
+import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticketLinks.js';
 
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
@@ -24,8 +25,8 @@ const BY_KIND = {
   series: [startSeries],
   rfps: [announceWrite],
   files: [remindAtOnce, followRenewal, recountFolders],
-  comments: [announceComment, stampThread],
-  photos: [stampThread],
+  comments: [announceComment],
+  photos: [copyPhotoOntoOrders],
   profiles: [dropOldAvatar, leaveSeriesCrews, dropDeskNotifications],
   notificationSettings: [markReadUpTo],
   deletionRequests: [announceDeletionRequest],
@@ -38,6 +39,8 @@ const BY_PROPERTY = {
   isOpen: scheduleReminders,
   isSearched: refreshSearchWords,
   hasBytes: removeBytes,
+  thread: hintThread,
+  keptBy: hintNewKeepers,
 };
 
 const reactionsTo = (path) => [
@@ -48,10 +51,10 @@ const reactionsTo = (path) => [
 ];
 
 export const reactToWrite = async (server, write) => {
-  if (!write.after) return;
-  const { path } = write.after;
+  const { path } = write.after ?? write.before;
+  const reactions = [hintDeparture, ...(write.after ? reactionsTo(path) : [])];
   await finishAll(
-    reactionsTo(path).map((react) =>
+    reactions.map((react) =>
       droppingPermanentFailure(`${react.name} for ${path}`, () => react(server, write)),
     ),
   );

@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { workOrders } from '../../../domain/kinds/workOrders.js';
 import { canRead } from '../../../domain/records/registry.js';
+import { kindNameOf, rootOf } from '../../../domain/records/paths.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { pick, same } from '../../../domain/shared/values.js';
 import {
@@ -12,7 +13,7 @@ import {
   writeIfUnchanged,
 } from '../shared/firestore.js';
 
-const COPIED_WHEN_MOVED = ['order_ids', 'number', 'description', 'thread_at'];
+const COPIED_WHEN_MOVED = ['order_ids', 'number', 'description'];
 
 export const linkToTicket = async ({ db }, { before, after }) => {
   if (before || !after.ticket_id) return;
@@ -53,6 +54,13 @@ export const copyTicketOntoOrders = async ({ db }, { before, after }) => {
   )
     return;
   await Promise.all(after.order_ids.map((id) => copyOnto(db, after.path, id)));
+};
+
+export const copyPhotoOntoOrders = async ({ db }, { after }) => {
+  const path = rootOf(after.path);
+  if (kindNameOf(path) !== 'tickets') return;
+  const { order_ids = [] } = (await readRecord(db, path)) ?? {};
+  await Promise.all(order_ids.map((id) => copyOnto(db, path, id)));
 };
 
 export const isSharedThroughAnOrder = async (db, person, photo, { order_ids = [] }) => {

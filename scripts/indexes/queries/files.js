@@ -1,5 +1,5 @@
-import { fileFeed, fileList, folderList } from '#repositories/files';
-import { A_DAY, combinations, latestChangesOf, matching } from '../samples.js';
+import { fileList, folderList } from '#repositories/files';
+import { A_DAY, combinations, matching } from '../samples.js';
 
 const PLACES = [
   {},
@@ -11,7 +11,6 @@ const PLACES = [
 ];
 
 export const app = (user) => [
-  latestChangesOf(fileFeed(user)),
   ...PLACES.flatMap((place) =>
     combinations({ category: ['contract'], search: ['tap'] }).map((filters) =>
       fileList(user, { ...place, ...filters }),

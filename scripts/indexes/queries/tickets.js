@@ -1,9 +1,8 @@
 import { activityOn } from '#repositories/activity';
-import { ticketFeed, ticketList } from '#repositories/tickets';
-import { combinations, latestChangesOf } from '../samples.js';
+import { ticketList } from '#repositories/tickets';
+import { combinations } from '../samples.js';
 
 export const app = (user) => [
-  latestChangesOf(ticketFeed(user)),
   ...combinations({
     status: ['unfinished', 'open'],
     assignee: [user.id, 'other', 'nobody'],

@@ -1,8 +1,7 @@
-import { orderFeed, orderList } from '#repositories/workOrders';
-import { A_DAY, combinations, latestChangesOf, matching } from '../samples.js';
+import { orderList } from '#repositories/workOrders';
+import { A_DAY, combinations, matching } from '../samples.js';
 
 export const app = (user) => [
-  latestChangesOf(orderFeed(user)),
   ...combinations({
     status: ['unfinished', 'completed'],
     assignee: [user.id],

@@ -4,6 +4,7 @@ import { FlatList } from 'react-native';
 import { Button } from '#components/atoms/Button';
 import { CheckMark } from '#components/atoms/CheckMark';
 import { Stack } from '#components/atoms/Layout';
+import { Spinner } from '#components/atoms/Spinner';
 import { Text } from '#components/atoms/Text';
 import { ListRow } from '#components/molecules/ListRow';
 import { SearchField } from '#components/molecules/SearchField';
@@ -13,6 +14,9 @@ import { stylesFor } from './PickerSheet.styles.js';
 import { Sheet } from './Sheet.jsx';
 
 const MOST_WITHOUT_SEARCH = 7;
+
+/** An option that stands for those that have yet to arrive. */
+export const STILL_LOADING = { value: 'still loading', label: '' };
 
 /**
  * Answers with `{ value }`. It picks several when `value` is an array, and is a plain menu when
@@ -34,6 +38,13 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
   const isFound = searchFor(search);
 
   const renderItem = ({ item }) => {
+    if (item === STILL_LOADING) {
+      return (
+        <Stack padded>
+          <Spinner />
+        </Stack>
+      );
+    }
     const checked = chosen.includes(item.value);
     const toggle = () =>
       setChosen(checked ? chosen.filter((each) => each !== item.value) : [...chosen, item.value]);
@@ -62,7 +73,9 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
         </Stack>
       )}
       <FlatList
-        data={ordered.filter(({ label, detail }) => isFound(`${label} ${detail ?? ''}`))}
+        data={ordered.filter(
+          (option) => option === STILL_LOADING || isFound(`${option.label} ${option.detail ?? ''}`),
+        )}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderItem}
         windowSize={5}

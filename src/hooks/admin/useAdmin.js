@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOnlineCall } from '#hooks/account/useAccount';
 import { showToast } from '#hooks/app/useFeedback';
-import { useChanges, useLiveList, usePagedList } from '#hooks/data/useList';
+import { useLiveList, usePagedList } from '#hooks/data/useList';
 import { adminLog, pendingDeletions, personnelList } from '#repositories/administration';
 
 export const usePendingDeletions = () => useLiveList(pendingDeletions);
@@ -10,10 +10,7 @@ export const usePendingDeletions = () => useLiveList(pendingDeletions);
 export const usePayrollIds = () =>
   new Map(useLiveList(personnelList).records.map(({ id, payroll_id }) => [id, payroll_id]));
 
-export const useAdminLog = () => {
-  useChanges({ path: adminLog.path });
-  return usePagedList(adminLog);
-};
+export const useAdminLog = () => usePagedList(adminLog);
 
 /** Gives `administer(action, personId, values)`, which also says whether an invitation went out. */
 export const useAdminister = () => {

@@ -1,46 +1,59 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { MINUTE } from '#domain/time/durations';
 import { rootOf } from '#domain/records/paths';
-import { queryKeyOf } from '#sync/copy/copy';
+import { Problem } from '#domain/shared/Problem';
+import { isRead } from '#sync/copy/lists';
+import { PAGE_SIZE } from '#sync/reads/pages';
 import { listView, totalsView } from '#sync/views';
 import { useIsPendingCreate } from './useRecord.js';
-import { useCopy, useIsOnline, useSources, useStable } from './useSources.js';
+import { useCopy, useInUse, useIsOnline, useSources, useStable } from './useSources.js';
 
-const FRESH_FOR = 2 * MINUTE;
-
-const useRecords = (spec, answer) => {
+const useRecords = (spec, edge) => {
   const sources = useSources(spec.path);
-  return useMemo(() => listView({ spec, answer, ...sources }), [spec, answer, sources]);
+  useInUse(spec);
+  return useMemo(() => listView({ spec, edge, ...sources }), [spec, edge, sources]);
 };
 
-const useServerQuery = (spec, load, isWanted) => {
-  const { copy } = useWorkspace();
-  const isOnline = useIsOnline();
-  const isFocused = useIsFocused();
-  const enabled = isWanted && isOnline && isFocused;
-  return useQuery(
-    { queryKey: queryKeyOf(spec), queryFn: () => load(spec), staleTime: FRESH_FOR, enabled },
-    copy.client,
-  );
+const useEdge = (spec) => useCopy((copy) => copy.listOf(spec)?.edge);
+
+const useHasFailed = (spec) => {
+  const { reads } = useWorkspace();
+  return useSyncExternalStore(reads.subscribe, () => reads.hasFailed(spec));
 };
+
+const useIsOnlineInFront = () => [useIsOnline(), useIsFocused()].every(Boolean);
+
+/** `wanted()` is how many rows the user has asked to see, and `loadMore()` asks for another page. */
+const usePaging = (spec, shown) => {
+  const { reads } = useWorkspace();
+  const [asked, ask] = useState(null);
+  const size = spec.limit ?? PAGE_SIZE;
+  const rows = asked?.spec === spec ? asked.rows : size;
+  useEffect(() => void (asked && reads.retry()), [reads, asked]);
+  return {
+    isShort: shown < rows,
+    wanted: useLatestCallback(() => rows),
+    loadMore: useLatestCallback(() => ask({ spec, rows: shown + size })),
+  };
+};
+
+/** Those of the phone's records that a spec describes. Nothing is fetched. */
+export const useHeldRecords = (input) => useRecords(useStable(input));
 
 /** A list from the working set or a directory, which the phone keeps live unasked. */
 export const useKeptList = (input) => {
-  const spec = useStable(input);
-  const answer = useCopy((copy) => copy.get(spec));
-  const isOnline = useIsOnline();
   const { reads } = useWorkspace();
-  const retry = useSyncExternalStore(reads.onFailure, () => reads.retryOf(spec));
+  const spec = useStable(input);
+  const isAnswered = useCopy((copy) => isRead(copy.listOf(spec)));
+  const [edge, isOnline, hasFailed] = [useEdge(spec), useIsOnline(), useHasFailed(spec)];
   return {
-    records: useRecords(spec, answer),
-    hasFailed: Boolean(retry),
-    refresh: retry,
-    isLoading: !answer && isOnline && !retry,
-    isPartial: !answer && !isOnline,
+    records: useRecords(spec, isAnswered ? edge : null),
+    hasFailed,
+    refresh: hasFailed ? reads.retry : undefined,
+    isLoading: !isAnswered && isOnline && !hasFailed,
+    isPartial: !isAnswered && !isOnline,
   };
 };
 
@@ -48,66 +61,91 @@ export const useKeptList = (input) => {
 export const useLiveList = (input) => {
   const { reads } = useWorkspace();
   const spec = useStable(input);
-  const isPendingCreate = useIsPendingCreate(rootOf(spec.path));
-  useEffect(
-    () => (isPendingCreate ? undefined : reads.watch(spec)),
-    [reads, spec, isPendingCreate],
-  );
+  useEffect(() => reads.watch(spec), [reads, spec]);
+  return useKeptList(spec);
+};
+
+/**
+ * A small collection, such as a job's comments: read once, whole or a `limit` at a time, and after
+ * that only its changes. `readAll()` resolves with every record, for what must not be cut short.
+ */
+export const useFollowedList = (input, { isWanted = true } = {}) => {
+  const { reads, copy, outbox, user } = useWorkspace();
+  const spec = useStable(input);
   const list = useKeptList(spec);
-  return isPendingCreate ? { records: list.records } : list;
+  const [edge, isOnline] = [useEdge(spec), useIsOnline()];
+  const { wanted, loadMore, isShort } = usePaging(spec, list.records.length);
+  // The server has nothing under a record that it has not been sent.
+  const isPendingCreate = useIsPendingCreate(rootOf(spec.path));
+  const isFollowed = isWanted && !isPendingCreate;
+  const more = Boolean(spec.limit && edge && isOnline);
+
+  useEffect(() => (isFollowed ? reads.follow(spec) : undefined), [reads, spec, isFollowed]);
+  useEffect(() => (more ? reads.keepFilled(spec, wanted) : undefined), [reads, spec, wanted, more]);
+
+  const readAll = async () => {
+    if (!copy.listOf(spec) || (edge && !isOnline)) throw new Problem('needsConnection');
+    await reads.readRest(spec);
+    const [held, pending] = [copy.known(spec.path), outbox.ledger.pendingIn(spec.path)];
+    return listView({ spec, held, pending, actor: user });
+  };
+
+  if (isPendingCreate) return { records: list.records, readAll: async () => list.records };
+  return {
+    ...list,
+    more,
+    loadMore,
+    readAll,
+    isLoading: list.isLoading || (more && isShort && !list.hasFailed),
+    isPartial: list.isPartial || Boolean(edge && !isOnline),
+  };
 };
 
 /** A list that the server answers a page at a time. Offline, it is run over the copy. */
 export const usePagedList = (input, { isWanted = true } = {}) => {
-  const { reads, copy, link } = useWorkspace();
+  const { reads, link } = useWorkspace();
   const spec = useStable(input);
-  const isOnline = useIsOnline();
-  const { isError, refetch } = useServerQuery(spec, reads.loadList, isWanted);
-  const answer = useCopy((held) => (isOnline ? held.get(spec) : undefined));
-  const paging = useMutation(
-    { mutationKey: [spec], mutationFn: () => reads.loadMore(spec) },
-    copy.client,
-  );
-  const reloading = useMutation(
-    { mutationFn: async () => (isOnline ? refetch() : link.retry()), onMutate: paging.reset },
-    copy.client,
+  const [edge, isOnline, hasFailed] = [useEdge(spec), useIsOnline(), useHasFailed(spec)];
+  const isAnswered = useCopy((copy) => Boolean(copy.listOf(spec)));
+  const records = useRecords(spec, isOnline ? edge : null);
+  const { wanted, loadMore } = usePaging(spec, records.length);
+  const [isRefreshing, setRefreshing] = useState(false);
+  const isBrowsed = useIsOnlineInFront() && isWanted;
+  const more = Boolean(edge && isOnline);
+
+  useEffect(
+    () => (isBrowsed ? reads.browse(spec, wanted) : undefined),
+    [reads, spec, wanted, isBrowsed],
   );
 
+  const refresh = useLatestCallback(async () => {
+    setRefreshing(true);
+    await (isOnline ? reads.refresh(spec) : link.retry());
+    setRefreshing(false);
+  });
+
   return {
-    records: useRecords(spec, answer),
-    more: Boolean(answer?.more),
-    isLoading: isOnline && !answer && !isError,
+    records,
+    more,
+    isLoading: isWanted && isOnline && !hasFailed && (!isAnswered || (more && !records.length)),
     isPartial: !isOnline,
-    hasFailed: isOnline && (isError || paging.isError),
-    isRefreshing: reloading.isPending,
-    refresh: useLatestCallback(() => reloading.mutate()),
-    loadMore: useLatestCallback(() => paging.isPending || paging.mutate()),
+    hasFailed: isOnline && hasFailed,
+    isRefreshing,
+    refresh,
+    loadMore,
   };
 };
 
-/** A list's `{ count, sum }` without reading its rows, or undefined until that is known. */
+/** A list's `{ count, sum }` without its rows: the last known, or undefined until there is one. */
 export const useTotals = (input) => {
   const { reads } = useWorkspace();
   const spec = useStable({ ...input, isTotals: true });
   const sources = useSources(spec.path);
-  const totals = useServerQuery(spec, reads.loadTotals, true).data?.totals;
+  const totals = useCopy((copy) => copy.listOf(spec)?.tally?.totals);
+  const isCounted = useIsOnlineInFront();
+  useInUse(spec);
+  useEffect(() => (isCounted ? reads.count(spec) : undefined), [reads, spec, isCounted]);
   return useMemo(() => totals && totalsView({ spec, totals, ...sources }), [spec, totals, sources]);
 };
 
-/** The length of a paged list. Offline, that is the length of what the phone holds. */
-export const useCount = (input) => {
-  const totals = useTotals(input);
-  const held = useRecords(useStable(input));
-  return useIsOnline() ? totals?.count : held.length;
-};
-
-/** Keeps a collection's paged lists and totals live while the screen is in front. */
-export const useChanges = (input) => {
-  const { reads } = useWorkspace();
-  const feed = useStable(input);
-  const isFocused = useIsFocused();
-  useEffect(
-    () => (feed && isFocused ? reads.watchChanges(feed) : undefined),
-    [reads, feed, isFocused],
-  );
-};
+export const useCount = (input) => useTotals(input)?.count;

@@ -4,7 +4,7 @@ import { DUE_FILTERS } from '#domain/time/due';
 import { kindOf } from '#domain/records/registry';
 import { useNow } from '#hooks/app/useNow';
 import { matcherOf } from '#sync/copy/querySpec';
-import { useChanges, useKeptList, usePagedList } from './useList.js';
+import { useKeptList, usePagedList } from './useList.js';
 import { useStable } from './useSources.js';
 
 /** The user's own unfinished records in a list of the working set, all or those `due` as named. */
@@ -25,13 +25,12 @@ export const useOwnWork = (kept, due) => {
 };
 
 /** Tickets or work orders: the user's own unfinished ones from the phone, the rest from the server. */
-export const useJobList = ({ own, list, feed }, filters) => {
+export const useJobList = ({ own, list }, filters) => {
   const { user } = useWorkspace();
   const isOwn = filters.assignee === user.id && filters.status === 'unfinished';
   const spec = useStable({ ...list(user, filters), limit: filters.limit });
   const ownWork = useOwnWork(own(user), filters.due);
   const paged = usePagedList(spec, { isWanted: !isOwn });
   const records = useMemo(() => ownWork.records.filter(matcherOf(spec)), [ownWork.records, spec]);
-  useChanges(isOwn || filters.limit ? null : feed(user));
   return isOwn ? { ...ownWork, records } : paged;
 };

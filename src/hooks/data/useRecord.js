@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { ID_PATTERN, collectionOf } from '#domain/records/paths';
-import { recordSpec } from '#sync/copy/copy';
+import { recordSpec } from '#sync/copy/querySpec';
 import { overlay } from '#sync/outbox/overlay';
-import { useCopy, useIsOnline, useLedger } from './useSources.js';
+import { useCopy, useInUse, useIsOnline, useLedger, useStable } from './useSources.js';
 
 const pathOf = (collection, id) => (id && ID_PATTERN.test(id) ? `${collection}/${id}` : null);
 
@@ -24,15 +24,17 @@ export const useKnown = (collection, id) => useVersion(pathOf(collection, id));
 export const useRecord = (collection, id) => {
   const { reads } = useWorkspace();
   const path = pathOf(collection, id);
+  const spec = useStable(path && recordSpec(path));
   const version = useVersion(path);
   const isOnline = useIsOnline();
-  const isAnswered = useCopy((copy) => !path || Boolean(copy.get(recordSpec(path))));
+  const isAnswered = useCopy((copy) => !spec || Boolean(copy.listOf(spec)));
   // Rules would end a listener on a record that the server does not have yet.
   const isPendingCreate = useIsPendingCreate(path);
 
+  useInUse(spec);
   useEffect(
-    () => (path && !isPendingCreate ? reads.watch(recordSpec(path)) : undefined),
-    [reads, path, isPendingCreate],
+    () => (spec && !isPendingCreate ? reads.watch(spec) : undefined),
+    [reads, spec, isPendingCreate],
   );
 
   if (version && !version.deleted) return { state: 'ready', record: version };

@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useWhileInFront } from '#hooks/app/useWhileInFront';
 
@@ -16,6 +16,12 @@ export const useLedger = (select) => {
 export const useCopy = (select) => {
   const { copy } = useWorkspace();
   return useWhileInFront(copy.subscribe, () => select(copy));
+};
+
+/** Keeps a spec's records from being evicted while its screen is mounted. */
+export const useInUse = (spec) => {
+  const { copy } = useWorkspace();
+  useEffect(() => (spec ? copy.use(spec) : undefined), [copy, spec]);
 };
 
 export const useIsOnline = () => {

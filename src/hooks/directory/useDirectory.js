@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { isField } from '#domain/people/roles';
 import { useActions } from '#hooks/data/useActions';
-import { useKeptList } from '#hooks/data/useList';
+import { useFollowedList, useKeptList } from '#hooks/data/useList';
 import { useKnown } from '#hooks/data/useRecord';
 import { useCopy } from '#hooks/data/useSources';
 import { clientDirectory, clientOperations } from '#repositories/clients';
-import { staffDirectory } from '#repositories/profiles';
+import { allStaff, staffDirectory } from '#repositories/profiles';
 import { siteDirectory, siteOperations } from '#repositories/sites';
 
 const collator = new Intl.Collator();
@@ -13,9 +15,7 @@ const collator = new Intl.Collator();
 const isNotErased = ({ erased }) => !erased;
 const isErased = ({ erased }) => erased;
 
-const useAlphabetical = (directory, isListed = isNotErased) => {
-  const list = useKeptList(directory);
-  const [name] = directory.orderBy;
+const useAlphabetical = (list, name, isListed = isNotErased) => {
   const records = useMemo(
     () => list.records.filter(isListed).sort((a, b) => collator.compare(a[name], b[name])),
     [list.records, name, isListed],
@@ -23,10 +23,19 @@ const useAlphabetical = (directory, isListed = isNotErased) => {
   return { ...list, records };
 };
 
-export const useClients = () => useAlphabetical(clientDirectory);
-export const useSites = () => useAlphabetical(siteDirectory);
-export const useStaff = () => useAlphabetical(staffDirectory);
-export const useErasedStaff = () => useAlphabetical(staffDirectory, isErased);
+export const useClients = () => useAlphabetical(useKeptList(clientDirectory), 'name');
+export const useSites = () => useAlphabetical(useKeptList(siteDirectory), 'name');
+
+/** Field staff's directory leaves out those who have left, unless `withFormer` asks for them. */
+export const useStaff = ({ withFormer = false } = {}) => {
+  const { user } = useWorkspace();
+  const isWanted = withFormer && isField(user);
+  const list = useFollowedList(isWanted ? allStaff : staffDirectory(user), { isWanted });
+  return useAlphabetical(list, 'full_name');
+};
+
+export const useErasedStaff = () =>
+  useAlphabetical(useKeptList(staffDirectory(useWorkspace().user)), 'full_name', isErased);
 
 export const useClientActions = () => useActions(clientOperations);
 export const useSiteActions = () => useActions(siteOperations);
@@ -34,9 +43,11 @@ export const useSiteActions = () => useActions(siteOperations);
 /** Gives `nameOf(id)`. Records name people by id, so a deletion reaches every one of them. */
 export const useNames = () => {
   const { t } = useTranslation();
+  const { reads } = useWorkspace();
   const people = useCopy((copy) => copy.known('profiles'));
   return (id) => {
     const person = people.get(id);
+    if (id && !person) reads.want(`profiles/${id}`);
     if (!person) return t('someone');
     return person.erased ? t('formerEmployee') : person.full_name;
   };

@@ -3,15 +3,11 @@ import { useWorkspace } from '#context/WorkspaceContext';
 import { FILE_CATEGORIES, folderOf } from '#domain/kinds/files';
 import { groupBy, unique } from '#domain/shared/values';
 import { useActions } from '#hooks/data/useActions';
-import { useChanges, useCount, useKeptList, useLiveList, usePagedList } from '#hooks/data/useList';
-import { fileFeed, fileList, fileOperations, folderList } from '#repositories/files';
+import { useCount, useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
+import { fileList, fileOperations, folderList } from '#repositories/files';
 
-export const useFileChanges = () => useChanges(fileFeed(useWorkspace().user));
-
-export const useFiles = (filters) => {
-  useFileChanges();
-  return usePagedList({ ...fileList(useWorkspace().user, filters), limit: filters.limit });
-};
+export const useFiles = (filters) =>
+  usePagedList({ ...fileList(useWorkspace().user, filters), limit: filters.limit });
 
 export const useFileCount = (filters) => useCount(fileList(useWorkspace().user, filters));
 
@@ -19,10 +15,7 @@ export const useFileActions = () => useActions(fileOperations);
 
 // The server's counts lag behind unsent files, so a folder holds at least what the phone knows of.
 const useCounted = (list, kinds, category) => {
-  const held = useKeptList({
-    ...fileList(useWorkspace().user, { category }),
-    isLocal: true,
-  }).records;
+  const held = useHeldRecords(fileList(useWorkspace().user, { category }));
   const records = useMemo(() => {
     const local = groupBy(
       held.map(folderOf).filter(({ kind }) => kinds.includes(kind)),
@@ -54,11 +47,7 @@ const RFP_KINDS = ['rfp'];
 
 /** The company's folder and the clients', each `{ kind, owner_id, count }`. */
 export const useTopFolders = (category) =>
-  useCounted(
-    useLiveList({ ...folderList(useWorkspace().user, TOP_KINDS), whole: true }),
-    TOP_KINDS,
-    category,
-  );
+  useCounted(useLiveList(folderList(useWorkspace().user, TOP_KINDS)), TOP_KINDS, category);
 
 export const useRfpFolders = (category) =>
   useCounted(usePagedList(folderList(useWorkspace().user, RFP_KINDS)), RFP_KINDS, category);

@@ -1,16 +1,13 @@
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useActions } from '#hooks/data/useActions';
-import { useChanges, useCount } from '#hooks/data/useList';
+import { useCount } from '#hooks/data/useList';
 import { useJobList, useOwnWork } from '#hooks/data/useOwnWork';
-import { ownTickets, ticketFeed, ticketList, ticketOperations } from '#repositories/tickets';
+import { ownTickets, ticketList, ticketOperations } from '#repositories/tickets';
 
-export const useTickets = (filters) =>
-  useJobList({ own: ownTickets, list: ticketList, feed: ticketFeed }, filters);
+export const useTickets = (filters) => useJobList({ own: ownTickets, list: ticketList }, filters);
 
 export const useOwnTickets = (due) => useOwnWork(ownTickets(useWorkspace().user), due);
 
 export const useTicketCount = (filters) => useCount(ticketList(useWorkspace().user, filters));
-
-export const useTicketChanges = () => useChanges(ticketFeed(useWorkspace().user));
 
 export const useTicketActions = () => useActions(ticketOperations);

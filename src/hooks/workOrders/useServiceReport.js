@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { PDF_TYPE } from '#domain/files/media';
-import { Problem } from '#domain/shared/Problem';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { useShareMade } from '#hooks/files/useFileBytes';
@@ -31,8 +30,9 @@ export const useServiceReport = (order, photoList) => {
   };
 
   return async () => {
-    if (photoList.isPartial) throw new Problem('needsConnection');
-    const records = photoList.records.filter(({ upload_state }) => upload_state !== 'failed');
+    const records = (await photoList.readAll()).filter(
+      ({ upload_state }) => upload_state !== 'failed',
+    );
     const files = await pLimit(DOWNLOADS_AT_ONCE).map(records, fileOf);
     const photos = [];
     // Fetched side by side, but decoded one at a time to spare a cheap phone's memory.

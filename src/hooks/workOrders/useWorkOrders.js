@@ -1,25 +1,21 @@
 import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useActions } from '#hooks/data/useActions';
-import { useChanges, useCount, usePagedList } from '#hooks/data/useList';
+import { useCount, usePagedList } from '#hooks/data/useList';
 import { useJobList, useOwnWork } from '#hooks/data/useOwnWork';
-import { orderFeed, orderList, orderOperations, ownOrders } from '#repositories/workOrders';
+import { orderList, orderOperations, ownOrders } from '#repositories/workOrders';
 
-export const useOrders = (filters) =>
-  useJobList({ own: ownOrders, list: orderList, feed: orderFeed }, filters);
+export const useOrders = (filters) => useJobList({ own: ownOrders, list: orderList }, filters);
 
 export const useOwnOrders = (due) => useOwnWork(ownOrders(useWorkspace().user), due);
 
 /** The orders made from a ticket. Until the server has linked one, only the phone can know of any. */
 export const useOrdersFrom = (ticket) =>
-  usePagedList(
-    { ...orderList(useWorkspace().user, { ticket: ticket.id }), linked: ticket.order_ids },
-    { isWanted: Boolean(ticket.order_ids) },
-  );
+  usePagedList(orderList(useWorkspace().user, { ticket: ticket.id }), {
+    isWanted: Boolean(ticket.order_ids),
+  });
 
 export const useOrderCount = (filters) => useCount(orderList(useWorkspace().user, filters));
-
-export const useOrderChanges = () => useChanges(orderFeed(useWorkspace().user));
 
 export const useOrderActions = () => {
   const actions = useActions(orderOperations);

@@ -23,7 +23,7 @@ export const createQueries = (sdk, db) => {
     return sdk.query(sdk.collection(db, path), sdk.and(...filters));
   };
 
-  const sourceOf = (spec, { after, changedAfter, limit } = {}) => {
+  const sourceOf = (spec, { after, limit } = {}) => {
     if (spec.id) return sdk.doc(db, spec.path, spec.id);
     const fields = sortFieldsOf(spec);
     return sdk.query(
@@ -32,7 +32,6 @@ export const createQueries = (sdk, db) => {
       ...(after
         ? [sdk.startAfter(...fields.map((field) => valueOf(field, after[field])), after.id)]
         : []),
-      ...(changedAfter ? [sdk.endBefore(valueOf('updated_at', changedAfter))] : []),
       ...(limit ? [sdk.limit(limit)] : []),
     );
   };

@@ -1,169 +1,129 @@
-import { QueryClient, hashKey } from '@tanstack/react-query';
-import { collectionOf, idOf, isWithin } from '#domain/records/paths';
-import { same } from '#domain/shared/values';
+import { rootOf } from '#domain/records/paths';
 import { createSignal } from '#utils/observable';
+import { createArrivals } from './arrivals.js';
+import { createDoubts } from './doubts.js';
+import { createLists } from './lists.js';
 import { persistCopy } from './persistence.js';
-import { matcherOf, mergeInto } from './querySpec.js';
-
-const NOTHING = new Map();
-
-export const recordSpec = (path) => ({ path: collectionOf(path), id: idOf(path) });
-
-export const queryKeyOf = (spec) => [spec.path, spec.keep ?? spec];
-
-// Every mounted list looks its answer up at each change, and hashing is most of that work.
-const hashes = new WeakMap();
-export const hashOf = (spec) => {
-  if (!hashes.has(spec)) hashes.set(spec, hashKey(queryKeyOf(spec)));
-  return hashes.get(spec);
-};
+import { comparatorOf } from './querySpec.js';
+import { createRecords } from './records.js';
+import { createRetention } from './retention.js';
 
 /**
- * What the server has told one user, and nothing optimistic. Each query holds `{ spec, records,
- * more }`, and every answer is worked into the collection's other queries, so they never disagree.
+ * What the server has told one user, and nothing optimistic. It makes no request, so a sender with
+ * no screens can open it. `src/sync/reads/` keeps it true.
  */
 export const openCopy = async ({ user, storage, clock }) => {
-  const client = new QueryClient({
-    defaultOptions: {
-      queries: { gcTime: Infinity, networkMode: 'always', retry: false, structuralSharing: false },
-      mutations: { gcTime: 0, networkMode: 'always' },
-    },
-  });
+  let lastMark = 0;
+  const mark = () => (lastMark += 1);
   const { emit, subscribe } = createSignal();
-  const queriesByPath = new Map();
-  const knownByPath = new Map();
-  const confirmedAt = new WeakMap();
-  let confirmations = 0;
-
-  client.getQueryCache().subscribe(({ type, action, query }) => {
-    if (type !== 'removed' && action?.type !== 'success') return;
-    const [path] = query.queryKey;
-    const queries = queriesByPath.get(path) ?? new Set();
-    queries[type === 'removed' ? 'delete' : 'add'](query);
-    if (queries.size > 0) queriesByPath.set(path, queries);
-    else queriesByPath.delete(path);
-    knownByPath.delete(path);
-    emit();
+  const records = createRecords();
+  const lists = createLists(records);
+  const doubts = createDoubts({ records, mark });
+  const arrivals = createArrivals({ records, lists, doubts, mark });
+  const retention = createRetention({ records, lists, arrivals });
+  const { saveSoon, ...persistence } = await persistCopy({
+    ...{ user, storage, clock },
+    ...{ records, lists, doubts, retention, emit },
   });
-  const persistence = await persistCopy({ client, user, storage, clock });
 
-  const queriesAt = (path) => [...(queriesByPath.get(path) ?? [])];
-  const get = (spec) => client.getQueryCache().get(hashOf(spec))?.state.data;
+  const publishing =
+    (change) =>
+    (...inputs) => {
+      change(...inputs);
+      saveSoon();
+      emit();
+    };
 
-  /** Every record held from a collection, by id. */
-  const known = (path) => {
-    if (!queriesByPath.has(path)) return NOTHING;
-    if (!knownByPath.has(path)) {
-      const newest = new Map();
-      for (const record of queriesAt(path).flatMap((query) => query.state.data.records)) {
-        if (!(newest.get(record.id)?.updated_at >= record.updated_at))
-          newest.set(record.id, record);
-      }
-      knownByPath.set(path, newest);
-    }
-    return knownByPath.get(path);
+  const storing =
+    (change) =>
+    (...inputs) => {
+      publishing(change)(...inputs);
+      return persistence.flush();
+    };
+
+  const hasArrivedSince = (path, askedAt) => records.entryOf(path)?.arrivedAt > askedAt;
+
+  const answerRecord = (path, record, askedAt) => {
+    if (record) arrivals.receive([record], { askedAt });
+    else if (hasArrivedSince(path, askedAt)) doubts.raise(path);
+    else arrivals.depart(path);
   };
 
-  // An unchanged record keeps its identity, so its row is not drawn again.
-  const newestOf = (path, records) => {
-    const held = known(path);
-    return records.map((record) => {
-      const old = held.get(record.id);
-      return old && (old.updated_at > record.updated_at || same(old, record)) ? old : record;
-    });
+  // A row that the server left out has changed or gone, unless it is only too new for the answer,
+  // or for the server's search words. It is worth another read only if something needs it.
+  const answerList = (spec, { rows, after }, askedAt) => {
+    arrivals.receive(rows, { askedAt });
+    const ids = new Set(rows.map(({ id }) => id));
+    const compare = comparatorOf(spec);
+    const leftOut = lists
+      .rowsOf(lists.get(spec))
+      .filter((row) => !ids.has(row.id) && (!after || compare(row, after) > 0));
+    leftOut.forEach(({ path }) => doubts.raise(path));
+    if (!spec.search)
+      retention.dropUnneeded(leftOut.filter(({ path }) => !hasArrivedSince(path, askedAt)));
   };
 
-  const rewrite = ({ queryKey, state }, records) => {
-    if (records === state.data.records) return;
-    client.setQueryData(queryKey, { ...state.data, records }, { updatedAt: state.dataUpdatedAt });
+  const confirm = (record) => {
+    const { path, updated_at } = record;
+    if (path !== rootOf(path) && !records.find(rootOf(path))) return;
+    const held = records.find(path);
+    const isAmended = held?.updated_at === updated_at;
+    arrivals.receive([record], { askedAt: 0, isPresumed: isAmended || !updated_at });
+    // The version that it was laid over may already have been a later one.
+    if (isAmended && records.find(path) !== held) doubts.raise(path);
   };
-
-  const spread = (path, records) =>
-    queriesAt(path)
-      .filter(({ state }) => !state.data.totals)
-      .forEach((query) => rewrite(query, mergeInto(query.state.data, records)));
-
-  const expireTotals = (path, records) => {
-    const held = known(path);
-    for (const { queryKey, state } of queriesAt(path).filter((query) => query.state.data.totals)) {
-      const { spec } = state.data;
-      const shareOf = (record) => matcherOf(spec)(record) && (record[spec.sum] ?? true);
-      if (
-        records.some(
-          (record) => !held.has(record.id) || shareOf(held.get(record.id)) !== shareOf(record),
-        )
-      ) {
-        client.invalidateQueries({ queryKey, exact: true });
-      }
-    }
-  };
-
-  /** Works in records that have just changed. */
-  const absorb = (path, changed) => {
-    const records = newestOf(path, changed);
-    expireTotals(path, records);
-    spread(path, records);
-    return records;
-  };
-
-  const store = (spec, data) =>
-    client.setQueryData(queryKeyOf(spec), { ...get(spec), ...data, spec });
 
   return {
     ...persistence,
-    client,
     subscribe,
-    get,
-    known,
-    absorb,
-    find: (path) => known(collectionOf(path)).get(idOf(path)),
+    onChange: arrivals.onChange,
+    find: records.find,
+    known: records.known,
+    listOf: lists.get,
+    lists: lists.all,
+    rowsOf: lists.rowsOf,
+    use: lists.use,
+    pin: retention.pin,
+    isStale: arrivals.isStale,
+    pathsToCheck: () => [...doubts.open(), ...doubts.wanted()],
 
-    /** Taken before a request, so that its answer cannot hide what was confirmed meanwhile. */
-    mark: () => confirmations,
+    /** Taken before a request, and given back with its answer. */
+    mark,
 
-    /** Stores the server's whole answer to a spec. */
-    answer: (spec, { records, more = false }, mark = confirmations) => {
-      const late = [...known(spec.path).values()].filter(
-        (record) => confirmedAt.get(record) > mark,
-      );
-      const current = newestOf(spec.path, records);
-      const versions = [...new Set([...current, ...late])];
-      store(spec, { more, records: mergeInto({ spec, records, more }, versions) });
-      spread(spec.path, current);
-      return get(spec);
-    },
+    /** Takes the server's `rows` for a spec, from its top or from `after`, and facts for its List. */
+    answer: publishing((spec, { rows, after, ...facts }, askedAt = mark()) => {
+      lists.note(spec, { edge: null, ...facts, ...(!after && { askedAt }) });
+      if (spec.id) answerRecord(`${spec.path}/${spec.id}`, rows[0], askedAt);
+      else answerList(spec, { rows, after }, askedAt);
+    }),
 
-    /** Adds records to a spec's answer, with any notes on how far it has got. */
-    extend: (spec, records, notes) => {
-      const current = newestOf(spec.path, records);
-      const held = { spec, records: get(spec)?.records ?? [] };
-      store(spec, { more: false, ...notes, records: mergeInto(held, current) });
-      spread(spec.path, current);
-    },
+    /** Keeps one record, from a version that was stored elsewhere unless the copy has its own. */
+    hold: publishing((spec, record) => {
+      lists.note(spec, {});
+      arrivals.receive([record], { askedAt: 0 });
+    }),
 
-    /** Stores the result of an operation, and resolves once that would survive a restart. */
-    confirm: (confirmed) => {
-      const spec = recordSpec(confirmed.path);
-      const records = absorb(spec.path, [confirmed]);
-      confirmedAt.set(records[0], (confirmations += 1));
-      store(spec, { records, more: false });
-      return persistence.flush();
-    },
+    answerRecord: publishing(answerRecord),
+    receive: publishing((changed, askedAt) => arrivals.receive(changed, { askedAt })),
+    note: publishing(lists.note),
+    drop: publishing((spec) => lists.remove({ spec })),
+    doubt: publishing(doubts.raise),
+    expire: publishing(arrivals.expire),
+    expireCounts: publishing(arrivals.expireCounts),
 
-    /** Drops a record that is gone or out of the user's sight, with all that lies under it. */
-    forget: (path) => {
-      for (const query of queriesAt(collectionOf(path))) {
-        const { records } = query.state.data;
-        const rest = records.filter((record) => record.path !== path);
-        if (rest.length < records.length) rewrite(query, rest);
-      }
-      client.removeQueries({ predicate: ({ queryKey }) => isWithin(queryKey[0], path) });
-      return persistence.flush();
-    },
+    /** Has a record that is not held read once. It tells no listener, so a render may call it. */
+    want: (path) => arrivals.hasDeparted(path) || doubts.want(path),
 
-    /** Has a collection's paged lists and totals fetched again, each when it is next on screen. */
-    expire: (path) => client.invalidateQueries({ queryKey: [path] }),
+    /**
+     * Stores the result of an operation, and resolves once that would survive a restart. A direct
+     * write gives the held record with its values, or a new record with an `updated_at` of 0.
+     */
+    confirm: storing(confirm),
 
-    drop: (spec) => client.removeQueries({ queryKey: queryKeyOf(spec), exact: true }),
+    /** The server has said that a record is out of sight. That may be old news, so it is checked. */
+    forget: storing((path) => {
+      arrivals.depart(path);
+      if (path === rootOf(path)) doubts.want(path);
+    }),
   };
 };

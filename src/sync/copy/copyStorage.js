@@ -1,37 +1,24 @@
-import { groupBy } from '#domain/shared/values';
+import { FORMAT } from '#domain/records/format';
+import { idOf } from '#domain/records/paths';
 
 const ROOT = 'copy/';
-const COPY_FORMAT = 1;
+const KEYS_AT_ONCE = 500;
+const KEY_BYTES = 100;
 
-// Android can write a value of over 2 MB but cannot read it back.
-const PART_BYTES = 400_000;
+const sizes = new WeakMap();
 
-const encoder = new TextEncoder();
-const bytesOf = (text) => encoder.encode(text).length;
-
-const recordSizes = new WeakMap();
-const sizeOf = (record) => {
-  if (!recordSizes.has(record)) recordSizes.set(record, bytesOf(JSON.stringify(record)) + 1);
-  return recordSizes.get(record);
+/** About how many bytes a record takes in storage. */
+export const sizeOf = (record) => {
+  if (!sizes.has(record)) sizes.set(record, JSON.stringify(record).length + KEY_BYTES);
+  return sizes.get(record);
 };
 
-const inParts = (records) => {
-  const parts = [[]];
-  let bytes = 0;
-  for (const record of records) {
-    bytes += sizeOf(record);
-    if (bytes > PART_BYTES) {
-      parts.push([]);
-      bytes = sizeOf(record);
-    }
-    parts.at(-1).push(record);
-  }
-  return parts;
+const inBatches = async (items, run) => {
+  for (let at = 0; at < items.length; at += KEYS_AT_ONCE)
+    await run(items.slice(at, at + KEYS_AT_ONCE));
 };
 
-const removeKeys = async (storage, keys) => {
-  if (keys.length > 0) await storage.multiRemove(keys);
-};
+const removeKeys = (storage, keys) => inBatches(keys, (batch) => storage.multiRemove(batch));
 
 export const removeAllUnder = async (storage, prefix) =>
   removeKeys(
@@ -41,67 +28,84 @@ export const removeAllUnder = async (storage, prefix) =>
 
 export const removeEveryCopy = (storage) => removeAllUnder(storage, ROOT);
 
-/** Reads and writes saved queries, `{ queryKey, updatedAt, data }`, each split into small values. */
-export const createCopyStorage = ({ storage, user }) => {
+// A record's key already says which it is.
+const textOf = (value) =>
+  typeof value === 'string' ? value : JSON.stringify({ ...value, id: undefined, path: undefined });
+
+const parsed = (text) => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+};
+
+/**
+ * One key for each record, `<shelf>/<path>`, and for each note, `notes/<name>`. It remembers what
+ * is stored, so that a save writes only what has changed.
+ */
+export const openCopyStorage = async ({ storage, user }) => {
   // The role is in the key, so that nothing read in one role is opened in another.
-  const prefix = `${ROOT}${COPY_FORMAT}/${user.id}/${user.role}/`;
-  const keysByHash = new Map();
+  const prefix = `${ROOT}${FORMAT}/${user.id}/${user.role}/`;
+  const found = (await storage.getAllKeys()).filter((key) => key.startsWith(ROOT));
+  await removeKeys(
+    storage,
+    found.filter((key) => !key.startsWith(prefix)),
+  );
+  // Null stands for a key whose contents are not known.
+  const stored = new Map(
+    found.filter((key) => key.startsWith(prefix)).map((key) => [key.slice(prefix.length), null]),
+  );
 
-  const readPart = async (key) => {
-    try {
-      return JSON.parse(await storage.getItem(key));
-    } catch {
-      return null;
-    }
-  };
-
-  // iOS writes several keys one by one, so a query counts only if all its parts are from one write.
-  const read = async ([hash, keys]) => {
-    const parts = await Promise.all(keys.map(readPart));
-    const isWhole = parts.every(
-      (part) => part?.of === keys.length && part.write === parts[0].write,
-    );
-    if (!isWhole) return removeKeys(storage, keys);
-    keysByHash.set(hash, keys);
-    const records = parts.sort((a, b) => a.index - b.index).flatMap((part) => part.data.records);
-    return { ...parts[0], hash, data: { ...parts[0].data, records } };
+  // What cannot be read is a miss, and the next save removes it.
+  const readShelf = async (shelf, valueOf) => {
+    const values = [];
+    const names = [...stored.keys()].filter((name) => name.startsWith(`${shelf}/`));
+    await inBatches(names, async (batch) => {
+      const pairs = await storage.multiGet(batch.map((name) => prefix + name)).catch(() => []);
+      for (const [key, text] of pairs) {
+        const [name, fields] = [key.slice(prefix.length), parsed(text)];
+        if (fields) values.push(valueOf(name, fields, text));
+      }
+    });
+    return values;
   };
 
   return {
-    sizeOf: (hash, { data: { records, ...rest } }) =>
-      records.reduce((sum, record) => sum + sizeOf(record), 0) +
-      inParts(records).length * (bytesOf(prefix + hash + hash + JSON.stringify(rest)) + 150),
+    wasEmpty: stored.size === 0,
 
-    load: async () => {
-      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(ROOT));
+    readRecords: (shelf) =>
+      readShelf(shelf, (name, fields) => {
+        const path = name.slice(shelf.length + 1);
+        return stored.set(name, { ...fields, id: idOf(path), path }).get(name);
+      }),
+
+    readNotes: () =>
+      readShelf('notes', (name, note, text) => {
+        stored.set(name, text);
+        return note;
+      }),
+
+    /** The bytes of those of some `[name, record]` pairs that are stored. */
+    bytesOf: (entries) =>
+      entries.reduce((sum, [name, record]) => sum + (stored.get(name) ? sizeOf(record) : 0), 0),
+
+    /** Makes storage hold just these `[name, record or text]` pairs, written in their order. */
+    save: async (entries) => {
+      const wanted = new Map(entries);
+      const unwanted = [...stored.keys()].filter((name) => !wanted.has(name));
       await removeKeys(
         storage,
-        keys.filter((key) => !key.startsWith(prefix)),
+        unwanted.map((name) => prefix + name),
       );
-      const own = keys.filter((key) => key.startsWith(prefix));
-      const byHash = groupBy(own, (key) => key.slice(prefix.length, key.lastIndexOf('/')));
-      return (await Promise.all([...byHash].map(read))).filter(Boolean);
-    },
+      unwanted.forEach((name) => stored.delete(name));
 
-    write: async (hash, saved) => {
-      const write = Math.random();
-      const entries = inParts(saved.data.records).map((records, index, { length }) => [
-        `${prefix}${hash}/${index}`,
-        JSON.stringify({ ...saved, data: { ...saved.data, records }, write, index, of: length }),
-      ]);
-      const keys = entries.map(([key]) => key);
-      const earlier = keysByHash.get(hash) ?? [];
-      keysByHash.set(hash, keys);
-      await removeKeys(
-        storage,
-        earlier.filter((key) => !keys.includes(key)),
-      );
-      await storage.multiSet(entries);
-    },
-
-    remove: async (hash) => {
-      await removeKeys(storage, keysByHash.get(hash) ?? []);
-      keysByHash.delete(hash);
+      const changed = entries.filter(([name, value]) => stored.get(name) !== value);
+      await inBatches(changed, async (batch) => {
+        batch.forEach(([name]) => stored.set(name, null));
+        await storage.multiSet(batch.map(([name, value]) => [prefix + name, textOf(value)]));
+        batch.forEach(([name, value]) => stored.set(name, value));
+      });
     },
   };
 };

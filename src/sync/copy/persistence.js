@@ -1,120 +1,130 @@
 import pLimit from 'p-limit';
-import { rootOf } from '#domain/records/paths';
-import { createCopyStorage } from './copyStorage.js';
+import { MINUTE } from '#domain/time/durations';
+import { createStore } from '#utils/observable';
+import { soon } from '#utils/pacing';
+import { openCopyStorage } from './copyStorage.js';
+import { isRead } from './lists.js';
+import { DIRECTORY, keyOf } from './querySpec.js';
+import { firstWithin } from './retention.js';
 
-// Android gives AsyncStorage 6 MB in all, and the rest is the outbox's.
-const COPY_BYTES = 3_900_000;
-const MOST_SPARE_QUERIES = 150;
-const SAVED_ROWS = 60;
 const SAVE_DELAY = 200;
 
-const shortened = (data) =>
-  data.spec.keep || data.spec.whole || data.records.length <= SAVED_ROWS
-    ? data
-    : { ...data, records: data.records.slice(0, SAVED_ROWS), more: true };
+// No phone says how much room it has, so the copy learns that from a write that fails. It then
+// leaves this much for the outbox and drafts, and tries for more after a while.
+const ROOM_TO_LEAVE = 1_000_000;
+const SHORTAGE_SPAN = 30 * MINUTE;
 
-/** Restores a query client from storage and keeps it saved, dropping what was least recently used. */
-export const persistCopy = async ({ client, user, storage, clock }) => {
-  const cache = client.getQueryCache();
-  const saved = createCopyStorage({ storage, user });
+const shelved = (shelf, records) => records.map((record) => [`${shelf}/${record.path}`, record]);
+
+/** Restores the copy and keeps it saved. It resolves with all but the directories in memory. */
+export const persistCopy = async ({ records, lists, doubts, retention, emit, ...services }) => {
+  const { clock } = services;
+  const saved = await openCopyStorage(services);
+  const room = createStore({ isShort: false });
   const inTurn = pLimit(1);
-  const sizes = new Map();
-  const byLastUse = new Set();
-  const unsaved = new Set();
-  let cancelSave = null;
+  let shortage = null;
+  // The specs of the directories that are not wholly in storage for want of room.
+  let cut = [];
   let nextFlush = null;
   let isClosed = false;
 
-  for (const query of (await saved.load()).sort((a, b) => a.updatedAt - b.updatedAt)) {
-    client.setQueryData(query.queryKey, query.data, { updatedAt: query.updatedAt });
-    sizes.set(query.hash, saved.sizeOf(query.hash, query));
-    byLastUse.add(query.hash);
-  }
-  // Whatever happened while the app was closed is unknown.
-  await client.invalidateQueries();
+  // iOS writes keys one by one, so a list is believed only if it has as many rows as when saved.
+  const restore = async (shelf, notes) => {
+    const restored = (await saved.readRecords(shelf)).sort((a, b) => a.updated_at - b.updated_at);
+    for (const record of restored.filter(({ path }) => !records.find(path)))
+      records.put({ record, askedAt: 0, arrivedAt: 0 });
+    for (const { list, size, doubted } of notes) {
+      if (list && !lists.get(list.spec) && lists.rowsOf(list).length === size)
+        lists.note(list.spec, list);
+      doubted?.forEach((path) => doubts.raise(path));
+    }
+    emit();
+  };
 
-  const spareQueries = () => {
-    const queries = [...byLastUse]
-      .map((hash) => cache.get(hash))
-      .filter((query) => query?.state.data);
-    const keptPaths = new Set(
-      queries.flatMap(({ state: { data } }) =>
-        data.spec.keep ? data.records.map(({ path }) => path) : [],
-      ),
+  const noteOf = ({ askedAt, expiredAt, tally, ...list }) => [
+    `notes/${keyOf(list.spec)}`,
+    JSON.stringify({
+      list: { ...list, tally: tally && { ...tally, isExact: undefined } },
+      size: lists.rowsOf(list).length,
+    }),
+  ];
+
+  const planSave = ({ own, directories, browsed }, bytes) => {
+    const fitting = firstWithin([...directories, ...browsed], bytes);
+    const staying = new Set([...own, ...fitting]);
+    const asStored = (list) => lists.shortened(list, (row) => staying.has(row));
+    const isCut = (list) => list.spec.keep === DIRECTORY && asStored(list) !== list;
+    const stillCut = cut.filter((spec) => !isRead(lists.get(spec)));
+    const specs = [
+      ...stillCut,
+      ...lists
+        .all()
+        .filter(isCut)
+        .map(({ spec }) => spec),
+    ];
+    cut = [...new Map(specs.map((spec) => [keyOf(spec), spec])).values()];
+    const doubted = doubts.open();
+    return [
+      ...shelved('first', own),
+      ...shelved('later', fitting.slice(0, directories.length)),
+      ...shelved('first', fitting.slice(directories.length)),
+      ...(doubted.length > 0 ? [['notes/doubts', JSON.stringify({ doubted })]] : []),
+      ...(cut.length > 0 ? [['notes/cut', JSON.stringify({ cut })]] : []),
+      ...lists
+        .all()
+        .flatMap((list) => asStored(list) ?? [])
+        .map(noteOf),
+    ];
+  };
+
+  const roomLeft = () => (clock.now() < shortage?.until ? shortage.bytes : Infinity);
+
+  // Own work never gives way.
+  const giveWay = ({ directories, browsed }) => {
+    const taken = saved.bytesOf([...shelved('later', directories), ...shelved('first', browsed)]);
+    const bytes = Math.max(0, Math.min(taken, roomLeft()) - ROOM_TO_LEAVE);
+    shortage = { bytes, until: clock.now() + SHORTAGE_SPAN };
+  };
+
+  const save = async ({ mustGiveWay = false } = {}) => {
+    if (isClosed) return;
+    const ranks = retention.tidy();
+    if (mustGiveWay) giveWay(ranks);
+    const bytes = roomLeft();
+    const entries = planSave(ranks, bytes);
+    if (ranks.hasEvicted) emit();
+    const isSaved = await saved.save(entries).then(
+      () => true,
+      () => false,
     );
-    return queries.filter(
-      ({ state: { data } }) => !data.spec.keep && !keptPaths.has(rootOf(data.spec.path)),
-    );
+    if (!isSaved && bytes > 0) return save({ mustGiveWay: true });
+    const isShort = !isSaved || cut.length > 0;
+    if (isShort !== room.get().isShort) room.set({ isShort });
   };
 
-  const unsave = (hash) => {
-    sizes.delete(hash);
-    return saved.remove(hash);
-  };
+  const flush = () =>
+    (nextFlush ??= inTurn(() => {
+      nextFlush = null;
+      return save();
+    }));
 
-  const evict = (query) => {
-    if (query.getObserversCount() === 0) cache.remove(query);
-    return unsave(query.queryHash);
-  };
-
-  const save = async (hash) => {
-    const query = cache.get(hash);
-    if (!query?.state.data) return unsave(hash);
-    const entry = {
-      queryKey: query.queryKey,
-      updatedAt: query.state.dataUpdatedAt,
-      data: shortened(query.state.data),
-    };
-    sizes.set(hash, saved.sizeOf(hash, entry));
-    const fits = () => [...sizes.values()].reduce((sum, size) => sum + size, 0) <= COPY_BYTES;
-    for (const spare of fits() ? [] : spareQueries()) {
-      if (spare !== query && !fits()) await evict(spare);
-    }
-    return fits() ? saved.write(hash, entry) : unsave(hash);
-  };
-
-  const saveAll = async () => {
-    nextFlush = null;
-    if (byLastUse.size > MOST_SPARE_QUERIES) {
-      await Promise.allSettled(spareQueries().slice(0, -MOST_SPARE_QUERIES).map(evict));
-    }
-    const hashes = [...unsaved];
-    unsaved.clear();
-    for (const hash of hashes) {
-      // The copy can be fetched again, so on a full disk it simply stays in memory.
-      if (!isClosed) await save(hash).catch(() => unsaved.add(hash));
-    }
-  };
-
-  const flush = () => {
-    cancelSave?.();
-    cancelSave = null;
-    return (nextFlush ??= inTurn(saveAll));
-  };
-
-  const unsubscribe = cache.subscribe(({ type, action, query }) => {
-    const { queryHash, state } = query;
-    if (type === 'observerRemoved' && query.getObserversCount() === 0 && state.data) {
-      const data = shortened(state.data);
-      if (data !== state.data)
-        client.setQueryData(query.queryKey, data, { updatedAt: state.dataUpdatedAt });
-    }
-    const isChange = type === 'removed' || action?.type === 'success';
-    if (!isChange && type !== 'observerAdded') return;
-    byLastUse.delete(queryHash);
-    if (type !== 'removed') byLastUse.add(queryHash);
-    if (!isChange) return;
-    unsaved.add(queryHash);
-    cancelSave ??= clock.after(SAVE_DELAY, flush);
-  });
+  const notes = await saved.readNotes();
+  cut = notes.flatMap((note) => note.cut ?? []);
+  room.set({ isShort: cut.length > 0 });
+  await restore('first', notes);
+  const loaded = inTurn(() => restore('later', notes));
 
   return {
+    /** Resolves once the directories are in memory too. */
+    loaded,
+    isNew: saved.wasEmpty,
+    /** `isShort` while something that should work with no signal could not be stored. */
+    room,
     flush,
-    makeRoom: () => inTurn(() => Promise.all(spareQueries().map(evict))),
+    saveSoon: soon(clock, SAVE_DELAY, flush),
+    makeRoom: () => inTurn(() => save({ mustGiveWay: true })),
     close: () => {
       isClosed = true;
-      unsubscribe();
-      cancelSave?.();
       return inTurn(() => {});
     },
   };

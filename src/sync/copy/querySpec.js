@@ -1,24 +1,41 @@
+import { hashKey } from '@tanstack/react-query';
+import { collectionOf, idOf } from '#domain/records/paths';
 import { searchFor, searchTextOf } from '#domain/records/search';
-import { unique } from '#domain/shared/values';
+import { pick, unique } from '#domain/shared/values';
 
-/*
- * A spec says what to read, as plain data, so that the server and the offline copy answer it alike:
- *   path     the collection
- *   id       one record, instead of a list
- *   where    [field, operator, value] filters that must all hold
- *   anyOf    filters of which one must hold
- *   search   typed words
- *   orderBy  [field, 'asc' | 'desc']
- *   keep     a name under which it is held whole and never evicted
- *   whole    held whole, not a page at a time
- *   limit    at most this many
+/**
+ * What to read, as plain data, so that the server and the copy answer it alike.
+ *
+ * @typedef {object} Spec
+ * @property {string} path The collection.
+ * @property {string} [id] One record, instead of a list.
+ * @property {[string, string, *][]} [where] Filters that must all hold.
+ * @property {[string, string, *][]} [anyOf] Filters of which one must hold.
+ * @property {string} [search] Typed words.
+ * @property {[string, 'asc' | 'desc']} [orderBy]
+ * @property {number} [limit] How many rows are read at a time.
+ * @property {string} [keep] A name under which its records stay on the phone unasked.
+ * @property {boolean} [isTotals] Only its count is wanted, with the total of the field `sum`.
  */
+
+/** The `keep` of lists that give way to the user's own work, in storage and at launch. */
+export const DIRECTORY = 'directory';
+
+export const recordSpec = (path) => ({ path: collectionOf(path), id: idOf(path) });
+
+// Every mounted list looks itself up at each change, and hashing would be most of that work.
+const keys = new WeakMap();
+export const keyOf = (spec) => {
+  if (!keys.has(spec)) keys.set(spec, hashKey([spec.path, spec.keep ?? spec]));
+  return keys.get(spec);
+};
 
 const ordered = (compare) => (value, bound) => value != null && compare(value, bound);
 
 const RANGES = {
   '<': ordered((value, bound) => value < bound),
   '<=': ordered((value, bound) => value <= bound),
+  '>': ordered((value, bound) => value > bound),
   '>=': ordered((value, bound) => value >= bound),
 };
 
@@ -35,6 +52,9 @@ export const rangeFieldsOf = ({ where = [] }) =>
 /** Firestore sorts by every field that has a range, and then by id. */
 export const sortFieldsOf = (spec) => unique([spec.orderBy[0], ...rangeFieldsOf(spec)]);
 
+/** Where a record stands in a list. */
+export const positionOf = (spec, record) => pick(record, [...sortFieldsOf(spec), 'id']);
+
 export const matcherOf = ({ id, where = [], anyOf = [], search = '' }) => {
   if (id) return (record) => record.id === id;
   const isFound = searchFor(search);
@@ -44,13 +64,12 @@ export const matcherOf = ({ id, where = [], anyOf = [], search = '' }) => {
       !record.deleted &&
       where.every(holds) &&
       (anyOf.length === 0 || anyOf.some(holds)) &&
-      isFound(searchTextOf(record))
+      (!search || isFound(searchTextOf(record)))
     );
   };
 };
 
 export const comparatorOf = (spec) => {
-  if (spec.id) return () => 0;
   const fields = [...sortFieldsOf(spec), 'id'];
   const sign = spec.orderBy[1] === 'desc' ? -1 : 1;
   return (a, b) => {
@@ -60,24 +79,10 @@ export const comparatorOf = (spec) => {
   };
 };
 
-/**
- * An answer's records with newer versions worked in: each is added, replaced or taken out as the
- * spec says. One that sorts past the loaded pages is left for paging to find. The same array comes
- * back if nothing changed.
- */
-export const mergeInto = ({ spec, records, more }, versions) => {
-  if (versions.length === 0) return records;
+/** A list's rows among some records, as far as the position `edge` if there is one. */
+export const rowsAmong = (records, spec, edge) => {
   const [matches, compare] = [matcherOf(spec), comparatorOf(spec)];
-  const last = more && records.at(-1);
-  const entering = versions.filter(
-    (record) => matches(record) && (!last || compare(record, last) <= 0),
-  );
-  const ids = new Set(versions.map(({ id }) => id));
-  const staying = records.filter(({ id }) => !ids.has(id));
-  if (entering.length === 0 && staying.length === records.length) return records;
-
-  const merged = [...staying, ...entering].sort(compare);
-  const isSame =
-    merged.length === records.length && merged.every((record, at) => record === records[at]);
-  return isSame ? records : merged;
+  return records
+    .filter((record) => matches(record) && (!edge || compare(record, edge) <= 0))
+    .sort(compare);
 };

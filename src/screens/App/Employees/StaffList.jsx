@@ -35,14 +35,15 @@ const isInGroup = (person, group, isSearching) => {
 
 export const StaffList = ({ filters: { group }, setFilter, searchBox, onClearFilters, header }) => {
   const { t } = useTranslation();
-  const staff = useStaff();
+  const isSearching = searchBox.value !== '';
+  const staff = useStaff({ withFormer: group === 'inactive' || isSearching });
   const erased = useErasedStaff().records;
   const notJoinedCount = useNotJoined().records.length;
   const isFound = searchFor(searchBox.value);
   // The page of someone who was deleted still lists the work that they left open.
   const records = [...staff.records, ...(group === 'inactive' ? erased : [])].filter(
     (person) =>
-      isInGroup(person, group, searchBox.value !== '') &&
+      isInGroup(person, group, isSearching) &&
       isFound([person.full_name, person.position, t(`role.${person.role}`)].join(' ')),
   );
   const groups = [

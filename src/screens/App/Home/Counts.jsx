@@ -9,11 +9,11 @@ import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { useUser } from '#hooks/account/useAccount';
 import { useToday } from '#hooks/app/useNow';
-import { useFileChanges, useFileCount } from '#hooks/files/useFiles';
-import { useRfpChanges, useRfpCount } from '#hooks/rfps/useRfps';
+import { useFileCount } from '#hooks/files/useFiles';
+import { useRfpCount } from '#hooks/rfps/useRfps';
 import { useOpenTasks } from '#hooks/tasks/useTasks';
-import { useOwnTickets, useTicketChanges, useTicketCount } from '#hooks/tickets/useTickets';
-import { useOrderChanges, useOrderCount, useOwnOrders } from '#hooks/workOrders/useWorkOrders';
+import { useOwnTickets, useTicketCount } from '#hooks/tickets/useTickets';
+import { useOrderCount, useOwnOrders } from '#hooks/workOrders/useWorkOrders';
 
 // Each count is worked out from the same filters that its list is opened with.
 
@@ -99,8 +99,6 @@ export const TeamCounts = () => {
   const { t } = useTranslation('home');
   const unassigned = { status: 'unfinished', assignee: 'nobody' };
   const missed = { status: 'scheduled', missed: true };
-  useOrderChanges();
-  useTicketChanges();
   return (
     <RowGroup title={t('team')}>
       <TileRow icon="people" title={t('todaysJobs')}>
@@ -132,8 +130,6 @@ export const OfficeCounts = () => {
   const { t } = useTranslation('home');
   const today = useToday();
   const [dueSoon, expiring] = [{ stage: 'open', dueSoonAt: today }, { expiringAt: today }];
-  useRfpChanges();
-  useFileChanges();
   return (
     <RowGroup title={t('deadlines')}>
       <CountRow

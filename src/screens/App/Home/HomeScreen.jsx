@@ -11,6 +11,7 @@ import { Screen } from '#screens/App/Shared/Screen';
 import { ShortList } from '#screens/App/Shared/ShortList';
 import { OfficeCounts, OwnCounts, TeamCounts } from './Counts.jsx';
 import { NextJob } from './NextJob.jsx';
+import { StorageWarning } from './StorageWarning.jsx';
 
 const partOfDay = (now) => {
   const hour = new Date(now).getHours();
@@ -37,6 +38,7 @@ export const HomeScreen = ({ navigation }) => {
     >
       <Page>
         <NextJob />
+        <StorageWarning />
         <PushOffer />
         {isManager(me) && <TeamCounts />}
         {isOffice(me) && <OfficeCounts />}

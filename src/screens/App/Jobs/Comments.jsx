@@ -40,18 +40,18 @@ const Comment = ({ comment }) => {
 
 export const Comments = ({ job }) => {
   const { t } = useTranslation('thread');
-  const { records, isLoading, isPartial } = useComments(job);
+  const { records, isLoading, isPartial, more, loadMore } = useComments(job);
   const [shown, setShown] = useState(SHOWN_AT_ONCE);
+  const showEarlier = () => {
+    setShown(shown + SHOWN_AT_ONCE);
+    if (more && records.length < shown + SHOWN_AT_ONCE) loadMore();
+  };
   return (
     <Section title={t('comments')}>
       <Card>
         <Stack padded gap="lg">
-          {records.length > shown && (
-            <Button
-              kind="plain"
-              label={t('earlierComments')}
-              onPress={() => setShown(shown + SHOWN_AT_ONCE)}
-            />
+          {(more || records.length > shown) && (
+            <Button kind="plain" label={t('earlierComments')} onPress={showEarlier} />
           )}
           {isLoading && <Spinner />}
           {isPartial && <Text color="quiet">{t('notOnPhone')}</Text>}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
 import { Pill } from '#components/atoms/Pill';
 import { Progress } from '#components/atoms/Progress';
 import { Text } from '#components/atoms/Text';
@@ -48,7 +49,15 @@ export const Photos = ({ job, list, title, phase = null, canAdd }) => {
   return (
     <Section title={title}>
       {list.isPartial && <Text color="quiet">{t('notOnPhone')}</Text>}
-      {isEmpty && !list.isPartial && (
+      {list.more && (
+        <Button
+          kind="plain"
+          label={t('earlierPhotos')}
+          busy={list.isLoading}
+          onPress={list.loadMore}
+        />
+      )}
+      {isEmpty && !list.isPartial && !list.more && (
         <Text color="quiet">{t(list.isLoading ? 'loading' : 'noPhotos')}</Text>
       )}
       {!isEmpty && (
