@@ -38,6 +38,15 @@ test('the server finds a title by a word’s start, and field staff find only th
   );
 });
 
+test('a list is counted with the index that it already has', async () => {
+  const unlisted = () => unlistedQueriesIn(addresses.urlOf('firestore'), [addresses.projectId]);
+  const before = await unlisted();
+  const { count } = await staff.field.api.reader.totals(
+    ticketList(staff.field, { status: 'open' }),
+  );
+  assert.deepEqual([count, await unlisted()], [1, before]);
+});
+
 test('paging neither skips nor repeats records written in the same microsecond', async () => {
   const batch = company.db.batch();
   ['a', 'b', 'c', 'd', 'e'].forEach((id) =>

@@ -2,7 +2,6 @@ import { onIdTokenChanged } from 'firebase/auth';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { recordOf } from '#domain/records/stored';
-import { rangeFieldsOf } from '#sync/copy/querySpec';
 import { withDeadline } from '../deadline.js';
 import { createQueries } from './queries.js';
 
@@ -50,8 +49,8 @@ export const createReader = ({ db, liteDb, auth: firebaseAuth }, auth) => {
     },
 
     totals: async (spec) => {
-      // A sort would cost another index, but a range is served by the list's own.
-      const source = rangeFieldsOf(spec).length > 0 ? once.sourceOf(spec) : once.unsorted(spec);
+      // A count is served by its list's own index. A sum needs another, whatever the sort.
+      const source = spec.sum ? once.unsorted(spec) : once.sourceOf(spec);
       const wanted = { count: lite.count(), ...(spec.sum && { sum: lite.sum(spec.sum) }) };
       return (await withDeadline(lite.getAggregate(source, wanted))).data();
     },

@@ -46,7 +46,7 @@ const OPERATORS = {
   'array-contains': (values, wanted) => Boolean(values?.includes(wanted)),
 };
 
-export const rangeFieldsOf = ({ where = [] }) =>
+const rangeFieldsOf = ({ where = [] }) =>
   where.filter(([, operator]) => operator in RANGES).map(([field]) => field);
 
 /** Firestore sorts by every field that has a range, and then by id. */
