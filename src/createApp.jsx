@@ -6,6 +6,7 @@ import { phoneLanguageOf } from '#hooks/account/useLanguage';
 import { describeError } from '#i18n/describeError';
 import { i18n } from '#i18n/i18n';
 import { createAppLock } from '#session/appLock';
+import { createBackgroundSending } from '#session/backgroundSending';
 import { createPreferences } from '#session/preferences';
 import { createPush } from '#session/push';
 import { createSession } from '#session/session';
@@ -43,7 +44,9 @@ export const createApp = (connect, Extra) => {
   }
 
   preventAutoHideAsync();
-  start(app).catch(app.services.report).finally(hideAsync);
+  const opening = start(app).catch(app.services.report);
+  createBackgroundSending(app).start(opening);
+  opening.finally(hideAsync);
 
   const Brightshift = () => (
     <AppContext value={app}>
