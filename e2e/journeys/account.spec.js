@@ -59,6 +59,7 @@ test('an admin rejects one request and completes the next, leaving "Former emplo
   await admin.tap(/^Crew/);
   await admin.tick('Former employee');
   await admin.tap('Done');
+  await admin.tap('Save');
   await expect.poll(async () => (await company.read(order.path)).assignee_ids).toEqual([]);
   await admin.launch('/tickets');
   await admin.tapText('Leaking tap');

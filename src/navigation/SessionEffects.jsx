@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp, useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { useErasure } from '#hooks/account/useErasure';
 import { useProfileLanguage } from '#hooks/account/useLanguage';
 import { showToast, useAttempt } from '#hooks/app/useFeedback';
 import { useMediaIntake } from '#hooks/media/useMediaIntake';
@@ -88,7 +87,6 @@ const Openings = ({ navigation, crashes, photographedJob }) => {
 /** What goes on for as long as someone is signed in, whichever screen is in front. */
 export const SessionEffects = ({ navigation, crashes }) => {
   useProfileLanguage();
-  useErasure();
   const recovery = useRecovery();
   return (
     recovery && (

@@ -4,7 +4,7 @@ import { Problem } from '#domain/shared/Problem';
 import { createStore } from '#utils/observable';
 import { clearWorkspaces, openWorkspace } from '#sync/workspace';
 import { workingSetOf } from '#repositories/workingSet';
-import { removeWorkOf } from './erasure.js';
+import { removeWorkOf, removeWorkOfErased } from './erasure.js';
 
 const PROFILE_KEY = 'session';
 
@@ -34,7 +34,7 @@ export const createSession = (services) => {
 
   const dismiss = async ({ id, erased }) => {
     await end('inactive');
-    if (erased) await removeWorkOf(services, [id]);
+    if (erased) await removeWorkOf(services, id);
   };
 
   const open = async (user) => {
@@ -56,6 +56,7 @@ export const createSession = (services) => {
     });
     crashReports.identify(user.id);
     state.set({ isReady: true, workspace, endedBy: null });
+    removeWorkOfErased(services, user).catch(report);
   };
 
   // On a full disk the session still opens, so that unsent work can go and make room.

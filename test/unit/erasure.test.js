@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { removeWorkOf } from '../../src/session/erasure.js';
+import { removeWorkOfErased } from '../../src/session/erasure.js';
 import { draftKeyOf } from '../../src/sync/drafts.js';
 import { openUpgradedPhone } from '../support/format1.js';
+
+const danaStartsAfterErasureOf = (id, phone) => {
+  const writer = { read: async (path) => ({ erased: path === `profiles/${id}` }) };
+  const backend = { writer, auth: { ready: async () => {} } };
+  return removeWorkOfErased({ ...phone, backend }, { id: 'dana' });
+};
 
 test('a deleted person’s drafts, unsent work and photos leave a shared phone, and nobody else’s', async () => {
   const phone = await openUpgradedPhone();
@@ -15,7 +21,7 @@ test('a deleted person’s drafts, unsent work and photos leave a shared phone, 
   for (const start of ['draft/', 'outbox/', 'documents/'])
     assert.ok(hers.some((name) => name.startsWith(start)));
 
-  await removeWorkOf(phone, ['maria']);
+  await danaStartsAfterErasureOf('maria', phone);
   assert.deepEqual([namesOf('maria'), namesOf('priya')], [[], others]);
 });
 
@@ -26,6 +32,6 @@ test('so does an admin’s draft of their details', async () => {
       draftKeyOf('alex', { name: 'StaffForm', params: { id } }),
       `"${id}"`,
     );
-  await removeWorkOf(phone, ['carl']);
+  await danaStartsAfterErasureOf('carl', phone);
   assert.deepEqual(phone.valuesUnder(draftKeyOf('alex', { name: 'StaffForm' })), ['tasha']);
 });
