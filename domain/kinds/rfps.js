@@ -7,6 +7,7 @@ import { deskStaff } from '../records/readers.js';
 
 export const RFP_STAGES = ['identified', 'preparing', 'submitted', 'won', 'lost', 'withdrawn'];
 export const OPEN_RFP_STAGES = ['identified', 'preparing'];
+export const UNDECIDED_RFP_STAGES = [...OPEN_RFP_STAGES, 'submitted'];
 export const BID_STATUSES = ['draft', 'submitted', 'accepted', 'rejected'];
 
 const rfpDetails = object({
@@ -32,9 +33,8 @@ const bidDetails = object({
 /** The stage that a bid's status suggests for its RFP, or null when the RFP is already there. */
 export const stageSuggestedBy = (bids, { stage }) => {
   const has = (status) => bids.some((bid) => bid.status === status);
-  const isOpen = OPEN_RFP_STAGES.includes(stage);
-  if (has('accepted') && (isOpen || stage === 'submitted')) return 'won';
-  return has('submitted') && isOpen ? 'submitted' : null;
+  if (has('accepted') && UNDECIDED_RFP_STAGES.includes(stage)) return 'won';
+  return has('submitted') && OPEN_RFP_STAGES.includes(stage) ? 'submitted' : null;
 };
 
 export const winRateOf = ({ won, lost }) => (won + lost > 0 ? won / (won + lost) : null);

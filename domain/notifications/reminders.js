@@ -1,6 +1,8 @@
 import { shiftCalendarDate } from '../time/calendar.js';
 import { DAY, HOUR, MINUTE } from '../time/durations.js';
 import { EXPIRY_WARNING_DAYS } from '../files/expiry.js';
+import { UNDECIDED_RFP_STAGES } from '../kinds/rfps.js';
+import { isWholeDay } from '../time/due.js';
 import { kindNameOf } from '../records/paths.js';
 import { kindOf } from '../records/registry.js';
 import { OFFICE_ROLES } from '../people/roles.js';
@@ -46,7 +48,23 @@ const missedStartSteps = ({ status, scheduled_start, due_at, assignee_ids, creat
   ];
 };
 
-const expirySteps = ({ expires_on, superseded, uploaded_by }, zone) => {
+const walkthroughSteps = ({ walkthrough_at, stage, owner_id }) => {
+  if (!walkthrough_at || !UNDECIDED_RFP_STAGES.includes(stage)) return [];
+  // With no time given, it may be first thing that day.
+  const earliest = isWholeDay(walkthrough_at) ? walkthrough_at - DAY + 1 : walkthrough_at;
+  return [
+    {
+      key: `walkthrough ${walkthrough_at}`,
+      at: earliest - DAY,
+      until: walkthrough_at,
+      type: 'due_soon',
+      event: 'walkthrough',
+      to: [owner_id],
+    },
+  ];
+};
+
+const expirySteps = ({ expires_on, superseded, uploaded_by, person_id }, zone) => {
   if (!expires_on || superseded) return [];
   const starts = [-EXPIRY_WARNING_DAYS, -7, 1].map((days) =>
     momentIn(zone, shiftCalendarDate(expires_on, days), '00:00'),
@@ -58,7 +76,7 @@ const expirySteps = ({ expires_on, superseded, uploaded_by }, zone) => {
     ...(index < 2
       ? { type: 'due_soon', event: 'expiring' }
       : { type: 'overdue', event: 'expired' }),
-    to: [uploaded_by],
+    to: [uploaded_by, person_id].filter(Boolean),
     toRoles: OFFICE_ROLES,
   }));
 };
@@ -66,7 +84,7 @@ const expirySteps = ({ expires_on, superseded, uploaded_by }, zone) => {
 export const reminderStepsOf = (record, zone) => {
   if (!record || record.deleted) return [];
   if (kindNameOf(record.path) === 'files') return expirySteps(record, zone);
-  return [...dueSteps(record), ...missedStartSteps(record)];
+  return [...dueSteps(record), ...missedStartSteps(record), ...walkthroughSteps(record)];
 };
 
 /** Which steps to send at `now`, and when to look again. */

@@ -30,6 +30,7 @@ export const wordNews = (event, { reader, record, actor, place, quote, zone }) =
     actor: actor && !actor.erased ? actor.full_name : t('formerEmployee'),
     due: momentOf(record.due_at),
     start: momentOf(record.scheduled_start),
+    walkthrough: momentOf(record.walkthrough_at),
     day:
       record.expires_on &&
       format(new Date(record.expires_on), { dateStyle: 'long', timeZone: 'UTC' }),
