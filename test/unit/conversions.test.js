@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
 import { convertPhone } from '../../conversions/phone.js';
+import { STEPS } from '../../conversions/steps.js';
 import { FORMAT } from '../../domain/records/format.js';
 import { kindOf } from '../../domain/records/registry.js';
 import { openDrafts } from '../../src/sync/drafts.js';
@@ -114,4 +116,14 @@ test('a damaged value is reported and left as it is, and spoils no other', async
     [1, '{"type":"cre'],
   );
   assert.ok(valuesUnder('outbox/maria/').every(({ format }) => format === FORMAT));
+});
+
+test('every file in conversions/steps is in the list', async () => {
+  for (const name of readdirSync('conversions/steps')) {
+    const exported = Object.values(await import(`../../conversions/steps/${name}`));
+    assert.ok(
+      exported.some((step) => STEPS.includes(step)),
+      `${name} is not in steps.js`,
+    );
+  }
 });
