@@ -29,7 +29,7 @@ export const SheetProvider = ({ children }) => {
     [],
   );
 
-  const finish = (answer) => {
+  const closeWith = (answer) => {
     open.resolve(answer);
     setOpen((current) => (current === open ? null : current));
   };
@@ -44,7 +44,7 @@ export const SheetProvider = ({ children }) => {
       >
         {children}
       </Stack>
-      {open && <open.Sheet key={open.key} {...open.props} onDone={finish} />}
+      {open && <open.Sheet key={open.key} {...open.props} onDone={closeWith} />}
     </SheetContext>
   );
 };

@@ -12,22 +12,22 @@ export const createPush = ({
 }) => {
   const state = createStore({ permission: null, tapped: null });
   const arrivals = createSignal();
-  let held = null;
+  let waitingLink = null;
   let device = null;
   let registeredAs = null;
 
   const userId = () => session.get().workspace?.user.id;
 
-  const releaseHeldLink = () => {
-    if (!held || !session.get().isReady || lock.get().isLocked) return;
-    const tapped = isLinkFor(userId(), held) ? held : null;
-    held = null;
+  const releaseWaitingLink = () => {
+    if (!waitingLink || !session.get().isReady || lock.get().isLocked) return;
+    const tapped = isLinkFor(userId(), waitingLink) ? waitingLink : null;
+    waitingLink = null;
     state.set({ tapped });
   };
 
   const open = (link) => {
-    held = link;
-    releaseHeldLink();
+    waitingLink = link;
+    releaseWaitingLink();
   };
 
   // Failures here come from a missing signal or token, and all is tried again at the next chance.
@@ -65,9 +65,9 @@ export const createPush = ({
         if (isLinkFor(userId(), push.link) && !lock.get().isLocked) arrivals.emit(push);
       });
       pushGateway.onNewDevice((rotated) => reconcileIf((device = rotated)));
-      lock.subscribe(releaseHeldLink);
+      lock.subscribe(releaseWaitingLink);
       session.subscribe(({ workspace }) => {
-        releaseHeldLink();
+        releaseWaitingLink();
         if (!workspace) pushGateway.clear().catch(report);
         reconcileIf(true);
       });

@@ -1,14 +1,14 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { same } from '#domain/shared/values';
-import { useSettled } from './useSettled.js';
+import { useDebouncedText } from './useDebouncedText.js';
 
 /** A list's filters and search, which start from its route's params when it has any. */
 export const useFilters = (usual = {}) => {
   const { params } = useRoute();
   const [chosen, setChosen] = useState(params ?? usual);
   const [typed, setTyped] = useState('');
-  const search = useSettled(typed);
+  const search = useDebouncedText(typed);
 
   const clear = () => {
     setChosen(usual);

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
 /** Typed text once the typing has paused, so that the server is not asked at every letter. */
-export const useSettled = (text) => {
-  const [settled, setSettled] = useState(text);
+export const useDebouncedText = (text) => {
+  const [debounced, setDebounced] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), 250);
+    const timer = setTimeout(() => setDebounced(text), 250);
     return () => clearTimeout(timer);
   }, [text]);
-  return text.trim() && settled.trim();
+  return text.trim() && debounced.trim();
 };
