@@ -3,27 +3,17 @@ import { Problem } from '#domain/shared/Problem';
 import { canRead } from '#domain/records/registry';
 import { removeAllUnder } from './copy/copyStorage.js';
 import { recordSpec } from './copy/querySpec.js';
+import { SCRATCH, fetchMedia } from './fetchMedia.js';
 import { createStore } from '#utils/observable';
-import { abortWhenStalled } from '#utils/transfers';
 
 const ROOT = 'downloads';
-const PREVIEWS = `${ROOT}/previews`;
 
 export const removeEveryDownload = ({ storage, disk }) =>
   Promise.all([disk.removeFolder(ROOT), removeAllUnder(storage, `${ROOT}/`)]);
 
 /** The files that a user keeps offline: `kept` by id, and `progress` by id while one is coming. */
-export const openDownloads = async ({
-  user,
-  reads,
-  copy,
-  storage,
-  disk,
-  mediaStore,
-  clock,
-  newId,
-  report,
-}) => {
+export const openDownloads = async ({ user, reads, copy, ...services }) => {
+  const { storage, disk, newId, report } = services;
   const state = createStore({ kept: {}, progress: {} });
   const stops = new Map();
   const closing = new AbortController();
@@ -52,32 +42,19 @@ export const openDownloads = async ({
     if (!copy.find(path) || copy.find(path).deleted) await remove(id);
   };
 
-  // Under a temporary name until the size is right, so that a broken download leaves nothing.
   const fetchInto = async (folder, file) => {
-    const scratch = `${PREVIEWS}/${newId()}`;
     const name = `${folder}/${safeFileName(file)}`;
     const onProgress = (fraction) => setEntry('progress', file.id, fraction);
     onProgress(0);
     try {
-      const url = await mediaStore.getUrl(file.storage_key);
-      const uri = await abortWhenStalled(
-        clock,
-        { onProgress, signal: closing.signal },
-        (controls) => disk.download(url, `${scratch}/part`, controls),
-      );
-      if (closing.signal.aborted) throw new Problem('signedOut');
-      if ((await disk.sizeOf(uri)) !== file.size_bytes) throw new Problem('download');
-      await disk.keep(uri, name);
+      await fetchMedia(services, file, name, { onProgress, signal: closing.signal });
       return name;
-    } catch (error) {
-      throw error instanceof Problem ? error : new Problem('download');
     } finally {
-      setEntry('progress', file.id, null);
-      await disk.removeFolder(scratch);
+      onProgress(null);
     }
   };
 
-  await disk.removeFolder(PREVIEWS);
+  await disk.removeFolder(SCRATCH);
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(homeOf('')));
   for (const key of keys) {
     const entry = await storage
@@ -91,7 +68,7 @@ export const openDownloads = async ({
   const previews = new Map();
   const previewOf = (file) => {
     if (!previews.has(file.id)) {
-      const coming = fetchInto(`${PREVIEWS}/${file.id}`, file);
+      const coming = fetchInto(`${SCRATCH}/${file.id}`, file);
       previews.set(file.id, coming);
       coming.catch(() => previews.delete(file.id));
     }
@@ -103,7 +80,7 @@ export const openDownloads = async ({
     const preview = previews.get(id);
     if (!previews.delete(id)) return;
     await Promise.allSettled([preview]);
-    await disk.removeFolder(`${PREVIEWS}/${id}`);
+    await disk.removeFolder(`${SCRATCH}/${id}`);
   };
   const stopDropping = copy.onChange(({ before, after }) => {
     if (before && (!after || after.deleted)) dropBytesOf(before).catch(report);
@@ -131,7 +108,7 @@ export const openDownloads = async ({
       disk.uriOf(state.get().kept[file.id]?.name ?? (await previewOf(file))),
 
     /** A place that is emptied at the next launch or sign-out. */
-    scratchNameFor: (file) => `${PREVIEWS}/${newId()}/${safeFileName(file)}`,
+    scratchNameFor: (file) => `${SCRATCH}/${newId()}/${safeFileName(file)}`,
 
     close: () => {
       closing.abort();
