@@ -13,6 +13,7 @@ jest.mock('expo-constants', () => ({
       FIREBASE_PROJECT_ID: 'demo-native',
       FIREBASE_APP_ID: 'app',
       COMPANY_NAME: 'Acme Cleaning',
+      COMPANY_TIME_ZONE: 'America/Chicago',
     },
   },
 }));
@@ -32,9 +33,12 @@ test('a build with missing or unsafe settings says which', () => {
     readSettings({
       FIREBASE_API_KEY: 'key',
       COMPANY_NAME: 'Acme',
+      COMPANY_TIME_ZONE: 'Chicago',
       SENTRY_DSN: 'http://key@127.0.0.1/1',
     }),
   );
   render(<Root />);
-  expect(screen.getByText(/FIREBASE_PROJECT_ID, FIREBASE_APP_ID, SENTRY_DSN\.$/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/FIREBASE_PROJECT_ID, FIREBASE_APP_ID, COMPANY_TIME_ZONE, SENTRY_DSN\.$/),
+  ).toBeOnTheScreen();
 });

@@ -79,7 +79,7 @@ const openApp = async (
     ...commonServices,
     ...{ storage, disk, fileViewer, clock: createManualClock(), newId: randomUUID },
     camera: { compress: async (uri) => uri, ...camera },
-    company: { name: 'Acme Cleaning', currency: 'USD' },
+    company: { name: 'Acme Cleaning', zone: 'America/Chicago', currency: 'USD' },
     backend: {
       reader,
       auth: { ...doesNothing('ready', 'onChange', 'signOut'), userId: () => null },
