@@ -99,7 +99,7 @@ service cloud.firestore {
       let end = data.scheduled_end;
       return isNew(data, id, 'created_by', fields.concat(['title', 'client_id', 'site_id', 'checklist',
           'scheduled_start', 'scheduled_end', 'assignee_ids']), optional)
-        && isText(data.title, 120) && maybeText(data.checklist, 4000)
+        && isText(data.title, 120) && data.checklist is list && data.checklist.size() <= 300
         && isId(data.client_id) && isAtClientsSite(data) && isTime(start)
         && (end == null || (end >= start && end <= start + duration.value(31, 'd')))
         && isCrew(data.assignee_ids);
@@ -118,14 +118,14 @@ service cloud.firestore {
     // Ids that end in a date are kept for the orders of series.
     function isNewOrder(data, id) {
       return isNewJob(data, id, ['ticket_id', 'status', 'number', 'due_at', 'started_at',
-          'completed_at', 'start_lat', 'start_lng', 'ticks', 'past_assignee_ids'], [])
+          'completed_at', 'start_lat', 'start_lng', 'visits', 'past_assignee_ids'], [])
         && !id.matches('.*-\\d{4}-\\d\\d-\\d\\d')
         && data.due_at == (data.scheduled_end == null
           ? data.scheduled_start + duration.value(8, 'h') : data.scheduled_end)
         && (data.ticket_id == null || (isId(data.ticket_id) && isManager()))
         && (data.assignee_ids.hasOnly([request.auth.uid]) || isManager())
         && [data.status, data.number, data.started_at, data.completed_at, data.start_lat,
-          data.start_lng, data.ticks, data.past_assignee_ids]
+          data.start_lng, data.visits, data.past_assignee_ids]
           == ['scheduled', null, null, null, null, null, [], []];
     }
 
@@ -264,6 +264,14 @@ service cloud.firestore {
             && (isManager() || request.auth.uid in stored('workOrders', id).assignee_ids)))
           && isNewPhoto(request.resource.data, photoId, 'workOrders/' + id, ['before', 'after']);
       }
+
+      match /ticks/{tickId} {
+        allow read: if sees('workOrders', id);
+      }
+    }
+
+    match /visits/{id} {
+      allow read: if isDeskStaff() || (isStaff() && isMe(resource.data.user_id));
     }
 
     match /series/{id} {

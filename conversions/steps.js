@@ -1,7 +1,10 @@
 import { accounts } from './steps/accounts.js';
 import { searchWords } from './steps/searchWords.js';
+import { checklists } from './steps/checklists.js';
 import { seriesNews } from './steps/seriesNews.js';
 import { threadStamps } from './steps/threadStamps.js';
+import { typedComments } from './steps/typedComments.js';
+import { visits } from './steps/visits.js';
 
 /**
  * A step brings one subject from format 1 to today's shapes, on the server and on a phone. The app
@@ -29,7 +32,10 @@ import { threadStamps } from './steps/threadStamps.js';
 export const STEPS = [
   // One a line.
   seriesNews,
+  checklists,
+  visits,
   threadStamps,
   accounts,
   searchWords,
+  typedComments,
 ];

@@ -17,11 +17,13 @@ export const PASSWORD = accounts[0].password;
 export const buildRecord = (collection, actor, { id = randomUUID(), ...facts }) => {
   const path = `${collection}/${id}`;
   const created_at = facts.created_at ?? Date.now();
+  const fields = newRecordFields(path, facts, actor);
   return {
-    ...newRecordFields(path, facts, actor),
+    ...fields,
     tapped_at: created_at,
     created_at,
     ...facts,
+    ...(fields.checklist && { checklist: fields.checklist }),
     id,
     path,
   };

@@ -1,7 +1,7 @@
-import { checklistOf } from '../../domain/jobs/checklist.js';
 import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { counterPathOf } from '../../functions/src/records/numbering.js';
 import { placeAt } from './directory.js';
+import { addRecordOfWork } from './jobRecords.js';
 import { addHistory, addPhoto } from './threads.js';
 
 const FIRST_NUMBER = 2301;
@@ -11,11 +11,14 @@ const JOBS = {
     'Nightly office clean',
     'office',
     [
+      'Offices:',
       'Empty trash and recycling',
       'Vacuum carpets and mats',
       'Wipe desks and door handles',
+      'Restrooms and kitchen:',
       'Clean and restock restrooms',
       'Mop the kitchen',
+      'Before you leave:',
       'Lights off, doors locked',
     ],
   ],
@@ -84,13 +87,10 @@ const seedOrder = async (company, [id, kind, site, start, status, crew], index) 
   const end = start + (kind === 'floors' ? 8 : 4) * HOUR;
   const started_at = ['in_progress', 'completed'].includes(status) ? start + 4 * MINUTE : null;
   const completed_at = status === 'completed' ? end - 22 * MINUTE : null;
-  const checklist = lines.join('\n') || null;
-  const ticks = checklistOf({ checklist, ticks: [] })
-    .slice(0, completed_at ? undefined : 2 * Boolean(started_at))
-    .map(({ key }, count) => ({ key, by, at: started_at + (count + 1) * 31 * MINUTE }));
+  const checklist = lines.join('\n');
 
   const order = await seeder.add('workOrders', people.dana, {
-    ...{ id, title, status, checklist, ticks, started_at, completed_at, ...placeAt(site) },
+    ...{ id, title, status, checklist, started_at, completed_at, ...placeAt(site) },
     number: FIRST_NUMBER + index,
     scheduled_start: start,
     scheduled_end: end,
@@ -99,7 +99,10 @@ const seedOrder = async (company, [id, kind, site, start, status, crew], index) 
     ticket_id: kind === 'carpet' ? 'stain' : null,
     created_at: time.hoursAgo(130 - index * 8),
   });
+  // One job gives a supervisor something to put right.
+  const mishaps = id === 'school' ? { absent: ['piotr'], left: { jose: end + 6 * HOUR } } : {};
   await Promise.all([
+    started_at && addRecordOfWork(seeder, order, mishaps),
     started_at && addHistory(company, order, [{ to: 'in_progress', at: started_at, by }]),
     started_at && addPhoto(company, order, { by, room, phase: 'before', at: started_at + MINUTE }),
     completed_at && addHistory(company, order, [{ to: 'completed', at: completed_at, by }]),

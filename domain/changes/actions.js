@@ -14,7 +14,8 @@ import { differingFields, pick, unique } from '../shared/values.js';
  *   they find is handed on as `related`: on the phone, as much of it as the phone holds. An action
  *   that writes other records declares this too, or the phone does not show those writes.
  * @property {Function} plan `({ id, record, related, values, seen, actor, at })` gives a Plan. The
- *   phone runs it to show a pending change, and the server runs it to make that change.
+ *   phone runs it to show a pending change, and the server runs it to make that change. The server
+ *   also says `isClockWrong`, if it had to adjust `at`.
  */
 
 /**

@@ -35,7 +35,7 @@ const exists = (record) => Boolean(record) && !record.deleted;
 const isWellFormed = (change) =>
   Boolean(actionOf(change)) && takes(actionOf(change), change.values);
 
-const inputsOf = ({ id, values, seen }) => ({ id, values, seen });
+const inputsOf = ({ id, values, seen, isClockWrong }) => ({ id, values, seen, isClockWrong });
 
 /** What a change needs to read besides its record, by name. */
 export const lookupsOf = (change, { record, actor }) =>

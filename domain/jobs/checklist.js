@@ -1,21 +1,106 @@
-const BULLET = /^([-*•]|\[ ?\])\s+/;
+import { array, object } from 'yup';
+import * as field from '../input/fields.js';
+import { shortHash } from '../shared/shortHash.js';
+import { groupBy, unique } from '../shared/values.js';
+import { readLines, textOf } from './checklistText.js';
+import { matchLines } from './lineMatching.js';
 
-/** A key is a line's text and occurrence, so editing one line keeps the other lines' ticks. */
-export const checklistOf = ({ checklist, ticks }) => {
-  const occurrences = new Map();
-  const ticksByKey = new Map(ticks.map((tick) => [tick.key, tick]));
-  return (checklist ?? '')
-    .split('\n')
-    .map((line) => line.trim().replace(BULLET, ''))
-    .filter(Boolean)
-    .map((text) => {
-      occurrences.set(text, (occurrences.get(text) ?? 0) + 1);
-      const key = `${occurrences.get(text)}:${text}`;
-      return { key, text, tick: ticksByKey.get(key) ?? null };
-    });
+/**
+ * @typedef {{ id: string, text: string, is_heading: boolean }} Line
+ *   One line of a checklist. Its id lasts through moves and spelling corrections.
+ *
+ * @typedef {object} Tick A record under its order.
+ * @property {string} line_id
+ * @property {string} text The words that it was made on.
+ * @property {string} by
+ * @property {number} at
+ * @property {boolean} is_late It arrived once the order was final.
+ * @property {?number} undone_at With `undone_by`, set by an untick.
+ */
+
+export const MOST_LINES = 300;
+export const CHECKLIST_LENGTH = 30_000;
+
+/** Ids come from each line's words, how often those have occurred, and `salt`. */
+export const withIds = (lines, salt = '') => {
+  const counts = new Map();
+  return lines.map((line) => {
+    counts.set(line.text, (counts.get(line.text) ?? 0) + 1);
+    return { id: shortHash(`${salt}${counts.get(line.text)}:${line.text}`), ...line };
+  });
 };
 
-export const checklistProgressOf = (order) => {
-  const lines = checklistOf(order);
-  return { done: lines.filter((line) => line.tick).length, total: lines.length };
+const lineSchema = object({
+  id: field.reference().required(),
+  text: field.requiredText(Infinity),
+  is_heading: field.flag(),
+}).noUnknown();
+
+/** Takes lines, or text to read them from. */
+export const checklistField = array(lineSchema)
+  .transform((value) => (typeof value === 'string' ? withIds(readLines(value)) : (value ?? [])))
+  .required()
+  .max(MOST_LINES, { key: 'tooManyLines', max: MOST_LINES })
+  .test(
+    'length',
+    { key: 'tooLong', max: CHECKLIST_LENGTH },
+    (lines = []) => lines.map((line) => line?.text).join('').length <= CHECKLIST_LENGTH,
+  )
+  .test(
+    'ids',
+    field.REQUIRED,
+    (lines = []) => unique(lines.map((line) => line?.id)).length === lines.length,
+  )
+  .default([]);
+
+/** Rules cannot look inside a list, so anything in it that is not a line is passed over. */
+export const linesOf = ({ checklist }) =>
+  checklist.filter((line) => typeof line?.id === 'string' && typeof line.text === 'string');
+
+export const tasksOf = (job) => linesOf(job).filter(({ is_heading }) => !is_heading);
+
+/** A form holds a checklist as lines until it is typed in, and as text from then on. */
+export const typedChecklistOf = (entered) =>
+  Array.isArray(entered) ? textOf(linesOf({ checklist: entered })) : (entered ?? '');
+
+/** A job's lines after an edit. A fresh `salt` keeps a new line from taking a removed one's id. */
+export const reviseChecklist = (job, entered, salt) => {
+  const [earlier, text] = [linesOf(job), typedChecklistOf(entered)];
+  if (text === textOf(earlier)) return earlier;
+  const typed = readLines(text);
+  const matches = matchLines(earlier, typed);
+  return withIds(
+    typed.map((line, index) => ({ ...matches[index], ...line })),
+    salt,
+  );
+};
+
+const progressOf = (tasks) => ({
+  done: tasks.filter(({ ticks }) => ticks.length > 0).length,
+  total: tasks.length,
+});
+
+/**
+ * A checklist as it stands: its `tasks`, each with its standing `ticks` from the earliest; the same
+ * in `sections` under their headings; and the ticked lines that were `removed` from it.
+ */
+export const checklistOf = (order, ticks) => {
+  const standing = ticks.filter(({ undone_at }) => undone_at === null).sort((a, b) => a.at - b.at);
+  const byLine = groupBy(standing, ({ line_id }) => line_id);
+  const groups = [{ heading: null, tasks: [] }];
+  for (const line of linesOf(order)) {
+    if (line.is_heading) groups.push({ heading: line, tasks: [] });
+    else groups.at(-1).tasks.push({ ...line, ticks: byLine.get(line.id) ?? [] });
+  }
+  const tasks = groups.flatMap((group) => group.tasks);
+  tasks.forEach(({ id }) => byLine.delete(id));
+
+  return {
+    ...progressOf(tasks),
+    tasks,
+    sections: groups
+      .filter((group) => group.heading || group.tasks.length > 0)
+      .map((group) => ({ ...group, ...progressOf(group.tasks) })),
+    removed: [...byLine].map(([id, made]) => ({ id, text: made[0].text, ticks: made })),
+  };
 };

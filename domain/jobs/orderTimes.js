@@ -19,6 +19,12 @@ export const clockTimeOf = (time) => ({
   minutes: new Date(time).getMinutes(),
 });
 
+/** The moment nearest to `time` at which the clock shows `clockTime`. */
+export const nearestClockTime = (time, clockTime) =>
+  [-1, 0, 1]
+    .map((days) => atClockTime(addDays(time, days), clockTime))
+    .sort((a, b) => Math.abs(a - time) - Math.abs(b - time))[0];
+
 /** A time earlier than the start's means the next day. A job of several days keeps its last day. */
 export const endForPickedTime = ({ scheduled_start: start, scheduled_end: end }, clockTime) => {
   if (end - start >= DAY) return atClockTime(end, clockTime);

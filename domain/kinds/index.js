@@ -29,6 +29,7 @@ export { clients, sites } from './clients.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
 export { hints } from './hints.js';
+export { ticks, visits } from './jobFacts.js';
 export { notifications } from './notifications.js';
 export { notificationSettings } from './notificationSettings.js';
 export { photos } from './photos.js';

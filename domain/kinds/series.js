@@ -2,7 +2,7 @@ import { array, number } from 'yup';
 import { calendarDateOf } from '../time/calendar.js';
 import * as field from '../input/fields.js';
 import { deskStaff } from '../records/readers.js';
-import { jobSchema } from './workOrders.js';
+import { jobSchema } from '../jobs/jobSchema.js';
 
 export const REPEATS = ['daily', 'weekdays', 'fortnightly', 'monthly'];
 

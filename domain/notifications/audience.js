@@ -1,13 +1,13 @@
 import { kindNameOf } from '../records/paths.js';
 import { kindOf } from '../records/registry.js';
-import { unique } from '../shared/values.js';
+import { unique, without } from '../shared/values.js';
 
 /*
  * Who hears what. A piece of news is `{ type, event, to, toRoles }`: its notification type, the
  * sentence to use, and who hears it by id or by role. Someone in several hears only the first.
+ * News that `isPersonal` also reaches someone who can no longer read its record.
  */
 
-const without = (ids, others) => ids.filter((id) => !others.includes(id));
 const responsibleFor = (record) => (record ? kindOf(record.path).responsibleFor(record) : []);
 const followersOf = (record) => unique([record.created_by, ...responsibleFor(record)]);
 
@@ -39,7 +39,7 @@ const orderNews = (before, after) => {
   const moved = ['scheduled_start', 'scheduled_end'].some((at) => before[at] !== after[at]);
   return [
     newlyAssigned(before, after),
-    news('removed', without(before.assignee_ids, after.assignee_ids)),
+    { ...news('removed', without(before.assignee_ids, after.assignee_ids)), isPersonal: true },
     moved && news('rescheduled', after.assignee_ids),
   ];
 };

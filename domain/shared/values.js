@@ -6,6 +6,8 @@ export const mapValues = (object, convert) =>
 
 export const unique = (items) => [...new Set(items)];
 
+export const without = (items, others) => items.filter((item) => !others.includes(item));
+
 export const isObject = (value) => typeof value === 'object' && value !== null;
 
 /** Deep equality for JSON values, where a missing field equals null. */

@@ -17,15 +17,6 @@ export const DUE_FILTERS = { overdue: isOverdue, today: isDueToday };
 export const wholeDayDue = (day) => endOfDay(day).getTime();
 export const isWholeDay = (time) => time % 1000 === 999;
 
-export const nextJobOf = (orders, now) => {
-  const byStart = [...orders].sort((a, b) => a.scheduled_start - b.scheduled_start);
-  return (
-    byStart.find((order) => order.status === 'in_progress') ??
-    byStart.find((order) => order.status === 'scheduled' && order.due_at >= now) ??
-    null
-  );
-};
-
 export const taskGroupOf = (task, now) => {
   if (task.done) return 'done';
   if (isOverdue(task, now)) return 'overdue';

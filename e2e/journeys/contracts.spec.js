@@ -3,6 +3,7 @@ import { PDFDocument } from 'pdf-lib';
 import { functionUrl } from '../../dev/launcher/backend.js';
 import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { addresses } from '../../test/support/addresses.js';
+import { changeOn } from '../../test/support/calls.js';
 import { csvFile, expect, inDays, photoFile, test } from '../support/fixtures.js';
 
 const runSweep = () => fetch(functionUrl(addresses, 'runSweep'));
@@ -94,6 +95,7 @@ test('repeats: a supervisor edits one, then this and all later, and cancels the 
   await phone.press(phone.rows().nth(2));
   await phone.tap('Cancel work order');
   await phone.tapText('This and all later ones');
+  await phone.choose('The client asked');
   await phone.confirm('Cancel them all');
   await expect
     .poll(async () =>
@@ -187,8 +189,9 @@ test('proof of service: a PDF of the job, with users’ text as text and nothing
       start_lat: 41.8781,
       start_lng: -87.6298,
     },
-    ...{ checklist: 'Mop\nDust', ticks: [{ key: '1:Mop', by: maria.id, at: 1e12 }] },
+    checklist: 'Lobby:\nMop\nDust',
   });
+  await changeOn(company, maria, order, 'tick', order.checklist[1]);
   await company.comment(maria, order, 'The manager was rude');
   await company.photo(maria, order, {
     phase: 'before',
@@ -214,6 +217,7 @@ test('proof of service: a PDF of the job, with users’ text as text and nothing
     'María Santos',
     '2 h',
     '1 of 2 done',
+    '<strong>Lobby</strong>',
     '&quot;Wet&quot; floor',
     'Still uploading',
   ];

@@ -57,6 +57,7 @@ test('a whole shift offline: 10 orders and 30 photos, through a restart, arrive 
     await phone.giveFiles('From library, After', photo, photo, photo);
     await expect(phone.page.getByRole('button', { name: 'Photo, Pending' })).toHaveCount(3);
     await phone.tap('Complete job');
+    await phone.tap('Complete anyway');
     await expect(phone.button('Complete job')).toBeHidden();
     spans.set(title, [from, Date.now()]);
     await phone.back();
@@ -67,9 +68,8 @@ test('a whole shift offline: 10 orders and 30 photos, through a restart, arrive 
   await expect(phone.text(/^Offline|waiting$/)).toBeHidden({ timeout: 120_000 });
 
   expect(await company.mediaKeys()).toHaveLength(30);
-  for (const { title, status, started_at, completed_at, ticks } of await company.all(
-    'workOrders',
-  )) {
+  for (const { title, status, started_at, completed_at, path } of await company.all('workOrders')) {
+    const ticks = await company.all(`${path}/ticks`);
     const times = [spans.get(title)[0], started_at, ticks[0].at, completed_at, spans.get(title)[1]];
     expect([status, times]).toEqual(['completed', times.toSorted()]);
   }

@@ -1,26 +1,29 @@
 import sharp from 'sharp';
 import { stamped } from '../../functions/src/shared/firestore.js';
 import { addresses } from '../../test/support/addresses.js';
+import { changeOn } from '../../test/support/calls.js';
 import { expect, photoFile, test } from '../support/fixtures.js';
 
 const jobFor = async (company, facts) => {
-  const cleaner = await company.person('field');
-  return {
-    cleaner,
-    order: await company.order(await company.person('supervisor'), {
-      assignee_ids: [cleaner.id],
-      ...facts,
-    }),
-  };
+  const [cleaner, supervisor] = [await company.person('field'), await company.person('supervisor')];
+  const order = await company.order(supervisor, { assignee_ids: [cleaner.id], ...facts });
+  return { cleaner, order };
 };
-const STARTED = { status: 'in_progress', started_at: Date.now() };
+
+const startedJobFor = async (company) => {
+  const { cleaner, order } = await jobFor(company);
+  await changeOn(company, cleaner, order, 'move', { status: 'in_progress' });
+  return { cleaner, order };
+};
 
 test('from launch, the next job is started, photographed and completed in at most 6 taps', async ({
   company,
   phoneOf,
 }) => {
   const { cleaner, order } = await jobFor(company, { checklist: 'Mop\nDust' });
-  const phone = await phoneOf(cleaner, { geolocation: { latitude: 41.88, longitude: -87.63 } });
+  const phone = await phoneOf(cleaner, {
+    geolocation: { latitude: 41.88, longitude: -87.63, accuracy: 20 },
+  });
   await phone.launch('/');
   phone.taps = 0;
 
@@ -34,11 +37,16 @@ test('from launch, the next job is started, photographed and completed in at mos
   expect(phone.taps).toBeLessThanOrEqual(6);
   await expect
     .poll(() => company.read(order.path))
-    .toMatchObject({ status: 'completed', start_lat: 41.88, start_lng: -87.63 });
+    .toMatchObject({
+      status: 'completed',
+      start_lat: 41.88,
+      start_lng: -87.63,
+      start_accuracy: 20,
+    });
 });
 
 test('acceptance 6: a job with no photo cannot be completed', async ({ company, phoneOf }) => {
-  const { cleaner, order } = await jobFor(company, STARTED);
+  const { cleaner, order } = await startedJobFor(company);
   const phone = await phoneOf(cleaner);
   await phone.openTab('Work Orders');
   await phone.tapText('Nightly clean');
@@ -53,7 +61,7 @@ test('acceptance 7: a photo taken offline is pending, and uploads when the link 
   company,
   phoneOf,
 }) => {
-  const { cleaner, order } = await jobFor(company, STARTED);
+  const { cleaner, order } = await startedJobFor(company);
   const phone = await phoneOf(cleaner);
   await phone.tap('Continue job');
   await phone.loseSignal();
@@ -99,13 +107,15 @@ test('a supervisor schedules an overnight job, edits it and cancels it', async (
   await phone.type('Checklist', 'Strip\nWax');
   await phone.tap('Save');
   await phone.tap('Cancel work order');
+  await phone.choose('Building closed');
   await phone.confirm('Cancel work order');
   await expect
     .poll(() => company.all('workOrders'))
     .toMatchObject([
       {
         status: 'cancelled',
-        checklist: 'Strip\nWax',
+        cancel_reason: 'closed',
+        checklist: [{ text: 'Strip' }, { text: 'Wax' }],
         assignee_ids: [maria.id],
         due_at: new Date('2035-01-12T06:00').getTime(),
       },
@@ -122,7 +132,7 @@ test('picked photos are stood upright and shrunk but never enlarged, and a broke
   company,
   phoneOf,
 }) => {
-  const { cleaner } = await jobFor(company, STARTED);
+  const { cleaner } = await startedJobFor(company);
   const jpeg = async (width, height, orientation) => ({
     name: `${width}.jpg`,
     mimeType: 'image/jpeg',

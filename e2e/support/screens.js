@@ -29,6 +29,8 @@ export const SCREENS = {
     'work-orders-all': '/work-orders',
     'order-form': '/edit/work-order/overnight',
     'order-completed': '/work-orders/harbor-past/details',
+    'order-flagged': '/work-orders/school/details',
+    'time-form': '/edit/time/school',
     'order-under-way': '/work-orders/gym/photos',
     photo: '/photos/workOrders/harbor-past/office-after',
     rfps: '/rfps',

@@ -78,6 +78,7 @@ export const createFunctions = ({
       },
       async ({ data }) => data.ref.update({ findings: await checkServices(server) }),
     ),
+    afterTick: afterWrite('workOrders/{id}/ticks/{tickId}'),
     numberTicket: numbering('tickets'),
     numberOrder: numbering('workOrders'),
     sweep: onSchedule(

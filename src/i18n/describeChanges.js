@@ -1,5 +1,7 @@
+import { typedChecklistOf } from '#domain/jobs/checklist';
 import { kindNameOf, rootOf } from '#domain/records/paths';
 import { unique } from '#domain/shared/values';
+import { describeTimes } from './describeVisits.js';
 
 const TYPED_FIELDS = [
   'title',
@@ -11,6 +13,7 @@ const TYPED_FIELDS = [
   'checklist',
   'notes',
   'caption',
+  'reason',
   'prospect_name',
   'contact_name',
   'position',
@@ -23,12 +26,19 @@ const TYPED_FIELDS = [
 const fieldNames = (t, fields) =>
   unique(fields.map((field) => t([`sync:field.${field}`, 'sync:field.other']))).join(', ');
 
-export const describeActivity = (t, entry, nameOf) => {
+export const describeActivity = (t, entry, { nameOf, format }) => {
   const actor = nameOf(entry.actor_id);
   const say = (key, facts) => t(`thread:did.${key}`, { actor, ...facts });
+  if (entry.cancel_reason) {
+    return `${say(entry.to)} · ${t(`workOrders:cancelReason.${entry.cancel_reason}`)}`;
+  }
   if (entry.type === 'status') return say(entry.to);
   if (entry.type === 'edited') return say('edited', { fields: fieldNames(t, entry.fields) });
-  if (entry.type !== 'assigned') return say(entry.type);
+  if (entry.type === 'time') {
+    const [was, now] = [entry.was, entry.now].map((times) => describeTimes(t, format, times));
+    return say(`time.${entry.how}`, { person: nameOf(entry.user_id), was, now });
+  }
+  if (entry.type !== 'assigned') return say(entry.type, { count: entry.count });
   const [added, removed] = [entry.added, entry.removed].map((ids) => ids.map(nameOf).join(', '));
   return say(added && removed ? 'reassigned' : (added && 'assigned') || 'unassigned', {
     added,
@@ -47,18 +57,18 @@ export const describeOperation = (t, { type, action, path, values }) => {
   return t([`sync:deed.${kind}.${deed}`, `sync:deed.${deed}`, 'sync:deed.edit'], {
     context: values.done === false ? 'undone' : undefined,
     status: values.status && t(`common:status.${values.status}`),
-    line: values.key?.replace(/^\d+:/, ''),
+    line: values.text,
   });
 };
 
 export const describeLoss = (t, { outcome, reason, fields, by }, nameOf) =>
-  outcome === 'conflict'
+  outcome === 'conflict' && !reason
     ? t('sync:loss.conflict', { who: nameOf(by), fields: fieldNames(t, fields) })
     : t([`sync:loss.${reason}`, 'sync:loss.forbidden'], { who: nameOf(by) });
 
 /** All that the user typed into an operation, a value a line. */
 export const typedTextOf = ({ values }) =>
-  [values, ...(values.contacts ?? [])]
+  [{ ...values, checklist: typedChecklistOf(values.checklist) }, ...(values.contacts ?? [])]
     .flatMap((each) => TYPED_FIELDS.map((field) => each[field]))
     .filter(Boolean)
     .join('\n');

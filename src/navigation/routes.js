@@ -38,6 +38,7 @@ import { WaitingScreen } from '#screens/App/Waiting/WaitingScreen';
 import { OrderFormScreen } from '#screens/App/WorkOrders/OrderFormScreen';
 import { OrderScreen } from '#screens/App/WorkOrders/OrderScreen';
 import { OrdersScreen } from '#screens/App/WorkOrders/OrdersScreen';
+import { VisitFormScreen } from '#screens/App/WorkOrders/VisitFormScreen';
 import { CodeScreen } from '#screens/Auth/CodeScreen';
 import { ForgotPasswordScreen } from '#screens/Auth/ForgotPasswordScreen';
 import { JoinScreen } from '#screens/Auth/JoinScreen';
@@ -69,6 +70,7 @@ export const SIGNED_IN_ROUTES = [
     screens: { Details: 'details', Checklist: 'checklist', Photos: 'photos', Activity: 'activity' },
   }),
   route('OrderForm', OrderFormScreen, 'edit/work-order/:id?'),
+  route('VisitForm', VisitFormScreen, 'edit/time/:id/:visit?', managers),
   route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders)/:jobId/:id'),
   route('FoundTasks', TasksScreen, 'find/tasks'),
   route('TaskForm', TaskFormScreen, 'edit/task/:id?'),

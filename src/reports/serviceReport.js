@@ -1,4 +1,4 @@
-import { checklistOf, checklistProgressOf } from '#domain/jobs/checklist';
+import { timeOnSiteOf } from '#domain/jobs/visitFlags';
 import { PHOTO_PHASES } from '#domain/kinds/photos';
 import { markup } from './markup.js';
 import { styles } from './serviceReport.styles.js';
@@ -7,10 +7,19 @@ const fact = (label, value, more) =>
   value &&
   markup`<div><dt>${label}</dt><dd>${value}${more && markup`<br><small>${more}</small>`}</dd></div>`;
 
-const checklistPart = ({ t, format, order }) => {
-  const row = ({ text, tick }) =>
+const checklistPart = ({ t, format, checklist: { sections, removed, done, total } }) => {
+  const row = ({ text, ticks: [tick] }) =>
     markup`<tr><td class="done">${tick ? '✓' : ''}</td><td>${text}</td><td><small>${tick ? format.time(tick.at) : t('report.notDone')}</small></td></tr>`;
-  return markup`<h2>${t('checklist')} <small>${t('progress', checklistProgressOf(order))}</small></h2><table>${checklistOf(order).map(row)}</table>`;
+  const group = (title, tasks) =>
+    markup`${title && markup`<tr><td colspan="2"><strong>${title}</strong></td><td></td></tr>`}${tasks.map(row)}`;
+  const groups = [
+    ...sections.map(({ heading, tasks }) => group(heading?.text, tasks)),
+    ...(removed.length > 0 ? [group(t('report.alsoDone'), removed)] : []),
+  ];
+  return (
+    groups.length > 0 &&
+    markup`<h2>${t('checklist')} <small>${t('progress', { done, total })}</small></h2><table>${groups}</table>`
+  );
 };
 
 const photosPart = ({ t, format, photos }) => {
@@ -31,6 +40,7 @@ const photosPart = ({ t, format, photos }) => {
 export const serviceReport = (facts) => {
   const { t, format, company, order, client, site, crew } = facts;
   const moment = (at) => `${format.date(at)}, ${format.time(at)}`;
+  const length = timeOnSiteOf(order);
   return markup`<!doctype html>
     <html lang="${t('locale')}"><head><meta charset="utf-8"><title>${t('report.title')}</title><style>${styles}</style></head><body>
     <header><strong>${company.name}</strong><span>${t('report.title')}${order.number && ` · #${order.number}`}</span></header>
@@ -42,9 +52,9 @@ export const serviceReport = (facts) => {
       fact(t('crew'), crew.join(', ')),
       fact(t('startedAt'), moment(order.started_at)),
       fact(t('completedAt'), moment(order.completed_at)),
-      fact(t('report.timeOnSite'), format.length(order.completed_at - order.started_at)),
+      fact(t('report.timeOnSite'), length !== null && format.length(length)),
     ]}</dl>
-    ${order.checklist && checklistPart(facts)}
+    ${checklistPart(facts)}
     ${photosPart(facts)}
     </body></html>`.text;
 };

@@ -2,7 +2,10 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { localMidnightOf } from '#domain/time/calendar';
 import { DAY } from '#domain/time/durations';
-import { UNFINISHED_ORDER_STATUSES } from '#domain/kinds/workOrders';
+import { reviseChecklist } from '#domain/jobs/checklist';
+import { UNFINISHED_ORDER_STATUSES } from '#domain/jobs/orderStatus';
+import { startsForOthers } from '#domain/jobs/permissions';
+import { openVisitOf } from '#domain/jobs/visits';
 import { isField } from '#domain/people/roles';
 import { LONGEST_ORDER } from '#domain/jobs/orderTimes';
 import { readableBy } from '#domain/records/registry';
@@ -65,23 +68,54 @@ export const orderList = (user, { status, assignee, client, day, missed, ticket 
   };
 };
 
+const editing =
+  (edit, assign) =>
+  ({ newId }, order, { checklist = order.checklist, ...values }) => [
+    changeOperation(order, edit, {
+      ...values,
+      checklist: reviseChecklist(order, checklist, newId()),
+    }),
+    changeOperation(order, assign, values),
+  ];
+
+const cancelling = (action) => (context, order, cancel_reason) =>
+  changeOperation(order, action, { status: 'cancelled', cancel_reason });
+
+// The server would end them too, but the phone must show it with no signal.
+const leavingOthers = (user, order, heldOrders = []) =>
+  heldOrders
+    .filter((other) => other.id !== order.id && openVisitOf(user.id, other))
+    .map((other) => changeOperation(other, 'leave', { ended_by: 'next_job' }));
+
 export const orderOperations = {
   create: ({ user, newId }, values) => createOperation(user, `${path}/${newId()}`, values),
   createSeries: ({ user, newId }, values) => createOperation(user, `series/${newId()}`, values),
-  editOnward: (context, order, values) => [
-    changeOperation(order, 'editOnward', values),
-    changeOperation(order, 'assignOnward', values),
+  edit: editing('edit', 'assign'),
+  editOnward: editing('editOnward', 'assignOnward'),
+  cancel: cancelling('move'),
+  cancelOnward: cancelling('cancelOnward'),
+
+  start: ({ user }, order, heldOrders) => [
+    ...(startsForOthers(user, order) ? [] : leavingOthers(user, order, heldOrders)),
+    changeOperation(order, 'move', { status: 'in_progress' }),
   ],
-  cancelOnward: (context, order) => changeOperation(order, 'cancelOnward', { status: 'cancelled' }),
-  edit: (context, order, values) => [
-    changeOperation(order, 'edit', values),
-    changeOperation(order, 'assign', values),
+  arrive: ({ user }, order, heldOrders) => [
+    ...leavingOthers(user, order, heldOrders),
+    changeOperation(order, 'arrive'),
   ],
-  start: (context, order) => changeOperation(order, 'move', { status: 'in_progress' }),
-  locate: (context, order, { latitude, longitude }) =>
-    changeOperation(order, 'locate', { start_lat: latitude, start_lng: longitude }),
-  tick: (context, order, key, done) => changeOperation(order, 'tick', { key, done }),
+  locate: (context, order, { latitude, longitude, accuracy }) =>
+    changeOperation(order, 'locate', {
+      start_lat: latitude,
+      start_lng: longitude,
+      start_accuracy: accuracy >= 0 ? accuracy : null,
+    }),
+  tick: (context, order, line) => changeOperation(order, 'tick', line),
+  untick: (context, order, line) => changeOperation(order, 'untick', line),
+  leave: (context, order) => changeOperation(order, 'leave'),
   complete: (context, order, [photo]) =>
     changeOperation(order, 'move', { status: 'completed' }, { refs: [photo.path] }),
-  cancel: (context, order) => changeOperation(order, 'move', { status: 'cancelled' }),
+
+  acceptVisit: (context, order, { id, user_id }) =>
+    changeOperation(order, 'acceptVisit', { visit_id: id, user_id }),
+  correctVisit: (context, order, values) => changeOperation(order, 'correctVisit', values),
 };

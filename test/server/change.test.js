@@ -68,12 +68,16 @@ test('Complete needs a photo: a pending one counts and a removed one does not', 
 });
 
 test('a start is timed by its tap, but never later than its arrival', async () => {
+  const earlier = Date.now() - 3_600_000;
   const startedAt = async (tapped_at) => {
-    const order = await company.order(supervisor, { assignee_ids: [field.id] });
+    const order = await company.order(supervisor, {
+      assignee_ids: [field.id],
+      created_at: earlier,
+    });
     return (await field.api.change(order, 'move', { status: 'in_progress' }, { tapped_at })).record
       .started_at;
   };
-  assert.equal(await startedAt(1e12), 1e12);
+  assert.equal(await startedAt(earlier), earlier);
   assert.ok((await startedAt(Date.now() + HOUR)) <= Date.now());
 });
 
@@ -87,7 +91,7 @@ test('each action is refused to those it is not for', async () => {
     [field, order, 'edit', { title: 'x' }],
     [field, order, 'assign', { assignee_ids: [] }],
     [office, order, 'move', { status: 'in_progress' }],
-    [office, order, 'tick', { key: '1:Mop', done: true }],
+    [office, order, 'tick', order.checklist[0]],
     [office, await company.photo(field, order), 'delete'],
     [field, await company.client(office), 'archive', { archived: true }],
     [supervisor, await company.file(office), 'delete'],

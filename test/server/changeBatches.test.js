@@ -44,7 +44,8 @@ test('a whole job arrives through the real outbox, rules and function', async ()
   await workWholeJob(sync, disk, order);
   await sync.outbox.drain();
 
-  const { status, ticks } = await company.read(order.path);
+  const { status } = await company.read(order.path);
+  const ticks = await company.all(`${order.path}/ticks`);
   const uploaded = await company.all(`${order.path}/photos`, ['upload_state', '==', 'uploaded']);
   assert.deepEqual([status, ticks.length, uploaded.length], ['completed', 40, 6]);
   assert.deepEqual([sync.outbox.ledger.size(), sync.copy.find(order.path).status], [0, status]);

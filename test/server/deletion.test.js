@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { administer } from '../../functions/src/accounts/administer.js';
-import { backendOf } from '../support/calls.js';
+import { backendOf, changeOn } from '../support/calls.js';
 import { eventually, openCompany } from '../support/company.js';
 
 const company = openCompany();
@@ -45,9 +45,11 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
     assignee_ids: [user_id],
     start_lat: 41.878113,
     start_lng: -87.629799,
+    start_accuracy: 12.3456,
     located_by: user_id,
   });
   const photo = await company.photo(person, order);
+  await changeOn(company, person, order, 'move', { status: 'in_progress' });
   await company.task(person, { title: 'Private errand', due_at: Date.now() });
   await company.set(`deviceTokens/${user_id}_a`, { user_id, token: 'their-push-token' });
   await company.set(`deletionRequests/${user_id}`, { user_id, status: 'pending' });
@@ -65,6 +67,7 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
     details.payroll_id,
     avatar.id,
     '41.878113',
+    '12.3456',
     'Private errand',
     'their-push-token',
   ];
@@ -91,6 +94,7 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
   assert.equal((await company.read(`deletionRequests/${user_id}`)).status, 'completed');
   assert.equal((await company.read(comment.path)).body, comment.body);
   assert.deepEqual(await company.mediaKeys(), [photo.path]);
+  assert.equal((await company.all('visits', ['user_id', '==', user_id])).length, 1);
 });
 
 test('an admin starts a deletion only for someone who has left, and it frees their username', async () => {

@@ -30,6 +30,7 @@ const day = {
 };
 const amount = { valid: [19.99, 0.07, 1, 1e9], invalid: [0, -1, 1.005, '5', 1e9 + 1, NaN] };
 const crewOf = (size) => Array.from({ length: size }, (_, index) => `p${index}`);
+const linesOf = (count) => crewOf(count).map((id) => ({ id, text: 'Mop', is_heading: false }));
 
 // One table for both the schemas and the rules, which cannot share code.
 const CASES = {
@@ -42,7 +43,7 @@ const CASES = {
   },
   workOrders: {
     title,
-    checklist: text(4000),
+    checklist: { valid: [[], linesOf(300)], invalid: [linesOf(301), 'Mop', null] },
     client_id: { valid: ['c'], invalid: [null] },
     scheduled_end: {
       valid: [null, 1e12, 1e12 + 31 * DAY],
@@ -137,7 +138,8 @@ const FORGERIES = {
     { status: 'completed' },
     { due_at: 1 },
     { started_at: 1 },
-    { ticks: [{ key: 'x' }] },
+    { visits: [{ user_id: 'x' }] },
+    { lines_done: 5 },
   ],
   'tickets/t/photos': [{ upload_state: 'uploaded' }, { storage_key: 'files/other' }],
   series: [{ made_through: '2099-01-01' }, { first_at: 1 }],

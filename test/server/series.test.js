@@ -40,7 +40,7 @@ test('14 days are made once, a cancelled one stays cancelled, and the crew hears
   await trigger(series);
   const [, second] = await announceAll();
   assert.deepEqual([(await orders()).length, await typesHeardBy(cleaner)], [14, ['assignment']]);
-  await apply(supervisor, second, 'move', { status: 'cancelled' });
+  await apply(supervisor, second, 'move', { status: 'cancelled', cancel_reason: 'client' });
   await Promise.all([sweep(server, nightOf(1)), sweep(server, nightOf(1))]);
   assert.deepEqual(
     (await orders()).map(({ scheduled_start }) => scheduled_start),
@@ -72,14 +72,15 @@ test('an edit to this and all later reaches those to come, but no earlier or sta
 test('cancelling this and all later ends the series, and is for supervisors', async () => {
   const [, second] = await orders();
   assert.equal(
-    (await apply(cleaner, second, 'cancelOnward', { status: 'cancelled' })).reason,
+    (await apply(cleaner, second, 'cancelOnward', { status: 'cancelled', cancel_reason: 'client' }))
+      .reason,
     'forbidden',
   );
   assert.equal(
     (await apply(supervisor, second, 'cancelOnward', { status: 'in_progress' })).reason,
     'invalid',
   );
-  await apply(supervisor, second, 'cancelOnward', { status: 'cancelled' });
+  await apply(supervisor, second, 'cancelOnward', { status: 'cancelled', cancel_reason: 'client' });
   await trigger(series);
   await sweep(server, nightOf(5));
   assert.deepEqual(

@@ -26,6 +26,7 @@ const KINDS = {
     statuses: ['scheduled', 'in_progress', 'completed', 'cancelled'],
     forAll: ['scheduled>in_progress', 'in_progress>completed'],
     forManagers: ['scheduled>cancelled', 'in_progress>cancelled'],
+    note: { cancel_reason: 'other' },
     make: async (user, status, to) => {
       const order = await company.order(user, {
         status,

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { checklistOf } from '../../domain/jobs/checklist.js';
 import { systemClock } from '../../src/services/clock.js';
 import { backendOf } from '../support/calls.js';
 import { eventually, openCompany } from '../support/company.js';
@@ -99,4 +100,15 @@ test('work queued by version 1.1.0 all arrives after the upgrade', async () => {
     const record = await company.read(path);
     assert.deepEqual(record, { ...record, ...fields });
   }
+
+  const order = await company.read('workOrders/harbor-tonight');
+  const { tasks, removed } = checklistOf(order, await company.all(`${order.path}/ticks`));
+  assert.deepEqual(
+    tasks.flatMap(({ text, ticks }, at) => (ticks.length > 0 ? `${at} ${text}` : [])),
+    ['1 Empty trash', '5 Mop the floor'],
+  );
+  assert.deepEqual(
+    [removed, order.visits[0].user_id, order.visits[0].ended_by],
+    [[], 'maria', 'leave'],
+  );
 });

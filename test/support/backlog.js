@@ -1,4 +1,3 @@
-import { checklistOf } from '../../domain/jobs/checklist.js';
 import { photoOn } from './outboxRig.js';
 
 export const JOB_CHECKLIST = Array.from({ length: 40 }, (_, at) => `Clean room ${at}`).join('\n');
@@ -16,7 +15,7 @@ export const workWholeJob = async (sync, disk, { path }) => {
 
   await sync.orders.start(order());
   await photograph('before');
-  for (const { key } of checklistOf(order())) await sync.orders.tick(order(), key, true);
+  for (const line of order().checklist) await sync.orders.tick(order(), line);
   await photograph('after');
   await sync.orders.complete(order(), photos);
 };

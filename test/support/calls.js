@@ -9,6 +9,7 @@ import { addresses } from './addresses.js';
 
 export const batchOf = (person, changes) => ({
   user_id: person.id,
+  sent_at: Date.now(),
   changes: changes.map((each) => ({
     id: randomUUID(),
     fields: [],

@@ -9,6 +9,7 @@ import { orderOperations } from '../../src/repositories/workOrders.js';
 import { openCopy } from '../../src/sync/copy/copy.js';
 import { openOutbox } from '../../src/sync/outbox/outbox.js';
 import { overlay } from '../../src/sync/outbox/overlay.js';
+import { listView } from '../../src/sync/views.js';
 import { createManualClock, createMemoryDisk, createMemoryStorage, failure } from './fakes.js';
 import { cleaner } from './records.js';
 import { createScriptedServer } from './scriptedServer.js';
@@ -33,6 +34,13 @@ export const openSync = async (user, services) => {
       bindActions(builders, { ...parts, add: (drafts) => outbox.add(drafts) }),
     ),
     view: (path) => overlay(copy.find(path), outbox.ledger.at(path), user),
+    viewAll: (path) =>
+      listView({
+        spec: { path, orderBy: ['created_at', 'asc'] },
+        held: copy.known(path),
+        pending: outbox.ledger.pendingIn(path),
+        actor: user,
+      }),
     close: () => Promise.all([outbox.close(), copy.close()]),
   };
 };

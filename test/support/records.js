@@ -16,14 +16,16 @@ const recordIn =
   (collection, usual) =>
   ({ id = 'one', ...facts } = {}) => {
     const path = `${collection}/${id}`;
+    const fields = newRecordFields(path, { ...usual, ...facts }, supervisor);
     return {
-      ...newRecordFields(path, { ...usual, ...facts }, supervisor),
+      ...fields,
       id,
       path,
       created_at: 1,
       updated_at: 1,
       ...usual,
       ...facts,
+      ...(fields.checklist && { checklist: fields.checklist }),
     };
   };
 

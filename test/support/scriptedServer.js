@@ -1,10 +1,11 @@
 import { judgeChange, lookupsOf } from '../../domain/changes/judging.js';
 import { VERDICT_FIELDS } from '../../domain/changes/outcomes.js';
-import { afterWrite, isFoundBy, writesOf } from '../../domain/changes/writes.js';
-import { collectionOf, idOf, rootOf } from '../../domain/records/paths.js';
+import { afterWrite, writesOf } from '../../domain/changes/writes.js';
+import { idOf, rootOf } from '../../domain/records/paths.js';
 import { canRead } from '../../domain/records/registry.js';
 import { mapValues, pick } from '../../domain/shared/values.js';
 import { failure } from './fakes.js';
+import { lookIn } from './job.js';
 import { cleaner } from './records.js';
 
 /**
@@ -35,12 +36,7 @@ export const createScriptedServer = () => {
     server.requests.push(arrivals);
   };
 
-  const look = (lookup) =>
-    typeof lookup === 'string'
-      ? (records.get(lookup) ?? null)
-      : [...records.values()].filter(
-          (record) => collectionOf(record.path) === lookup.path && isFoundBy(lookup, record),
-        );
+  const look = lookIn(records);
 
   const apply = (change) => {
     const [record, parent] = [change.path, rootOf(change.path)].map(look);
@@ -60,6 +56,7 @@ export const createScriptedServer = () => {
 
   return Object.assign(server, {
     write,
+    all: (path) => look({ path }),
     mediaStore: {
       upload: async (uri, key) => {
         await receive([['upload', key]]);

@@ -9,6 +9,11 @@ const GAINED = {
   workOrders: [
     'start_missed',
     'located_by',
+    'start_accuracy',
+    'crew_removals',
+    'lines_done',
+    'unseen_line_ids',
+    'cancel_reason',
     'ticket',
     'series_id',
     'series_day',

@@ -21,14 +21,14 @@ export const measureTickBytes = async () => {
 
   const { path } = orders[0];
   const costs = [];
-  for (const { key } of checklistOf(orders[0])) {
+  for (const line of orders[0].checklist) {
     const before = rig.storage.bytesWritten;
-    await rig.orders.tick(rig.view(path), key, true);
+    await rig.orders.tick(rig.view(path), line);
     await rig.clock.pass(SECOND);
     await hear();
     costs.push(rig.storage.bytesWritten - before);
   }
-  if (!checklistOf(rig.copy.find(path)).every(({ tick }) => tick))
+  if (checklistOf(orders[0], rig.server.all(`${path}/ticks`)).done < costs.length)
     throw new Error('A tick did not arrive.');
   return Math.max(...costs);
 };

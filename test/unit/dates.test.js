@@ -1,12 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import {
-  isDueToday,
-  isOverdue,
-  nextJobOf,
-  taskGroupOf,
-  wholeDayDue,
-} from '../../domain/time/due.js';
+import { isDueToday, isOverdue, taskGroupOf, wholeDayDue } from '../../domain/time/due.js';
 import { HOUR } from '../../domain/time/durations.js';
 import { expiryOf } from '../../domain/files/expiry.js';
 import { isQuietAt } from '../../domain/notifications/quietHours.js';
@@ -56,14 +50,6 @@ for (const [day, time] of [
     assert.ok(!matcherOf(orderList(supervisor, { day: '2027-01-13' }))(order));
   });
 }
-
-test('the next job is the one in progress, else the earliest that is not past due', () => {
-  const [late, soon, later] = [0, 20, 30].map((hour) => anOrder({ scheduled_start: hour * HOUR }));
-  const started = { ...later, status: 'in_progress' };
-  assert.equal(nextJobOf([later, late, soon], 10 * HOUR), soon);
-  assert.equal(nextJobOf([soon, started], 10 * HOUR), started);
-  assert.equal(nextJobOf([late], 10 * HOUR), null);
-});
 
 test('a task with only a date is due at the day’s end, and one with none is upcoming', () => {
   const groupOf = (due_at, now) => taskGroupOf({ path: 'tasks/t', done: false, due_at }, at(now));

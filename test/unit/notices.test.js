@@ -24,12 +24,12 @@ test('a ticket resolved offline after it was reassigned leaves a lasting notice 
   assert.equal(rig.view(ticket.path), null);
 });
 
-test('a lost Start takes Complete along in one notice, but no tick, comment or photo', async () => {
+test('a lost Start takes Complete along in one notice, but no time, tick, comment or photo', async () => {
   const order = anOrder({ checklist: 'Mop' });
   const rig = await createRig(order);
   rig.failWhen('unavailable');
   await rig.orders.start(order);
-  await rig.orders.tick(rig.view(order.path), '1:Mop', true);
+  await rig.orders.tick(rig.view(order.path), order.checklist[0]);
   await rig.comments.add(order, 'Done');
   const photo = await rig.photos.add(order, photoOn(rig.disk));
   await rig.orders.complete(rig.view(order.path), [{ path: photo }]);
@@ -44,7 +44,8 @@ test('a lost Start takes Complete along in one notice, but no tick, comment or p
     ['in_progress', 'completed'],
   );
   assert.equal(rig.view(order.path).status, 'cancelled');
-  assert.equal(rig.view(order.path).ticks.length, 1);
+  assert.equal(rig.server.all(`${order.path}/ticks`).length, 1);
+  assert.equal(rig.view(order.path).visits[0].ended_by, 'leave');
   assert.ok(rig.server.bytes.has(photo));
 });
 

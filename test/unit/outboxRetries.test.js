@@ -51,8 +51,11 @@ for (const [service, names, outage] of [
     assert.equal(rig.outbox.ledger.stateUnder(order.path), 'failed');
 
     await rig.clock.pass(Math.min(2 * outage, 7 * MINUTE));
-    const { status, ticks } = rig.server.records.get(order.path);
-    assert.deepEqual([status, ticks.length, rig.server.bytes.size], ['completed', 40, 6]);
+    const { status } = rig.server.records.get(order.path);
+    assert.deepEqual(
+      [status, rig.server.all(`${order.path}/ticks`).length, rig.server.bytes.size],
+      ['completed', 40, 6],
+    );
     assert.deepEqual([statesIn(rig), noticesIn(rig)], [[], []]);
   });
 }
@@ -64,8 +67,8 @@ test('Complete never passes a tick that keeps failing', async () => {
     if (change?.id === stuck.id) throw failure('internal');
   };
   await rig.clock.pass(HOUR);
-  const { status, ticks } = rig.server.records.get(order.path);
-  assert.deepEqual([status, ticks.length], ['in_progress', 37]);
+  const { status } = rig.server.records.get(order.path);
+  assert.deepEqual([status, rig.server.all(`${order.path}/ticks`).length], ['in_progress', 37]);
 });
 
 test('Retry sends a start location after its Start, however long both have failed', async () => {

@@ -31,7 +31,7 @@ const erase = async (server, person) => {
   await Promise.all(avatars.map(({ path }) => server.mediaRemover(path)));
 
   const located = await readAll(theirs('workOrders', 'located_by'));
-  const nowhere = { start_lat: null, start_lng: null, located_by: null };
+  const nowhere = { start_lat: null, start_lng: null, start_accuracy: null, located_by: null };
   await Promise.all(located.map(({ path }) => db.doc(path).update(stamped(nowhere))));
 
   await Promise.all(

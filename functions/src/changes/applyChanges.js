@@ -3,6 +3,7 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import { array, number, object, string } from 'yup';
 import { MOST_CHANGES } from '../../../domain/changes/judging.js';
 import { FAILURE, VERDICT_FIELDS, refused } from '../../../domain/changes/outcomes.js';
+import { clockErrorOf } from '../../../domain/changes/tapTimes.js';
 import { reference } from '../../../domain/input/fields.js';
 import { rootOf } from '../../../domain/records/paths.js';
 import { canRead, isRecordPath, kindOf } from '../../../domain/records/registry.js';
@@ -12,6 +13,8 @@ import { applyInOrder } from './applyInOrder.js';
 
 const requestSchema = object({
   user_id: string().required(),
+  // What the phone's clock read as it sent them.
+  sent_at: number().integer(),
   changes: array().required().max(MOST_CHANGES),
 }).required();
 
@@ -26,9 +29,6 @@ const changeSchema = object({
   seen: object().required(),
   tapped_at: number().required().integer(),
 }).required();
-
-/** A tap cannot be later than its arrival, and a time that no clock could show says nothing. */
-const timeOf = ({ tapped_at }, now) => (tapped_at < 0 ? now : Math.min(tapped_at, now));
 
 /** The records as committed, by path. One that the actor may not read is null. */
 const readVisible = async (db, paths, actor) => {
@@ -51,11 +51,12 @@ const readVisible = async (db, paths, actor) => {
  * order, and the `records` concerned. A record whose transaction fails spoils no other.
  */
 export const applyChanges = async (server, request, actor) => {
-  const { user_id, changes } = requestSchema.validateSync(request, { strict: true });
+  const { user_id, sent_at, changes } = requestSchema.validateSync(request, { strict: true });
   if (user_id !== actor.id) {
     throw new HttpsError('unauthenticated', 'These changes belong to another user.');
   }
   const now = Date.now();
+  const arrival = { now, clockError: clockErrorOf(sent_at, now) };
   const sound = changes.filter(
     (change, index) =>
       changeSchema.isValidSync(change, { strict: true }) &&
@@ -64,8 +65,7 @@ export const applyChanges = async (server, request, actor) => {
 
   const receipts = new Map();
   const applyTo = async ([root, group]) => {
-    const timed = group.map((change) => ({ ...change, at: timeOf(change, now) }));
-    const answers = await applyInOrder(server, timed, actor).catch((error) => {
+    const answers = await applyInOrder(server, group, actor, arrival).catch((error) => {
       logger.error(`Changes to ${root} could not be applied.`, error);
       return group.map(() => FAILURE);
     });

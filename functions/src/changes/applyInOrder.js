@@ -1,6 +1,7 @@
 import { restsOnLostFields } from '../../../domain/changes/conflicts.js';
 import { judgeChange, lookupsOf } from '../../../domain/changes/judging.js';
 import { VERDICT_FIELDS, isLoss, refused } from '../../../domain/changes/outcomes.js';
+import { timeOfTap } from '../../../domain/changes/tapTimes.js';
 import { writesOf } from '../../../domain/changes/writes.js';
 import { PHOTO_TYPE } from '../../../domain/files/media.js';
 import { rootOf } from '../../../domain/records/paths.js';
@@ -34,9 +35,11 @@ const reasonAgainst = async (staging, record, { patch, mustBeActive = [], mustHa
 };
 
 /** Judges one change and stages its writes. Gives its receipt: the verdict, and the paths written. */
-const stageChange = async (server, staging, change, actor) => {
-  const { path, at } = change;
+const stageChange = async (server, staging, sent, { actor, arrival }) => {
+  const { path } = sent;
   const record = await staging.read(path);
+  const { at, isClockWrong } = timeOfTap(sent, { record, actor, ...arrival });
+  const change = { ...sent, isClockWrong };
   const parent = path === rootOf(path) ? undefined : await staging.read(rootOf(path));
   const related = {};
   for (const [name, lookup] of Object.entries(lookupsOf(change, { record, actor }))) {
@@ -49,7 +52,12 @@ const stageChange = async (server, staging, change, actor) => {
   const onward = plan.onward
     ? await planOnward(server, staging, { change, record, actor, at }, plan.onward)
     : [];
-  const writes = [...writesOf(path, plan), ...onward];
+  const activity = plan.activity && {
+    ...plan.activity,
+    change_id: change.id,
+    ...(isClockWrong && { clock_wrong: true }),
+  };
+  const writes = [...writesOf(path, { ...plan, activity }), ...onward];
   const paths = unique(writes.map((write) => write.path));
   await staging.load(paths);
   for (const write of writes) await staging.write(write, at);
@@ -60,7 +68,7 @@ const stageChange = async (server, staging, change, actor) => {
  * Applies the changes to one record, and to what lies under it, in order and in one transaction.
  * Each sees what those before it wrote. Gives a receipt for each: a replay is answered from its own.
  */
-export const applyInOrder = (server, changes, actor) =>
+export const applyInOrder = (server, changes, actor, arrival) =>
   server.db.runTransaction(async (transaction) => {
     const staging = createStaging(server.db, transaction, actor);
     const receiptPathOf = ({ id }) => `profiles/${actor.id}/receipts/${id}`;
@@ -84,7 +92,7 @@ export const applyInOrder = (server, changes, actor) =>
         earlierReceipt ??
         (cause
           ? pick(cause.receipt, VERDICT_FIELDS)
-          : await stageChange(server, staging, change, actor));
+          : await stageChange(server, staging, change, { actor, arrival }));
       answered.push({ change, receipt, isNew: !earlierReceipt });
     }
 

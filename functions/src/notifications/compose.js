@@ -39,7 +39,7 @@ export const composeNotifications = async (
   ]);
 
   return listenersOf({ actorId, news }, people)
-    .filter(({ person, heard }) => heard.event === 'removed' || canRead(person, record))
+    .filter(({ person, heard }) => heard.isPersonal || canRead(person, record))
     .map(({ person, heard }) => ({
       ref: db.doc(`notifications/${derivedId(record.path, occasion, person.id)}`),
       fields: created({

@@ -3,6 +3,8 @@ import { kindOf } from '../../../domain/records/registry.js';
 import { announceDeletionRequest } from '../accounts/deletion.js';
 import { recountFolders } from '../files/folders.js';
 import { followRenewal } from '../files/renewal.js';
+import { announceRecord } from '../jobs/announceRecord.js';
+import { reconcileVisits } from '../jobs/reconcileVisits.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
 import { announceComment, announceWrite } from '../notifications/announce.js';
 import { deliverNew } from '../notifications/delivery.js';
@@ -21,7 +23,8 @@ import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticke
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
   tickets: [announceWrite, copyTicketOntoOrders],
-  workOrders: [announceWrite, linkToTicket],
+  workOrders: [announceWrite, announceRecord, linkToTicket],
+  visits: [reconcileVisits],
   series: [startSeries],
   rfps: [announceWrite],
   files: [remindAtOnce, followRenewal, recountFolders],

@@ -1,6 +1,7 @@
 import { daysBetween, shiftCalendarDate } from '../../../domain/time/calendar.js';
 import { describeChange, planChange } from '../../../domain/changes/judging.js';
 import { updating, writesOf } from '../../../domain/changes/writes.js';
+import { LARGEST_CREW, changedCrew } from '../../../domain/jobs/crew.js';
 import { shiftOn } from '../../../domain/schedule/recurrence.js';
 import { pick } from '../../../domain/shared/values.js';
 import { calendarDateIn } from '../../../domain/time/zones.js';
@@ -30,7 +31,11 @@ export const planOnward = async (
       ...values,
       ...(sample && shiftOn(calendarDateIn(zone, order.scheduled_start), sample, zone)),
     };
-    const result = planChange(describeChange(order, action, input), { record: order, actor, at });
+    const change =
+      action === 'assign'
+        ? { path: order.path, action, values }
+        : describeChange(order, action, input);
+    const result = planChange(change, { record: order, actor, at });
     // The crew hears of this order's change, and not again of each later one.
     return writesOf(order.path, {
       ...result,
@@ -41,6 +46,12 @@ export const planOnward = async (
   const lastDay = shiftCalendarDate(record.series_day, -1);
   const ends_on =
     series.ends_on && daysBetween(series.ends_on, lastDay) > 0 ? series.ends_on : lastDay;
-  const patch = action === 'move' ? { ends_on, next_at: null } : { ...values, ...sample };
+  const patch = {
+    move: () => ({ ends_on, next_at: null }),
+    assign: () => ({
+      assignee_ids: changedCrew(series.assignee_ids, values).slice(0, LARGEST_CREW),
+    }),
+    edit: () => ({ ...values, ...sample }),
+  }[action]();
   return [updating(series.path, patch), ...later.flatMap(writesFor)];
 };

@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
+import { madeAt } from '#domain/changes/tapTimes';
+import { inOrderWritten, logOf } from '#domain/jobs/log';
 import { collectionOf } from '#domain/records/paths';
 import { useActions } from '#hooks/data/useActions';
-import { useFollowedList } from '#hooks/data/useList';
+import { useFollowedList, useHeldRecords } from '#hooks/data/useList';
 import { useCopy, useLedger } from '#hooks/data/useSources';
 import { activityOn } from '#repositories/activity';
 import { commentOperations } from '#repositories/comments';
@@ -10,22 +12,17 @@ import { photoOperations } from '#repositories/photos';
 import { threadPart } from '#repositories/threads';
 import { pendingActivity } from '#sync/outbox/overlay';
 
-// A thread is read from its newest end, and shown from its oldest.
-const useThreadPart = (job, name, compare) => {
+// A thread is read from its newest end, and `arrange` shows it from its oldest.
+const useThreadPart = (job, name, arrange) => {
   const list = useFollowedList(threadPart(job, name));
-  const records = useMemo(() => [...list.records].reverse().sort(compare), [list.records, compare]);
-  return {
-    ...list,
-    records,
-    readAll: async () => [...(await list.readAll())].reverse().sort(compare),
-  };
+  const since = madeAt(job);
+  const records = useMemo(() => arrange(list.records, since), [list.records, arrange, since]);
+  return { ...list, records, readAll: async () => arrange(await list.readAll(), since) };
 };
 
-// Those sent together arrive at one time, which a phone's fast clock would leave them all with.
-const inOrderMade = (a, b) => madeAt(a) - madeAt(b) || a.tapped_at - b.tapped_at;
-const inOrderTaken = (a, b) => a.taken_at - b.taken_at;
+const inOrderTaken = (photos) => [...photos].reverse().sort((a, b) => a.taken_at - b.taken_at);
 
-export const useComments = (job) => useThreadPart(job, 'comments', inOrderMade);
+export const useComments = (job) => useThreadPart(job, 'comments', inOrderWritten);
 
 export const usePhotos = (job) => useThreadPart(job, 'photos', inOrderTaken);
 
@@ -33,8 +30,9 @@ export const useCommentActions = () => useActions(commentOperations);
 
 export const usePhotoActions = () => useActions(photoOperations);
 
-/** When something was tapped, which cannot be later than when it arrived. */
-export const madeAt = ({ tapped_at, created_at }) => Math.min(tapped_at ?? created_at, created_at);
+// Only the server's own version says when a record arrived.
+const useArrived = (job, name) =>
+  useHeldRecords(threadPart(job, name)).filter(({ updated_at }) => updated_at > 0);
 
 /** A job's history from its creation on, unsent changes included. */
 export const useActivity = (job) => {
@@ -43,9 +41,13 @@ export const useActivity = (job) => {
   const held = useCopy((copy) => copy.find(job.path));
   const pending = useLedger((ledger) => ledger.pendingIn(collectionOf(job.path)).get(job.path));
   const unsent = useMemo(() => pendingActivity(held, pending ?? [], user), [held, pending, user]);
-  const creation = { id: 'created', type: 'created', actor_id: job.created_by, at: madeAt(job) };
+  const facts = {
+    ticks: useArrived(job, 'ticks'),
+    photos: useArrived(job, 'photos'),
+    comments: useArrived(job, 'comments'),
+  };
   return {
-    entries: [creation, ...records, ...unsent],
+    entries: logOf(job, { entries: records, unsent, ...facts }),
     isPartial: isPartial && Boolean(job.updated_by),
   };
 };

@@ -12,7 +12,7 @@ import { serviceReport } from '../../reports/serviceReport.js';
 const DOWNLOADS_AT_ONCE = 4;
 
 /** Gives a function that makes a completed order's PDF on the phone and opens the share sheet. */
-export const useServiceReport = (order, photoList) => {
+export const useServiceReport = (order, photoList, checklist) => {
   const { t } = useTranslation('workOrders');
   const { camera, company, disk, printer } = useApp().services;
   const { downloads, outbox } = useWorkspace();
@@ -45,6 +45,7 @@ export const useServiceReport = (order, photoList) => {
         company,
         order,
         photos,
+        checklist: await checklist.readAll(),
         ...place,
         crew: order.assignee_ids.map(nameOf),
       }),

@@ -14,6 +14,7 @@ import sync from './en/sync.json';
 import tasks from './en/tasks.json';
 import thread from './en/thread.json';
 import tickets from './en/tickets.json';
+import visits from './en/visits.json';
 import workOrders from './en/workOrders.json';
 
 export const en = {
@@ -33,5 +34,6 @@ export const en = {
   tasks,
   thread,
   tickets,
+  visits,
   workOrders,
 };

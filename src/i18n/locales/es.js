@@ -14,6 +14,7 @@ import sync from './es/sync.json';
 import tasks from './es/tasks.json';
 import thread from './es/thread.json';
 import tickets from './es/tickets.json';
+import visits from './es/visits.json';
 import workOrders from './es/workOrders.json';
 
 export const es = {
@@ -33,5 +34,6 @@ export const es = {
   tasks,
   thread,
   tickets,
+  visits,
   workOrders,
 };

@@ -39,6 +39,7 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
     change: (batch) =>
       backend.call('change', {
         user_id: userId,
+        sent_at: clock.now(),
         changes: batch.map((change) => pick(change, CHANGE_FIELDS)),
       }),
     upload: async ([{ path, media }], controls) => {

@@ -18,7 +18,7 @@ const pathsIn = (first, second) =>
  */
 export const createFaultyPhone = async (world) => {
   const [storage, disk, backend] = [createMemoryStorage(), createMemoryDisk(), await backendOf()];
-  const phone = { disk, isCut: false, user: null, sync: null, life: null };
+  const phone = { disk, isCut: false, clockError: 0, user: null, sync: null, life: null };
 
   const spoiled =
     (request) =>
@@ -67,8 +67,10 @@ export const createFaultyPhone = async (world) => {
       mediaStore: {
         upload: request(async (uri, key) => disk.files.has(uri) && world.bytes.add(key)),
       },
-      // Every tap gets a time of its own, by which its effect is found on the server.
-      clock: { now: world.nextTime, after: (delay, run) => systemClock.after(delay / 50, run) },
+      clock: {
+        now: () => Date.now() + phone.clockError,
+        after: (delay, run) => systemClock.after(delay / 50, run),
+      },
       report: (error) => world.errors.push(error),
     });
   };

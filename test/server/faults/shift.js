@@ -1,17 +1,20 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { HOUR } from '../../../domain/time/durations.js';
+import { DAY, HOUR } from '../../../domain/time/durations.js';
 import { createFaultyPhone } from './faultyPhone.js';
 import { TAPS } from './steps.js';
 
+const CLOCK_ERRORS = [0, 0, -HOUR, -365 * DAY, DAY - Date.now(), Date.UTC(2099, 0) - Date.now()];
+
 const createWorld = (faults, tally) => {
   const heldBack = [];
-  let [requests, time] = [0, Date.now() - HOUR];
+  let requests = 0;
   const world = {
     tally,
     isCalm: false,
     bytes: new Set(),
     errors: [],
-    nextTime: () => (time += 1),
+    // By line id, the heading that each ticked line stood under.
+    floors: new Map(),
     holdBack: (paths, request) => heldBack.push({ paths, request }),
     // A stray copy of a held-back request lands just before each later one on the same record.
     deliverStrays: async (paths) => {
@@ -50,7 +53,10 @@ export const workShift = async (company, users, { steps, faults }, tally) => {
   const world = createWorld(faults, tally);
   const phones = [await createFaultyPhone(world), await createFaultyPhone(world)];
   const orderFor = (crew) =>
-    company.order(supervisor, { assignee_ids: crew.map(({ id }) => id), checklist: 'Mop\nDust' });
+    company.order(supervisor, {
+      assignee_ids: crew.map(({ id }) => id),
+      checklist: 'Floor 1:\nMop\nDust\nFloor 2:\nMop\nDust',
+    });
   const contested = {
     ticket: await company.ticket(ana, { assignee_id: ben.id }),
     order: await orderFor([ana, ben]),
@@ -67,7 +73,10 @@ export const workShift = async (company, users, { steps, faults }, tally) => {
   const refresh = async ({ user, sync }) => {
     for (const { path } of Object.values(work.get(user)).flat()) {
       const record = await company.read(path);
-      if (record) sync.copy.confirm(record);
+      if (record)
+        [record, ...(await company.all(`${path}/ticks`))].forEach((each) =>
+          sync.copy.confirm(each),
+        );
     }
   };
 
@@ -80,6 +89,7 @@ export const workShift = async (company, users, { steps, faults }, tally) => {
       tally.userSwitches += 1;
       await phones[0].signIn(phones[0].user === ana ? ben : ana);
     },
+    setClock: (phone, dice) => (phone.clockError = CLOCK_ERRORS[dice % CLOCK_ERRORS.length]),
     refresh,
     deliverLate: world.deliverLate,
   };
@@ -97,7 +107,12 @@ export const workShift = async (company, users, { steps, faults }, tally) => {
       if (tap === 'create') tickets.push(drafts[0]);
     };
     await Promise.race([
-      TAPS[tap](phone, { ticket: viewOf(tickets), order: viewOf(orders), dice }),
+      TAPS[tap](phone, {
+        ticket: viewOf(tickets),
+        order: viewOf(orders),
+        dice,
+        floors: world.floors,
+      }),
       life.ended,
     ]);
     sync.outbox.add = add;

@@ -27,9 +27,7 @@ const competitorsOf = (operation, attempted) =>
 const tracesOf = async (operation, activity) =>
   operation.type === 'create'
     ? [await company.read(operation.path)].filter(Boolean)
-    : activity.filter(
-        ({ actor_id, at }) => actor_id === operation.user_id && at === operation.tapped_at,
-      );
+    : activity.filter(({ change_id }) => change_id === operation.id);
 
 const checkOperation = async (operation, traces, { attempted, lost, bytes }) => {
   const about = JSON.stringify(operation);
@@ -40,7 +38,11 @@ const checkOperation = async (operation, traces, { attempted, lost, bytes }) => 
   );
   if (notice) {
     assert.ok(
-      competitorsOf(operation, attempted).length > 0,
+      competitorsOf(operation, attempted).length > 0 ||
+        (notice.loss.reason === 'final' &&
+          attempted.some(
+            ({ path, values }) => path === operation.path && values.status === 'completed',
+          )),
       `Lost with no competing change: ${JSON.stringify(notice)}`,
     );
   } else if (operation.type === 'create') {
@@ -49,7 +51,7 @@ const checkOperation = async (operation, traces, { attempted, lost, bytes }) => 
     const receipt = await company.read(`profiles/${operation.user_id}/receipts/${operation.id}`);
     assert.ok(receipt, `Never arrived: ${about}`);
     const leavesTrace =
-      operation.action !== 'tick' && competitorsOf(operation, attempted).length === 0;
+      !operation.action.endsWith('tick') && competitorsOf(operation, attempted).length === 0;
     assert.ok(traces.length === 1 || !leavesTrace, `Arrived and did nothing: ${about}`);
   }
   if (operation.media)
@@ -74,31 +76,37 @@ const checkRecord = async (root, operations, result) => {
         activity.indexOf(entry) > (lastArrival.get(operation.user_id) ?? -1),
         `Out of order: ${JSON.stringify(operation)}`,
       );
+      assert.ok(
+        entry.clock_wrong || Math.abs(entry.at - operation.tapped_at) <= 5 * MINUTE,
+        `Redated with no flag: ${JSON.stringify(operation)}`,
+      );
       lastArrival.set(operation.user_id, activity.indexOf(entry));
     }
   }
 };
 
-// Ticks leave no activity entry, so an uncontested line must end as its last tap left it.
-const checkTicks = async ({ accepted, attempted }) => {
-  const lineOf = ({ path, fields }) => `${path} ${fields}`;
-  const attempts = groupBy(attempted, lineOf);
-  for (const [line, ticks] of groupBy(
-    accepted.filter(({ action }) => action === 'tick'),
-    lineOf,
-  )) {
-    const { path, values } = ticks.at(-1);
-    if (attempts.get(line).length !== ticks.length || competitorsOf(ticks[0], attempted).length > 0)
-      continue;
-    assert.equal(
-      Boolean(checklistOf(await company.read(path)).find(({ key }) => key === values.key).tick),
-      values.done,
-      line,
-    );
+const checkTicks = async ({ accepted, attempted, floors }) => {
+  for (const operation of accepted.filter(({ action }) => action === 'tick')) {
+    const { id, path, values, user_id } = operation;
+    const about = JSON.stringify(operation);
+    const tick = await company.read(`${path}/ticks/${id}`);
+    assert.deepEqual([tick?.line_id, tick?.text], [values.line_id, values.text], `Lost: ${about}`);
+
+    const undoes = (other) =>
+      other.action === 'untick' &&
+      other.user_id === tick.undone_by &&
+      other.values.line_id === tick.line_id &&
+      (other.user_id === user_id || other.values.tick_ids.includes(id));
+    assert.ok(!tick.undone_by || attempted.some(undoes), `Undone unseen: ${about}`);
+
+    const order = await company.read(path);
+    const floor = checklistOf(order, [tick]).sections.find(({ done }) => done > 0);
+    assert.ok(!floor || floor.heading.text === floors.get(tick.line_id), `Moved: ${about}`);
+    assert.ok(order.created_at <= tick.at && tick.at <= Date.now(), `Misdated: ${about}`);
   }
 };
 
-test(`${OPS} taps through cuts, lost replies, restarts and user switches lose nothing (seed ${SEED})`, async (context) => {
+test(`${OPS} taps through cuts, lost replies, restarts, user switches and wrong clocks lose nothing (seed ${SEED})`, async (context) => {
   const tally = { operations: 0, inNotices: 0, spoiledRequests: 0, restarts: 0, userSwitches: 0 };
 
   const losesNothing = fc.asyncProperty(shiftOf(SHIFT_LENGTH), async (shift) => {

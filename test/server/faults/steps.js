@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 import { checklistOf } from '../../../domain/jobs/checklist.js';
+import { textOf } from '../../../domain/jobs/checklistText.js';
+import { canEditOrder } from '../../../domain/jobs/permissions.js';
 import { ticketMovesFor } from '../../../domain/kinds/tickets.js';
 import { photoOn } from '../../support/outboxRig.js';
 
@@ -7,6 +9,16 @@ const oneOf = (items, dice) => items[dice % items.length];
 
 // Few titles, so that a field often returns to an earlier value, as a late replay needs.
 const TITLES = ['Leaking tap', 'Blocked drain', 'Broken light'];
+
+let topFloor = 2;
+
+// Every floor has the same tasks, so that only its heading tells them apart.
+const REVISIONS = [
+  (floors) => [`Floor ${(topFloor += 1)}:\nMop\nDust`, ...floors],
+  (floors) => [...floors.slice(1), `Floor ${(topFloor += 1)}:\nMop\nDust`],
+  (floors) => floors.reverse(),
+  ([first, ...others]) => [first.replace(/M(.)(.)/, 'M$2$1'), ...others],
+];
 
 /** What a user can do. Each is given their phone, a ticket and an order as they see them, and dice. */
 export const TAPS = {
@@ -31,9 +43,20 @@ export const TAPS = {
       ),
       `Note ${dice}`,
     ),
-  tick: ({ sync }, { order, dice }) => {
-    const { key, tick } = oneOf(checklistOf(order), dice);
-    return sync.orders.tick(order, key, !tick);
+  tick: ({ sync }, { order, dice, floors }) => {
+    const { heading, tasks } = oneOf(
+      checklistOf(order, sync.viewAll(`${order.path}/ticks`)).sections,
+      dice,
+    );
+    const line = oneOf(tasks, dice >> 3);
+    floors.set(line.id, heading.text);
+    return sync.orders[line.ticks.length > 0 ? 'untick' : 'tick'](order, line);
+  },
+  revise: (phone, seen) => {
+    const { order, dice } = seen;
+    if (!canEditOrder(phone.user, order)) return TAPS.tick(phone, seen);
+    const floors = textOf(order.checklist).split(/\n(?=Floor)/);
+    return phone.sync.orders.edit(order, { checklist: oneOf(REVISIONS, dice)(floors).join('\n') });
   },
   advance: async (phone, seen) => {
     const { order } = seen;
@@ -58,6 +81,7 @@ const step = fc.record({
     mend: 5,
     kill: 2,
     switchUser: 2,
+    setClock: 2,
     refresh: 3,
     deliverLate: 3,
   }),
@@ -68,7 +92,8 @@ const step = fc.record({
     photo: 1,
     edit: 5,
     move: 4,
-    tick: 3,
+    tick: 5,
+    revise: 4,
     advance: 1,
   }),
   target: fc.noBias(fc.nat(999)),

@@ -10,6 +10,7 @@ import { Screen } from '#screens/App/Shared/Screen';
 const TOPICS = {
   details: 'person',
   work: 'order',
+  time: 'clock',
   location: 'site',
   phone: 'device',
   crashes: 'warning',

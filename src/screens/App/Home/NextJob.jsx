@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
 import { Card } from '#components/atoms/Card';
 import { Fact } from '#components/atoms/Fact';
 import { Row, Stack } from '#components/atoms/Layout';
@@ -8,25 +9,27 @@ import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { ListRow } from '#components/molecules/ListRow';
 import { Skeleton } from '#components/molecules/Skeleton';
-import { nextJobOf } from '#domain/time/due';
+import { isTooEarly, nextJobOf } from '#domain/jobs/nextStep';
 import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
-import { useNow } from '#hooks/app/useNow';
+import { useAsTimePasses, useNow } from '#hooks/app/useNow';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { useOwnOrders } from '#hooks/workOrders/useWorkOrders';
 import { StatusPill, UnsentMark } from '#screens/App/Shared/Marks';
-import { StartButton } from '#screens/App/WorkOrders/OrderActions';
+import { BeginButton } from '#screens/App/WorkOrders/OrderButtons';
 
 const JobCard = ({ order }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const format = useFormat();
   const place = usePlace(order);
+  const isFarOff = useAsTimePasses((now) => isTooEarly(order, now));
+  const open = () => navigation.navigate('Order', { id: order.id });
   return (
     <Card stripe={order.status} testID="next-job">
       <Stack padded gap="md">
-        <Touchable onPress={() => navigation.navigate('Order', { id: order.id })}>
+        <Touchable onPress={open}>
           <Stack gap="xs">
             <Row>
               <Row grow>
@@ -42,7 +45,11 @@ const JobCard = ({ order }) => {
             <Fact icon="clock">{`${format.day(order.scheduled_start)}, ${format.hours(order)}`}</Fact>
           </Stack>
         </Touchable>
-        <StartButton kind="gold" order={order} />
+        {isFarOff ? (
+          <Button kind="outline" label={t('workOrders:view')} onPress={open} />
+        ) : (
+          <BeginButton kind="gold" order={order} />
+        )}
       </Stack>
     </Card>
   );
@@ -52,7 +59,7 @@ export const NextJob = () => {
   const { t } = useTranslation('home');
   const user = useUser();
   const { records, isLoading, isPartial } = useOwnOrders();
-  const order = nextJobOf(records, useNow());
+  const order = nextJobOf(user, records, useNow());
   if (order) return <JobCard order={order} />;
   if (!isField(user) || isPartial) return null;
   if (isLoading) return <Skeleton cards={1} />;

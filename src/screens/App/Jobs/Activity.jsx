@@ -35,12 +35,17 @@ export const Activity = ({ job }) => {
                   {!isLast && <View style={styles.line} />}
                 </View>
                 <Stack grow style={!isLast && styles.entry}>
-                  <Text variant="small">{describeActivity(t, entry, nameOf)}</Text>
+                  <Text variant="small">{describeActivity(t, entry, { nameOf, format })}</Text>
                   {entry.note && (
                     <Text selectable variant="small" color="quiet">{`“${entry.note}”`}</Text>
                   )}
                   <Text variant="caption" color="quiet">
-                    {[format.moment(entry.at), entry.isUnsent && t('sync:mark.waiting')]
+                    {[
+                      format.moment(entry.at),
+                      entry.isUnsent && t('sync:mark.waiting'),
+                      entry.clock_wrong && t('clockWrong'),
+                      entry.isLate && t('cameLate', { when: format.moment(entry.created_at) }),
+                    ]
                       .filter(Boolean)
                       .join(' · ')}
                   </Text>

@@ -9,7 +9,7 @@ import { Section } from '#components/molecules/Section';
 import { useFormat } from '#hooks/app/useFormat';
 import { useIsPendingCreate } from '#hooks/data/useRecord';
 import { useNames } from '#hooks/directory/useDirectory';
-import { madeAt, useComments } from '#hooks/thread/useThread';
+import { useComments } from '#hooks/thread/useThread';
 import { Avatar } from '#screens/App/Shared/Avatar';
 import { CommentBox } from './CommentBox.jsx';
 
@@ -29,7 +29,7 @@ const Comment = ({ comment }) => {
             {nameOf(comment.author_id)}
           </Text>
           <Text variant="caption" color="quiet">
-            {isUnsent ? t('mark.waiting') : format.moment(madeAt(comment))}
+            {isUnsent ? t('mark.waiting') : format.moment(comment.at)}
           </Text>
         </Row>
         <Text selectable>{comment.body}</Text>

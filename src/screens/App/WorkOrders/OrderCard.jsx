@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Fact } from '#components/atoms/Fact';
 import { Pill } from '#components/atoms/Pill';
-import { checklistProgressOf } from '#domain/jobs/checklist';
-import { hasMissedStart } from '#domain/kinds/workOrders';
+import { tasksOf } from '#domain/jobs/checklist';
+import { hasMissedStart } from '#domain/jobs/orderStatus';
+import { wasWorkedAnyway } from '#domain/jobs/visits';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNumberText } from '#screens/App/Jobs/JobHeading';
 import { OverduePill } from '#screens/App/Shared/Marks';
@@ -11,7 +12,11 @@ import { SummaryCard } from '#screens/App/Shared/SummaryCard';
 export const OrderCard = ({ record, withDay }) => {
   const { t } = useTranslation('workOrders');
   const format = useFormat();
-  const { done, total } = checklistProgressOf(record);
+  const total = tasksOf(record).length;
+  const tasks =
+    record.status === 'completed'
+      ? `${record.lines_done ?? 0}/${total}`
+      : t('taskCount', { count: total });
   return (
     <SummaryCard
       record={record}
@@ -22,9 +27,10 @@ export const OrderCard = ({ record, withDay }) => {
       <Fact icon="clock">
         {withDay ? format.moment(record.scheduled_start) : format.hours(record)}
       </Fact>
-      {total > 0 && <Fact icon="task">{`${done}/${total}`}</Fact>}
+      {total > 0 && <Fact icon="task">{tasks}</Fact>}
       {record.repeat && <Fact icon="renew">{t('repeats')}</Fact>}
       {hasMissedStart(record) && <Pill state="pending" icon="warning" label={t('missed.title')} />}
+      {wasWorkedAnyway(record) && <Pill state="pending" icon="clock" label={t('worked.title')} />}
       <OverduePill record={record} />
     </SummaryCard>
   );

@@ -1,22 +1,37 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { Card } from '#components/atoms/Card';
 import { CheckMark } from '#components/atoms/CheckMark';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Pill } from '#components/atoms/Pill';
 import { Progress } from '#components/atoms/Progress';
 import { Text } from '#components/atoms/Text';
+import { Callout } from '#components/molecules/Callout';
 import { EmptyState } from '#components/molecules/EmptyState';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
-import { checklistOf, checklistProgressOf } from '#domain/jobs/checklist';
+import { Skeleton } from '#components/molecules/Skeleton';
 import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
-import { useOrderActions } from '#hooks/workOrders/useWorkOrders';
+import { useOrderActions } from '#hooks/workOrders/useOrderActions';
 
-const Line = ({ lineKey, text, tickedBy, tickedAt, disabled, onTick }) => {
-  const format = useFormat();
-  const nameOf = useNames();
-  const isTicked = Boolean(tickedBy);
+const TickNote = ({ by, at, words }) => {
+  const { t } = useTranslation('workOrders');
+  const [format, nameOf] = [useFormat(), useNames()];
+  return (
+    <Text variant="caption" color="quiet">
+      {[nameOf(by), format.moment(at), words && t('tickedAs', { words })]
+        .filter(Boolean)
+        .join(' · ')}
+    </Text>
+  );
+};
+
+// With plain values and one lasting function, a tick draws its own line and no other.
+const Line = memo(function Line({ id, text, note, disabled, onToggle, ...tick }) {
+  const isTicked = Boolean(tick.by);
   return (
     <ListRow
       role="checkbox"
@@ -24,47 +39,79 @@ const Line = ({ lineKey, text, tickedBy, tickedAt, disabled, onTick }) => {
       disabled={disabled}
       leading={<CheckMark checked={isTicked} />}
       trailing={null}
-      onPress={() => onTick(lineKey, !isTicked)}
+      onPress={() => onToggle(id)}
     >
       <Text>{text}</Text>
-      {isTicked && (
-        <Text variant="caption" color="quiet">
-          {`${nameOf(tickedBy)} · ${format.moment(tickedAt)}`}
+      {isTicked && <TickNote {...tick} />}
+      {note && (
+        <Text variant="caption" color="amber">
+          {note}
         </Text>
       )}
     </ListRow>
   );
-};
+});
 
-export const OrderChecklist = ({ order, canTick }) => {
+const Heading = ({ text, done, total }) => (
+  <Row>
+    <Stack grow>
+      <Text role="heading" aria-level={2} strong>
+        {text}
+      </Text>
+    </Stack>
+    {total > 0 && (
+      <Pill
+        state={done === total && 'completed'}
+        icon={done === total && 'check'}
+        label={`${done}/${total}`}
+      />
+    )}
+  </Row>
+);
+
+/** `checklist` is what `useChecklist` gives. */
+export const OrderChecklist = ({ order, checklist, canTick }) => {
   const { t } = useTranslation('workOrders');
   const attempt = useAttempt();
-  const actions = useOrderActions();
-  // With plain values and one lasting function, a tick draws its own line and no other.
-  const onTick = useLatestCallback((key, done) => attempt(() => actions.tick(order, key, done)));
-  const { done, total } = checklistProgressOf(order);
-  if (total === 0)
+  const { tick, untick } = useOrderActions();
+  const { tasks, sections, removed, done, total, isLoading, isPartial } = checklist;
+  const onToggle = useLatestCallback((id) => {
+    const line = [...tasks, ...removed].find((each) => each.id === id);
+    return attempt(() => (line.ticks.length > 0 ? untick : tick)(order, line));
+  });
+
+  // On a bad link the ticks may be long in coming, and its crew cannot wait for them.
+  if (isLoading && !canTick) return <Skeleton />;
+  if (sections.length + removed.length === 0)
     return <EmptyState icon="task" title={t('noChecklist.title')} body={t('noChecklist.body')} />;
 
+  const rowOf = ({ id, text, ticks: [first] }) => (
+    <Line
+      key={id}
+      id={id}
+      text={text}
+      by={first?.by}
+      at={first?.at}
+      words={first?.text !== text && first?.text}
+      note={!first && order.unseen_line_ids?.includes(id) && t('unseenLine')}
+      disabled={!canTick}
+      onToggle={onToggle}
+    />
+  );
   return (
     <>
+      {isPartial && <Callout icon="offline" body={t('ticksNotOnPhone')} />}
       <Card padded>
         <Text strong>{t('progress', { done, total })}</Text>
         <Progress tone="green" label={t('checklist')} fraction={done / total} />
       </Card>
-      <RowGroup>
-        {checklistOf(order).map(({ key, text, tick }) => (
-          <Line
-            key={key}
-            lineKey={key}
-            text={text}
-            tickedBy={tick?.by}
-            tickedAt={tick?.at}
-            disabled={!canTick}
-            onTick={onTick}
-          />
-        ))}
-      </RowGroup>
+      {sections.map(({ heading, tasks: lines, ...progress }) => (
+        <Stack key={heading?.id ?? ''} gap="sm" testID="checklist-section">
+          {heading && <Heading text={heading.text} {...progress} />}
+          <RowGroup>{lines.map(rowOf)}</RowGroup>
+        </Stack>
+      ))}
+      <RowGroup title={t('removedLines')}>{removed.map(rowOf)}</RowGroup>
     </>
   );
 };

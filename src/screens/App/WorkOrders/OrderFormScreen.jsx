@@ -14,11 +14,12 @@ import { showToast } from '#hooks/app/useFeedback';
 import { useAsTimePasses } from '#hooks/app/useNow';
 import { useKnown } from '#hooks/data/useRecord';
 import { useNoticeDraft } from '#hooks/sync/useNotices';
-import { useOrderActions } from '#hooks/workOrders/useWorkOrders';
+import { useOrderActions } from '#hooks/workOrders/useOrderActions';
 import { PlaceFields } from '#screens/App/Jobs/PlaceFields';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 import { usePeopleOptions } from '#screens/App/Shared/options';
 import { FormGate } from '#screens/App/Shared/RecordGate';
+import { ChecklistField } from './ChecklistField.jsx';
 import { RepeatFields } from './RepeatFields.jsx';
 import { ScheduleFields } from './ScheduleFields.jsx';
 import { useScope } from './useScope.js';
@@ -101,13 +102,7 @@ export const OrderFormScreen = ({ route: { params = {} } }) => {
           <ScheduleFields />
           {canRepeat && <RepeatFields />}
           <CrewField isNew={!order} />
-          <TextField
-            optional
-            name="checklist"
-            label={t('checklist')}
-            hint={t('checklistHint')}
-            lines={5}
-          />
+          <ChecklistField name="checklist" />
         </FormScreen>
       )}
     </FormGate>

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { checklistProgressOf } from '#domain/jobs/checklist';
+import { canEditOrder, canWorkOrder } from '#domain/jobs/permissions';
 import { PHOTO_PHASES } from '#domain/kinds/photos';
-import { canEditOrder, canWorkOrder } from '#domain/kinds/workOrders';
 import { useUser } from '#hooks/account/useAccount';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { usePhotos } from '#hooks/thread/useThread';
+import { useChecklist } from '#hooks/workOrders/useChecklist';
 import { Activity } from '#screens/App/Jobs/Activity';
 import { Comments } from '#screens/App/Jobs/Comments';
 import { Photos } from '#screens/App/Jobs/Photos';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
-import { OrderActions, ReportAction } from './OrderActions.jsx';
+import { orderActionsFor } from './OrderActions.jsx';
 import { OrderChecklist } from './OrderChecklist.jsx';
 import { OrderDetails } from './OrderDetails.jsx';
 import { OrderTabs } from './OrderTabs.jsx';
@@ -22,7 +22,7 @@ const Order = ({ order }) => {
   const user = useUser();
   const photos = usePhotos(order);
   const canWork = canWorkOrder(user, order);
-  const { done, total } = checklistProgressOf(order);
+  const checklist = useChecklist(order);
   const edit = {
     icon: 'edit',
     label: t('edit'),
@@ -34,8 +34,8 @@ const Order = ({ order }) => {
     Checklist: {
       icon: 'task',
       label: t('checklistTab'),
-      isDone: total > 0 && done === total,
-      content: <OrderChecklist order={order} canTick={canWork} />,
+      isDone: checklist.total > 0 && checklist.done === checklist.total,
+      content: <OrderChecklist order={order} checklist={checklist} canTick={canWork} />,
     },
     Photos: {
       icon: 'camera',
@@ -65,13 +65,7 @@ const Order = ({ order }) => {
       subtitle={usePlace(order).name}
       hasBanner={false}
       actions={[canEditOrder(user, order) && edit]}
-      footer={
-        order.status === 'completed' ? (
-          <ReportAction order={order} photos={photos} />
-        ) : (
-          canWork && <OrderActions order={order} photos={photos.records} />
-        )
-      }
+      footer={orderActionsFor(user, { order, photos, checklist })}
     >
       <OrderTabs tabs={tabs} />
     </Screen>

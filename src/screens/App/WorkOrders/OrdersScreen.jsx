@@ -4,7 +4,7 @@ import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
 import { optionsOf } from '#components/molecules/ChoiceField';
 import { Segments } from '#components/molecules/Segments';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
-import { ORDER_STATUSES } from '#domain/kinds/workOrders';
+import { ORDER_STATUSES } from '#domain/jobs/orderStatus';
 import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
-import { canChangeOnward } from '#domain/kinds/workOrders';
+import { canChangeOnward } from '#domain/jobs/permissions';
 import { useUser } from '#hooks/account/useAccount';
 
 /** Gives `scopeOf(order)`: "one" or "onward", asked only of a repeating job, or nothing if dismissed. */

@@ -1,0 +1,37 @@
+import { creating, updating } from '../changes/writes.js';
+import { pick, same } from '../shared/values.js';
+import { isOpen } from './visits.js';
+
+const FROM_ORDER = ['title', 'client_id', 'site_id', 'scheduled_start', 'scheduled_end'];
+
+/**
+ * An order's visits as the `visits` collection holds them, so that hours are added up without
+ * reading any order. Periods are read by `dated_at`, which a visit with no times has too.
+ */
+export const visitsOf = (order) =>
+  order.visits.map((visit) => ({
+    ...visit,
+    ...pick(order, FROM_ORDER),
+    path: `visits/${visit.id}`,
+    order_id: order.id,
+    dated_at: visit.arrived_at ?? order.started_at ?? order.scheduled_start,
+    is_open: isOpen(visit),
+  }));
+
+/** The writes that keep that collection in step with a patch to an order. */
+export const visitWritesFor = (order, patch) => {
+  const before = new Map(visitsOf(order).map((visit) => [visit.id, visit]));
+  return visitsOf({ ...order, ...patch })
+    .filter((visit) => !same(visit, before.get(visit.id)))
+    .map(({ id, path, ...fields }) => (before.has(id) ? updating : creating)(path, fields));
+};
+
+/** Adds those writes to an action on an order. */
+export const keepingVisits = (action) => ({
+  reads: () => ({}),
+  ...action,
+  plan: (change) => {
+    const plan = action.plan(change);
+    return plan.patch ? { ...plan, writes: visitWritesFor(change.record, plan.patch) } : plan;
+  },
+});

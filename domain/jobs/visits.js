@@ -1,0 +1,130 @@
+import { shortHash } from '../shared/shortHash.js';
+
+/**
+ * One person's time on one job. An order holds its own in `visits`.
+ * @typedef {object} Visit
+ * @property {string} id
+ * @property {string} user_id
+ * @property {?number} arrived_at Null for a crew member who has no time on the job.
+ * @property {?number} left_at
+ * @property {?('leave' | 'complete' | 'next_job' | 'correction')} ended_by Their own Complete counts
+ *   as "leave", and "complete" is someone else's.
+ * @property {boolean} clock_wrong One of its times came from a clock that was found to be wrong.
+ * @property {boolean} overlaps With another of that person's.
+ * @property {string[]} accepted The flags that a supervisor has passed, for these times.
+ * @property {object[]} corrections Each `{ type, by, at, reason }`, and as `was` the times before.
+ */
+
+export const TIMES = ['arrived_at', 'left_at'];
+
+export const hasTime = (visit) => visit.arrived_at !== null;
+export const isOpen = (visit) => hasTime(visit) && visit.left_at === null;
+
+/** Null until it has ended, or if it ends before it begins. */
+export const lengthOf = ({ arrived_at, left_at }) =>
+  left_at === null || left_at < arrived_at ? null : left_at - arrived_at;
+
+export const visitsBy = (userId, { visits }) => visits.filter(({ user_id }) => user_id === userId);
+export const openVisitOf = (userId, order) => visitsBy(userId, order).find(isOpen);
+
+/** Someone worked on it, though its status does not say so. */
+export const wasWorkedAnyway = ({ status, visits }) =>
+  ['scheduled', 'cancelled'].includes(status) && visits.some(hasTime);
+
+/** A person's visit that has no times yet: the one that the order holds, or else a new one. */
+export const blankVisitOf = (userId, order) => {
+  const theirs = visitsBy(userId, order);
+  return (
+    theirs.find((visit) => !hasTime(visit)) ?? {
+      id: `${userId}-${shortHash(order.id)}-${theirs.length + 1}`,
+      user_id: userId,
+      arrived_at: null,
+      left_at: null,
+      ended_by: null,
+      clock_wrong: false,
+      overlaps: false,
+      accepted: [],
+      corrections: [],
+    }
+  );
+};
+
+export const withVisit = (order, visit) => ({
+  ...order,
+  visits: order.visits.some(({ id }) => id === visit.id)
+    ? order.visits.map((each) => (each.id === visit.id ? visit : each))
+    : [...order.visits, visit],
+});
+
+// Below, a `tap` is `{ at, isClockWrong }`.
+const retimed = (visit, times, { isClockWrong = false }) => ({
+  ...visit,
+  ...times,
+  clock_wrong: visit.clock_wrong || isClockWrong,
+  accepted: [],
+});
+
+/**
+ * Ends may arrive in any order. A person's own Leave stands over what others' taps implied, and of
+ * those the earliest stands. Only another correction changes a corrected end.
+ */
+export const endVisit = (visit, ended_by, tap) => {
+  if (!hasTime(visit) || ['leave', 'correction'].includes(visit.ended_by)) return visit;
+  const stands = isOpen(visit) || ended_by === 'leave' || tap.at < visit.left_at;
+  return stands ? retimed(visit, { left_at: tap.at, ended_by }, tap) : visit;
+};
+
+export const withArrival = (order, userId, tap) => {
+  if (visitsBy(userId, order).some((each) => isOpen(each) || each.arrived_at === tap.at))
+    return order;
+  const visit = retimed(blankVisitOf(userId, order), { arrived_at: tap.at }, tap);
+  const wasCompletedSince = order.status === 'completed' && tap.at <= order.completed_at;
+  return withVisit(
+    order,
+    wasCompletedSince ? endVisit(visit, 'complete', { at: order.completed_at }) : visit,
+  );
+};
+
+const lastVisitOf = (userId, order) =>
+  openVisitOf(userId, order) ?? visitsBy(userId, order).filter(hasTime).at(-1);
+
+export const withDeparture = (order, userId, ended_by, tap) => {
+  const visit = lastVisitOf(userId, order);
+  return visit ? withVisit(order, endVisit(visit, ended_by, tap)) : order;
+};
+
+/** Complete is its user's own Leave, unless they had already gone on to another job. */
+export const withOwnCompletion = (order, userId, tap) => {
+  const visit = lastVisitOf(userId, order);
+  const hadGone = visit?.ended_by === 'next_job' && visit.left_at <= tap.at;
+  return hadGone ? order : withDeparture(order, userId, 'leave', tap);
+};
+
+/** Ends every visit that had begun, and gives a blank one to each of the crew who has none. */
+export const withCompletion = (order, tap) => {
+  const visits = order.visits.map((visit) =>
+    visit.arrived_at <= tap.at || tap.isClockWrong ? endVisit(visit, 'complete', tap) : visit,
+  );
+  const absent = order.assignee_ids.filter((id) => visitsBy(id, order).length === 0);
+  return { ...order, visits: [...visits, ...absent.map((id) => blankVisitOf(id, order))] };
+};
+
+const overlap = (a, b) =>
+  lengthOf(a) > 0 && lengthOf(b) > 0 && a.arrived_at < b.left_at && b.arrived_at < a.left_at;
+
+/** One person's visit records, once each arrival has ended the visit before and overlaps are marked. */
+export const reconciled = (visits) => {
+  const byArrival = visits.filter(hasTime).sort((a, b) => a.arrived_at - b.arrived_at);
+  const ended = visits.map((visit) => {
+    const next = byArrival.find(
+      (other) => other.order_id !== visit.order_id && other.arrived_at > visit.arrived_at,
+    );
+    // A doubtful time may end a visit, but does not cut short one that has an end.
+    if (!next || (next.clock_wrong && !isOpen(visit))) return visit;
+    return endVisit(visit, 'next_job', { at: next.arrived_at, isClockWrong: next.clock_wrong });
+  });
+  return ended.map((visit) => ({
+    ...visit,
+    overlaps: ended.some((other) => other !== visit && overlap(visit, other)),
+  }));
+};

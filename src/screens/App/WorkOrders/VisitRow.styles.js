@@ -1,0 +1,3 @@
+export const stylesFor = ({ space }) => ({
+  flags: { paddingHorizontal: space.md, paddingBottom: space.md },
+});
