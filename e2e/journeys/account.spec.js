@@ -118,3 +118,34 @@ test('an admin edits details and changes a role, but not the last admin’s', as
   await admin.confirm('Change my role');
   await admin.sees(/^The company needs one active admin/);
 });
+
+test('the lock closes though the clock was set back, and covers an open date picker', async ({
+  company,
+  phoneOf,
+}) => {
+  const phone = await phoneOf(await company.person('field'));
+  phone.page.once('dialog', (prompt) => prompt.accept());
+  await phone.openFromMore('Settings');
+  await phone.toggle('Biometric lock');
+  await phone.back();
+  await phone.openTab('Tasks');
+  await phone.tap('Add a task');
+  await phone.tap(/^Due, date/);
+  await expect(phone.sheet()).toBeVisible();
+
+  await phone.page.evaluate(() => {
+    const become = (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    };
+    const { now } = Date;
+    become('hidden');
+    Date.now = () => now() - 60_000;
+    become('visible');
+  });
+  await phone.sees('Locked');
+  await expect(phone.sheet()).toHaveCount(0);
+  phone.page.once('dialog', (prompt) => prompt.accept());
+  await phone.tap('Unlock');
+  await expect(phone.sheet()).toBeVisible();
+});
