@@ -1,6 +1,11 @@
-import { adminLog, pendingDeletions } from '#repositories/administration';
+import { adminLog, pendingDeletions, personnelList } from '#repositories/administration';
 import { matching } from '../samples.js';
 
-export const app = (user) => (user.role === 'admin' ? [adminLog, pendingDeletions] : []);
+export const app = (user) => [
+  ...(user.role === 'field' ? [] : [personnelList]),
+  ...(user.role === 'admin' ? [adminLog, pendingDeletions] : []),
+];
 
 export const server = [matching('profiles', 'active', 'role')];
+
+export const expiring = { codeRequests: 'expires_at' };
