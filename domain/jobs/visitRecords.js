@@ -1,6 +1,10 @@
+import { refused } from '../changes/outcomes.js';
 import { creating, updating } from '../changes/writes.js';
 import { pick, same } from '../shared/values.js';
-import { isOpen } from './visits.js';
+import { isOpen, visitsBy } from './visits.js';
+
+// A month's job with a break every day stays well inside this, and nobody can fill an order up.
+const MOST_VISITS_EACH = 100;
 
 const FROM_ORDER = ['title', 'client_id', 'site_id', 'scheduled_start', 'scheduled_end'];
 
@@ -32,6 +36,10 @@ export const keepingVisits = (action) => ({
   ...action,
   plan: (change) => {
     const plan = action.plan(change);
-    return plan.patch ? { ...plan, writes: visitWritesFor(change.record, plan.patch) } : plan;
+    if (!plan.patch) return plan;
+    const { record, actor } = change;
+    return visitsBy(actor.id, { ...record, ...plan.patch }).length > MOST_VISITS_EACH
+      ? refused('invalid')
+      : { ...plan, writes: visitWritesFor(record, plan.patch) };
   },
 });

@@ -1,13 +1,10 @@
 import { object } from 'yup';
-import { UNCHANGED, applied, refused } from '../changes/outcomes.js';
+import { UNCHANGED, applied } from '../changes/outcomes.js';
 import * as field from '../input/fields.js';
 import { same } from '../shared/values.js';
 import { isOrWasWorker } from './permissions.js';
 import { keepingVisits } from './visitRecords.js';
 import { visitsBy, withArrival, withDeparture } from './visits.js';
-
-// A month's job with a break every day stays well inside this.
-const MOST_VISITS_EACH = 100;
 
 const planFor = (record, { visits }, type) =>
   same(record.visits, visits) ? UNCHANGED : applied({ visits }, { activity: { type } });
@@ -18,9 +15,7 @@ export const arrive = keepingVisits({
   allowed: isOrWasWorker,
   describe: () => ({ fields: ['arrived_at'], values: {}, seen: {} }),
   plan: ({ record, actor, ...tap }) =>
-    visitsBy(actor.id, record).length < MOST_VISITS_EACH
-      ? planFor(record, withArrival(record, actor.id, tap), 'arrived')
-      : refused('invalid'),
+    planFor(record, withArrival(record, actor.id, tap), 'arrived'),
 });
 
 export const leave = keepingVisits({

@@ -88,7 +88,7 @@ test('visits: each of a crew has their own time, and a supervisor adds what is m
   await office.pickDay('Arrived, date', '2025-01-11');
   await office.pickTime('Arrived, time', 10, 'PM');
   await office.pickTime('Left, time', 1, 'AM');
-  await office.sees('Lasts 3 h');
+  await office.sees('Jan 12, 2025');
   await office.type('Reason', 'Her phone was dead');
   await office.tap('Save');
   await office.sees('Added by Dana: Her phone was dead');

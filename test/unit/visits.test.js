@@ -188,6 +188,17 @@ test('only an admin corrects their own time, and impossible or stale corrections
   assert.equal(job.receive(phone)[0].outcome, 'conflict');
 });
 
+test('one person has at most 100 visits on an order', () => {
+  const job = evening(cleaner);
+  job.tap(supervisor, 1, 'start');
+  for (let hour = 1; hour <= 100; hour += 1) {
+    job.tap(cleaner, at(hour), 'arrive');
+    job.tap(cleaner, at(hour + 0.5), 'leave');
+  }
+  assert.equal(job.tap(cleaner, at(101), 'arrive').reason, 'invalid');
+  assert.equal(job.tap(cleaner, at(102), 'complete', PHOTOS).outcome, 'applied');
+});
+
 test('a visit’s record follows its order to another building', () => {
   const job = evening(cleaner);
   job.tap(cleaner, at(18), 'start');

@@ -27,7 +27,11 @@ export const VisitRow = ({ order, visit }) => {
   const { acceptVisit } = useOrderActions();
   const canCorrect = canCorrectTimeOf(useUser(), visit.user_id);
   const flags = flagsOf(visit, useNow());
-  const [length, review] = [lengthOf(visit), visit.corrections.at(-1)];
+  const length = lengthOf(visit);
+  // Their own taps may come in after it was said that they did not work.
+  const review = visit.corrections
+    .slice(-1)
+    .find(({ type }) => type !== 'removed' || !hasTime(visit));
 
   const correct = () => navigation.navigate('VisitForm', { id: order.id, visit: visit.id });
   const context = hasTime(visit) ? undefined : 'missing';
