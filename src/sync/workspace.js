@@ -1,9 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
+import { possibleKeysOf } from '#domain/files/thumbnails';
 import { openCopy } from './copy/copy.js';
 import { removeEveryCopy } from './copy/copyStorage.js';
 import { recordSpec } from './copy/querySpec.js';
 import { openDownloads, removeEveryDownload } from './downloads.js';
 import { openDrafts } from './drafts.js';
+import { keepPictures, removeEveryKeptPicture } from './keptPictures.js';
 import { SYNCED_AT_KEY, openLink } from './link.js';
 import { openOutbox } from './outbox/outbox.js';
 import { dropUnnamedPictures } from './pictures.js';
@@ -15,6 +17,7 @@ export const clearWorkspaces = ({ storage, disk, imageCache }) =>
   Promise.all([
     removeEveryCopy(storage),
     removeEveryDownload({ storage, disk }),
+    removeEveryKeptPicture({ storage, disk }),
     storage.removeItem(SYNCED_AT_KEY),
     imageCache.clear(),
     disk.removeAllPicked(),
@@ -41,10 +44,12 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
   const ownProfile = { ...recordSpec(user.path), keep: 'me' };
   copy.hold(ownProfile, user);
   copy.pin(() => outbox.ledger.items().map(({ operation }) => operation.path));
-  const dropPicture = (key) => {
-    uris.removeQueries({ queryKey: ['uri', key] });
-    imageCache.remove(key).catch(report);
-  };
+  const keptPictures = keepPictures({ ...parts, copy, link });
+  const dropPicture = (path) =>
+    possibleKeysOf(path).forEach((key) => {
+      uris.removeQueries({ queryKey: ['uri', key] });
+      imageCache.remove(key).catch(report);
+    });
 
   const stops = [
     reads.watch(ownProfile, { onLive: link.setLive, onAnswer: ([profile]) => onProfile(profile) }),
@@ -67,6 +72,7 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     reads.close,
     link.close,
     downloads.close,
+    keptPictures.close,
   ];
 
   return {
@@ -77,6 +83,7 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     outbox,
     link,
     downloads,
+    keptPictures,
     drafts,
     close: () => {
       stops.forEach((stop) => stop());

@@ -1,7 +1,12 @@
+import { possibleKeysOf } from '../../../domain/files/thumbnails.js';
+import { finishAll } from '../shared/failures.js';
 import { stamped } from '../shared/firestore.js';
 
+export const removeBytesOf = (server, { path }) =>
+  finishAll(possibleKeysOf(path).map((key) => server.mediaRemover(key)));
+
 export const removeBytes = async (server, { after }) => {
-  if (after.deleted) await server.mediaRemover(after.path);
+  if (after.deleted) await removeBytesOf(server, after);
 };
 
 export const dropOldAvatar = async ({ db }, { before, after }) => {

@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
 import { choice } from '../../../domain/input/fields.js';
 import { checkUploadSize } from '../../../domain/files/media.js';
+import { recordPathOf, storedObjectsOf } from '../../../domain/files/thumbnails.js';
 import { rootOf } from '../../../domain/records/paths.js';
 import { Problem } from '../../../domain/shared/Problem.js';
 import { canRead, isRecordPath } from '../../../domain/records/registry.js';
@@ -23,22 +24,24 @@ const INTENTS = {
         isSharedThroughAnOrder(db, actor, record, parent)
       );
     },
-    run: async ({ bucket }, record) => ({ url: await bucket.signDownload(record.path) }),
+    run: async ({ bucket }, record, key) => ({ url: await bucket.signDownload(key) }),
   },
   write: {
     allowed: (actor, record) => hasBytes(record) && isOwner(actor, record),
-    run: async (server, record) => {
-      checkUploadSize(record.size_bytes);
-      if (await server.bucket.has(record.path)) return { stored: true };
+    run: async (server, record, key) => {
+      const declared = storedObjectsOf(record).find(({ storage_key }) => storage_key === key);
+      if (!declared) throw new Problem('forbidden');
+      checkUploadSize(declared.size_bytes);
+      if (await server.bucket.has(key)) return { stored: true };
       await spendAllowance(server, record, Date.now());
-      return server.bucket.signUpload(record.path, record);
+      return server.bucket.signUpload(key, { ...record, ...declared });
     },
   },
   // For bytes that landed after their record was deleted.
   remove: {
     allowed: (actor, record) => record.deleted && isOwner(actor, record),
-    run: async ({ bucket }, record) => {
-      await bucket.remove(record.path);
+    run: async ({ bucket }, record, key) => {
+      await bucket.remove(key);
     },
   },
 };
@@ -46,16 +49,18 @@ const INTENTS = {
 const requestSchema = object({
   key: string()
     .required()
-    .test((key = '') => isRecordPath(key)),
+    .test((key = '') => isRecordPath(recordPathOf(key))),
   intent: choice(Object.keys(INTENTS)),
 }).required();
 
+/** A thumbnail is signed for whoever may have its photo. */
 export const signMedia = async (server, request, actor) => {
   const { key, intent } = requestSchema.validateSync(request);
-  const refs = unique([key, rootOf(key)]).map((path) => server.db.doc(path));
+  const path = recordPathOf(key);
+  const refs = unique([path, rootOf(path)]).map((each) => server.db.doc(each));
   const [record, parent] = (await server.db.getAll(...refs)).map(recordOf);
   if (!record || !(await INTENTS[intent].allowed(actor, record, parent, server.db)))
     throw new Problem('forbidden');
   if (!server.bucket) throw new Problem('noMediaStore');
-  return INTENTS[intent].run(server, record);
+  return INTENTS[intent].run(server, record, key);
 };

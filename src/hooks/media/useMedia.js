@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
+import { recordPathOf, thumbnailKeyOf, thumbnailOf } from '#domain/files/thumbnails';
 import { MINUTE } from '#domain/time/durations';
 import { useLedger } from '#hooks/data/useSources';
 
@@ -34,14 +35,27 @@ export const useLocalSource = (name) => {
   return useMemo(() => (uri ? { uri } : null), [uri]);
 };
 
-/** An image source for a storage key: the unsent file, else the cached picture, else the store's. */
+/** An image source for a storage key: the unsent, kept or cached picture, or else the store's. */
 export const useMediaSource = (key, isUploaded = true) => {
   const { imageCache, mediaStore } = useApp().services;
-  const unsentName = useLedger((ledger) => ledger.at(key).find(({ media }) => media)?.media);
-  const local = useLocalSource(unsentName);
-  const find = async () => (await imageCache.find(key)) ?? mediaStore.getUrl(key);
-  const { data: uri } = useUri(key, key && isUploaded && !unsentName, find);
+  const { keptPictures } = useWorkspace();
+  const path = key && recordPathOf(key);
+  const unsent = useLedger((ledger) => ledger.at(path).find(({ media }) => media)?.media);
+  const local = useLocalSource(unsent && (key === path ? unsent : thumbnailKeyOf(unsent)));
+  const find = async () =>
+    (await keptPictures.find(key)) ?? (await imageCache.find(key)) ?? mediaStore.getUrl(key);
+  const { data: uri } = useUri(key, key && isUploaded && !unsent, find);
   return useMemo(() => local ?? (uri ? { uri, cacheKey: key } : null), [local, uri, key]);
+};
+
+/** The `source` and `onError` of a photo shown small. With no thumbnail to be had, it is the photo. */
+export const useThumbnail = (photo) => {
+  const [hasFailed, setFailed] = useState(false);
+  const { storage_key } = (!hasFailed && thumbnailOf(photo)) || photo;
+  return {
+    source: useMediaSource(storage_key, photo.upload_state === 'uploaded'),
+    onError: () => setFailed(true),
+  };
 };
 
 /**

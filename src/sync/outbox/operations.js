@@ -17,6 +17,8 @@ import { newRecordFields, referencesOf, subjectOf } from '#domain/records/regist
  * @property {{ related: object, writes: object[] }} [foreseen] What a change read and wrote on the
  *   phone besides its own record. It is only shown: the server works it out afresh.
  * @property {string} [media] The name on the disk of its record's bytes.
+ * @property {boolean} [withdraws] A deletion that destroys, at once, all that its record still had
+ *   to send. It cannot be discarded, because those bytes will then never come.
  * @property {object} [loss] The verdict that turned it into a notice.
  */
 

@@ -40,7 +40,8 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
     lost = next;
     notices.set({ list: noticesOf(lost) });
   };
-  const closeNotice = (notice) => setLost(lost.filter(({ loss }) => loss.id !== notice.id));
+  const closeNotice = (notice) =>
+    setLost(lost.filter(({ id }) => !notice.operations.some((closed) => closed.id === id)));
 
   const onLost = (more) => setLost([...lost, ...more]);
   const { settle, forget } = createSettlement({ ledger, stored, copy, disk, clock, onLost });
@@ -66,6 +67,13 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
   };
   const dispatcher = createDispatcher({ ledger, attempt, clock, limits });
 
+  const dropWithdrawnBy = async (candidates) => {
+    const withdrawn = candidates
+      .filter(({ withdraws }) => withdraws)
+      .flatMap(({ path }) => ledger.at(path).filter((operation) => !isDeletion(operation)));
+    if (withdrawn.length > 0) await forget(withdrawn).catch(report);
+  };
+
   /**
    * Stores all of the drafts or none, and resolves once they are safe on the phone. It still stores
    * after closing, for a photo that was being taken as the session ended.
@@ -89,11 +97,14 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
       });
       ledger.put(added);
       added.filter(isDeletion).forEach(({ path }) => dispatcher.abortUpload(path));
+      await dropWithdrawnBy(added);
       clock.after(DRAW_FIRST, dispatcher.sendReady);
       return added;
     });
 
-  ledger.put(operations.filter(({ loss }) => !loss));
+  const queued = operations.filter(({ loss }) => !loss);
+  ledger.put(queued);
+  await dropWithdrawnBy(queued);
   if (unreadableIds.length > 0) report(new Error('The outbox holds an entry that cannot be read.'));
   dispatcher.wake();
 

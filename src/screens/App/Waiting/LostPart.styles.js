@@ -1,0 +1,3 @@
+export const stylesFor = ({ colors, radius, space }) => ({
+  input: { padding: space.md, borderRadius: radius.control, backgroundColor: colors.page },
+});
