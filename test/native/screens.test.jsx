@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { blankVisitOf } from '#domain/jobs/visits';
 import { collectionOf } from '#domain/records/paths';
 import { Problem } from '#domain/shared/Problem';
 import { newRecordFields } from '#domain/records/registry';
@@ -32,7 +33,8 @@ const RECORDS = [
   built('workOrders/x', {
     ...place,
     assignee_ids: ['x'],
-    checklist: 'Mop',
+    checklist: [{ id: 'x', text: 'Mop', is_heading: false }],
+    visits: [{ ...blankVisitOf('x', { id: 'x', visits: [] }), id: 'x', arrived_at: 1e12 }],
     status: 'in_progress',
     started_at: 1e12,
   }),

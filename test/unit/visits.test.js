@@ -188,6 +188,20 @@ test('only an admin corrects their own time, and impossible or stale corrections
   assert.equal(job.receive(phone)[0].outcome, 'conflict');
 });
 
+test('a whole job for two, with forty ticks, changes its order five times', () => {
+  const checklist = Array.from({ length: 40 }, (_, room) => `Room ${room}`).join('\n');
+  const job = openJob({ checklist, assignee_ids: [cleaner.id, mate.id] });
+  const plans = [
+    job.tap(cleaner, 1, 'start'),
+    job.tap(cleaner, 2, 'locate', { latitude: 41, longitude: -87, accuracy: 20 }),
+    job.tap(mate, 3, 'arrive'),
+    ...job.checklist().tasks.map((line) => job.tap(mate, 4, 'tick', line)),
+    job.tap(mate, 5, 'leave'),
+    job.tap(cleaner, 6, 'complete', PHOTOS),
+  ];
+  assert.deepEqual([plans.filter(({ patch }) => patch).length, job.order().lines_done], [5, 40]);
+});
+
 test('one person has at most 100 visits on an order', () => {
   const job = evening(cleaner);
   job.tap(supervisor, 1, 'start');

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '#components/molecules/Callout';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
-import { hasMissedStart } from '#domain/jobs/orderStatus';
-import { canCancelOrder } from '#domain/jobs/permissions';
+import { hasMissedStart, isFinal } from '#domain/jobs/orderStatus';
+import { canCancelOrder, isOnCrew } from '#domain/jobs/permissions';
 import { timeOnSiteOf } from '#domain/jobs/visitFlags';
 import { wasWorkedAnyway } from '#domain/jobs/visits';
 import { useUser } from '#hooks/account/useAccount';
@@ -66,6 +66,8 @@ const OrderTimes = ({ order }) => {
 export const OrderDetails = ({ order }) => {
   const { t } = useTranslation('workOrders');
   const user = useUser();
+  // Those with work to do there need the building first.
+  const timesLead = order.visits.length > 0 && (isFinal(order) || !isOnCrew(user, order));
   return (
     <>
       <NoticesAbout path={order.path} />
@@ -83,9 +85,9 @@ export const OrderDetails = ({ order }) => {
       )}
       {order.ticket_id && <FromTicket order={order} />}
       <OrderTimes order={order} />
-      {order.visits.length > 0 && <CrewTimes order={order} />}
+      {timesLead && <CrewTimes order={order} />}
       <PlaceGroup job={order} />
-      {order.visits.length === 0 && <CrewTimes order={order} />}
+      {!timesLead && <CrewTimes order={order} />}
       {canCancelOrder(user, order) && <CancelOrder order={order} />}
     </>
   );
