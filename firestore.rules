@@ -36,9 +36,10 @@ service cloud.firestore {
       return value >= timestamp.value(0) && value <= timestamp.date(2100, 1, 1);
     }
     function maybeTime(value) { return value == null || isTime(value); }
+    function dayOf(value) { return timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])); }
     function maybeDay(value) {
       return value == null || (value.matches('(19|20)\\d\\d-\\d\\d-\\d\\d')
-        && timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])).day() == int(value[8:10]));
+        && dayOf(value).day() == int(value[8:10]));
     }
     function maybeEmail(value) {
       return value == null
@@ -142,11 +143,15 @@ service cloud.firestore {
         && data.priority in ['low', 'normal', 'high'] && data.done == false && data.done_at == null;
     }
 
+    function maybeMainContact(data) {
+      return maybeText(data.get('contact_name', null), 120)
+        && maybePhone(data.get('phone', null)) && maybeEmail(data.get('email', null));
+    }
+
     function isNewClient(data, id) {
       return isNew(data, id, 'created_by', ['name', 'contacts', 'archived'],
           ['contact_name', 'phone', 'email', 'notes'])
-        && isText(data.name, 120) && maybeText(data.get('contact_name', null), 120)
-        && maybePhone(data.get('phone', null)) && maybeEmail(data.get('email', null))
+        && isText(data.name, 120) && maybeMainContact(data)
         && maybeText(data.get('notes', null), 2000)
         && data.contacts == [] && data.archived == false;
     }
@@ -161,11 +166,17 @@ service cloud.firestore {
 
     function isNewRfp(data, id) {
       return isNew(data, id, 'created_by', ['title', 'client_id', 'prospect_name', 'issued_on', 'due_at',
-          'est_value', 'stage', 'owner_id'], [])
+          'est_value', 'stage', 'owner_id'], ['contact_name', 'phone', 'email', 'walkthrough_at', 'notes',
+          'accepted_value', 'pipeline_value'])
         && isText(data.title, 120) && maybeId(data.client_id) && maybeText(data.prospect_name, 120)
         && (data.client_id != null || data.prospect_name != null)
         && maybeDay(data.issued_on) && isTime(data.due_at)
+        && (data.issued_on == null || dayOf(data.issued_on) <= data.due_at + duration.value(14, 'h'))
+        && maybeMainContact(data) && maybeTime(data.get('walkthrough_at', null))
+        && maybeText(data.get('notes', null), 4000)
         && (data.est_value == null || isAmount(data.est_value))
+        && data.get('accepted_value', null) == null
+        && data.get('pipeline_value', data.est_value) == data.est_value
         && data.stage in ['identified', 'preparing', 'submitted', 'won', 'lost', 'withdrawn']
         && isId(data.owner_id)
         && hasRole(stored('profiles', data.owner_id), ['supervisor', 'office', 'admin']);
@@ -177,19 +188,30 @@ service cloud.firestore {
         && data.status in ['draft', 'submitted', 'accepted', 'rejected'];
     }
 
+    function isFiledAboutSomeone(data) {
+      return isId(data.person_id) && (isMe(data.person_id) || isDeskStaff())
+        && stored('profiles', data.person_id).erased == false
+        && [data.reader_id, data.field_visible, data.client_id, data.rfp_id, data.bid_id]
+          == [data.person_id, false, null, null, null];
+    }
+
+    function isFiledInFolder(data) {
+      return maybeId(data.client_id) && (data.rfp_id == null
+        ? data.bid_id == null && data.field_visible is bool && (data.reader_id == null || isMe(data.reader_id))
+        : isId(data.rfp_id) && maybeId(data.bid_id) && [data.field_visible, data.reader_id] == [false, null]
+          && isDeskStaff());
+    }
+
+    // A first version. Later ones are made by the server.
     function isNewFile(data, id) {
-      return isNew(data, id, 'uploaded_by', ['name', 'category', 'client_id', 'expires_on',
-          'field_visible', 'rfp_id', 'bid_id', 'replaces_id', 'mime', 'size_bytes', 'storage_key',
-          'upload_state', 'from_field', 'successor_id', 'superseded'], [])
+      return isNew(data, id, 'uploaded_by', ['name', 'category', 'client_id', 'person_id', 'expires_on',
+          'field_visible', 'reader_id', 'rfp_id', 'bid_id', 'mime', 'extension', 'size_bytes',
+          'storage_key', 'upload_state', 'original_id', 'replaces_id', 'successor_id', 'superseded'], [])
         && isPendingMedia(data, 'files/' + id) && isText(data.name, 255)
+        && (data.extension == null || data.extension.matches('[a-z0-9]{1,10}'))
         && data.category in ['contract', 'certificate', 'document'] && maybeDay(data.expires_on)
-        && maybeId(data.client_id) && maybeId(data.replaces_id)
-        && data.field_visible is bool && data.from_field == iAm(['field'])
-        && (data.field_visible || !data.from_field)
-        && (data.rfp_id == null
-          ? data.bid_id == null
-          : isId(data.rfp_id) && maybeId(data.bid_id) && !data.field_visible)
-        && data.successor_id == null && data.superseded == false;
+        && (data.person_id == null ? isFiledInFolder(data) : isFiledAboutSomeone(data))
+        && [data.original_id, data.replaces_id, data.successor_id, data.superseded] == [id, null, null, false];
     }
 
     // Owners' own updates
@@ -338,13 +360,14 @@ service cloud.firestore {
 
       match /bids/{bidId} {
         allow read: if isDeskStaff();
-        allow create: if isDeskStaff() && stored('rfps', id) != null
+        allow create: if isDeskStaff() && !stored('rfps', id).get('deleted', false)
           && isNewBid(request.resource.data, bidId);
       }
     }
 
     match /files/{id} {
-      allow read: if isDeskStaff() || (isStaff() && resource.data.field_visible == true);
+      allow read: if isDeskStaff()
+        || (isStaff() && (resource.data.field_visible == true || isMe(resource.data.reader_id)));
       allow create: if isStaff() && isNewFile(request.resource.data, id);
       allow update: if isOwnUpload() && changesOnly(['upload_state']);
     }

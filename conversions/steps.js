@@ -1,4 +1,7 @@
 import { accounts } from './steps/accounts.js';
+import { contacts } from './steps/contacts.js';
+import { files } from './steps/files.js';
+import { rfps } from './steps/rfps.js';
 import { searchWords } from './steps/searchWords.js';
 import { checklists } from './steps/checklists.js';
 import { seriesNews } from './steps/seriesNews.js';
@@ -37,5 +40,8 @@ export const STEPS = [
   threadStamps,
   accounts,
   searchWords,
+  files,
+  rfps,
+  contacts,
   typedComments,
 ];

@@ -1,4 +1,6 @@
+import { usualVisibilityOf } from '../../domain/files/access.js';
 import { PDF_TYPE, PHOTO_TYPE } from '../../domain/files/media.js';
+import { worthOf } from '../../domain/kinds/rfps.js';
 import { writePdf } from './documents.js';
 import { drawRoom } from './pictures.js';
 
@@ -59,6 +61,7 @@ const FILES = [
     category: 'certificate',
     expires: 20,
     replaces_id: 'liability-old',
+    original_id: 'liability-old',
   },
   { id: 'compensation', name: 'Workers’ compensation.pdf', category: 'certificate', expires: 210 },
   {
@@ -101,6 +104,43 @@ const FILES = [
   },
 ];
 
+// For each certificate, in how many days each holder's expires.
+const TRAINING = {
+  'Hazard communication': { maria: 240, jose: 12, tasha: -9, piotr: 310, linh: 150, olga: 330 },
+  'Background check': {
+    maria: 500,
+    jose: 420,
+    tasha: 610,
+    piotr: 380,
+    linh: 95,
+    samuel: 700,
+    olga: 720,
+    rosa: 725,
+  },
+  'Aerial lift operator': { samuel: 180 },
+};
+
+const STAFF_FILES = Object.entries(TRAINING).flatMap(([name, holders], index) =>
+  Object.entries(holders).map(([person_id, expires]) => ({
+    id: `${person_id}-training-${index}`,
+    name: `${name}.pdf`,
+    category: 'certificate',
+    person_id,
+    expires,
+  })),
+);
+
+const RFP_DETAILS = {
+  library: (time) => ({
+    contact_name: 'Grace Liu',
+    phone: '(708) 555-0164',
+    email: 'purchasing@westbrook.example',
+    walkthrough_at: time.onDay(2, 10),
+    notes:
+      'The walk-through is mandatory. They ask for green-certified products and three references.',
+  }),
+};
+
 const TASKS = [
   ['maria', 'Hand in my timesheet', -20, 'high'],
   ['maria', 'Pick up mop heads from the warehouse', 3],
@@ -123,6 +163,11 @@ const seedRfp = async (
     [buyer.includes(' ') ? 'prospect_name' : 'client_id']: buyer,
     issued_on: time.date(days - 25),
     due_at: time.onDay(days, 17),
+    ...RFP_DETAILS[id]?.(time),
+    ...worthOf(
+      { est_value },
+      bids.map(([status, amount]) => ({ status, amount })),
+    ),
   });
   await Promise.all(
     bids.map(([status, amount], index) =>
@@ -141,7 +186,7 @@ const seedFile = async ({ seeder, people, time }, { expires, room, ...file }) =>
   await seeder.addMedia('files', people.priya, {
     ...file,
     expires_on,
-    field_visible: file.category !== 'contract' && !file.rfp_id,
+    field_visible: usualVisibilityOf(file),
     created_at: time.onDay(Math.min((expires ?? 355) - 365, -2), 10),
     mime: room ? PHOTO_TYPE : PDF_TYPE,
     bytes: await (room ? drawRoom(room, { isClean: true }) : writePdf({ ...file, expires_on })),
@@ -161,12 +206,9 @@ const seedTask = (
   });
 
 export const seedOffice = async (company) => {
-  const [replaced, ...current] = FILES;
   await Promise.all([
     ...RFPS.map((rfp) => seedRfp(company, rfp)),
-    ...current.map((file) => seedFile(company, file)),
+    ...[...FILES, ...STAFF_FILES].map((file) => seedFile(company, file)),
     ...TASKS.map((task) => seedTask(company, task)),
   ]);
-  // After its successor, or the server would make it current again.
-  await seedFile(company, replaced);
 };

@@ -6,10 +6,10 @@ import { browserDisk as disk } from './browserDisk.js';
 import { FAKE_MEDIA_FOLDER } from './mediaStore.js';
 import { switches } from './switches.js';
 
-const saveAs = async (uri, { name = 'photo', mime }) =>
+const saveAs = async (uri, file) =>
   Object.assign(document.createElement('a'), {
     href: uri,
-    download: safeFileName({ name, mime }),
+    download: safeFileName({ name: 'photo', ...file }),
   }).click();
 
 const PdfView = ({ uri, title }) =>

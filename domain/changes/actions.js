@@ -63,12 +63,20 @@ export const editAction = ({ schema, allowed, linked = [], isFinal, planFor }) =
 export const loggedEdit = (patch) =>
   applied(patch, { activity: { type: 'edited', fields: Object.keys(patch) } });
 
-/** Leaves a tombstone with the `kept` fields, so that a late create cannot revive the record. */
-export const deleteAction = ({ allowed, kept }) => ({
+/**
+ * Leaves a tombstone with the `kept` fields, so that a late create cannot revive the record.
+ * `writesFor(change)` gives what follows for other records.
+ */
+export const deleteAction = ({ allowed, kept, reads, writesFor }) => ({
   schema: object(),
   allowed,
+  reads,
   describe: () => ({ fields: ['deleted'], values: {}, seen: {} }),
-  plan: ({ record }) => applied({ ...pick(record, kept), deleted: true }, { replaces: true }),
+  plan: (change) =>
+    applied(
+      { ...pick(change.record, kept), deleted: true },
+      { replaces: true, writes: writesFor?.(change) },
+    ),
 });
 
 export const canMove = (moves, from, to) => Object.hasOwn(moves, from) && moves[from].includes(to);

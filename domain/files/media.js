@@ -4,6 +4,7 @@ import { Problem } from '../shared/Problem.js';
 export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 export const PHOTO_TYPE = 'image/jpeg';
 export const PDF_TYPE = 'application/pdf';
+export const EXTENSION_PATTERN = /^[a-z0-9]{1,10}$/;
 
 const PHOTO_SIDE = 1600;
 const MIME_PATTERN = /^[a-z0-9.+-]{1,40}\/[a-z0-9.+_-]{1,100}$/;
@@ -26,6 +27,9 @@ const TYPES = new Map([
   ['pptx', `${OFFICE}.presentationml.presentation`],
 ]);
 
+// Pickers report a Numbers sheet as a zip, and a CSV as Excel's.
+const VAGUE_TYPES = ['zip', 'txt', 'xls'].map((extension) => TYPES.get(extension));
+
 export const mediaFields = {
   mime: string().required().matches(MIME_PATTERN),
   size_bytes: number().required().integer().min(1).max(MAX_UPLOAD_BYTES),
@@ -45,7 +49,17 @@ export const photoResizeFor = ({ width, height }, side = PHOTO_SIDE) => {
   return width >= height ? { width: side } : { height: side };
 };
 
-const extensionIn = (name) => /\.([a-z][a-z0-9]{1,4})$/i.exec(name)?.[1].toLowerCase();
+// It has a letter, so that "Invoice 2027.01" has none.
+const extensionIn = (name) => /\.(?!\d+$)([a-z0-9]{2,10})$/i.exec(name)?.[1].toLowerCase();
+
+/** A name without its extension. */
+export const stemOf = (name) => (extensionIn(name) && name.slice(0, name.lastIndexOf('.'))) || name;
+
+/** The extension that fits a file's bytes. Its name decides unless its type is certain. */
+export const extensionOf = ({ name, mime }) => {
+  const usual = [...TYPES].find(([, type]) => type === mime)?.[0];
+  return usual && !VAGUE_TYPES.includes(mime) ? usual : (extensionIn(name) ?? usual ?? null);
+};
 
 export const mimeFor = (name, reported) => {
   const mime = reported?.toLowerCase() ?? '';
@@ -54,10 +68,9 @@ export const mimeFor = (name, reported) => {
 };
 
 /** A name for the disk and the share sheet that holds only letters, digits and dashes. */
-export const safeFileName = ({ name, mime }) => {
-  const extension = [...TYPES].find(([, type]) => type === mime)?.[0] ?? extensionIn(name) ?? 'bin';
-  const stem = extensionIn(name) ? name.slice(0, name.lastIndexOf('.')) : name;
-  const words = stem
+export const safeFileName = (file) => {
+  const extension = file.extension ?? extensionOf(file) ?? 'bin';
+  const words = stemOf(file.name)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .match(/[A-Za-z0-9]+/g);

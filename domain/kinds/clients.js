@@ -1,23 +1,13 @@
-import { array, object } from 'yup';
+import { object } from 'yup';
 import { editAction } from '../changes/actions.js';
+import { changeContact, mainContactFields } from '../directory/contacts.js';
 import * as field from '../input/fields.js';
 import { isDeskStaff } from '../people/roles.js';
 import { everyone } from '../records/readers.js';
 
-export const MOST_CONTACTS = 20;
-
-export const contactSchema = object({
-  name: field.title(),
-  position: field.text(field.TITLE_LENGTH),
-  phone: field.phone(),
-  email: field.email(),
-}).noUnknown();
-
 const clientDetails = object({
   name: field.title(),
-  contact_name: field.text(field.TITLE_LENGTH),
-  phone: field.phone(),
-  email: field.email(),
+  ...mainContactFields,
   notes: field.text(field.NOTE_LENGTH),
 });
 
@@ -46,9 +36,7 @@ export const clients = {
   titleField: 'name',
   actions: {
     edit: deskEdit(clientDetails),
-    setContacts: deskEdit(
-      object({ contacts: array(contactSchema.required()).required().max(MOST_CONTACTS) }),
-    ),
+    changeContact,
     archive,
   },
 };

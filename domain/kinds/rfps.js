@@ -1,9 +1,13 @@
 import { object } from 'yup';
-import { editAction } from '../changes/actions.js';
+import { deleteAction, editAction } from '../changes/actions.js';
+import { mainContactFields } from '../directory/contacts.js';
 import * as field from '../input/fields.js';
-import { applied } from '../changes/outcomes.js';
-import { isDeskStaff } from '../people/roles.js';
+import { applied, refused } from '../changes/outcomes.js';
+import { writesOf } from '../changes/writes.js';
+import { isDeskStaff, isOffice } from '../people/roles.js';
 import { deskStaff } from '../records/readers.js';
+import { calendarDateOf } from '../time/calendar.js';
+import { HOUR } from '../time/durations.js';
 
 export const RFP_STAGES = ['identified', 'preparing', 'submitted', 'won', 'lost', 'withdrawn'];
 export const OPEN_RFP_STAGES = ['identified', 'preparing'];
@@ -16,12 +20,28 @@ const rfpDetails = object({
   prospect_name: field
     .text(field.TITLE_LENGTH)
     .test('buyer', { key: 'clientOrProspect' }, (name, { parent }) => !!(name || parent.client_id)),
+  ...mainContactFields,
   issued_on: field.calendarDate(),
   due_at: field.time().required(field.REQUIRED),
+  walkthrough_at: field.time(),
   est_value: field.amount(),
   stage: field.choice(RFP_STAGES, 'identified'),
   owner_id: field.reference().required(field.REQUIRED),
+  notes: field.text(field.LONG_TEXT_LENGTH),
 });
+
+/** The form compares the two dates on its user's calendar. */
+export const rfpFormSchema = rfpDetails.shape({
+  issued_on: rfpDetails.fields.issued_on.test(
+    'order',
+    { key: 'issuedAfterDue' },
+    (day, { parent: { due_at } }) => !day || !due_at || day <= calendarDateOf(due_at),
+  ),
+});
+
+// The server does not know that calendar, so it refuses what is wrong in every zone.
+const EARLIEST_ZONE = 14 * HOUR;
+const isIssuedAfterDue = ({ issued_on, due_at }) => Date.parse(issued_on) > due_at + EARLIEST_ZONE;
 
 const bidDetails = object({
   amount: field.amount().required(field.REQUIRED),
@@ -39,9 +59,36 @@ export const stageSuggestedBy = (bids, { stage }) => {
 
 export const winRateOf = ({ won, lost }) => (won + lost > 0 ? won / (won + lost) : null);
 
+/** An RFP counts in the pipeline for its accepted bids, and until there is one, for its estimate. */
+export const worthOf = ({ est_value }, bids) => {
+  const cents = bids
+    .filter(({ status }) => status === 'accepted')
+    .reduce((sum, { amount }) => sum + Math.round(amount * 100), 0);
+  const accepted_value = cents / 100 || null;
+  return { accepted_value, pipeline_value: accepted_value ?? est_value };
+};
+
+export const canDeleteRfp = (person, { created_by, owner_id }) =>
+  isOffice(person) || (isDeskStaff(person) && [created_by, owner_id].includes(person.id));
+
+export const canDeleteBid = (person, bid, { parent }) =>
+  canDeleteRfp(person, bid) || canDeleteRfp(person, parent);
+
+const planEdit = (patch, { record }) => {
+  const movesDates = 'issued_on' in patch || 'due_at' in patch;
+  if (movesDates && isIssuedAfterDue({ ...record, ...patch })) return refused('invalid');
+  const worth = 'est_value' in patch && {
+    pipeline_value: record.accepted_value ?? patch.est_value,
+  };
+  return applied({ ...patch, ...worth }, { mustBeActive: [patch.owner_id].filter(Boolean) });
+};
+
+const deleteBid = deleteAction({ allowed: canDeleteBid, kept: ['created_by'] });
+
 export const rfps = {
   owner: 'created_by',
   schema: rfpDetails,
+  initial: (values) => worthOf(values, []),
   readers: [deskStaff],
   refersTo: { client_id: 'clients' },
   titleField: 'title',
@@ -53,7 +100,14 @@ export const rfps = {
       schema: rfpDetails,
       allowed: isDeskStaff,
       linked: [['client_id', 'prospect_name']],
-      planFor: (patch) => applied(patch, { mustBeActive: [patch.owner_id].filter(Boolean) }),
+      planFor: planEdit,
+    }),
+    delete: deleteAction({
+      allowed: canDeleteRfp,
+      kept: ['created_by', 'owner_id', 'client_id'],
+      reads: ({ record }) => ({ bids: { path: `${record.path}/bids` } }),
+      writesFor: ({ related }) =>
+        related.bids.map((record) => writesOf(record.path, deleteBid.plan({ record }))[0]),
     }),
   },
 };
@@ -62,5 +116,5 @@ export const bids = {
   parents: ['rfps'],
   owner: 'created_by',
   schema: bidDetails,
-  actions: { edit: editAction({ schema: bidDetails, allowed: isDeskStaff }) },
+  actions: { edit: editAction({ schema: bidDetails, allowed: isDeskStaff }), delete: deleteBid },
 };

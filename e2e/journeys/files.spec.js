@@ -97,14 +97,19 @@ test('renewing makes the old certificate history, and deleting removes the bytes
   await phone.sees('photo.jpg');
   await phone.tap('Save');
   await phone.sees('This is required.');
+  await phone.pickDay('Expiry date', inDays(-1));
+  await phone.tap('Save');
+  await phone.confirm('Change the date');
   await phone.pickDay('Expiry date', inDays(375));
+  await phone.giveFiles('Choose file', await photoFile('New policy.jpg'));
+  await phone.tap('Use the new name');
   await phone.tap('Save');
   await phone.sees(/^Valid until/);
   await phone.sees('Earlier versions');
-  await phone.sees('Newer version exists');
+  await phone.sees(/^Expiry date: /);
 
   await phone.tap('Preview');
-  await expect(phone.page.getByRole('img', { name: old.name })).toBeVisible();
+  await expect(phone.page.getByRole('img', { name: 'New policy.jpg' })).toBeVisible();
   await phone.back();
   await phone.tap('Delete file');
   await phone.confirm('Delete file');
@@ -187,4 +192,96 @@ test('a user demoted to field loses RFPs and contracts from the phone', async ({
   await phone.sees('This is no longer available');
   await expect.poll(phone.stored).not.toContain('Secret');
   expect(await phone.filesOnDisk()).toEqual([]);
+});
+
+test('a file that was hidden stays hidden whatever category is tapped next', async ({
+  company,
+  phoneOf,
+}) => {
+  const maria = await company.person('field', { full_name: 'María Santos' });
+  const phone = await phoneOf(maria);
+  await phone.openFromMore('Files');
+  await phone.tap('Upload file');
+  await phone.giveFiles('Choose file', await pdfFile('Signed.pdf'));
+  await phone.sees('Signed.pdf');
+  await phone.toggle('Field staff can see it');
+  await phone.choose('Certificate');
+  await phone.tap('Save');
+  await phone.sees('María Santos, supervisors, office and admins');
+  await phone.sees('Keep offline');
+  expect(await company.all('files')).toMatchObject([{ field_visible: false }]);
+  await phone.back();
+  await expect(phone.row('Company')).toContainText('1 file');
+});
+
+test('a kept safety sheet is found offline until its renewal is kept in its place', async ({
+  company,
+  phoneOf,
+}) => {
+  const priya = await company.person('office');
+  const old = await company.file(priya, { name: 'Safety sheet 2026.pdf' });
+  const phone = await phoneOf(await company.person('field'));
+  await phone.launch(`/${old.path}`);
+  await phone.toggle('Keep offline');
+  await phone.sees('On this phone');
+
+  const downloads = /\/media\/files\//;
+  await phone.context.route(downloads, (route) => route.abort());
+  const links = { replaces_id: old.id, original_id: old.id };
+  const renewal = await company.file(priya, { name: 'Safety sheet 2027.pdf', ...links });
+  await company.update(old, { successor_id: renewal.id, superseded: true });
+  await phone.hasStored(renewal.name);
+  await phone.loseSignal();
+  await phone.launch('/files');
+  await phone.tapText('Company');
+  await expect(phone.row(old.name)).toContainText('On this phone');
+  await phone.back();
+  await phone.type('Search by name', 'safety');
+  await expect(phone.row(old.name)).toContainText('Newer version exists');
+
+  await phone.context.unroute(downloads);
+  await phone.regainSignal();
+  await expect(phone.rows()).toHaveText([/Safety sheet 2027.*On this phone/]);
+});
+
+test('staff certificate: the office finds who lacks one, and only its holder sees it', async ({
+  company,
+  phoneOf,
+}) => {
+  const priya = await company.person('office');
+  const [maria, jose] = await Promise.all(
+    ['María Santos', 'José Muñoz'].map((full_name) => company.person('field', { full_name })),
+  );
+  const lapsed = await company.file(priya, {
+    name: 'Ladder safety.pdf',
+    person_id: jose.id,
+    expires_on: inDays(-1),
+  });
+  const office = await phoneOf(priya);
+  await office.openFromMore('Files');
+  await office.tapText('Staff certificates');
+  await office.tapText('Valid for 0 of 2');
+  await expect(office.rows()).toHaveText([/María Santos.*None on file/, /José Muñoz.*Expired/]);
+  await office.tapText('María Santos');
+  await office.giveFiles('Take photo', await photoFile());
+  await office.sees('photo.jpg');
+  await office.pickDay('Expiry date', inDays(20));
+  await office.tap('Save');
+  await office.sees('Keep offline');
+  await office.back();
+  await office.sees('Without a valid one: 1');
+
+  const phone = await phoneOf(maria);
+  await phone.tapText('File: Ladder safety');
+  await phone.sees('María Santos, supervisors, office and admins');
+  await phone.tapText('María Santos');
+  await phone.sees('Certificates and files');
+  await phone.sees('Expires in 20 days');
+  await phone.launch(`/employees/${jose.id}`);
+  await phone.sees('José Muñoz');
+  await phone.doesNotSee('Certificates and files');
+  await phone.launch('/files');
+  await phone.type('Search by name', 'ladder');
+  await expect(phone.rows()).toHaveText([/María Santos/]);
+  expect(await phone.stored()).not.toContain(lapsed.id);
 });

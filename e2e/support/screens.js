@@ -47,6 +47,8 @@ export const SCREENS = {
     files: '/files',
     folder: '/find/files?folder=company',
     'rfp-folders': '/rfp-folders',
+    'staff-certificates': '/staff-certificates',
+    'staff-certificate': '/files/jose-training-0',
     'offline-files': '/offline-files',
     file: '/files/liability',
     'file-preview': '/files/liability/preview',

@@ -69,6 +69,7 @@ export const createFunctions = ({
     releaseToken: forAnyone(releaseToken),
     afterRecord: afterWrite('{collection}/{id}', [...media, ...push]),
     afterComment: afterWrite('{collection}/{id}/comments/{commentId}'),
+    afterBid: afterWrite('rfps/{id}/bids/{bidId}'),
     afterPhoto: afterWrite('{collection}/{id}/photos/{photoId}', media),
     checkDeployment: onDocumentCreated(
       {

@@ -68,7 +68,7 @@ export const describeLoss = (t, { outcome, reason, fields, by }, nameOf) =>
 
 /** All that the user typed into an operation, a value a line. */
 export const typedTextOf = ({ values }) =>
-  [{ ...values, checklist: typedChecklistOf(values.checklist) }, ...(values.contacts ?? [])]
+  [{ ...values, checklist: typedChecklistOf(values.checklist) }, values.contact ?? {}]
     .flatMap((each) => TYPED_FIELDS.map((field) => each[field]))
     .filter(Boolean)
     .join('\n');

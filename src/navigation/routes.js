@@ -21,6 +21,7 @@ import { FileScreen } from '#screens/App/Files/FileScreen';
 import { FilesScreen } from '#screens/App/Files/FilesScreen';
 import { KeptFilesScreen } from '#screens/App/Files/KeptFilesScreen';
 import { RfpFoldersScreen } from '#screens/App/Files/RfpFoldersScreen';
+import { StaffFilesScreen } from '#screens/App/Files/StaffFilesScreen';
 import { ClientImportScreen, StaffImportScreen } from '#screens/App/Import/ImportScreen';
 import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
 import { JoiningScreen } from '#screens/App/Joining/JoiningScreen';
@@ -88,6 +89,7 @@ export const SIGNED_IN_ROUTES = [
   route('Files', FilesScreen, 'files'),
   route('FoundFiles', FileListScreen, 'find/files'),
   route('RfpFolders', RfpFoldersScreen, 'rfp-folders', desk),
+  route('StaffFiles', StaffFilesScreen, 'staff-certificates', desk),
   route('KeptFiles', KeptFilesScreen, 'offline-files'),
   route('File', FileScreen, 'files/:id'),
   route('FilePreview', FilePreviewScreen, 'files/:id/preview'),

@@ -17,8 +17,7 @@ export const bidOperations = {
         ? changeOperation(bid, 'edit', values, extras)
         : createOperation(context.user, path, values, extras),
       ...attachments.map((file) =>
-        fileOperations.create(context, {
-          ...file,
+        fileOperations.create(context, file, {
           rfp_id: rfp.id,
           bid_id: idOf(path),
           client_id: rfp.client_id,
@@ -26,4 +25,5 @@ export const bidOperations = {
       ),
     ];
   },
+  remove: (context, rfp, bid) => changeOperation(bid, 'delete', {}, { subject: subjectOf(rfp) }),
 };

@@ -6,6 +6,6 @@ export const clientDirectory = { path: 'clients', keep: DIRECTORY, orderBy: ['na
 export const clientOperations = {
   create: ({ user, newId }, values) => createOperation(user, `clients/${newId()}`, values),
   edit: (context, client, values) => changeOperation(client, 'edit', values),
-  setContacts: (context, client, contacts) => changeOperation(client, 'setContacts', { contacts }),
+  changeContact: (context, client, change) => changeOperation(client, 'changeContact', change),
   archive: (context, client, archived) => changeOperation(client, 'archive', { archived }),
 };

@@ -1,7 +1,7 @@
 import { shiftCalendarDate } from '#domain/time/calendar';
 import { EXPIRY_WARNING_DAYS } from '#domain/files/expiry';
-import { folderFiltersOf } from '#domain/kinds/files';
-import { idOf } from '#domain/records/paths';
+import { folderFiltersOf } from '#domain/files/folders';
+import { extensionOf } from '#domain/files/media';
 import { isField } from '#domain/people/roles';
 import { readableBy } from '#domain/records/registry';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
@@ -28,22 +28,38 @@ export const fileList = (
   };
 };
 
+/** The hidden files that a user reads all the same. Field staff's folders do not count them. */
+export const ownHiddenFiles = (user) => ({
+  path: 'files',
+  where: equalTo({ reader_id: user.id, field_visible: false, superseded: false }),
+  orderBy: ['created_at', 'desc'],
+});
+
+export const filesAboutPeople = {
+  path: 'files',
+  where: [...equalTo({ superseded: false }), ['person_id', '>', '']],
+  orderBy: ['person_id', 'asc'],
+};
+
 export const folderList = (user, kind) => ({
   path: 'folders',
   where: equalTo({ audience: isField(user) ? 'field' : 'desk', kind, empty: false }),
   orderBy: ['updated_at', 'desc'],
 });
 
-const create = ({ user, newId }, { media, ...values }) =>
-  createOperation(user, `files/${newId()}`, values, { media });
+// The extension is taken from the name that it was picked with, which its user may then change.
+const versionOf = (picked, details) => ({ ...picked, extension: extensionOf(picked), ...details });
 
 export const fileOperations = {
-  create,
+  create: ({ user, newId }, { media, ...picked }, details) =>
+    createOperation(user, `files/${newId()}`, versionOf(picked, details), { media }),
   edit: (context, file, values) => changeOperation(file, 'edit', values),
   remove: (context, file) => changeOperation(file, 'delete'),
-  renew: (context, file, values) => {
-    const { rfp_id, bid_id } = file;
-    const successor = create(context, { ...values, rfp_id, bid_id, replaces_id: file.id });
-    return [successor, changeOperation(file, 'renew', { successor_id: idOf(successor.path) })];
+  renew: ({ newId }, file, { media, ...picked }, details) => {
+    const values = { ...versionOf(picked, details), successor_id: newId() };
+    return changeOperation(file, 'renew', values, {
+      media,
+      mediaPath: `files/${values.successor_id}`,
+    });
   },
 };

@@ -1,9 +1,11 @@
 import { safeFileName } from '#domain/files/media';
+import { kindNameOf } from '#domain/records/paths';
 import { Problem } from '#domain/shared/Problem';
 import { canRead } from '#domain/records/registry';
 import { removeAllUnder } from './copy/copyStorage.js';
 import { recordSpec } from './copy/querySpec.js';
 import { SCRATCH, fetchMedia } from './fetchMedia.js';
+import { followKeptVersions } from './keptVersions.js';
 import { createStore } from '#utils/observable';
 
 const ROOT = 'downloads';
@@ -11,12 +13,15 @@ const ROOT = 'downloads';
 export const removeEveryDownload = ({ storage, disk }) =>
   Promise.all([disk.removeFolder(ROOT), removeAllUnder(storage, `${ROOT}/`)]);
 
-/** The files that a user keeps offline: `kept` by id, and `progress` by id while one is coming. */
+/**
+ * The files that a user keeps offline. By id, it tells which are `kept`, and how far along those
+ * are that it is `keeping` or `previewing`.
+ */
 export const openDownloads = async ({ user, reads, copy, ...services }) => {
   const { storage, disk, newId, report } = services;
-  const state = createStore({ kept: {}, progress: {} });
+  const state = createStore({ kept: {}, keeping: {}, previewing: {} });
   const stops = new Map();
-  const closing = new AbortController();
+  const transfers = new Set();
   const homeOf = (id) => `${ROOT}/${user.id}/${id}`;
   const specOf = (id) => ({ ...recordSpec(`files/${id}`), keep: id });
 
@@ -25,7 +30,10 @@ export const openDownloads = async ({ user, reads, copy, ...services }) => {
     state.set({ [part]: value === null ? others : { ...others, [id]: value } });
   };
 
+  const cancelTransfers = (isMeant) => [...transfers].filter(isMeant).forEach(({ end }) => end());
+
   const remove = async (id) => {
+    cancelTransfers(({ part, ids }) => part === 'keeping' && ids.includes(id));
     stops.get(id)?.();
     setEntry('kept', id, null);
     copy.drop(specOf(id));
@@ -42,16 +50,45 @@ export const openDownloads = async ({ user, reads, copy, ...services }) => {
     if (!copy.find(path) || copy.find(path).deleted) await remove(id);
   };
 
-  const fetchInto = async (folder, file) => {
+  /** Resolves with the file's name on the disk, or with null if it was cancelled. */
+  const fetchInto = async (folder, file, { part, ids = [file.id] }) => {
     const name = `${folder}/${safeFileName(file)}`;
-    const onProgress = (fraction) => setEntry('progress', file.id, fraction);
+    const controller = new AbortController();
+    const { signal } = controller;
+    const onProgress = (fraction) => signal.aborted || setEntry(part, file.id, fraction);
+    // It shows as ended at once, however long a hung request takes to give up.
+    const end = () => {
+      onProgress(null);
+      controller.abort();
+      transfers.delete(transfer);
+    };
+    const transfer = { part, ids, end };
+    transfers.add(transfer);
     onProgress(0);
     try {
-      await fetchMedia(services, file, name, { onProgress, signal: closing.signal });
+      await fetchMedia(services, file, name, { onProgress, signal });
       return name;
+    } catch (error) {
+      if (signal.aborted) return null;
+      throw error;
     } finally {
       onProgress(null);
+      transfers.delete(transfer);
     }
+  };
+
+  /** Removing the file, or the version that it comes `inPlaceOf`, stops the download. */
+  const keep = async (file, inPlaceOf) => {
+    if (file.id in state.get().keeping) return;
+    const home = homeOf(file.id);
+    const name = await fetchInto(home, file, { part: 'keeping', ids: [file.id, inPlaceOf] });
+    if (!name) return;
+    const entry = { file: copy.find(file.path) ?? file, name };
+    await storage.setItem(home, JSON.stringify(entry)).catch(async () => {
+      await disk.removeFolder(home);
+      throw new Problem('storageFull');
+    });
+    await hold(entry);
   };
 
   await disk.removeFolder(SCRATCH);
@@ -64,44 +101,42 @@ export const openDownloads = async ({ user, reads, copy, ...services }) => {
     if (entry && canRead(user, entry.file)) await hold(entry);
     else await remove(key.slice(homeOf('').length));
   }
+  const versions = followKeptVersions({ state, keep, remove, copy, reads, report });
 
   const previews = new Map();
   const previewOf = (file) => {
     if (!previews.has(file.id)) {
-      const coming = fetchInto(`${SCRATCH}/${file.id}`, file);
+      const coming = fetchInto(`${SCRATCH}/${file.id}`, file, { part: 'previewing' }).then(
+        (name) => name ?? Promise.reject(new Problem('missing')),
+      );
       previews.set(file.id, coming);
       coming.catch(() => previews.delete(file.id));
     }
     return previews.get(file.id);
   };
 
-  const dropBytesOf = async ({ id, path }) => {
-    if (state.get().kept[id]?.file.path === path) await remove(id);
-    const preview = previews.get(id);
-    if (!previews.delete(id)) return;
-    await Promise.allSettled([preview]);
-    await disk.removeFolder(`${SCRATCH}/${id}`);
+  const dropBytesOf = async ({ id }, tombstone) => {
+    cancelTransfers(({ ids }) => ids[0] === id);
+    if (state.get().kept[id]) {
+      if (tombstone) versions.inheritFrom(tombstone);
+      await remove(id);
+      versions.retry();
+    }
+    if (previews.delete(id)) await disk.removeFolder(`${SCRATCH}/${id}`);
   };
   const stopDropping = copy.onChange(({ before, after }) => {
-    if (before && (!after || after.deleted)) dropBytesOf(before).catch(report);
+    const hasGone = before && (!after || after.deleted);
+    if (hasGone && kindNameOf(before.path) === 'files') dropBytesOf(before, after).catch(report);
   });
 
   return {
     get: state.get,
     subscribe: state.subscribe,
+    keep,
     remove,
 
-    keep: async (file) => {
-      const entry = {
-        file: copy.find(file.path) ?? file,
-        name: await fetchInto(homeOf(file.id), file),
-      };
-      await storage.setItem(homeOf(file.id), JSON.stringify(entry)).catch(async () => {
-        await disk.removeFolder(homeOf(file.id));
-        throw new Problem('storageFull');
-      });
-      await hold(entry);
-    },
+    /** Tries again to fetch the current versions of kept files. */
+    retry: versions.retry,
 
     /** The file on this phone's disk, fetched for the time being if it is not kept. */
     localUriOf: async (file) =>
@@ -111,9 +146,8 @@ export const openDownloads = async ({ user, reads, copy, ...services }) => {
     scratchNameFor: (file) => `${SCRATCH}/${newId()}/${safeFileName(file)}`,
 
     close: () => {
-      closing.abort();
-      stopDropping();
-      stops.forEach((stop) => stop());
+      [versions.close, stopDropping, ...stops.values()].forEach((stop) => stop());
+      cancelTransfers(() => true);
     },
   };
 };

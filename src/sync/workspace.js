@@ -61,12 +61,14 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     link.onOnline(() => {
       outbox.wake();
       reads.retry();
+      downloads.retry();
       uris.refetchQueries({ type: 'active', stale: true });
     }),
     lifecycle.onChange((isActive) => {
       if (!isActive) return copy.flush();
       outbox.wake();
       link.retry();
+      downloads.retry();
       return reads.retry();
     }),
     reads.close,

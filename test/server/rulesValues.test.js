@@ -80,7 +80,10 @@ const CASES = {
   sites: { address: text(300), lat: { valid: [null], invalid: [41, 91] } },
   rfps: {
     est_value: amount,
-    issued_on: day,
+    issued_on: { ...day, valid: [null, '2000-02-29'] },
+    notes: text(4000),
+    contact_name: text(120),
+    walkthrough_at: { valid: [null, 1e12], invalid: ['soon', 5e12] },
     prospect_name: { valid: ['x'], invalid: [null] },
     stage: { valid: ['won'], invalid: ['open'] },
   },
@@ -91,6 +94,7 @@ const CASES = {
     mime: { valid: ['application/vnd.ms-excel'], invalid: ['pdf', 'a/b\r\nX: y'] },
     category: { valid: ['contract'], invalid: ['other'] },
     expires_on: day,
+    extension: { valid: [null, 'numbers'], invalid: ['', 'PDF', '../x', letters(11)] },
   },
 };
 
@@ -148,7 +152,8 @@ const FORGERIES = {
   files: [
     { upload_state: 'uploaded' },
     { storage_key: 'files/other' },
-    { from_field: true },
+    { reader_id: 'office' },
+    { replaces_id: 'other' },
     { rfp_id: 'r' },
     { bid_id: 'b' },
     { superseded: true },
@@ -180,6 +185,15 @@ const OPTIONAL = {
   'tickets/t/photos': ['caption'],
   tasks: ['notes'],
   clients: ['contact_name', 'email', 'notes', 'phone'],
+  rfps: [
+    'accepted_value',
+    'contact_name',
+    'email',
+    'notes',
+    'phone',
+    'pipeline_value',
+    'walkthrough_at',
+  ],
   'rfps/r/bids': ['notes'],
 };
 

@@ -59,6 +59,9 @@ export const openRules = async (projectId) => {
       /** The ids that a query spec finds. */
       find: async (spec) =>
         (await getDocs(createQueries(sdk, db).unsorted(spec))).docs.map(({ id }) => id),
+      /** The same, in its order. */
+      page: async (spec) =>
+        (await getDocs(createQueries(sdk, db).sourceOf(spec))).docs.map(({ id }) => id),
       create: (path, fields) =>
         set(
           path,

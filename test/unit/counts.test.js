@@ -56,7 +56,7 @@ test('Home counts a job of its user’s own that they started on another screen'
 
 test('with no signal, counts and sums are the last known, with what was sent since', async () => {
   const rfp = (at) => ({ id: `r${at}`, path: `rfps/r${at}`, due_at: at, updated_at: 1 });
-  const rfps = many(40, (at) => ({ ...rfp(at), stage: 'submitted', est_value: 100.1 }));
+  const rfps = many(40, (at) => ({ ...rfp(at), stage: 'submitted', pipeline_value: 100.1 }));
   const [submitted, won] = ['submitted', 'won'].map(stageTotals);
   const rig = await createCopyRig(supervisor, [...COMPANY, ...rfps]);
   (await show(rig, [unassigned, submitted, won]))();

@@ -1,4 +1,4 @@
-import { MOST_CONTACTS } from '../../kinds/clients.js';
+import { MOST_CONTACTS } from '../../directory/contacts.js';
 import { groupBy, mapValues } from '../../shared/values.js';
 import { clientKeyOf, textKeyOf } from './keys.js';
 

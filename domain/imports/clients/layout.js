@@ -1,5 +1,6 @@
 import { array, object } from 'yup';
-import { MOST_CONTACTS, clients, contactSchema, siteDetails } from '../../kinds/clients.js';
+import { MOST_CONTACTS, contactSchema } from '../../directory/contacts.js';
+import { clients, siteDetails } from '../../kinds/clients.js';
 import { isDeskStaff } from '../../people/roles.js';
 import { clientsIn } from './contacts.js';
 import { HEADINGS, changeMeaning, guessMeanings, questionOf } from './headings.js';

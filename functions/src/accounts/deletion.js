@@ -1,6 +1,7 @@
 import { settingsPathOf } from '../../../domain/kinds/notificationSettings.js';
 import { newDeletionRequest, rejectionSchema } from '../../../domain/kinds/profiles.js';
 import { Problem } from '../../../domain/shared/Problem.js';
+import { deleteFilesAbout } from '../files/personFiles.js';
 import { tell } from '../notifications/announce.js';
 import { devicesOf } from '../notifications/devices.js';
 import { deleteAll, readAll, serverTime, stamped } from '../shared/firestore.js';
@@ -26,6 +27,7 @@ const erase = async (server, person) => {
   await removeLogin(server, person.id);
   await db.doc(`personnel/${person.id}`).delete();
   await db.doc(settingsPathOf(person)).delete();
+  await deleteFilesAbout(server, person);
 
   const avatars = await readAll(db.collection(`${person.path}/photos`));
   await Promise.all(avatars.map(({ path }) => server.mediaRemover(path)));

@@ -1,9 +1,11 @@
-import { FILE_CATEGORIES, folderFiltersOf, folderOf } from '../../../domain/kinds/files.js';
+import { folderFiltersOf, folderOf } from '../../../domain/files/folders.js';
+import { FILE_CATEGORIES } from '../../../domain/kinds/files.js';
 import { pick, same } from '../../../domain/shared/values.js';
 import { stamped, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 
 const COUNTED_FIELDS = [
   'client_id',
+  'person_id',
   'rfp_id',
   'category',
   'field_visible',
@@ -40,9 +42,12 @@ const recount = (db, folder) =>
     await batch.commit();
   });
 
+// No screen lists people's folders.
+const isCounted = (file) => file && !file.deleted && !file.person_id;
+
 export const recountFolders = async ({ db }, { before, after }) => {
   if (before && same(pick(before, COUNTED_FIELDS), pick(after, COUNTED_FIELDS))) return;
-  const [first, second] = [before, after].filter((file) => file && !file.deleted).map(folderOf);
+  const [first, second] = [before, after].filter(isCounted).map(folderOf);
   if (first) await recount(db, first);
   if (second && !same(first, second)) await recount(db, second);
 };

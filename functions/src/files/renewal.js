@@ -1,37 +1,15 @@
 import { recordOf } from '../../../domain/records/stored.js';
-import { differingFields } from '../../../domain/shared/values.js';
-import { readRecord, stamped, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
+import { stamped } from '../shared/firestore.js';
 
-const LINKS = { later: ['successor_id', 'replaces_id'], earlier: ['replaces_id', 'successor_id'] };
-
-/** The nearest version in one direction that is not deleted. Both ends must agree on each link. */
-const neighbourOf = async (db, file, direction, visited = [file.id]) => {
-  const [forward, back] = LINKS[direction];
-  if (!file[forward] || visited.includes(file[forward])) return null;
-  const next = await readRecord(db, `files/${file[forward]}`);
-  if (next?.[back] !== file.id) return null;
-  return next.deleted ? neighbourOf(db, next, direction, [...visited, next.id]) : next;
-};
-
-const followSuccessor = (db, path) =>
-  retryOnContention(async () => {
-    const snapshot = await db.doc(path).get();
-    const file = recordOf(snapshot);
-    if (!file?.successor_id || file.deleted) return;
-    const successor = await neighbourOf(db, file, 'later');
-    const state = successor
-      ? { superseded: successor.upload_state === 'uploaded' }
-      : { superseded: false, successor_id: null };
-    if (differingFields(file, state).length === 0) return;
-    await writeIfUnchanged(db.batch(), snapshot, stamped(state)).commit();
-  });
-
-/** A file becomes history once its successor's bytes are in, and comes back if that is deleted. */
+/** A file becomes history once its successor's bytes are in. */
 export const followRenewal = async ({ db }, { before, after }) => {
-  const moved = (field) => (before?.[field] ?? null) !== (after[field] ?? null);
-  if (moved('successor_id')) await followSuccessor(db, after.path);
-  if (moved('upload_state')) {
-    const predecessor = await neighbourOf(db, after, 'earlier');
-    if (predecessor) await followSuccessor(db, predecessor.path);
-  }
+  const hasArrived = after.upload_state === 'uploaded' && before?.upload_state !== 'uploaded';
+  if (!hasArrived || !after.replaces_id) return;
+  await db.runTransaction(async (transaction) => {
+    const read = async (id) => id && recordOf(await transaction.get(db.doc(`files/${id}`)));
+    const earlier = await read((await read(after.id))?.replaces_id);
+    if (earlier?.successor_id === after.id && !earlier.superseded) {
+      transaction.update(db.doc(earlier.path), stamped({ superseded: true }));
+    }
+  });
 };

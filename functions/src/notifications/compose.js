@@ -17,7 +17,8 @@ const peopleIn = async (db, news) => {
   return [...byRole, ...byId.filter(Boolean)];
 };
 
-const placeOf = async (db, { site_id, client_id, prospect_name }) => {
+const placeOf = async (db, { site_id, client_id, prospect_name, person_id }) => {
+  if (person_id) return (await readRecord(db, `profiles/${person_id}`))?.full_name;
   const path = (site_id && `sites/${site_id}`) || (client_id && `clients/${client_id}`);
   return path ? (await readRecord(db, path))?.name : prospect_name;
 };
@@ -52,7 +53,8 @@ export const composeNotifications = async (
           zone: company.zone,
         }),
         user_id: person.id,
-        actor_id: actorId,
+        // Whoever it names, so that it is deleted with them.
+        actor_id: actorId ?? record.person_id ?? null,
         type: heard.type,
         entity_type: ENTITY_TYPES[kindNameOf(record.path)],
         entity_id: record.id,

@@ -14,6 +14,8 @@ import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
 import { leaveSeriesCrews } from '../series/crews.js';
 import { startSeries } from '../series/makeOrders.js';
+import { bringFilesAlong, followOwnRfp } from '../rfps/filing.js';
+import { revalueRfp } from '../rfps/worth.js';
 import { droppingPermanentFailure, finishAll } from '../shared/failures.js';
 import { hintDeparture } from './departures.js';
 import { refreshSearchWords } from './searchWords.js';
@@ -26,8 +28,9 @@ const BY_KIND = {
   workOrders: [announceWrite, announceRecord, linkToTicket],
   visits: [reconcileVisits],
   series: [startSeries],
-  rfps: [announceWrite],
-  files: [remindAtOnce, followRenewal, recountFolders],
+  bids: [revalueRfp, bringFilesAlong],
+  rfps: [bringFilesAlong, announceWrite],
+  files: [remindAtOnce, followRenewal, followOwnRfp, recountFolders],
   comments: [announceComment],
   photos: [copyPhotoOntoOrders],
   profiles: [dropOldAvatar, leaveSeriesCrews, dropDeskNotifications],

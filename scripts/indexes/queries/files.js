@@ -1,25 +1,28 @@
-import { fileList, folderList } from '#repositories/files';
+import { isField } from '#domain/people/roles';
+import { fileList, filesAboutPeople, folderList, ownHiddenFiles } from '#repositories/files';
 import { A_DAY, combinations, matching } from '../samples.js';
 
 const PLACES = [
   {},
   { folder: 'company' },
-  { folder: 'rfp', owner: 'r' },
+  { folder: 'person', owner: 'p' },
   { client: 'c' },
-  { bid: 'b' },
   { expiringAt: A_DAY },
 ];
 
+const DESK_PLACES = [...PLACES, { folder: 'rfp', owner: 'r' }, { bid: 'b' }];
+
 export const app = (user) => [
-  ...PLACES.flatMap((place) =>
+  ...(isField(user) ? PLACES : DESK_PLACES).flatMap((place) =>
     combinations({ category: ['contract'], search: ['tap'] }).map((filters) =>
       fileList(user, { ...place, ...filters }),
     ),
   ),
+  isField(user) ? ownHiddenFiles(user) : filesAboutPeople,
   folderList(user, ['company', 'client']),
 ];
 
 export const server = [
   matching('files', 'superseded', 'rfp_id'),
-  matching('files', 'superseded', 'rfp_id', 'client_id'),
+  matching('files', 'superseded', 'person_id', 'rfp_id', 'client_id'),
 ];

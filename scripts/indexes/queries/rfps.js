@@ -6,6 +6,7 @@ import { A_DAY, combinations } from '../samples.js';
 const DESK_QUERIES = [
   bidsOn('rfps/r'),
   stageTotals('won'),
+  rfpList({ client: 'c' }),
   ...combinations({ stage: ['open', 'won'], owner: ['o'], dueSoonAt: [A_DAY] }).map(rfpList),
 ];
 

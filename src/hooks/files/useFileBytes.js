@@ -25,6 +25,7 @@ export const useFileBytes = (file) => {
   const { lock, services } = useApp();
   const { disk, fileViewer } = services;
   const upload = useUpload(file.path);
+  const { keeping, previewing } = useStore(downloads);
 
   const localUri = () => (upload ? disk.uriOf(upload.operation.media) : downloads.localUriOf(file));
   const handOver = (how) => async () => {
@@ -36,7 +37,8 @@ export const useFileBytes = (file) => {
     upload,
     isKept: useIsKept(file),
     isAvailable: Boolean(upload) || file.upload_state === 'uploaded',
-    progress: useStore(downloads).progress[file.id],
+    keeping: keeping[file.id],
+    previewing: previewing[file.id],
     isShownInApp: isPicture(file) || (file.mime === PDF_TYPE && Boolean(fileViewer.PdfView)),
     PdfView: fileViewer.PdfView,
     localUri,

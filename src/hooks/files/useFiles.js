@@ -1,53 +1,71 @@
-import { useMemo } from 'react';
+import { useEffect } from 'react';
+import { useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { FILE_CATEGORIES, folderOf } from '#domain/kinds/files';
+import { folderOf } from '#domain/files/folders';
+import { FILE_CATEGORIES } from '#domain/kinds/files';
+import { isField } from '#domain/people/roles';
 import { groupBy, unique } from '#domain/shared/values';
 import { useActions } from '#hooks/data/useActions';
 import { useCount, useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
-import { fileList, fileOperations, folderList } from '#repositories/files';
+import { useCopy } from '#hooks/data/useSources';
+import { fileList, fileOperations, folderList, ownHiddenFiles } from '#repositories/files';
+import { matcherOf } from '#sync/copy/querySpec';
 
-export const useFiles = (filters) =>
-  usePagedList({ ...fileList(useWorkspace().user, filters), limit: filters.limit });
+/** A kept version that has been renewed is still listed, until the new one is kept in its place. */
+export const useFiles = (filters) => {
+  const { user, downloads } = useWorkspace();
+  const spec = { ...fileList(user, filters), limit: filters.limit };
+  const list = usePagedList(spec);
+  const { kept } = useStore(downloads);
+  const held = useCopy((copy) => copy.known('files'));
+  const standIns = Object.keys(filters.expiringAt ? {} : kept)
+    .map((id) => held.get(id))
+    .filter((file) => file?.superseded && matcherOf(spec)({ ...file, superseded: false }));
+  return standIns.length > 0 ? { ...list, records: [...standIns, ...list.records] } : list;
+};
 
 export const useFileCount = (filters) => useCount(fileList(useWorkspace().user, filters));
 
 export const useFileActions = () => useActions(fileOperations);
 
+const byFolder = (files, kinds) =>
+  groupBy(
+    files.map(folderOf).filter(({ kind }) => kinds.includes(kind)),
+    ({ owner_id }) => owner_id,
+  );
+
 // The server's counts lag behind unsent files, so a folder holds at least what the phone knows of.
 const useCounted = (list, kinds, category) => {
-  const held = useHeldRecords(fileList(useWorkspace().user, { category }));
-  const records = useMemo(() => {
-    const local = groupBy(
-      held.map(folderOf).filter(({ kind }) => kinds.includes(kind)),
-      ({ owner_id }) => owner_id,
+  const { user } = useWorkspace();
+  const held = useHeldRecords(fileList(user, { category }));
+  const local = byFolder(held, kinds);
+  const uncounted = byFolder(
+    held.filter(({ field_visible }) => isField(user) && !field_visible),
+    kinds,
+  );
+  const counted = new Map(list.records.map((folder) => [folder.owner_id, folder]));
+  const folderFor = (owner_id) => {
+    const { kind, counts } = counted.get(owner_id) ?? local.get(owner_id)[0];
+    const onServer = (category ? [category] : FILE_CATEGORIES).reduce(
+      (sum, name) => sum + (counts?.[name] ?? 0),
+      uncounted.get(owner_id)?.length ?? 0,
     );
-    const counted = new Map(list.records.map((folder) => [folder.owner_id, folder]));
-    return unique([...counted.keys(), ...local.keys()])
-      .map((owner_id) => {
-        const { kind, counts } = counted.get(owner_id) ?? local.get(owner_id)[0];
-        const onServer = (category ? [category] : FILE_CATEGORIES).reduce(
-          (sum, name) => sum + (counts?.[name] ?? 0),
-          0,
-        );
-        return {
-          id: owner_id ?? kind,
-          kind,
-          owner_id,
-          category,
-          count: Math.max(onServer, local.get(owner_id)?.length ?? 0),
-        };
-      })
-      .filter(({ count }) => count > 0);
-  }, [held, list.records, kinds, category]);
-  return { ...list, records };
+    const count = Math.max(onServer, local.get(owner_id)?.length ?? 0);
+    return { id: owner_id ?? kind, kind, owner_id, category, count };
+  };
+  const folders = unique([...counted.keys(), ...local.keys()]).map(folderFor);
+  return { ...list, records: folders.filter(({ count }) => count > 0) };
 };
 
 const TOP_KINDS = ['company', 'client'];
 const RFP_KINDS = ['rfp'];
 
 /** The company's folder and the clients', each `{ kind, owner_id, count }`. */
-export const useTopFolders = (category) =>
-  useCounted(useLiveList(folderList(useWorkspace().user, TOP_KINDS)), TOP_KINDS, category);
+export const useTopFolders = (category) => {
+  const { user, reads } = useWorkspace();
+  useEffect(() => (isField(user) ? reads.watch(ownHiddenFiles(user)) : undefined), [reads, user]);
+  return useCounted(useLiveList(folderList(user, TOP_KINDS)), TOP_KINDS, category);
+};
 
 export const useRfpFolders = (category) =>
   useCounted(usePagedList(folderList(useWorkspace().user, RFP_KINDS)), RFP_KINDS, category);

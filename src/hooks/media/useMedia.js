@@ -5,13 +5,14 @@ import { useWorkspace } from '#context/WorkspaceContext';
 import { recordPathOf, thumbnailKeyOf, thumbnailOf } from '#domain/files/thumbnails';
 import { MINUTE } from '#domain/time/durations';
 import { useLedger } from '#hooks/data/useSources';
+import { bringsBytes } from '#sync/outbox/overlay';
 
 // A signed URL lasts ten minutes.
 const URL_LIFE = 5 * MINUTE;
 
 /** This phone's own unsent bytes for a record: `{ operation, state, progress, reason }`, or null. */
 export const useUpload = (path) => {
-  const operation = useLedger((ledger) => ledger.at(path).find(({ media }) => media));
+  const operation = useLedger((ledger) => ledger.at(path).find(bringsBytes));
   const status = useLedger((ledger) => ledger.statusOf(operation?.id));
   return operation ? { operation, ...status } : null;
 };
@@ -40,7 +41,7 @@ export const useMediaSource = (key, isUploaded = true) => {
   const { imageCache, mediaStore } = useApp().services;
   const { keptPictures } = useWorkspace();
   const path = key && recordPathOf(key);
-  const unsent = useLedger((ledger) => ledger.at(path).find(({ media }) => media)?.media);
+  const unsent = useLedger((ledger) => ledger.at(path).find(bringsBytes)?.media);
   const local = useLocalSource(unsent && (key === path ? unsent : thumbnailKeyOf(unsent)));
   const find = async () =>
     (await keptPictures.find(key)) ?? (await imageCache.find(key)) ?? mediaStore.getUrl(key);

@@ -6,7 +6,7 @@ import { newRecordFields, referencesOf, subjectOf } from '#domain/records/regist
  * `tapped_at` and `foreseen`.
  * @typedef {object} Operation
  * @property {'create' | 'update' | 'change' | 'upload'} type A create and an update are written
- *   directly, and a change is judged by the server. A create with `media` then becomes an upload.
+ *   directly, and a change is judged by the server. One with `media` then becomes an upload.
  * @property {string} path Its record.
  * @property {object} values
  * @property {string[]} fields What it touches.
@@ -17,6 +17,7 @@ import { newRecordFields, referencesOf, subjectOf } from '#domain/records/regist
  * @property {{ related: object, writes: object[] }} [foreseen] What a change read and wrote on the
  *   phone besides its own record. It is only shown: the server works it out afresh.
  * @property {string} [media] The name on the disk of its record's bytes.
+ * @property {string} [mediaPath] Whose bytes they are instead, when a change makes that record.
  * @property {boolean} [withdraws] A deletion that destroys, at once, all that its record still had
  *   to send. It cannot be discarded, because those bytes will then never come.
  * @property {object} [loss] The verdict that turned it into a notice.

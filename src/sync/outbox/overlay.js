@@ -5,12 +5,17 @@ import { mapValues, unique } from '#domain/shared/values';
 
 /** An operation, and a step of type "write" for each other record that it is foreseen to write. */
 export const stepsOf = (operation) => {
-  const { id, order, tapped_at, foreseen } = operation;
-  const writes = foreseen?.writes ?? [];
-  return [operation, ...writes.map((write) => ({ ...write, type: 'write', id, order, tapped_at }))];
+  const { id, order, tapped_at, media, mediaPath, foreseen } = operation;
+  const origin = { type: 'write', id, order, tapped_at, media, mediaPath };
+  return [operation, ...(foreseen?.writes ?? []).map((write) => ({ ...write, ...origin }))];
 };
 
 export const isCreation = (step) => step.type === 'create' || step.creates === true;
+
+export const mediaPathOf = ({ mediaPath, path }) => mediaPath ?? path;
+
+/** Whether a step brings the bytes of the record that it writes. */
+export const bringsBytes = (step) => Boolean(step.media) && mediaPathOf(step) === step.path;
 
 const nothingFor = (lookup) => (typeof lookup === 'string' ? null : []);
 

@@ -3,8 +3,16 @@ import { collectionOf } from '#domain/records/paths';
 import { pick, same } from '#domain/shared/values';
 import { followersOf } from './dependencies.js';
 import { UPLOADED } from './operations.js';
-import { overlay } from './overlay.js';
+import { mediaPathOf, overlay } from './overlay.js';
 import { isSetback } from './retryPolicy.js';
+
+const uploadFor = ({ action, foreseen, ...accepted }) => ({
+  ...accepted,
+  type: 'upload',
+  path: mediaPathOf(accepted),
+  fields: [],
+  refs: [],
+});
 
 /**
  * What happens on the phone once the server has answered for good. Each step is ordered so that a
@@ -47,13 +55,11 @@ export const createSettlement = ({ ledger, stored, copy, disk, clock, onLost }) 
     ledger.remove(lost);
   };
 
-  /** An accepted create with bytes goes on as their upload. All else that was accepted is done. */
+  /** What was accepted with bytes goes on as their upload. All else that was accepted is done. */
   const advance = async (accepted, records) => {
     const isDeleted = ({ path }) => records[path]?.deleted;
-    const hasBytesToSend = (each) => each.type === 'create' && each.media && !isDeleted(each);
-    const uploads = accepted
-      .filter(hasBytesToSend)
-      .map((create) => ({ ...create, type: 'upload', refs: [] }));
+    const hasBytesToSend = (each) => each.type !== 'upload' && each.media && !isDeleted(each);
+    const uploads = accepted.filter(hasBytesToSend).map(uploadFor);
     if (uploads.length > 0) {
       await stored.save(uploads);
       ledger.put(uploads);

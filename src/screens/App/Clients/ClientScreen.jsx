@@ -9,13 +9,14 @@ import { Text } from '#components/atoms/Text';
 import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup, Section } from '#components/molecules/Section';
-import { MOST_CONTACTS } from '#domain/kinds/clients';
+import { MOST_CONTACTS } from '#domain/directory/contacts';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useSites } from '#hooks/directory/useDirectory';
 import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
 import { LinkedJobs } from '#screens/App/Jobs/LinkedJobs';
 import { DirectionsButton } from '#screens/App/Jobs/PlaceGroup';
+import { ClientRfps } from '#screens/App/Rfps/ClientRfps';
 import { ContactRows } from '#screens/App/Shared/ContactRows';
 import { Heading } from '#screens/App/Shared/Heading';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
@@ -121,6 +122,7 @@ const Client = ({ client }) => {
               }
             }
           />
+          {canEdit && <ClientRfps client={client} />}
           <LinkedFiles filters={{ client: client.id }} />
         </Deferred>
       </Page>

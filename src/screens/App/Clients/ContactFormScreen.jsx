@@ -1,32 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { TextField } from '#components/molecules/TextField';
-import { contactSchema } from '#domain/kinds/clients';
+import { contactSchema } from '#domain/directory/contacts';
 import { useClientActions } from '#hooks/directory/useDirectory';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 import { FormGate } from '#screens/App/Shared/RecordGate';
 
-const ContactForm = ({ client, index }) => {
+const ContactForm = ({ client, former }) => {
   const { t } = useTranslation('directory');
-  const { setContacts } = useClientActions();
-  const { contacts } = client;
-  const replaceWith = (...replacement) =>
-    setContacts(client, [
-      ...contacts.slice(0, index),
-      ...replacement,
-      ...contacts.slice(index + 1),
-    ]);
+  const { changeContact } = useClientActions();
   return (
     <FormScreen
-      title={t(contacts[index] ? 'editContact' : 'addContact')}
+      title={t(former ? 'editContact' : 'addContact')}
       subtitle={client.name}
       schema={contactSchema}
-      values={contacts[index]}
-      onSave={replaceWith}
+      values={former}
+      onSave={(contact) => changeContact(client, { former, contact })}
       removal={
-        contacts[index] && {
+        former && {
           label: t('removeContact.yes'),
           question: 'directory:removeContact',
-          run: replaceWith,
+          run: () => changeContact(client, { former }),
         }
       }
     >
@@ -40,8 +33,6 @@ const ContactForm = ({ client, index }) => {
 
 export const ContactFormScreen = ({ route: { params } }) => (
   <FormGate collection="clients" id={params.id}>
-    {(client) => (
-      <ContactForm client={client} index={Number(params.index ?? client.contacts.length)} />
-    )}
+    {(client) => <ContactForm client={client} former={client.contacts[params.index]} />}
   </FormGate>
 );

@@ -4,12 +4,14 @@ import { Text } from '#components/atoms/Text';
 import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup } from '#components/molecules/Section';
+import { canFileAbout } from '#domain/files/access';
 import { isDeskStaff, isManager } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useRecord } from '#hooks/data/useRecord';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useRfps } from '#hooks/rfps/useRfps';
 import { AccountControls } from '#screens/App/Admin/AccountControls';
+import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
 import { LinkedJobs } from '#screens/App/Jobs/LinkedJobs';
 import { JoiningCallout } from '#screens/App/Joining/JoiningCallouts';
 import { RfpCard } from '#screens/App/Rfps/RfpsScreen';
@@ -72,6 +74,12 @@ const Employee = ({ person }) => {
           <>
             <JoiningCallout person={person} />
             <Details person={person} />
+            {canFileAbout(user, person.id) && (
+              <LinkedFiles
+                title={t('files:staff.ofPerson')}
+                filters={{ folder: 'person', owner: person.id }}
+              />
+            )}
             <AccountControls person={person} />
           </>
         )}

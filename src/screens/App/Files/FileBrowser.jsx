@@ -22,8 +22,7 @@ export const FileBrowser = ({
 }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
-  const upload = () =>
-    navigation.navigate('FileForm', { ...homeFor(filters), category: filters.category });
+  const upload = () => navigation.navigate('FileForm', homeFor(filters));
   const categories = [
     { label: t('all') },
     ...optionsOf(FILE_CATEGORIES, (name) => t(`filter.${name}`)),

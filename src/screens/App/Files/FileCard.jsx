@@ -5,14 +5,16 @@ import { Card } from '#components/atoms/Card';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { useFormat } from '#hooks/app/useFormat';
-import { usePlace } from '#hooks/directory/useDirectory';
+import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { FileIcon, FilePills } from './FileMarks.jsx';
 
 export const FileCard = ({ record: file }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   const format = useFormat();
-  const facts = [t(`category.${file.category}`), format.size(file.size_bytes), usePlace(file).name];
+  const nameOf = useNames();
+  const whose = usePlace(file).name ?? (file.person_id && nameOf(file.person_id));
+  const facts = [t(`category.${file.category}`), format.size(file.size_bytes), whose];
   return (
     <Card padded onPress={() => navigation.navigate('File', { id: file.id })}>
       <Row top gap="md">

@@ -1,31 +1,17 @@
-import { useField, useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { mixed } from 'yup';
-import { Card } from '#components/atoms/Card';
-import { Stack } from '#components/atoms/Layout';
-import { CalendarDateField } from '#components/molecules/CalendarDateField';
-import { Callout } from '#components/molecules/Callout';
-import { ChoiceField } from '#components/molecules/ChoiceField';
-import { FieldFrame } from '#components/molecules/FieldFrame';
-import { PickerField } from '#components/molecules/PickerField';
-import { SwitchRow } from '#components/molecules/SwitchRow';
-import { TextField } from '#components/molecules/TextField';
+import { usualVisibilityOf } from '#domain/files/access';
+import { expiryOf } from '#domain/files/expiry';
 import { REQUIRED } from '#domain/input/fields';
-import {
-  FILE_CATEGORIES,
-  fileDetailsSchema,
-  forcedVisibilityOf,
-  usualVisibilityOf,
-} from '#domain/kinds/files';
-import { MAX_UPLOAD_BYTES } from '#domain/files/media';
-import { isField } from '#domain/people/roles';
-import { useUser } from '#hooks/account/useAccount';
+import { fileDetailsSchema } from '#domain/kinds/files';
+import { useConfirm } from '#hooks/app/useConfirm';
+import { useFormat } from '#hooks/app/useFormat';
+import { useToday } from '#hooks/app/useNow';
+import { useKnown } from '#hooks/data/useRecord';
 import { useFileActions } from '#hooks/files/useFiles';
-import { useCollectFiles } from '#hooks/media/useAttachments';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { useClientOptions } from '#screens/App/Shared/options';
 import { FormGate } from '#screens/App/Shared/RecordGate';
-import { FileSources, PickedFile } from './FileSources.jsx';
+import { DetailFields, PickedField } from './FileFields.jsx';
 
 const uploadSchema = fileDetailsSchema.shape({
   picked: mixed().default(null).required({ key: 'file' }),
@@ -35,129 +21,58 @@ const datedUploadSchema = uploadSchema.shape({
   expires_on: fileDetailsSchema.fields.expires_on.required(REQUIRED),
 });
 
-const PickedField = () => {
-  const { t } = useTranslation('files');
-  const [{ value }, meta] = useField('picked');
-  const collect = useCollectFiles((values, picked) => ({
-    ...values,
-    picked,
-    name: !values.name || values.name === values.picked?.name ? picked.name : values.name,
-  }));
-  return (
-    <FieldFrame label={t('one')} hint={t('limit', { limit: MAX_UPLOAD_BYTES })} meta={meta}>
-      <Stack gap="sm">
-        {value && <PickedFile file={value} />}
-        <FileSources onPick={collect} />
-      </Stack>
-    </FieldFrame>
-  );
-};
-
-const DetailFields = ({ origin }) => {
-  const { t } = useTranslation('files');
-  const { values, setValues, setFieldValue } = useFormikContext();
-  const clients = useClientOptions();
-  const forced = forcedVisibilityOf(origin);
-
-  // A new category may hide a stored file from field staff, but never shows it to them.
-  const chooseCategory = (category) =>
-    setValues({
-      ...values,
-      category,
-      field_visible:
-        usualVisibilityOf({ ...origin, category }) && (!origin.id || values.field_visible),
-    });
-
-  return (
-    <>
-      <TextField name="name" label={t('name')} />
-      <ChoiceField
-        name="category"
-        label={t('categoryField')}
-        values={FILE_CATEGORIES}
-        labelOf={(name) => t(`category.${name}`)}
-        onChange={chooseCategory}
-      />
-      {!origin.rfp_id && (
-        <PickerField
-          optional
-          name="client_id"
-          icon="client"
-          label={t('directory:client')}
-          hint={t('clientHint')}
-          options={clients}
-          emptyText={t('directory:noClientsToPick')}
-        />
-      )}
-      <CalendarDateField
-        name="expires_on"
-        label={t('expiryDate')}
-        hint={t('expiryHint')}
-        required={origin.needsDate}
-      />
-      {forced === null ? (
-        <Card>
-          <SwitchRow
-            icon="visible"
-            title={t('fieldVisible')}
-            value={values.field_visible}
-            onChange={(on) => setFieldValue('field_visible', on)}
-          />
-        </Card>
-      ) : (
-        <Callout
-          icon={forced ? 'visible' : 'hidden'}
-          body={t(forced ? 'alwaysVisible' : 'neverVisible')}
-        />
-      )}
-    </>
-  );
+/** Wraps a form's save in a question about an expiry date that has passed, unless `file` had it. */
+const useExpiryQuestion = (file) => {
+  const confirm = useConfirm();
+  const format = useFormat();
+  const today = useToday();
+  return (save) => async (values) => {
+    const { expires_on } = values;
+    const isDoubtful =
+      expires_on !== file?.expires_on && expiryOf(values, today)?.state === 'expired';
+    const isMeant =
+      !isDoubtful || (await confirm('files:pastExpiry', { day: format.calendarDate(expires_on) }));
+    return isMeant ? save(values) : false;
+  };
 };
 
 const EditForm = ({ file }) => {
   const { t } = useTranslation('files');
   const { edit } = useFileActions();
+  const asking = useExpiryQuestion(file);
   return (
     <FormScreen
       title={t('edit')}
       schema={fileDetailsSchema}
       values={file}
-      onSave={(values) => edit(file, values)}
+      onSave={asking((values) => edit(file, values))}
     >
-      <DetailFields origin={file} />
+      <DetailFields rfpId={file.rfp_id} isEarlierVersion={file.superseded} />
     </FormScreen>
   );
 };
 
-const UploadForm = ({ renewing, params: { client, rfp, category, notice } }) => {
+const UploadForm = ({ renewing, params: { client, rfp, person, name, category, notice } }) => {
   const { t } = useTranslation('files');
   const { create, renew } = useFileActions();
-  const needsDate = Boolean(renewing?.expires_on);
-  const origin = {
-    client_id: client,
-    rfp_id: rfp,
-    category,
-    ...renewing,
-    needsDate,
-    from_field: isField(useUser()),
-  };
-  const schema = needsDate ? datedUploadSchema : uploadSchema;
+  const asking = useExpiryQuestion();
+  const client_id = useKnown('rfps', rfp)?.client_id ?? client;
+  const origin = renewing ?? { client_id, rfp_id: rfp, person_id: person, name, category };
+  const schema = renewing?.expires_on ? datedUploadSchema : uploadSchema;
 
-  const save = ({ picked, ...details }) => {
-    const values = { ...picked, ...details, rfp_id: origin.rfp_id };
-    return renewing ? renew(renewing, values) : create(values);
-  };
+  const save = ({ picked, ...details }) =>
+    renewing ? renew(renewing, picked, details) : create(picked, { ...details, rfp_id: rfp });
   return (
     <FormScreen
       title={t(renewing ? 'renew' : 'upload')}
       subtitle={renewing?.name}
       schema={notice ? fileDetailsSchema : schema}
       values={{ field_visible: usualVisibilityOf(origin), ...origin, expires_on: null }}
-      onSave={save}
+      onSave={asking(save)}
       opens="File"
     >
       {!notice && <PickedField />}
-      <DetailFields origin={origin} />
+      <DetailFields rfpId={origin.rfp_id} renewing={renewing} />
     </FormScreen>
   );
 };

@@ -31,7 +31,7 @@ const Contents = ({ file, bytes }) => {
   return (
     <Page>
       <EmptyState icon="download" title={t('downloading')} />
-      <Progress fraction={bytes.progress} label={t('downloading')} />
+      <Progress fraction={bytes.previewing} label={t('downloading')} />
     </Page>
   );
 };

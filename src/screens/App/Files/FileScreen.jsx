@@ -5,11 +5,13 @@ import { ActionBar } from '#components/molecules/ActionBar';
 import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup } from '#components/molecules/Section';
-import { canManageFile, folderOf } from '#domain/kinds/files';
+import { canManageFile } from '#domain/files/access';
+import { folderOf } from '#domain/files/folders';
 import { useUser } from '#hooks/account/useAccount';
-import { useConfirm } from '#hooks/app/useConfirm';
-import { useAttempt, useBusy } from '#hooks/app/useFeedback';
+import { useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
+import { useRemoval } from '#hooks/app/useRemoval';
+import { useNames } from '#hooks/directory/useDirectory';
 import { useFileBytes } from '#hooks/files/useFileBytes';
 import { useFileActions } from '#hooks/files/useFiles';
 import { Heading } from '#screens/App/Shared/Heading';
@@ -58,24 +60,21 @@ const File = ({ file }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   const format = useFormat();
-  const confirm = useConfirm();
-  const attempt = useAttempt();
+  const nameOf = useNames();
   const { remove } = useFileActions();
+  const removeAfter = useRemoval(() => remove(file));
   const bytes = useFileBytes(file);
   const canManage = canManageFile(useUser(), file);
   const folder = folderOf(file);
+  const folderName = useFolderName(folder.kind, folder.owner_id);
+  const fewReaders = file.reader_id
+    ? t('notFieldBut', { name: nameOf(file.reader_id) })
+    : t('notField');
   const edit = {
     icon: 'edit',
     label: t('edit'),
     onPress: () => navigation.navigate('FileForm', { id: file.id }),
   };
-
-  const removeAfter = (question) =>
-    attempt(async () => {
-      if (!(await confirm(question, { danger: true }))) return;
-      await remove(file);
-      navigation.goBack();
-    });
 
   return (
     <Screen
@@ -106,15 +105,15 @@ const File = ({ file }) => {
               title={format.calendarDate(file.expires_on)}
             />
           )}
-          <ListRow
-            icon="folder"
-            label={t('folder')}
-            title={useFolderName(folder.kind, folder.owner_id)}
-          />
+          {file.person_id ? (
+            <PersonRow id={file.person_id} label={t('about')} />
+          ) : (
+            <ListRow icon="folder" label={t('folder')} title={folderName} />
+          )}
           <ListRow
             icon={file.field_visible ? 'visible' : 'hidden'}
             label={t('whoSees')}
-            title={t(file.field_visible ? 'everyone' : 'notField')}
+            title={file.field_visible ? t('everyone') : fewReaders}
           />
           <PersonRow
             id={file.uploaded_by}

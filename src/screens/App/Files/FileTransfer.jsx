@@ -5,22 +5,23 @@ import { Row } from '#components/atoms/Layout';
 import { Progress } from '#components/atoms/Progress';
 import { Text } from '#components/atoms/Text';
 import { SwitchRow } from '#components/molecules/SwitchRow';
-import { useBusy } from '#hooks/app/useFeedback';
+import { useAttempt } from '#hooks/app/useFeedback';
 import { useUploadState } from '#hooks/media/useMedia';
 
-const KeepOffline = ({ file, bytes: { isKept, setKept, progress } }) => {
+const KeepOffline = ({ file, bytes: { isKept, setKept, keeping } }) => {
   const { t } = useTranslation('files');
-  const [run, isBusy] = useBusy();
+  const attempt = useAttempt();
+  const isComing = keeping !== undefined;
   return (
     <Card>
       <SwitchRow
         icon="download"
         title={t('keepOffline')}
         detail={t(isKept ? 'keptHint' : 'keepHint', { size: file.size_bytes })}
-        value={isKept || isBusy}
-        onChange={(kept) => run(() => setKept(kept))}
+        value={isKept || isComing}
+        onChange={(kept) => attempt(() => setKept(kept))}
       >
-        {progress !== undefined && <Progress fraction={progress} label={t('downloading')} />}
+        {isComing && <Progress fraction={keeping} label={t('downloading')} />}
       </SwitchRow>
     </Card>
   );

@@ -16,19 +16,40 @@ import { FileBrowser, FileList } from './FileBrowser.jsx';
 import { FileCard } from './FileCard.jsx';
 import { FolderCard } from './FolderCard.jsx';
 
+const KeptFilesRow = ({ kept }) => {
+  const { t } = useTranslation('files');
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Medallion icon="download" />}
+        title={t('onThisPhone')}
+        detail={t('spaceUsed', kept)}
+        onPress={() => navigation.navigate('KeptFiles')}
+      />
+    </RowGroup>
+  );
+};
+
 const OtherPlaces = ({ category }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   const user = useUser();
-  const kept = useKeptFiles();
   return (
     <RowGroup>
-      {kept.count > 0 && (
+      {isDeskStaff(user) ? (
         <ListRow
-          leading={<Medallion icon="download" />}
-          title={t('onThisPhone')}
-          detail={t('spaceUsed', kept)}
-          onPress={() => navigation.navigate('KeptFiles')}
+          leading={<Medallion icon="people" />}
+          title={t('staff.title')}
+          detail={t('staff.hint')}
+          onPress={() => navigation.navigate('StaffFiles')}
+        />
+      ) : (
+        <ListRow
+          leading={<Medallion icon="person" />}
+          title={t('mine')}
+          detail={t('mineHint')}
+          onPress={() => navigation.navigate('FoundFiles', { folder: 'person', owner: user.id })}
         />
       )}
       {isDeskStaff(user) && (
@@ -48,19 +69,26 @@ const Folders = ({ filters: { category }, ...list }) => {
   const navigation = useNavigation();
   const attention = { category, expiringAt: useToday() };
   const expiring = useFiles({ ...attention, ...FEW });
+  const kept = useKeptFiles();
   const folders = useTopFolders(category);
   const byId = new Map(folders.records.map((folder) => [folder.id, folder]));
   const records = ['company', ...useClients().records.map(({ id }) => id)].flatMap(
     (id) => byId.get(id) ?? [],
   );
 
-  const header = expiring.records.length > 0 && (
-    <ShortList
-      title={t('needsAttention')}
-      list={expiring}
-      Item={FileCard}
-      onSeeAll={() => navigation.navigate('FoundFiles', attention)}
-    />
+  const header = (
+    <>
+      {kept.count > 0 && <KeptFilesRow kept={kept} />}
+      {expiring.records.length > 0 && (
+        <ShortList
+          title={t('needsAttention')}
+          list={expiring}
+          Item={FileCard}
+          onSeeAll={() => navigation.navigate('FoundFiles', attention)}
+        />
+      )}
+      <OtherPlaces category={category} />
+    </>
   );
   return (
     <RecordList
@@ -68,7 +96,6 @@ const Folders = ({ filters: { category }, ...list }) => {
       Item={FolderCard}
       headingOf={() => t('folders')}
       header={header}
-      footer={<OtherPlaces category={category} />}
       {...list}
     />
   );

@@ -9,7 +9,10 @@ export const useFolderName = (kind, ownerId) => {
   const { t } = useTranslation('files');
   const client = useKnown('clients', kind === 'client' && ownerId);
   const { record: rfp } = useRecord('rfps', kind === 'rfp' && ownerId);
-  return client?.name ?? rfp?.title ?? t(kind === 'company' ? 'company' : 'title');
+  const person = useKnown('profiles', kind === 'person' && ownerId);
+  return (
+    client?.name ?? rfp?.title ?? person?.full_name ?? t(kind === 'company' ? 'company' : 'title')
+  );
 };
 
 export const FolderCard = ({ record: { kind, owner_id, count, category } }) => {

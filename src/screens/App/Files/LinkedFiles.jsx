@@ -5,17 +5,18 @@ import { FEW, ShortList } from '#screens/App/Shared/ShortList';
 import { FileCard } from './FileCard.jsx';
 
 /** Where a file that is uploaded from a list with these filters belongs. */
-export const homeFor = ({ folder, owner, client }) => ({
+export const homeFor = ({ folder, owner, client, category }) => ({
   client,
   ...(owner && { [folder]: owner }),
+  category: category ?? (folder === 'person' ? 'certificate' : undefined),
 });
 
-export const LinkedFiles = ({ filters }) => {
+export const LinkedFiles = ({ filters, title }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   return (
     <ShortList
-      title={t('title')}
+      title={title ?? t('title')}
       list={useFiles({ ...filters, ...FEW })}
       Item={FileCard}
       emptyText={t('empty.title')}

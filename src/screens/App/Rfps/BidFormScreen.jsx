@@ -6,7 +6,8 @@ import { CalendarDateField } from '#components/molecules/CalendarDateField';
 import { ChoiceField } from '#components/molecules/ChoiceField';
 import { FieldFrame } from '#components/molecules/FieldFrame';
 import { TextField } from '#components/molecules/TextField';
-import { BID_STATUSES, bids } from '#domain/kinds/rfps';
+import { BID_STATUSES, bids, canDeleteBid } from '#domain/kinds/rfps';
+import { useUser } from '#hooks/account/useAccount';
 import { useFiles } from '#hooks/files/useFiles';
 import { useAttachments } from '#hooks/media/useAttachments';
 import { useBidActions } from '#hooks/rfps/useRfps';
@@ -42,7 +43,13 @@ const AttachmentsField = ({ bid }) => {
 
 const BidForm = ({ rfp, bid, isFromNotice }) => {
   const { t } = useTranslation('rfps');
-  const { save } = useBidActions();
+  const user = useUser();
+  const { save, remove } = useBidActions();
+  const removal = {
+    label: t('bidRemoval.yes'),
+    question: 'rfps:bidRemoval',
+    run: () => remove(rfp, bid),
+  };
   return (
     <FormScreen
       title={t(bid ? 'editBid' : 'addBid')}
@@ -50,6 +57,7 @@ const BidForm = ({ rfp, bid, isFromNotice }) => {
       schema={schema}
       values={bid}
       onSave={(values) => save(rfp, bid, values)}
+      removal={bid && canDeleteBid(user, bid, { parent: rfp }) && removal}
     >
       <TextField name="amount" label={t('amount')} keypad="amount" />
       <ChoiceField

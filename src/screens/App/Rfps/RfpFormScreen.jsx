@@ -5,7 +5,7 @@ import { ChoiceField } from '#components/molecules/ChoiceField';
 import { MomentField } from '#components/molecules/MomentField';
 import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
-import { RFP_STAGES, rfps } from '#domain/kinds/rfps';
+import { RFP_STAGES, rfpFormSchema } from '#domain/kinds/rfps';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useRfpActions } from '#hooks/rfps/useRfps';
@@ -37,6 +37,12 @@ const Fields = () => {
         />
       )}
       <MomentField name="due_at" label={t('dueDate')} />
+      <MomentField
+        optional
+        name="walkthrough_at"
+        label={t('walkthrough')}
+        hint={t('walkthroughHint')}
+      />
       <CalendarDateField name="issued_on" label={t('issued')} />
       <TextField optional name="est_value" label={t('value')} keypad="amount" />
       <PickerField
@@ -51,6 +57,16 @@ const Fields = () => {
         values={RFP_STAGES}
         labelOf={(stage) => t(`status.${stage}`)}
       />
+      <TextField
+        optional
+        name="contact_name"
+        label={t('contact')}
+        hint={t('contactHint')}
+        keypad="name"
+      />
+      <TextField optional name="phone" label={t('phone')} keypad="phone" />
+      <TextField optional name="email" label={t('email')} keypad="email" />
+      <TextField optional name="notes" label={t('notes')} lines={4} />
     </>
   );
 };
@@ -64,8 +80,8 @@ export const RfpFormScreen = ({ route }) => {
       {(rfp) => (
         <FormScreen
           title={t(rfp ? 'edit' : 'new')}
-          schema={rfps.schema}
-          values={rfp ?? { owner_id: user.id }}
+          schema={rfpFormSchema}
+          values={rfp ?? { owner_id: user.id, client_id: route.params?.client }}
           onSave={(values) => (rfp ? edit(rfp, values) : create(values))}
           opens={!rfp && 'Rfp'}
         >

@@ -5,19 +5,18 @@ import { Card } from '#components/atoms/Card';
 import { Row } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { ActionBar } from '#components/molecules/ActionBar';
-import { Callout } from '#components/molecules/Callout';
-import { ChipChoices } from '#components/molecules/ChipRow';
-import { optionsOf } from '#components/molecules/ChoiceField';
 import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup, Section } from '#components/molecules/Section';
-import { RFP_STAGES, stageSuggestedBy } from '#domain/kinds/rfps';
+import { canDeleteRfp } from '#domain/kinds/rfps';
 import { idOf, rootOf } from '#domain/records/paths';
-import { useBusy } from '#hooks/app/useFeedback';
+import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
+import { useRemoval } from '#hooks/app/useRemoval';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { useBids, useRfpActions } from '#hooks/rfps/useRfps';
 import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
+import { ContactRows } from '#screens/App/Shared/ContactRows';
 import { Heading } from '#screens/App/Shared/Heading';
 import { OverduePill, StatusPill, UnsentMark } from '#screens/App/Shared/Marks';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
@@ -25,6 +24,7 @@ import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { ShortList } from '#screens/App/Shared/ShortList';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
+import { StageControl } from './StageControl.jsx';
 
 const BidCard = ({ record: bid }) => {
   const { t } = useTranslation('rfps');
@@ -52,36 +52,19 @@ const BidCard = ({ record: bid }) => {
   );
 };
 
-const StageControl = ({ rfp, bids }) => {
+const DeleteButton = ({ rfp }) => {
   const { t } = useTranslation('rfps');
-  const { edit, makeClient } = useRfpActions();
-  const [run] = useBusy();
-  const suggested = stageSuggestedBy(bids, rfp);
-  const moveTo = (stage) => run(() => edit(rfp, { stage }));
+  const { remove } = useRfpActions();
+  const removeAfter = useRemoval(() => remove(rfp));
   return (
-    <Section title={t('stage')}>
-      <ChipChoices
-        wrap
-        label={t('stage')}
-        options={optionsOf(RFP_STAGES, (stage) => t(`status.${stage}`))}
-        value={rfp.stage}
-        onChange={moveTo}
+    canDeleteRfp(useUser(), rfp) && (
+      <Button
+        kind="caution"
+        icon="remove"
+        label={t('removal.yes')}
+        onPress={() => removeAfter('rfps:removal')}
       />
-      {suggested && (
-        <Callout
-          body={t(`suggest.${suggested}.body`)}
-          actions={[{ label: t(`suggest.${suggested}.yes`), onPress: () => moveTo(suggested) }]}
-        />
-      )}
-      {rfp.stage === 'won' && !rfp.client_id && (
-        <Callout
-          tone="green"
-          icon="trophy"
-          body={t('makeClient.body', { name: rfp.prospect_name })}
-          actions={[{ label: t('makeClient.yes'), onPress: () => run(() => makeClient(rfp)) }]}
-        />
-      )}
-    </Section>
+    )
   );
 };
 
@@ -130,6 +113,9 @@ const Rfp = ({ rfp }) => {
             onPress={client && (() => navigation.navigate('Client', { id: client.id }))}
           />
           <ListRow icon="clock" label={t('dueDate')} title={format.due(rfp.due_at)} />
+          {rfp.walkthrough_at && (
+            <ListRow icon="site" label={t('walkthrough')} title={format.due(rfp.walkthrough_at)} />
+          )}
           {rfp.issued_on && (
             <ListRow
               icon="calendar"
@@ -140,11 +126,34 @@ const Rfp = ({ rfp }) => {
           {rfp.est_value && (
             <ListRow icon="money" label={t('value')} title={format.money(rfp.est_value)} />
           )}
+          {rfp.accepted_value && (
+            <ListRow
+              icon="trophy"
+              label={t('acceptedValue')}
+              title={format.money(rfp.accepted_value)}
+            />
+          )}
           <PersonRow id={rfp.owner_id} label={t('owner')} />
         </RowGroup>
         <StageControl rfp={rfp} bids={bids.records} />
+        {(rfp.contact_name || rfp.phone || rfp.email) && (
+          <Section title={t('contact')}>
+            <Card>
+              {rfp.contact_name && <ListRow icon="person" title={rfp.contact_name} />}
+              <ContactRows contact={rfp} />
+            </Card>
+          </Section>
+        )}
+        {rfp.notes && (
+          <Section title={t('notes')}>
+            <Card padded>
+              <Text selectable>{rfp.notes}</Text>
+            </Card>
+          </Section>
+        )}
         <ShortList title={t('bids')} list={bids} Item={BidCard} emptyText={t('noBids')} />
         <LinkedFiles filters={{ folder: 'rfp', owner: rfp.id }} />
+        <DeleteButton rfp={rfp} />
       </Page>
     </Screen>
   );

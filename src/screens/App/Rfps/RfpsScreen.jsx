@@ -17,7 +17,7 @@ export const RfpCard = ({ record }) => {
   return (
     <SummaryCard
       record={record}
-      label={record.est_value ? format.money(record.est_value) : t('noEstimate')}
+      label={record.pipeline_value ? format.money(record.pipeline_value) : t('noEstimate')}
       status={record.stage}
       peopleIds={[record.owner_id]}
     >

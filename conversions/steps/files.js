@@ -1,0 +1,67 @@
+import { extensionOf } from '../../domain/files/media.js';
+import { idOf } from '../../domain/records/paths.js';
+import { pick } from '../../domain/shared/values.js';
+import { versionsAround } from '../fileVersions.js';
+
+const RENEWED_WITH = ['name', 'expires_on', 'mime', 'size_bytes', 'category', 'client_id'];
+
+const convertFields = ({ from_field, ...file }, path) => ({
+  person_id: null,
+  reader_id: from_field ? file.uploaded_by : null,
+  original_id: idOf(path),
+  extension: extensionOf(file),
+  ...file,
+});
+
+const asRenewal = ({ path, values, ...operation }) => ({
+  ...operation,
+  type: 'change',
+  action: 'renew',
+  path: `files/${values.replaces_id}`,
+  mediaPath: path,
+  fields: ['successor_id'],
+  seen: {},
+  values: {
+    ...pick(values, RENEWED_WITH),
+    // What its user saw is not known, so it may hide the file but not show it.
+    ...(!values.field_visible && { field_visible: false }),
+    extension: extensionOf(values),
+    successor_id: idOf(path),
+  },
+});
+
+/**
+ * A file gains `person_id`, `reader_id`, `original_id` and `extension`. Its versions are linked past
+ * deleted ones and hidden with the latest, and it takes its RFP's client. A renewal was a create and
+ * a change, and is now one change.
+ */
+export const files = {
+  server: {
+    files: async (file, { db }) => {
+      if ('original_id' in file) return null;
+      const { earlier, later } = await versionsAround(db, file);
+      const rfp = file.rfp_id && (await db.doc(`rfps/${file.rfp_id}`).get()).data();
+      const fields = {
+        original_id: (earlier.at(-1) ?? file).id,
+        replaces_id: earlier[0]?.id ?? null,
+        successor_id: later[0]?.id ?? null,
+        superseded: later[0]?.upload_state === 'uploaded',
+        field_visible: [file, ...later].every(({ field_visible }) => field_visible),
+        ...(rfp && { client_id: rfp.client_id }),
+      };
+      return { fields };
+    },
+  },
+  records: { files: (file) => convertFields(file, file.path) },
+  operations: {
+    files: (operation) => {
+      const { id, type, action, path, values, loss } = operation;
+      // Its create now carries it, or has arrived and was linked above. Only its own notice stays.
+      if (action === 'renew') return loss?.id === id ? operation : [];
+      if (type !== 'create') return operation;
+      return values.replaces_id
+        ? asRenewal(operation)
+        : { ...operation, values: convertFields(values, path) };
+    },
+  },
+};

@@ -1,0 +1,3 @@
+export const stylesFor = ({ space }) => ({
+  below: { marginTop: space.xs },
+});

@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { usualVisibilityOf } from '../../domain/files/access.js';
+import { newRecordFields } from '../../domain/records/registry.js';
+import { calendarDateOf, shiftCalendarDate } from '../../domain/time/calendar.js';
+import { completeDeletion } from '../../functions/src/accounts/deletion.js';
+import { signMedia } from '../../functions/src/media/signMedia.js';
+import { fileList } from '../../src/repositories/files.js';
+import { openOffice } from '../support/office.js';
+import { LEAST_INPUT } from '../support/records.js';
+import { openRules } from '../support/rules.js';
+import { shapeFaultsOf } from '../support/storedShapes.js';
+
+const PROJECT = 'demo-files';
+const { as } = await openRules(PROJECT);
+const { company, server, staff, trigger, act, sendRenewal, renew, upload } = openOffice(PROJECT);
+const DESK = ['dana', 'priya'];
+
+const signs = (person, { path }) =>
+  signMedia(
+    { ...server, bucket: { signDownload: () => 'url' } },
+    { key: path, intent: 'read' },
+    person,
+  ).then(
+    () => true,
+    (error) => error.code !== 'forbidden' && Promise.reject(error),
+  );
+
+/** Who can get at a file. The rules and the URL signer must agree. */
+const readersOf = async (file) => {
+  const readers = [];
+  for (const person of Object.values(staff)) {
+    const reads = await as(person.id).get(file.path);
+    assert.equal(await signs(person, file), reads, person.id);
+    if (reads) readers.push(person.id);
+  }
+  return readers;
+};
+
+const createAs = async (person, input, forged) => {
+  const path = `files/${randomUUID()}`;
+  const fields = newRecordFields(path, { ...LEAST_INPUT.files, ...input }, person);
+  return (await as(person.id).create(path, { ...fields, ...forged })) && trigger({ path });
+};
+
+const idsOf = (records) => records.map(({ id }) => id);
+const currentIds = async () => idsOf(await company.all('files', ['superseded', '==', false]));
+const fieldFolders = async () =>
+  (await company.all('folders', ['audience', '==', 'field'])).filter(({ empty }) => !empty);
+
+test('hiding a renewed file hides all its versions, and tells the phones that keep them', async () => {
+  const first = await upload(staff.priya);
+  const second = await renew(staff.priya, first);
+  const third = await renew(staff.priya, second);
+  await act(staff.priya, third, 'edit', { field_visible: false });
+  const hinted = (await company.all('hints')).filter(({ roles }) => roles.includes('field'));
+  for (const version of [first, second, third]) {
+    assert.deepEqual(await readersOf(version), DESK);
+    assert.ok(hinted.some(({ about }) => about === version.path));
+  }
+});
+
+test('a renewal can hide a file, and one made before it was hidden does not show it again', async () => {
+  const [sheet, contract] = [await upload(staff.priya), await upload(staff.priya)];
+  await renew(staff.priya, sheet, { field_visible: false });
+  await act(staff.priya, contract, 'edit', { field_visible: false });
+  const late = await renew(staff.priya, contract, { field_visible: true });
+  assert.deepEqual([await readersOf(sheet), await readersOf(late)], [DESK, DESK]);
+});
+
+test('a cleaner’s contract is kept from other cleaners, and the office can hide their other files', async () => {
+  const contract = { category: 'contract' };
+  const signed = await createAs(staff.maria, {
+    ...contract,
+    field_visible: usualVisibilityOf(contract),
+  });
+  const other = await createAs(staff.maria);
+  assert.deepEqual(await readersOf(other), ['maria', 'jose', ...DESK]);
+  await act(staff.priya, other, 'edit', { field_visible: false });
+  for (const file of [signed, other]) assert.deepEqual(await readersOf(file), ['maria', ...DESK]);
+  assert.deepEqual(await fieldFolders(), []);
+});
+
+test('a cleaner reaches no hidden file through a version of their own', async () => {
+  const own = await upload(staff.maria);
+  const hidden = await renew(staff.priya, own, { field_visible: false });
+  const seen = await company.read(own.path);
+  const answers = [
+    await act(staff.maria, seen, 'edit', { field_visible: true }),
+    await act(staff.maria, seen, 'edit', { person_id: 'maria' }),
+    await sendRenewal(staff.maria, await upload(staff.maria), { successor_id: hidden.id }),
+  ];
+  assert.deepEqual(
+    answers.map(({ reason }) => reason),
+    ['forbidden', 'forbidden', 'invalid'],
+  );
+  assert.equal(await createAs(staff.maria, {}, { original_id: own.id }), false);
+  assert.deepEqual(await readersOf(hidden), DESK);
+});
+
+test('when two people renew one file at once, there is one current version', async () => {
+  const old = await upload(staff.dana);
+  const answers = await Promise.all(
+    [staff.dana, staff.priya].map((person) => sendRenewal(person, old)),
+  );
+  assert.deepEqual(answers.map(({ outcome }) => outcome).sort(), ['applied', 'conflict']);
+  const [winner, ...others] = await company.all('files', ['replaces_id', '==', old.id]);
+  assert.ok(await as(winner.uploaded_by).update(winner.path, { upload_state: 'uploaded' }));
+  await trigger(winner, winner);
+  assert.deepEqual([others, await currentIds(), shapeFaultsOf(winner)], [[], [winner.id], []]);
+});
+
+test('deleting a middle version links its neighbours, and deleting the latest brings one back', async () => {
+  const first = await upload(staff.priya);
+  const second = await renew(staff.priya, first);
+  const third = await renew(staff.priya, second);
+  await act(staff.priya, second, 'delete');
+  assert.equal((await company.read(first.path)).successor_id, third.id);
+  assert.equal((await company.read(third.path)).replaces_id, first.id);
+  assert.deepEqual(await currentIds(), [third.id]);
+  await act(staff.priya, third, 'delete');
+  assert.deepEqual(await currentIds(), [first.id]);
+  assert.equal((await sendRenewal(staff.priya, first)).outcome, 'applied');
+});
+
+const aboutMaria = {
+  name: 'Background check.pdf',
+  person_id: 'maria',
+  expires_on: shiftCalendarDate(calendarDateOf(Date.now()), 20),
+};
+
+test('a file about a person reaches them and desk staff only: to read, search, count or hear of', async () => {
+  await upload(staff.priya);
+  const file = await createAs(staff.dana, aboutMaria);
+  assert.deepEqual(await readersOf(file), ['maria', ...DESK]);
+  const found = (person) => as(person.id).page(fileList(person, { search: 'backg' }));
+  assert.deepEqual([await found(staff.maria), await found(staff.jose)], [[file.id], []]);
+  await upload(staff.priya);
+  assert.deepEqual(
+    (await company.all('folders')).map(({ counts }) => counts.document),
+    [2, 2],
+  );
+
+  const told = await company.all('notifications');
+  assert.deepEqual(told.map(({ user_id }) => user_id).sort(), ['dana', 'maria', 'priya']);
+  assert.ok(told.every(({ body }) => body.includes(staff.maria.full_name)));
+  await company.update(file, { upload_state: 'uploaded' });
+  assert.deepEqual(await readersOf(await renew(staff.dana, file)), ['maria', ...DESK]);
+
+  await company.update(staff.dana, { role: 'field' });
+  staff.dana.role = 'field';
+  assert.deepEqual(await readersOf(file), ['maria', 'priya']);
+});
+
+test('a file about a person cannot be shown to all, nor filed by another cleaner', async () => {
+  for (const forged of [{ field_visible: true }, { reader_id: 'priya' }, { client_id: 'c' }]) {
+    assert.equal(await createAs(staff.priya, aboutMaria, forged), false);
+  }
+  assert.equal(await createAs(staff.jose, aboutMaria), false);
+  const own = await createAs(staff.maria, aboutMaria);
+  assert.equal((await act(staff.priya, own, 'edit', { field_visible: true })).reason, 'invalid');
+  assert.equal((await act(staff.maria, own, 'edit', { person_id: 'jose' })).reason, 'forbidden');
+});
+
+test('a file put under the wrong person leaves them with all its versions', async () => {
+  const first = await upload(staff.priya, aboutMaria);
+  await act(staff.priya, await renew(staff.priya, first), 'edit', { person_id: 'jose' });
+  assert.deepEqual(await readersOf(first), ['jose', ...DESK]);
+});
+
+test('an RFP’s file cannot be shown to field staff', async () => {
+  const file = await upload(staff.priya, { rfp_id: (await company.rfp(staff.priya)).id });
+  assert.equal((await act(staff.priya, file, 'edit', { field_visible: true })).reason, 'invalid');
+  assert.equal((await act(staff.priya, file, 'edit', { person_id: 'maria' })).reason, 'invalid');
+});
+
+test('deleting a person deletes the files about them, and the reminders that name them', async () => {
+  const other = await upload(staff.maria);
+  await renew(staff.priya, await upload(staff.priya, aboutMaria));
+  await company.set('deletionRequests/maria', { user_id: 'maria', status: 'pending' });
+  await company.person('admin');
+  await completeDeletion(server, staff.maria);
+  const left = (await company.all('files')).filter(({ deleted }) => !deleted);
+  assert.deepEqual([idsOf(left), await company.all('notifications')], [[other.id], []]);
+});
