@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { THUMBNAIL_SIDE } from '../../domain/files/thumbnails.js';
 
 const each = (values, draw) => values.map(draw).join('');
 const box = (x, y, width, height, fill, radius = 2) =>
@@ -104,3 +105,9 @@ export const drawRoom = (name, { isClean }) => {
   </svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 80 }).toBuffer();
 };
+
+/** A picture's `bytes` and `thumbnail`, as the seeder takes them. */
+export const withThumbnail = async (bytes) => ({
+  bytes,
+  thumbnail: await sharp(bytes).resize(THUMBNAIL_SIDE).jpeg({ quality: 60 }).toBuffer(),
+});

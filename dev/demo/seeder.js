@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { thumbnailKeyOf } from '../../domain/files/thumbnails.js';
 import { settingsPathOf, usualSettingsOf } from '../../domain/kinds/notificationSettings.js';
 import { loginAddressOf } from '../../domain/people/usernames.js';
 import { idOf } from '../../domain/records/paths.js';
@@ -65,17 +66,17 @@ export const openSeeder = (addresses, projectId = addresses.projectId) => {
       return person;
     },
 
-    /** A photo or file record, with its bytes in the fake media store. */
-    addMedia: async (collection, actor, { bytes, id = randomUUID(), ...facts }) => {
+    /** A photo or file record, with its bytes and any `thumbnail` in the fake media store. */
+    addMedia: async (collection, actor, { bytes, thumbnail, id = randomUUID(), ...facts }) => {
       const headers = { 'Content-Type': facts.mime };
-      await fetch(`${urlOf('standIns')}/media/${collection}/${id}`, {
-        method: 'PUT',
-        headers,
-        body: bytes,
-      });
+      const put = (key, body) =>
+        body && fetch(`${urlOf('standIns')}/media/${key}`, { method: 'PUT', headers, body });
+      const key = `${collection}/${id}`;
+      await Promise.all([put(key, bytes), put(thumbnailKeyOf(key), thumbnail)]);
       return add(collection, actor, {
         id,
         size_bytes: bytes.length,
+        ...(thumbnail && { thumbnail_bytes: thumbnail.length }),
         upload_state: 'uploaded',
         ...facts,
       });

@@ -1,5 +1,5 @@
 import { PHOTO_TYPE } from '../../domain/files/media.js';
-import { drawRoom } from './pictures.js';
+import { drawRoom, withThumbnail } from './pictures.js';
 
 export const addPhoto = async (
   { seeder, people },
@@ -9,7 +9,7 @@ export const addPhoto = async (
   seeder.addMedia(`${job.path}/photos`, people[by], {
     ...{ phase, caption, taken_at: at, created_at: at, mime: PHOTO_TYPE },
     id: `${room}-${phase ?? 'found'}`,
-    bytes: await drawRoom(room, { isClean: phase === 'after' }),
+    ...(await withThumbnail(await drawRoom(room, { isClean: phase === 'after' }))),
   });
 
 /** The activity entries of a job that went through `steps`, each `{ to, at, by, note }`. */

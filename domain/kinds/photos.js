@@ -1,20 +1,70 @@
 import { object, string } from 'yup';
 import { deleteAction } from '../changes/actions.js';
+import { UNCHANGED, applied, refused } from '../changes/outcomes.js';
+import { madeAt } from '../changes/tapTimes.js';
 import { text, time } from '../input/fields.js';
 import { PHOTO_TYPE, mediaFields, pendingMediaAt } from '../files/media.js';
-import { kindNameOf } from '../records/paths.js';
-import { isManager } from '../people/roles.js';
+import { kindNameOf, rootOf } from '../records/paths.js';
+import { isAdmin, isManager } from '../people/roles.js';
 import { tickets } from './tickets.js';
 import { workOrders } from './workOrders.js';
 
 export const PHOTO_PHASES = ['before', 'after'];
 
+/** A photo that is still on its way counts for Complete. One that will never arrive does not. */
+export const COUNTING_STATES = ['pending', 'uploaded'];
+export const isCounted = ({ upload_state }) => COUNTING_STATES.includes(upload_state);
+
+/** What an order holds of each of its ticket's photos. */
+export const SHARED_PHOTO_FIELDS = [
+  ...['id', 'path', 'caption', 'taken_at', 'uploaded_by'],
+  ...['storage_key', 'size_bytes', 'thumbnail_bytes', 'upload_state'],
+];
+
 export const captionSchema = object({ caption: text(200) });
 
-export const canRemovePhoto = (person, photo, parent) => {
-  const jobs = { tickets, workOrders }[kindNameOf(parent.path)];
-  const isTaker = photo.uploaded_by === person.id;
-  return jobs ? (isTaker || isManager(person)) && !jobs.isFinal(parent) : isTaker;
+/** When it was taken if its phone's clock can be believed, and otherwise when it arrived. */
+export const takenAt = ({ taken_at, created_at = taken_at }) =>
+  madeAt({ tapped_at: taken_at, created_at });
+
+const jobKindOf = ({ path }) => ({ tickets, workOrders })[kindNameOf(path)];
+const isFinalJob = (parent) => Boolean(jobKindOf(parent)?.isFinal(parent));
+const isTaker = (person, photo) => photo.uploaded_by === person.id;
+
+export const isOwnUnsent = (person, photo) =>
+  isTaker(person, photo) && photo.upload_state === 'pending';
+
+const looksAfter = (person, photo, parent) =>
+  isTaker(person, photo) || (isManager(person) && Boolean(jobKindOf(parent)));
+
+export const canCaptionPhoto = (person, photo, parent) =>
+  isTaker(person, photo) && !isFinalJob(parent);
+
+export const canRemovePhoto = (person, photo, parent) =>
+  looksAfter(person, photo, parent) &&
+  (!isFinalJob(parent) || isAdmin(person) || isOwnUnsent(person, photo));
+
+const deletion = deleteAction({
+  allowed: (person, photo, { parent }) => looksAfter(person, photo, parent),
+  kept: ['uploaded_by'],
+});
+
+// A finished job keeps what it held. Bytes that never left their phone are gone all the same.
+const planOnFinalJob = ({ record, actor }, job) => {
+  if (isOwnUnsent(actor, record)) return applied({ upload_state: 'failed' });
+  return isCounted(record) ? refused('photoStays', job.changed_by?.status) : UNCHANGED;
+};
+
+const remove = {
+  ...deletion,
+  reads: ({ record }) => ({ parent: rootOf(record.path) }),
+  plan: (change) => {
+    const { id, record, actor, related } = change;
+    const isFinal = related.parent && isFinalJob(related.parent);
+    if (isFinal && !isAdmin(actor)) return planOnFinalJob(change, related.parent);
+    const entry = { path: rootOf(record.path), activity: { type: 'photoRemoved', change_id: id } };
+    return { ...deletion.plan(change), writes: isFinal || !isTaker(actor, record) ? [entry] : [] };
+  },
 };
 
 export const photos = {
@@ -29,10 +79,5 @@ export const photos = {
   }),
   initial: (values, { path }) => pendingMediaAt(path),
   hasBytes: true,
-  actions: {
-    delete: deleteAction({
-      allowed: (person, photo, { parent }) => canRemovePhoto(person, photo, parent),
-      kept: ['uploaded_by'],
-    }),
-  },
+  actions: { delete: remove },
 };

@@ -68,6 +68,7 @@ export const workOrders = {
   isOpen: (order) => !isFinal(order),
   isFinal,
   keptBy: ({ assignee_ids }) => assignee_ids,
+  keptPictures: (order) => (!isFinal(order) && order.ticket?.photos) || [],
   responsibleFor: ({ assignee_ids }) => assignee_ids,
   actions: {
     move,

@@ -13,11 +13,11 @@ const MB = 1024 * KB;
 export const formatSize = (bytes) =>
   bytes < MB ? `${Math.ceil(bytes / KB)} KB` : `${Math.ceil((bytes / MB) * 10) / 10} MB`;
 
-/** Dates, times and money in one language and the phone's zone. Making one is slow: keep it. */
-export const createFormat = ({ t, currency }) => {
+/** Dates, times and money in one language and zone, by default the phone's. Making one is slow. */
+export const createFormat = ({ t, currency, timeZone }) => {
   const locale = t('common:locale');
   const dates = (options) => {
-    const format = new Intl.DateTimeFormat(locale, options);
+    const format = new Intl.DateTimeFormat(locale, { ...options, ...(timeZone && { timeZone }) });
     return (time) => format.format(new Date(time));
   };
   const amounts = (digits) =>

@@ -1,60 +1,96 @@
-import { timeOnSiteOf } from '#domain/jobs/visitFlags';
-import { PHOTO_PHASES } from '#domain/kinds/photos';
+import { flagsOf, timeOnSiteOf } from '#domain/jobs/visitFlags';
+import { visitsOf } from '#domain/jobs/visitRecords';
+import { hasTime, lengthOf, visitsBy } from '#domain/jobs/visits';
+import { PHOTO_PHASES, takenAt } from '#domain/kinds/photos';
+import { inRowsOf } from '#utils/rows';
 import { markup } from './markup.js';
-import { styles } from './serviceReport.styles.js';
+import { facts, reportPage, row, section, subsection } from './page.js';
+import { photoRows } from './photoRows.js';
 
-const fact = (label, value, more) =>
-  value &&
-  markup`<div><dt>${label}</dt><dd>${value}${more && markup`<br><small>${more}</small>`}</dd></div>`;
+// A supervisor has confirmed that they have no time on this job.
+const stayedAway = (userId, order) =>
+  visitsBy(userId, order).length > 0 &&
+  visitsBy(userId, order).every((visit) => !hasTime(visit) && visit.accepted.includes('missing'));
 
-const checklistPart = ({ t, format, checklist: { sections, removed, done, total } }) => {
-  const row = ({ text, ticks: [tick] }) =>
-    markup`<tr><td class="done">${tick ? '✓' : ''}</td><td>${text}</td><td><small>${tick ? format.time(tick.at) : t('report.notDone')}</small></td></tr>`;
-  const group = (title, tasks) =>
-    markup`${title && markup`<tr><td colspan="2"><strong>${title}</strong></td><td></td></tr>`}${tasks.map(row)}`;
-  const groups = [
-    ...sections.map(({ heading, tasks }) => group(heading?.text, tasks)),
-    ...(removed.length > 0 ? [group(t('report.alsoDone'), removed)] : []),
-  ];
-  return (
-    groups.length > 0 &&
-    markup`<h2>${t('checklist')} <small>${t('progress', { done, total })}</small></h2><table>${groups}</table>`
+const summaryPart = ({ t, format, order, client, site, nameOf }) => {
+  const length = timeOnSiteOf(order);
+  const crew = order.assignee_ids.filter((id) => !stayedAway(id, order));
+  return facts([
+    { label: t('directory:client'), value: client?.name },
+    { label: t('directory:site'), value: site?.name, note: site?.address },
+    { label: t('workOrders:crew'), value: crew.map(nameOf).join(', ') },
+    { label: t('workOrders:startedAt'), value: format.moment(order.started_at) },
+    { label: t('workOrders:completedAt'), value: format.moment(order.completed_at) },
+    { label: t('reports:timeOnSite'), value: length !== null && format.length(length) },
+  ]);
+};
+
+const timesPart = ({ t, format, order, nameOf }) => {
+  const when = (at) =>
+    format.date(at) === format.date(order.started_at) ? format.time(at) : format.moment(at);
+  // Its two times would give a doubtful length away.
+  const cellsOf = (visit) =>
+    lengthOf(visit) === null || flagsOf(visit).length > 0
+      ? markup`<small>${t('reports:timeUnconfirmed')}</small>`
+      : markup`<span>${when(visit.arrived_at)} – ${format.time(visit.left_at)}</span><strong class="end">${format.length(lengthOf(visit))}</strong>`;
+  return section(
+    { title: t('reports:times') },
+    visitsOf(order)
+      .filter(hasTime)
+      .sort((a, b) => a.arrived_at - b.arrived_at)
+      .map((visit) => row([nameOf(visit.user_id), cellsOf(visit)])),
   );
 };
 
+const checklistPart = ({ t, format, checklist }) => {
+  const progressOf = ({ done, total }) => total > 0 && t('workOrders:progress', { done, total });
+  const cell = ({ text, ticks: [tick] }) =>
+    markup`<span class="mark ${tick && 'done'}">${tick ? '✓' : '–'}</span><span>${text}</span><small class="end">${tick ? format.time(tick.at) : t('reports:notDone')}</small>`;
+  const rowsOf = (tasks) => inRowsOf(2, tasks.map(cell)).map(([left, right]) => row([left, right]));
+  // A heading such as "Floor 2" may have only other headings under it.
+  const blocksOf = ({ heading, tasks, ...progress }) =>
+    heading
+      ? subsection({ title: heading.text, note: progressOf(progress) }, [
+          ...rowsOf(tasks),
+          markup``,
+        ])
+      : rowsOf(tasks);
+
+  return section({ title: t('workOrders:checklist'), note: progressOf(checklist) }, [
+    ...checklist.sections.flatMap(blocksOf),
+    ...subsection({ title: t('reports:alsoDone') }, rowsOf(checklist.removed)),
+  ]);
+};
+
 const photosPart = ({ t, format, photos }) => {
-  const figure = ({ picture, phase, caption, taken_at, upload_state }) => {
-    const notes = [
-      format.time(taken_at),
-      upload_state === 'pending' && picture && t('thread:upload.coming'),
-    ];
-    const image = picture
-      ? markup`<img src="${picture}" alt="">`
-      : markup`<div class="absent">${t('thread:upload.coming')}</div>`;
-    return markup`<figure>${image}<figcaption><strong>${t(`thread:phase.${phase}`)}</strong> ${caption} <small>${notes.filter(Boolean).join(' · ')}</small></figcaption></figure>`;
-  };
-  return markup`<h2>${t('thread:photos')}</h2>${PHOTO_PHASES.flatMap((phase) => photos.filter((photo) => photo.phase === phase)).map(figure)}`;
+  const shown = PHOTO_PHASES.flatMap((phase) =>
+    photos
+      .filter((photo) => photo.picture && photo.phase === phase)
+      .map((photo) => ({
+        ...photo,
+        label: t(`thread:phase.${phase}`),
+        note: format.time(takenAt(photo)),
+      })),
+  );
+  const count = photos.filter(({ picture }) => !picture).length;
+  const absence = markup`<small>${t('reports:stillUploading', { count })}</small>`;
+  return section({ title: t('thread:photos') }, [
+    ...photoRows(shown),
+    ...(count > 0 ? [absence] : []),
+  ]);
 };
 
 /** A completed order as a page for its client. It holds no comments and no coordinates. */
-export const serviceReport = (facts) => {
-  const { t, format, company, order, client, site, crew } = facts;
-  const moment = (at) => `${format.date(at)}, ${format.time(at)}`;
-  const length = timeOnSiteOf(order);
-  return markup`<!doctype html>
-    <html lang="${t('locale')}"><head><meta charset="utf-8"><title>${t('report.title')}</title><style>${styles}</style></head><body>
-    <header><strong>${company.name}</strong><span>${t('report.title')}${order.number && ` · #${order.number}`}</span></header>
-    <h1>${order.title}</h1>
-    <p class="done">✓ ${t('report.completedOn', { day: format.date(order.completed_at) })}</p>
-    <dl>${[
-      fact(t('directory:client'), client?.name),
-      fact(t('directory:site'), site?.name, site?.address),
-      fact(t('crew'), crew.join(', ')),
-      fact(t('startedAt'), moment(order.started_at)),
-      fact(t('completedAt'), moment(order.completed_at)),
-      fact(t('report.timeOnSite'), length !== null && format.length(length)),
-    ]}</dl>
-    ${checklistPart(facts)}
-    ${photosPart(facts)}
-    </body></html>`.text;
+export const serviceReport = (job) => {
+  const { t, format, company, order } = job;
+  const heading = {
+    name: [t('reports:service'), order.number && `#${order.number}`].filter(Boolean).join(' · '),
+    title: order.title,
+    status: `✓ ${t('reports:completedOn', { day: format.date(order.completed_at) })}`,
+    zone: format.zone(order.started_at, order.completed_at),
+  };
+  return reportPage(
+    { t, company, ...heading },
+    [summaryPart, timesPart, checklistPart, photosPart].map((part) => part(job)),
+  );
 };

@@ -1,10 +1,11 @@
 import { kindNameOf } from '#domain/records/paths';
-import { changeOperation, updateOperation } from '#sync/outbox/operations';
+import { changeOperation } from '#sync/outbox/operations';
 
-/** A discarded upload's record is already on the server, where it would wait for ever. */
-export const closingOperationsFor = ({ type, path, subject }) => {
-  if (type !== 'upload') return [];
-  return kindNameOf(path) === 'files'
-    ? [changeOperation({ path }, 'delete', {}, { subject })]
-    : [updateOperation({ path }, { upload_state: 'failed' }, { subject })];
-};
+/**
+ * The record of a discarded upload is on the server, where it would wait for ever. So may a discarded
+ * photo's be, if only the reply was lost.
+ */
+export const closingOperationsFor = ({ type, path, subject, order }) =>
+  type === 'upload' || (type === 'create' && kindNameOf(path) === 'photos')
+    ? [changeOperation({ path }, 'delete', {}, { subject, order, withdraws: true })]
+    : [];

@@ -1,4 +1,4 @@
-import { captionSchema } from '#domain/kinds/photos';
+import { captionSchema, isOwnUnsent } from '#domain/kinds/photos';
 import {
   changeOperation,
   createOperation,
@@ -15,6 +15,8 @@ export const photoOperations = {
     }),
   caption: (context, parent, photo, values) =>
     updateOperation(photo, captionSchema.validateSync(values), { subject: subjectOf(parent) }),
-  remove: (context, parent, photo) =>
-    changeOperation(photo, 'delete', {}, { subject: subjectOf(parent) }),
+  remove: ({ user }, parent, photo) => {
+    const extras = { subject: subjectOf(parent), withdraws: isOwnUnsent(user, photo) };
+    return changeOperation(photo, 'delete', {}, extras);
+  },
 };

@@ -1,3 +1,4 @@
+import { thumbnailKeyOf } from '#domain/files/thumbnails';
 import { ownProfileSchema } from '#domain/kinds/profiles';
 import { isField } from '#domain/people/roles';
 import { DIRECTORY } from '#sync/copy/querySpec';
@@ -17,12 +18,18 @@ export const staffDirectory = (user) => ({
 const update = ({ user }, values) =>
   updateOperation(user, ownProfileSchema.pick(Object.keys(values)).validateSync(values));
 
+// An avatar is never shown larger than a thumbnail, so that is all that is stored of it.
+const smallestOf = ({ thumbnail_bytes, ...photo }) =>
+  thumbnail_bytes
+    ? { ...photo, media: thumbnailKeyOf(photo.media), size_bytes: thumbnail_bytes }
+    : photo;
+
 export const profileOperations = {
   update,
   // An admin can change these too, so the server judges each field.
   edit: (context, profile, values) => changeOperation(profile, 'edit', values),
   setAvatar: (context, photo) => {
-    const avatar = photoOperations.add(context, context.user, photo);
+    const avatar = photoOperations.add(context, context.user, smallestOf(photo));
     return [avatar, { ...update(context, { avatar_path: avatar.path }), refs: [avatar.path] }];
   },
 };

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { photoResizeFor } from '#domain/files/media';
+import { THUMBNAIL_SIDE } from '#domain/files/thumbnails';
 import { Problem } from '#domain/shared/Problem';
 
 const IMAGES = { mediaTypes: ['images'], quality: 1 };
@@ -9,13 +10,13 @@ const PRINT_SIDE = 900;
 
 const urisIn = (result) => result?.assets?.map(({ uri }) => uri) ?? [];
 
-const encode = async (uri, { side, base64 = false } = {}) => {
+const encode = async (uri, { side, compress = 0.75, base64 = false } = {}) => {
   const decoded = ImageManipulator.manipulate(uri);
   const original = await decoded.renderAsync();
   const size = photoResizeFor(original, side);
   const image = size ? await decoded.resize(size).renderAsync() : original;
   try {
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75, base64 });
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress, base64 });
   } finally {
     // A decoded photo is tens of megabytes of native memory, which the JS collector cannot see.
     new Set([decoded, original, image]).forEach((each) => each.release());
@@ -48,7 +49,11 @@ export const camera = {
   /** Always encodes afresh: that turns HEIC into JPEG, stands it upright and drops its GPS tag. */
   compress: async (uri) => (await encode(uri)).uri,
 
+  makeThumbnail: async (uri) => (await encode(uri, { side: THUMBNAIL_SIDE, compress: 0.6 })).uri,
+
   /** For a printed page, which on iOS cannot refer to files. */
-  shrinkToDataUri: async (uri) =>
-    `data:image/jpeg;base64,${(await encode(uri, { side: PRINT_SIDE, base64: true })).base64}`,
+  shrinkForPrint: async (uri) => {
+    const { base64, width, height } = await encode(uri, { side: PRINT_SIDE, base64: true });
+    return { uri: `data:image/jpeg;base64,${base64}`, width, height };
+  },
 };

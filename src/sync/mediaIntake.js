@@ -1,4 +1,5 @@
 import { PHOTO_TYPE, checkUploadSize, mimeFor, safeFileName } from '#domain/files/media';
+import { MAX_THUMBNAIL_BYTES, thumbnailKeyOf } from '#domain/files/thumbnails';
 import { collectionOf } from '#domain/records/paths';
 import { Problem } from '#domain/shared/Problem';
 
@@ -20,9 +21,22 @@ export const createMediaIntake = ({ user, camera, disk, storage, clock, newId, r
 
   const removeOriginal = (uri) => disk.removePicked(uri).catch(report);
 
+  /** Gives its size. A photo is worth more than its thumbnail, so on any failure this gives null. */
+  const addThumbnail = async (media) => {
+    try {
+      const uri = await camera.makeThumbnail(await disk.uriOf(media));
+      const size = await disk.sizeOf(uri);
+      await disk.keep(uri, thumbnailKeyOf(media));
+      checkUploadSize(size, MAX_THUMBNAIL_BYTES);
+      return size;
+    } catch {
+      return null;
+    }
+  };
+
   const handOver = async (photo, onPhoto) => {
     try {
-      await onPhoto(photo);
+      await onPhoto({ ...photo, thumbnail_bytes: await addThumbnail(photo.media) });
     } catch (error) {
       await disk.removeFolder(collectionOf(photo.media));
       throw error;

@@ -91,3 +91,16 @@ test('a document that is too large is refused, and its copy does not stay', asyn
   });
   assert.deepEqual(onDisk(), []);
 });
+
+test('a photo gets a thumbnail beside it, and is kept without one if that cannot be made', async () => {
+  const { intakeOf, camera, shoot, onDisk } = aPhone();
+  const thumbnails = [() => shoot('tiny'), () => Promise.reject(new Error('Out of memory.'))];
+  camera.makeThumbnail = async () => thumbnails.shift()();
+  const sizes = [];
+  await intakeOf(cleaner).collectPhotos(
+    async () => [shoot('first'), shoot('second')],
+    ({ thumbnail_bytes }) => sizes.push(thumbnail_bytes),
+  );
+  assert.deepEqual(sizes, [4, null]);
+  assert.deepEqual(onDisk(), ['small first', 'tiny', 'small second']);
+});

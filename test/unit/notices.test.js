@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { remediesFor } from '../../src/sync/outbox/remedies.js';
 import { createRig, photoOn } from '../support/outboxRig.js';
-import { aTicket, anOrder } from '../support/records.js';
+import { aTicket, anOrder, cleaner } from '../support/records.js';
 
 const noticesIn = ({ outbox }) => outbox.notices.get().list;
 
@@ -73,4 +74,86 @@ test('a create whose first reply was lost is not taken for a refusal', async () 
   rig.server.write(path, { title: 'Buy mops', owner_id: 'field' });
   await rig.reconnect();
   assert.deepEqual([rig.outbox.ledger.size(), noticesIn(rig)], [0, []]);
+});
+
+const waysOutOf = (notice, { copy }) =>
+  Object.entries(remediesFor(notice, { find: copy.find, user: cleaner, now: 1 }))
+    .filter(([, parts]) => parts.length > 0)
+    .map(([way]) => way);
+
+const lostValuesIn = ({ parts }) => parts.map(({ values }) => values);
+
+test('a conflict in part lists only what was lost, once, and can be edited but not retried', async () => {
+  const ticket = aTicket();
+  const rig = await createRig(ticket);
+  rig.server.write(ticket.path, { title: 'Theirs', changed_by: { title: 'supervisor' } });
+  await rig.tickets.edit(ticket, { title: 'Mine', description: 'Under the sink' });
+  await rig.tickets.edit(rig.view(ticket.path), { title: 'Mine again', priority: 'high' });
+  await rig.clock.pass();
+  await rig.restart();
+
+  const [notice, ...others] = noticesIn(rig);
+  assert.deepEqual([lostValuesIn(notice), others], [[{ title: 'Mine again' }], []]);
+  assert.deepEqual(
+    notice.causes.map(({ fields, by }) => [fields, by]),
+    [[['title'], 'supervisor']],
+  );
+  const { description, priority } = rig.view(ticket.path);
+  assert.deepEqual([description, priority], ['Under the sink', 'high']);
+  assert.deepEqual(waysOutOf(notice, rig), ['reopen']);
+
+  await rig.copy.confirm({ ...rig.view(ticket.path), status: 'closed', updated_at: 99 });
+  assert.deepEqual(waysOutOf(notice, rig), ['comment']);
+});
+
+for (const [jobs, job, status] of [
+  ['tickets', aTicket(), 'closed'],
+  ['orders', anOrder({ created_by: cleaner.id }), 'completed'],
+]) {
+  test(`two edits lost at different times to a ${status} job make one notice, good for a comment`, async () => {
+    const rig = await createRig(job);
+    rig.server.write(job.path, { status, changed_by: { status: 'supervisor' } });
+    for (const values of [{ title: 'Mine' }, { client_id: 'other' }]) {
+      await rig[jobs].edit(job, { ...job, ...values });
+      await rig.clock.pass();
+    }
+    const [notice, ...others] = noticesIn(rig);
+    assert.deepEqual(lostValuesIn(notice), [{ title: 'Mine', client_id: 'other', site_id: null }]);
+    assert.deepEqual([notice.causes.length, others], [1, []]);
+    assert.deepEqual(waysOutOf(notice, rig), ['comment']);
+
+    await rig.outbox.dismiss(notice);
+    await rig.restart();
+    assert.deepEqual(noticesIn(rig), []);
+  });
+}
+
+test('dealing with one part of a notice keeps the text of the other', async () => {
+  const ticket = aTicket();
+  const rig = await createRig(ticket);
+  rig.server.write(ticket.path, { title: 'Theirs', status: 'on_hold' });
+  await rig.tickets.edit(ticket, { title: 'Mine' });
+  await rig.tickets.move(ticket, 'resolved', 'Changed the washer');
+  await rig.clock.pass();
+  await rig.outbox.dismiss(noticesIn(rig)[0].parts[0]);
+  assert.deepEqual(noticesIn(rig).map(lostValuesIn), [
+    [{ status: 'resolved', resolution_note: 'Changed the washer' }],
+  ]);
+});
+
+test('a change to a reassigned ticket can be retried only once the ticket is back', async () => {
+  const ticket = aTicket({ past_assignee_ids: [cleaner.id] });
+  const rig = await createRig(ticket);
+  rig.server.write(ticket.path, { assignee_id: 'other' });
+  await rig.tickets.move(ticket, 'resolved', 'Changed the washer');
+  await rig.clock.pass();
+  const [notice] = noticesIn(rig);
+  assert.deepEqual(waysOutOf(notice, rig), ['comment']);
+
+  rig.server.write(ticket.path, { assignee_id: cleaner.id });
+  await rig.copy.confirm(rig.server.records.get(ticket.path));
+  assert.deepEqual(waysOutOf(notice, rig), ['retry', 'comment']);
+  await rig.outbox.sendAgain(notice);
+  await rig.clock.pass();
+  assert.deepEqual([rig.view(ticket.path).status, noticesIn(rig)], ['resolved', []]);
 });

@@ -3,7 +3,7 @@ import { judgeChange, lookupsOf } from '../../../domain/changes/judging.js';
 import { VERDICT_FIELDS, isLoss, refused } from '../../../domain/changes/outcomes.js';
 import { timeOfTap } from '../../../domain/changes/tapTimes.js';
 import { writesOf } from '../../../domain/changes/writes.js';
-import { PHOTO_TYPE } from '../../../domain/files/media.js';
+import { COUNTING_STATES } from '../../../domain/kinds/photos.js';
 import { rootOf } from '../../../domain/records/paths.js';
 import { canRead } from '../../../domain/records/registry.js';
 import { toStored } from '../../../domain/records/stored.js';
@@ -20,18 +20,21 @@ const movesToAnotherClientsSite = async (staging, record, patch = {}) => {
   return (await staging.read(`sites/${site_id}`))?.client_id !== client_id;
 };
 
+const hasPhoto = async (staging, { path }) => {
+  for (const upload_state of COUNTING_STATES) {
+    const lookup = { path: `${path}/photos`, where: { upload_state }, limit: 1 };
+    if ((await staging.read(lookup)).length > 0) return true;
+  }
+  return false;
+};
+
 const reasonAgainst = async (staging, record, { patch, mustBeActive = [], mustHavePhoto }) => {
   if (await movesToAnotherClientsSite(staging, record, patch)) return 'invalid';
   for (const id of mustBeActive) {
     const person = await staging.read(`profiles/${id}`);
     if (!person?.active || !canRead(person, { ...record, ...patch })) return 'assignee';
   }
-  if (mustHavePhoto) {
-    // Tombstones have no type.
-    const photos = { path: `${record.path}/photos`, where: { mime: PHOTO_TYPE }, limit: 1 };
-    if ((await staging.read(photos)).length === 0) return 'photo';
-  }
-  return null;
+  return mustHavePhoto && !(await hasPhoto(staging, record)) ? 'photo' : null;
 };
 
 /** Judges one change and stages its writes. Gives its receipt: the verdict, and the paths written. */

@@ -1,4 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { SHARED_PHOTO_FIELDS } from '../../../domain/kinds/photos.js';
 import { workOrders } from '../../../domain/kinds/workOrders.js';
 import { canRead } from '../../../domain/records/registry.js';
 import { kindNameOf, rootOf } from '../../../domain/records/paths.js';
@@ -22,26 +23,28 @@ export const linkToTicket = async ({ db }, { before, after }) => {
     .update({ order_ids: FieldValue.arrayUnion(after.id), updated_at: serverTime() });
 };
 
+// A finished order keeps the words that it had, and only learns what became of its photos' bytes.
+const copyFor = (order, ticket, photos) => {
+  if (!order.ticket || !workOrders.isFinal(order)) {
+    const shared = photos.map((photo) => pick(photo, SHARED_PHOTO_FIELDS));
+    return { ...pick(ticket, ['number', 'description']), photos: shared };
+  }
+  const states = new Map(photos.map(({ id, upload_state }) => [id, upload_state]));
+  return {
+    ...order.ticket,
+    photos: order.ticket.photos
+      .filter(({ id }) => states.has(id))
+      .map((photo) => ({ ...photo, upload_state: states.get(photo.id) })),
+  };
+};
+
 const copyOnto = (db, ticketPath, orderId) =>
   retryOnContention(async () => {
     const snapshot = await db.doc(`workOrders/${orderId}`).get();
     const order = recordOf(snapshot);
-    if (!order || (order.ticket && workOrders.isFinal(order))) return;
+    if (!order) return;
     const photos = await readAll(db.collection(`${ticketPath}/photos`).orderBy('taken_at'));
-    const ticket = {
-      ...pick(await readRecord(db, ticketPath), ['number', 'description']),
-      photos: photos.map((photo) =>
-        pick(photo, [
-          'id',
-          'path',
-          'storage_key',
-          'caption',
-          'taken_at',
-          'upload_state',
-          'uploaded_by',
-        ]),
-      ),
-    };
+    const ticket = copyFor(order, await readRecord(db, ticketPath), photos);
     if (!same(order.ticket, ticket))
       await writeIfUnchanged(db.batch(), snapshot, stamped({ ticket })).commit();
   });

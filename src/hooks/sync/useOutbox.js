@@ -27,9 +27,6 @@ export const useOutboxActions = () => {
       link.retry();
       outbox.wake();
     },
-    discard: async (operation) => {
-      await outbox.discard(operation.id);
-      await outbox.add(closingOperationsFor(operation));
-    },
+    discard: (operation) => outbox.discard(operation.id, closingOperationsFor(operation)),
   };
 };

@@ -9,6 +9,7 @@ import home from './en/home.json';
 import spreadsheets from './en/import.json';
 import joining from './en/joining.json';
 import notifications from './en/notifications.json';
+import reports from './en/reports.json';
 import rfps from './en/rfps.json';
 import sync from './en/sync.json';
 import tasks from './en/tasks.json';
@@ -29,6 +30,7 @@ export const en = {
   import: spreadsheets,
   joining,
   notifications,
+  reports,
   rfps,
   sync,
   tasks,

@@ -9,6 +9,7 @@ import home from './es/home.json';
 import spreadsheets from './es/import.json';
 import joining from './es/joining.json';
 import notifications from './es/notifications.json';
+import reports from './es/reports.json';
 import rfps from './es/rfps.json';
 import sync from './es/sync.json';
 import tasks from './es/tasks.json';
@@ -29,6 +30,7 @@ export const es = {
   import: spreadsheets,
   joining,
   notifications,
+  reports,
   rfps,
   sync,
   tasks,

@@ -57,6 +57,8 @@ export const readyIn = (ledger, lane, { isPaused, most }) => {
     (each) => each.type !== 'change' && !isPaused(each) && isFree(each),
   );
   if (direct.length > 0) return direct.slice(0, most);
-  const changes = operations.filter(({ type }) => type === 'change');
+  const changes = operations
+    .filter(({ type }) => type === 'change')
+    .sort((a, b) => a.order - b.order);
   return readyChanges(ledger, changes.slice(0, most), isPaused);
 };

@@ -1,13 +1,58 @@
-import { groupBy } from '#domain/shared/values';
+import { groupBy, pick, unique } from '#domain/shared/values';
 
 /**
- * A lost operation keeps its storage key and its input, and gains a `loss`. Those lost together
- * share a loss and make one notice, led by the operation that the server answered.
+ * What was not saved. It also carries its first operation's loss: `id`, `outcome`, `reason`, `by`.
+ * @typedef {object} Notice
+ * @property {object[]} operations As they are stored, each with its input and its `loss`.
+ * @property {object[]} causes The different verdicts among them.
+ * @property {object[]} parts What to show: the operations, with those that edit the notice's record
+ *   made into one that holds only the lost fields. Each has the `operations` that it stands for.
  */
-export const noticesOf = (lostOperations) =>
-  [...groupBy(lostOperations, ({ loss }) => loss.id).values()]
-    .map((group) => {
-      const operations = [...group].sort((a, b) => a.order - b.order);
-      return { ...operations[0].loss, operations };
-    })
+
+const isEdit = ({ action }) => action === 'edit';
+
+const lostValuesOf = ({ values, fields, loss }) =>
+  pick(
+    values,
+    fields.filter((field) => loss.fields?.includes(field) ?? true),
+  );
+
+const partsOf = (operations) => {
+  const edits = operations.filter((each) => isEdit(each) && each.path === operations[0].path);
+  const values = Object.assign({}, ...edits.map(lostValuesOf));
+  return operations.flatMap((operation) => {
+    if (!edits.includes(operation)) return { ...operation, operations: [operation] };
+    const fields = Object.keys(values);
+    return operation === edits[0] ? { ...operation, values, fields, operations: edits } : [];
+  });
+};
+
+const causesOf = (operations) => {
+  const losses = operations.map(({ loss }) => loss);
+  return [
+    ...groupBy(losses, ({ outcome, reason, by }) => [outcome, reason, by].join()).values(),
+  ].map((alike) => ({ ...alike[0], fields: unique(alike.flatMap(({ fields }) => fields ?? [])) }));
+};
+
+/**
+ * Operations that fell together share a loss, and so a notice. So do all the lost changes to one
+ * record, whenever they were lost.
+ * @returns {Notice[]} The latest first.
+ */
+export const noticesOf = (lostOperations) => {
+  const inOrder = [...lostOperations].sort((a, b) => a.order - b.order);
+  const byLoss = groupBy(inOrder, ({ loss }) => loss.id);
+  const topicOf = ({ loss }) => {
+    const [{ type, path }] = byLoss.get(loss.id);
+    return type === 'change' || type === 'update' ? path : loss.id;
+  };
+  return [...groupBy(inOrder, topicOf).values()]
+    .map((operations) => ({
+      ...operations[0].loss,
+      at: Math.max(...operations.map(({ loss }) => loss.at)),
+      operations,
+      causes: causesOf(operations),
+      parts: partsOf(operations),
+    }))
     .sort((a, b) => b.at - a.at);
+};

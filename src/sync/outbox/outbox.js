@@ -67,6 +67,10 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
   };
   const dispatcher = createDispatcher({ ledger, attempt, clock, limits });
 
+  // A withdrawal goes where its photo stood in the queue, so that no later Complete counts that photo.
+  const placeTakenBy = ({ withdraws, order, path }) =>
+    withdraws && (order ?? ledger.at(path)[0]?.order);
+
   const dropWithdrawnBy = async (candidates) => {
     const withdrawn = candidates
       .filter(({ withdraws }) => withdraws)
@@ -87,7 +91,7 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
         ...draft,
         id: newId(),
         user_id: userId,
-        order: (lastOrder += 1),
+        order: placeTakenBy(draft) || (lastOrder += 1),
       }));
       const added = foresee(numbered, { copy, ledger, actor: user });
       if (added.length === 0) return added;
@@ -130,12 +134,15 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
     /** What else would go if this operation were discarded. */
     followersOf: (operation) => followersOf(ledger, operation),
 
-    discard: async (id) => {
+    /** `closing` are drafts that tell the server of it, before whatever waited for it goes. */
+    discard: async (id, closing = []) => {
       const operation = ledger.get(id);
       if (!operation) return;
       await forget([...followersOf(ledger, operation), operation]);
-      if (operation.type === 'upload') dispatcher.abortUpload(operation.path);
-      dispatcher.wake();
+      await add(closing).finally(() => {
+        if (operation.type === 'upload') dispatcher.abortUpload(operation.path);
+        dispatcher.wake();
+      });
     },
 
     /** As new operations, because the server would answer the old ones from their receipts. */

@@ -4,10 +4,10 @@ import { creating, updating } from '#domain/changes/writes';
 import { collectionOf } from '#domain/records/paths';
 import { kindOf } from '#domain/records/registry';
 import { pick } from '#domain/shared/values';
-import { abortWhenStalled } from '#utils/transfers';
 import { LIMITS, channelOf } from './batching.js';
 import { UPLOADED } from './operations.js';
 import { UNREACHABLE, deferred } from './retryPolicy.js';
+import { createUploading } from './uploading.js';
 
 const CHANGE_FIELDS = ['id', 'path', 'action', 'fields', 'values', 'seen', 'tapped_at'];
 const DENIALS = ['permission-denied', 'forbidden', 'fileLost'];
@@ -25,12 +25,15 @@ const APPLIED = { outcome: 'applied' };
 
 const forAll = (batch, verdict, records = {}) => ({ verdicts: batch.map(() => verdict), records });
 
+const nullIfDenied = (error) => (error.code === 'permission-denied' ? null : Promise.reject(error));
+
 const directWriteOf = ({ type, path, values, tapped_at }) =>
   type === 'create' ? creating(path, { ...values, tapped_at }) : updating(path, values);
 
 /** Makes a function that sends one batch and works out its Answer. It never throws. */
 export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
   const { auth, writer } = backend;
+  const { sendBytes, removeBytes } = createUploading({ mediaStore, disk, clock });
   const isOwnSession = () => auth.userId() === userId;
   const aFewAtATime = pLimit(LIMITS.direct.requests);
 
@@ -42,20 +45,13 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
         sent_at: clock.now(),
         changes: batch.map((change) => pick(change, CHANGE_FIELDS)),
       }),
-    upload: async ([{ path, media }], controls) => {
-      const uri = await disk.uriOf(media);
-      await abortWhenStalled(clock, controls, ({ onProgress, signal }) =>
-        mediaStore.upload(uri, path, onProgress, signal),
-      );
-      await writer.commit([updating(path, UPLOADED)]);
+    upload: async ([operation], controls) => {
+      await sendBytes(operation, controls);
+      await writer.commit([updating(operation.path, UPLOADED)]);
     },
   };
 
-  const readIfAllowed = (path) =>
-    writer.read(path).catch((error) => {
-      if (error.code !== 'permission-denied') throw error;
-      return null;
-    });
+  const readIfAllowed = (path) => writer.read(path).catch(nullIfDenied);
 
   const isStillActive = async () => (await readIfAllowed(`profiles/${userId}`))?.active;
 
@@ -63,7 +59,7 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
   const verdictOnDenial = async ({ type, path }, record, code) => {
     if (type === 'create' && record?.[kindOf(path).owner] === userId) return APPLIED;
     if (type === 'upload' && record?.upload_state === 'uploaded') return APPLIED;
-    if (type === 'upload' && record?.deleted) await mediaStore.remove(path);
+    if (type === 'upload' && record?.deleted) await removeBytes(path);
 
     if (!(await isStillActive())) return UNREACHABLE;
     const isMoot = record ? record.deleted : collectionOf(path) === 'notifications';
@@ -104,6 +100,13 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
     return forAll(batch, FAILURE);
   };
 
+  // Others would otherwise wait for ever for a refused upload's bytes.
+  const reportRefusedUpload = async ([{ type, path }], answer) => {
+    if (type !== 'upload' || answer.verdicts[0].outcome !== 'refused') return answer;
+    await writer.commit([updating(path, { upload_state: 'failed' })]).catch(nullIfDenied);
+    return { ...answer, records: { [path]: await readIfAllowed(path) } };
+  };
+
   const send = async (batch, controls) => {
     const silence = forAll(batch, UNREACHABLE);
     await auth.ready();
@@ -111,7 +114,9 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
     try {
       return (await REQUESTS[channelOf(batch[0])](batch, controls)) ?? forAll(batch, APPLIED);
     } catch (error) {
-      const answer = await explain(batch, error).catch(() => silence);
+      const answer = await explain(batch, error)
+        .then((explained) => reportRefusedUpload(batch, explained))
+        .catch(() => silence);
       return isOwnSession() ? answer : silence;
     }
   };

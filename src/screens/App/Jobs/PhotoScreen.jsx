@@ -1,18 +1,18 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton';
 import { Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { PictureViewer } from '#components/organisms/PictureViewer';
-import { canRemovePhoto, captionSchema } from '#domain/kinds/photos';
+import { canCaptionPhoto, canRemovePhoto, captionSchema, takenAt } from '#domain/kinds/photos';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { usePrompt } from '#hooks/app/usePrompt';
 import { useNames } from '#hooks/directory/useDirectory';
-import { useMediaSource, useUploadState } from '#hooks/media/useMedia';
+import { useMediaSource, useThumbnail, useUploadState } from '#hooks/media/useMedia';
 import { usePhotoActions, usePhotos } from '#hooks/thread/useThread';
 import { RecordGate, UnavailableScreen } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
@@ -21,10 +21,12 @@ const Picture = ({ photo, onSwipe }) => {
   const { t } = useTranslation('thread');
   const { state } = useUploadState(photo);
   const source = useMediaSource(photo.storage_key, state === 'uploaded');
+  // With no signal, the thumbnail may be all that has been seen on this phone.
+  const thumbnail = useThumbnail(photo).source;
   const placeholder = t(state === 'uploaded' ? 'pictureComing' : `upload.${state}`);
   return (
     <PictureViewer
-      source={source}
+      source={source ?? thumbnail}
       label={photo.caption ?? t('photo')}
       placeholder={placeholder}
       onSwipe={onSwipe}
@@ -40,13 +42,16 @@ const Gallery = ({ job, firstId, onRemoved }) => {
   const confirm = useConfirm();
   const attempt = useAttempt();
   const actions = usePhotoActions();
-  const { records: own, isLoading } = usePhotos(job);
+  const { records: own, isLoading, more, loadMore } = usePhotos(job);
   // An order shows its ticket's photos too, but cannot change them.
   const isBorrowed = Boolean(job.ticket?.photos.some((each) => each.id === firstId));
   const records = isBorrowed ? job.ticket.photos : own;
   const [id, setId] = useState(firstId);
   const index = records.findIndex((each) => each.id === id);
   const photo = records[index];
+  const hasEarlier = more && !isBorrowed;
+  const needsEarlier = hasEarlier && index === 0;
+  useEffect(() => void (needsEarlier && loadMore()), [needsEarlier, loadMore]);
   const editCaption = usePrompt(photo && `caption ${id}`, {
     title: t('editCaption'),
     label: t('caption'),
@@ -78,7 +83,7 @@ const Gallery = ({ job, firstId, onRemoved }) => {
           centered
           variant="small"
           color="quiet"
-        >{`${nameOf(photo.uploaded_by)} · ${format.moment(photo.taken_at)}`}</Text>
+        >{`${nameOf(photo.uploaded_by)} · ${format.moment(takenAt(photo))}`}</Text>
       </Stack>
       <IconButton
         icon="next"
@@ -91,13 +96,13 @@ const Gallery = ({ job, firstId, onRemoved }) => {
   return (
     <Screen
       title={t(photo.phase ? `phase.${photo.phase}` : 'photo')}
-      subtitle={t('position', { index: index + 1, total: records.length })}
+      subtitle={!hasEarlier && t('position', { index: index + 1, total: records.length })}
       footer={footer}
       actions={
         isBorrowed
           ? []
           : [
-              photo.uploaded_by === user.id && {
+              canCaptionPhoto(user, photo, job) && {
                 icon: 'edit',
                 label: t('editCaption'),
                 onPress: editCaption,

@@ -10,13 +10,18 @@ import { useBusy } from '#hooks/app/useFeedback';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Tiles.styles.js';
 
-export const PictureTile = ({ source, label, onPress, children }) => {
+export const PictureTile = ({ source, label, onPress, onError, children }) => {
   const { styles } = useStyles(stylesFor);
   return (
     <Touchable label={label} onPress={onPress} style={styles.tile}>
       <Icon name="photo" size={26} />
       {source && (
-        <Image source={source} accessibilityLabel={label} style={StyleSheet.absoluteFill} />
+        <Image
+          source={source}
+          accessibilityLabel={label}
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {children && <View style={styles.state}>{children}</View>}
     </Touchable>

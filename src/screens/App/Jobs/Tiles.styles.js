@@ -1,6 +1,8 @@
+export const COLUMNS = 3;
+
 export const stylesFor = ({ colors, radius, space, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { width: '33.33%', padding: space.xs },
+  cell: { width: `${(100 / COLUMNS).toFixed(2)}%`, padding: space.xs },
   tile: {
     aspectRatio: 1,
     alignItems: 'center',

@@ -41,7 +41,9 @@ export const WaitingCard = ({ record: { operation, state, progress, reason } }) 
           </Text>
           {words && <Text variant="small" numberOfLines={3}>{`“${words}”`}</Text>}
         </Stack>
-        <IconButton icon="remove" label={t('discardOne.yes')} onPress={() => attempt(discard)} />
+        {!operation.withdraws && (
+          <IconButton icon="remove" label={t('discardOne.yes')} onPress={() => attempt(discard)} />
+        )}
       </Row>
       <Row wrap>
         <Pill state={PILL_STATES[state]} label={t(`state.${state}`)} />

@@ -6,7 +6,7 @@ import { Section } from '#components/molecules/Section';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useKnown } from '#hooks/data/useRecord';
-import { PhotoTile } from '#screens/App/Jobs/Photos';
+import { PhotoTile } from '#screens/App/Jobs/PhotoTile';
 import { TileGrid } from '#screens/App/Jobs/Tiles';
 
 /** What the server has copied from an order's ticket, which its crew may not be allowed to open. */

@@ -4,6 +4,7 @@ import { ActionBar } from '#components/molecules/ActionBar';
 import { canArrive } from '#domain/jobs/nextStep';
 import { canWorkOrder } from '#domain/jobs/permissions';
 import { openVisitOf } from '#domain/jobs/visits';
+import { isCounted } from '#domain/kinds/photos';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useServiceReport } from '#hooks/workOrders/useServiceReport';
 import { BeginButton, CompleteButton, LeaveButton } from './OrderButtons.jsx';
@@ -33,7 +34,11 @@ const buttonsFor = (user, { order, photos, checklist }) => {
   }
   if (order.status === 'scheduled') return <BeginButton grow order={order} />;
 
-  const completion = { order, photos: photos.records, unticked: checklist.total - checklist.done };
+  const completion = {
+    order,
+    photos: photos.records.filter(isCounted),
+    unticked: checklist.total - checklist.done,
+  };
   return canArrive(user, order) ? (
     <>
       <CompleteButton kind="outline" {...completion} />

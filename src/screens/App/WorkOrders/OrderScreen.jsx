@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { canEditOrder, canWorkOrder } from '#domain/jobs/permissions';
-import { PHOTO_PHASES } from '#domain/kinds/photos';
+import { PHOTO_PHASES, isCounted } from '#domain/kinds/photos';
 import { useUser } from '#hooks/account/useAccount';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { usePhotos } from '#hooks/thread/useThread';
@@ -40,7 +40,7 @@ const Order = ({ order }) => {
     Photos: {
       icon: 'camera',
       label: t('thread:photos'),
-      isDone: photos.records.length > 0,
+      isDone: photos.records.some(isCounted),
       content: PHOTO_PHASES.map((phase) => (
         <Photos
           key={phase}
