@@ -157,7 +157,9 @@ service cloud.firestore {
     }
 
     function isNewSite(data, id) {
-      return isNew(data, id, 'created_by', ['client_id', 'name', 'address', 'notes', 'lat', 'lng', 'archived'], [])
+      return isNew(data, id, 'created_by', ['client_id', 'name', 'address', 'notes', 'lat', 'lng', 'archived'],
+          ['supervisor_id'])
+        && maybeId(data.get('supervisor_id', null))
         && isId(data.client_id) && isText(data.name, 120) && isText(data.address, 300)
         && maybeText(data.notes, 2000) && data.archived == false
         && ((data.lat == null && data.lng == null)
@@ -312,7 +314,7 @@ service cloud.firestore {
 
     match /{jobs}/{id}/photos/{photoId} {
       allow read: if sees(jobs, id);
-      allow get: if isStaff() && isMe(resource.data.uploaded_by);
+      allow get: if isStaff() && isMe(resource.data.uploaded_by) && jobs != 'guides';
       allow update: if isOwnUpload() && changesOnly(['caption', 'upload_state'])
         && maybeText(request.resource.data.get('caption', null), 200);
     }
@@ -352,6 +354,18 @@ service cloud.firestore {
     match /sites/{id} {
       allow read: if isStaff();
       allow create: if isDeskStaff() && isNewSite(request.resource.data, id);
+    }
+
+    function seesGuide(guide) { return isStaff() && request.auth.uid in guide.reader_ids; }
+
+    match /guides/{id} {
+      allow read: if isDeskStaff() || seesGuide(resource.data);
+
+      match /photos/{photoId} {
+        allow read: if isDeskStaff() || seesGuide(stored('guides', id));
+        allow create: if isDeskStaff() && stored('guides', id) != null
+          && isNewPhoto(request.resource.data, photoId, 'guides/' + id, [null]);
+      }
     }
 
     match /rfps/{id} {

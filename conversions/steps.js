@@ -5,6 +5,7 @@ import { rfps } from './steps/rfps.js';
 import { searchWords } from './steps/searchWords.js';
 import { checklists } from './steps/checklists.js';
 import { seriesNews } from './steps/seriesNews.js';
+import { siteSupervisors } from './steps/siteSupervisors.js';
 import { threadStamps } from './steps/threadStamps.js';
 import { typedComments } from './steps/typedComments.js';
 import { visits } from './steps/visits.js';
@@ -44,4 +45,5 @@ export const STEPS = [
   rfps,
   contacts,
   typedComments,
+  siteSupervisors,
 ];

@@ -11,21 +11,7 @@ const clientDetails = object({
   notes: field.text(field.NOTE_LENGTH),
 });
 
-const pairedWith = (other) => ({
-  name: 'pair',
-  message: { key: 'coordinatePair' },
-  test: (value, { parent }) => value != null || parent[other] == null,
-});
-
-export const siteDetails = object({
-  name: field.title(),
-  address: field.requiredText(300),
-  notes: field.text(field.NOTE_LENGTH),
-  lat: field.coordinate(90).test(pairedWith('lng')),
-  lng: field.coordinate(180).test(pairedWith('lat')),
-});
-
-const deskEdit = (schema, linked) => editAction({ schema, linked, allowed: isDeskStaff });
+const deskEdit = (schema) => editAction({ schema, allowed: isDeskStaff });
 const archive = deskEdit(object({ archived: field.flag() }));
 
 export const clients = {
@@ -39,14 +25,4 @@ export const clients = {
     changeContact,
     archive,
   },
-};
-
-export const sites = {
-  owner: 'created_by',
-  schema: siteDetails.shape({ client_id: field.reference().required(field.REQUIRED) }),
-  initial: () => ({ archived: false }),
-  readers: [everyone],
-  refersTo: { client_id: 'clients' },
-  titleField: 'name',
-  actions: { edit: deskEdit(siteDetails, [['lat', 'lng']]), archive },
 };

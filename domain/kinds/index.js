@@ -25,7 +25,7 @@
  *   which is read newest first: a page at a time, or whole if it has no `pageSize`.
  */
 
-export { clients, sites } from './clients.js';
+export { clients } from './clients.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
 export { hints } from './hints.js';
@@ -37,6 +37,7 @@ export { profiles } from './profiles.js';
 export { bids, rfps } from './rfps.js';
 export { series } from './series.js';
 export { activity, adminLog, deletionRequests, folders, personnel } from './serverRecords.js';
+export { sites } from './sites.js';
 export { tasks } from './tasks.js';
 export { tickets } from './tickets.js';
 export { workOrders } from './workOrders.js';

@@ -77,7 +77,11 @@ const CASES = {
       invalid: ['12345', 'call me', '*#06#'],
     },
   },
-  sites: { address: text(300), lat: { valid: [null], invalid: [41, 91] } },
+  sites: {
+    address: text(300),
+    lat: { valid: [null], invalid: [41, 91] },
+    supervisor_id: { valid: [null, 'admin'], invalid: ['a/b', 5] },
+  },
   rfps: {
     est_value: amount,
     issued_on: { ...day, valid: [null, '2000-02-29'] },

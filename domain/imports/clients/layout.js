@@ -1,6 +1,7 @@
 import { array, object } from 'yup';
 import { MOST_CONTACTS, contactSchema } from '../../directory/contacts.js';
-import { clients, siteDetails } from '../../kinds/clients.js';
+import { clients } from '../../kinds/clients.js';
+import { siteDetails } from '../../kinds/sites.js';
 import { isDeskStaff } from '../../people/roles.js';
 import { clientsIn } from './contacts.js';
 import { HEADINGS, changeMeaning, guessMeanings, questionOf } from './headings.js';

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
-import { sites } from '#domain/kinds/clients';
+import { sites } from '#domain/kinds/sites';
+import { isManager } from '#domain/people/roles';
 import { useSiteActions } from '#hooks/directory/useDirectory';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
+import { usePeopleOptions } from '#screens/App/Shared/options';
 import { FormGate } from '#screens/App/Shared/RecordGate';
 import { archivingOf } from './archiving.js';
 
 export const SiteFormScreen = ({ route: { params = {} } }) => {
   const { t } = useTranslation('directory');
   const { create, edit, archive } = useSiteActions();
+  const supervisors = usePeopleOptions(isManager);
   return (
     <FormGate collection="sites" id={params.id}>
       {(site) => (
@@ -21,6 +25,14 @@ export const SiteFormScreen = ({ route: { params = {} } }) => {
         >
           <TextField name="name" label={t('siteName')} keypad="name" />
           <TextField name="address" label={t('address')} keypad="name" />
+          <PickerField
+            optional
+            name="supervisor_id"
+            icon="person"
+            label={t('supervisor')}
+            hint={t('supervisorHint')}
+            options={supervisors}
+          />
           <TextField
             optional
             name="notes"
