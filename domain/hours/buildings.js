@@ -1,0 +1,53 @@
+import { flagsOf } from '../jobs/visitFlags.js';
+import { visitsOf } from '../jobs/visitRecords.js';
+import { hasTime } from '../jobs/visits.js';
+import { groupBy } from '../shared/values.js';
+import { buildingIdOf, stretchesOf, timeIn } from './stretches.js';
+
+export const OUTCOMES = ['done', 'missed', 'closed', 'cancelled', 'open'];
+export const TALLIED = ['scheduled', ...OUTCOMES, 'planned', 'worked', 'flagged'];
+
+/**
+ * What became of a building's orders. The five outcomes add up to `scheduled`.
+ * @typedef {object} Tally
+ * @property {string} id Its site's, or its client's for orders that name no site.
+ * @property {number} planned The time that its crews were to spend, but for what was called off.
+ * @property {number} worked The time that they spent on site.
+ * @property {number} flagged How many visits are in doubt, and so may be missing from that.
+ */
+
+export const outcomeOf = ({ status, cancel_reason, due_at, visits }, now) => {
+  if (status === 'completed') return 'done';
+  if (status === 'cancelled')
+    return ['missed', 'closed'].includes(cancel_reason) ? cancel_reason : 'cancelled';
+  return status === 'scheduled' && due_at < now && !visits.some(hasTime) ? 'missed' : 'open';
+};
+
+// Someone who is away with no stand-in is off the crew, but was planned for.
+const plannedTimeOf = ({ scheduled_start, scheduled_end, assignee_ids, covers }) => {
+  const unfilled = (covers ?? []).filter(({ stand_in_id }) => !stand_in_id).length;
+  const length = (scheduled_end ?? scheduled_start) - scheduled_start;
+  return length * Math.max(1, assignee_ids.length + unfilled);
+};
+
+/** A Tally for each building among some orders, with its `client_id` and `site_id`. */
+export const tallyByBuilding = (orders, now) => {
+  const onSite = stretchesOf(orders.flatMap(visitsOf)).filter(({ type }) => type === 'on_site');
+  const workedAt = groupBy(onSite, ({ visit }) => buildingIdOf(visit));
+
+  return [...groupBy(orders, buildingIdOf)].map(([id, theirs]) => {
+    const byOutcome = groupBy(theirs, (order) => outcomeOf(order, now));
+    const that = (outcome) => byOutcome.get(outcome) ?? [];
+    const planned = ['done', 'missed', 'open'].flatMap(that);
+    return {
+      id,
+      client_id: theirs[0].client_id,
+      site_id: theirs[0].site_id,
+      scheduled: theirs.length,
+      ...Object.fromEntries(OUTCOMES.map((outcome) => [outcome, that(outcome).length])),
+      planned: planned.reduce((sum, order) => sum + plannedTimeOf(order), 0),
+      worked: timeIn(workedAt.get(id) ?? []),
+      flagged: theirs.flatMap(visitsOf).filter((visit) => flagsOf(visit, now).length > 0).length,
+    };
+  });
+};

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { useOnlineCall } from '#hooks/account/useAccount';
+import { readWhole } from '#sync/reads/whole';
+import { useStable } from './useSources.js';
+
+/** Gives `read({ name: spec }, { onProgress, signal })`, which resolves with all of each, or fails. */
+export const useWholeReader = () => {
+  const call = useOnlineCall();
+  return (specs, options) => call(({ reader }) => readWhole(reader, specs, options));
+};
+
+/**
+ * The same for a screen, as `{ records, progress, error, retry }`. Screens that ask alike share one
+ * reading, and null specs wait.
+ */
+export const useWholeRead = (input) => {
+  const specs = useStable(input);
+  const read = useWholeReader();
+  const [progress, setProgress] = useState(null);
+  const query = {
+    queryKey: ['whole', specs],
+    queryFn: ({ signal }) =>
+      read(specs, {
+        signal,
+        onProgress: (figures) => signal.aborted || setProgress({ ...figures, specs }),
+      }),
+    enabled: Boolean(specs),
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+    structuralSharing: false,
+  };
+  const { data, error, refetch } = useQuery(query, useWorkspace().uris);
+  return {
+    records: error ? undefined : data,
+    progress: progress?.specs === specs ? progress : null,
+    error,
+    retry: () => refetch(),
+  };
+};

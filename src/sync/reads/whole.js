@@ -1,0 +1,42 @@
+import { Problem } from '#domain/shared/Problem';
+import { sumsOf } from '#domain/shared/sums';
+import { pick } from '#domain/shared/values';
+import { positionOf } from '../copy/querySpec.js';
+
+const PAGE = 400;
+
+const readList = async (reader, { only, ...spec }, { signal, note }) => {
+  const found = new Map();
+  let [after, expected] = [null, null];
+  do {
+    if (signal?.aborted) throw new Problem('readIncomplete');
+    const page = await reader.page(spec, { after, limit: PAGE });
+    for (const record of page)
+      found.set(record.id, only ? pick(record, ['id', 'path', 'deleted', ...only]) : record);
+    after = page.length === PAGE ? positionOf(spec, page.at(-1)) : null;
+    if (after) expected ??= (await reader.totals(spec)).count;
+    note({ read: found.size, total: Math.max(found.size, expected) });
+  } while (after);
+
+  // A record can move from a page that is yet to be read to one that has been.
+  if (found.size < expected && found.size < (await reader.totals(spec)).count)
+    throw new Problem('readIncomplete');
+  return [...found.values()].filter(({ deleted }) => !deleted);
+};
+
+/**
+ * Every record of each named spec, from the server, or else an error: never a part. Nothing goes
+ * into the copy, and a spec's `only` lists the fields worth holding. `onProgress({ read, total })`
+ * is called after each page.
+ */
+export const readWhole = async (reader, specs, { onProgress, signal } = {}) => {
+  const progress = new Map();
+  const lists = Object.entries(specs).map(async ([name, spec]) => {
+    const note = (own) => {
+      progress.set(name, own);
+      onProgress?.(sumsOf([...progress.values()], ['read', 'total']));
+    };
+    return [name, await readList(reader, spec, { signal, note })];
+  });
+  return Object.fromEntries(await Promise.all(lists));
+};
