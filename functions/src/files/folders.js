@@ -1,6 +1,7 @@
 import { folderFiltersOf, folderOf } from '../../../domain/files/folders.js';
 import { FILE_CATEGORIES } from '../../../domain/kinds/files.js';
 import { pick, same } from '../../../domain/shared/values.js';
+import { hint } from '../records/hints.js';
 import { stamped, retryOnContention, writeIfUnchanged } from '../shared/firestore.js';
 
 const COUNTED_FIELDS = [
@@ -50,4 +51,11 @@ export const recountFolders = async ({ db }, { before, after }) => {
   const [first, second] = [before, after].filter(isCounted).map(folderOf);
   if (first) await recount(db, first);
   if (second && !same(first, second)) await recount(db, second);
+};
+
+/** A count on a cleaner's phone must not go on telling of a file that has left their sight. */
+export const hintSmallerCount = async ({ db }, { before, after }) => {
+  const hasFewer = (name) => after.counts?.[name] < before?.counts?.[name];
+  if (after.audience === 'field' && FILE_CATEGORIES.some(hasFewer))
+    await hint(db, after.path, { roles: ['field'] });
 };

@@ -1,7 +1,7 @@
 import { kindNameOf } from '../../../domain/records/paths.js';
 import { kindOf } from '../../../domain/records/registry.js';
 import { announceDeletionRequest } from '../accounts/deletion.js';
-import { recountFolders } from '../files/folders.js';
+import { hintSmallerCount, recountFolders } from '../files/folders.js';
 import { followRenewal } from '../files/renewal.js';
 import { announceRecord } from '../jobs/announceRecord.js';
 import { reconcileVisits } from '../jobs/reconcileVisits.js';
@@ -31,6 +31,7 @@ const BY_KIND = {
   bids: [revalueRfp, bringFilesAlong],
   rfps: [bringFilesAlong, announceWrite],
   files: [remindAtOnce, followRenewal, followOwnRfp, recountFolders],
+  folders: [hintSmallerCount],
   comments: [announceComment],
   photos: [copyPhotoOntoOrders],
   profiles: [dropOldAvatar, leaveSeriesCrews, dropDeskNotifications],
