@@ -137,6 +137,12 @@ service cloud.firestore {
         && maybeText(data.get('caption', null), 200) && data.phase in phases && isTime(data.taken_at);
     }
 
+    function isNewConcern(data, id) {
+      return isNew(data, id, 'user_id', ['body', 'week', 'site_id', 'status', 'answer', 'answered_by'], [])
+        && isText(data.body, 2000) && data.week != null && maybeDay(data.week) && maybeId(data.site_id)
+        && [data.status, data.answer, data.answered_by] == ['open', null, null];
+    }
+
     function isNewTask(data, id) {
       return isNew(data, id, 'owner_id', ['title', 'due_at', 'priority', 'done', 'done_at'], ['notes'])
         && isText(data.title, 120) && maybeText(data.get('notes', null), 2000) && maybeTime(data.due_at)
@@ -296,6 +302,23 @@ service cloud.firestore {
 
     match /visits/{id} {
       allow read: if isDeskStaff() || (isStaff() && isMe(resource.data.user_id));
+    }
+
+    match /companySettings/{id} {
+      allow read: if isStaff();
+    }
+
+    match /approvals/{id} {
+      allow read: if isDeskStaff();
+    }
+
+    match /carryovers/{id} {
+      allow read: if isDeskStaff();
+    }
+
+    match /concerns/{id} {
+      allow read: if isDeskStaff() || (isStaff() && isMe(resource.data.user_id));
+      allow create: if isStaff() && isNewConcern(request.resource.data, id);
     }
 
     match /series/{id} {

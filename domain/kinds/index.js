@@ -29,6 +29,7 @@ export { clients } from './clients.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
 export { hints } from './hints.js';
+export { approvals, carryovers, companySettings } from './hours.js';
 export { ticks, visits } from './jobFacts.js';
 export { notifications } from './notifications.js';
 export { notificationSettings } from './notificationSettings.js';

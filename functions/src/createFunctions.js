@@ -8,6 +8,7 @@ import { admitCaller, followPasswordResets } from './accounts/sessions.js';
 import { redeemCode, requestCode } from './accounts/signInCodes.js';
 import { applyChanges } from './changes/applyChanges.js';
 import { checkServices } from './deployment/checkServices.js';
+import { manageHours } from './hours/manageHours.js';
 import { importRows } from './imports/importRows.js';
 import { signMedia } from './media/signMedia.js';
 import { sendTestNotification } from './notifications/announce.js';
@@ -60,6 +61,7 @@ export const createFunctions = ({
     signMedia: forStaff(signMedia, media),
     administer: forStaff(administer, [...mail, ...media, ...push]),
     importRows: forStaff(importRows, mail),
+    manageHours: forStaff(manageHours),
     sendTestNotification: forStaff(sendTestNotification),
     // Admitting its caller is all that it is for: that ends the sessions of an earlier password.
     noteSignIn: forStaff(() => {}),

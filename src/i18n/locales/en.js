@@ -4,12 +4,15 @@ import auth from './en/auth.json';
 import common from './en/common.json';
 import directory from './en/directory.json';
 import errors from './en/errors.json';
+import exportWords from './en/exports.json';
 import files from './en/files.json';
 import home from './en/home.json';
+import hours from './en/hours.json';
 import spreadsheets from './en/import.json';
 import joining from './en/joining.json';
 import notifications from './en/notifications.json';
 import reports from './en/reports.json';
+import periods from './en/periods.json';
 import rfps from './en/rfps.json';
 import sync from './en/sync.json';
 import tasks from './en/tasks.json';
@@ -25,12 +28,15 @@ export const en = {
   common,
   directory,
   errors,
+  exports: exportWords,
   files,
   home,
+  hours,
   import: spreadsheets,
   joining,
   notifications,
   reports,
+  periods,
   rfps,
   sync,
   tasks,

@@ -4,12 +4,15 @@ import auth from './es/auth.json';
 import common from './es/common.json';
 import directory from './es/directory.json';
 import errors from './es/errors.json';
+import exportWords from './es/exports.json';
 import files from './es/files.json';
 import home from './es/home.json';
+import hours from './es/hours.json';
 import spreadsheets from './es/import.json';
 import joining from './es/joining.json';
 import notifications from './es/notifications.json';
 import reports from './es/reports.json';
+import periods from './es/periods.json';
 import rfps from './es/rfps.json';
 import sync from './es/sync.json';
 import tasks from './es/tasks.json';
@@ -25,12 +28,15 @@ export const es = {
   common,
   directory,
   errors,
+  exports: exportWords,
   files,
   home,
+  hours,
   import: spreadsheets,
   joining,
   notifications,
   reports,
+  periods,
   rfps,
   sync,
   tasks,

@@ -1,0 +1,111 @@
+import { OUTCOMES } from '../hours/buildings.js';
+import { COLUMNS, clockChangeIn, totalOf } from '../hours/hours.js';
+import { inHours, stretchesOf, timeIn } from '../hours/stretches.js';
+import { flagsOf } from '../jobs/visitFlags.js';
+import { isOpen } from '../jobs/visits.js';
+import { groupBy, mapValues } from '../shared/values.js';
+import { boundsOf } from '../time/periods.js';
+import { tableOf } from './tables.js';
+
+// Each takes the `sheet` that tables.js describes.
+
+/** A row a person and week. Differences from approved weeks have rows of their own. */
+export const payrollTableOf = ({ lines, flagged }, sheet) => {
+  const { t } = sheet;
+  const flaggedBy = groupBy(flagged, ({ user_id }) => user_id);
+  const rowOf = ({ user_id, isApproved, carried_from, ...line }, figures) => ({
+    ...line,
+    ...sheet.personOf(user_id),
+    ...mapValues(figures, inHours),
+    entry: t(carried_from ? 'exports:carried' : 'exports:worked'),
+    approval: t(isApproved ? 'hours:approved' : 'hours:notApproved'),
+    flagged: isApproved ? 0 : (flaggedBy.get(user_id)?.length ?? 0),
+    zone: sheet.zone,
+  });
+  // Someone whose every visit is flagged has no hours yet, but must not go missing.
+  const paid = new Set(lines.map(({ user_id }) => user_id));
+  const waiting = [...flaggedBy.keys()].filter((id) => !paid.has(id));
+  return tableOf(
+    [
+      ...['payrollId', 'person', 'week', 'first_day', 'last_day', ...COLUMNS],
+      ...['entry', 'approval', 'flagged', 'zone'],
+    ],
+    [
+      ...lines.map((line) => rowOf(line, totalOf([line]))),
+      ...waiting.map((user_id) => rowOf({ user_id }, totalOf([]))),
+    ],
+    { t, sortedBy: ['person', 'personId', 'first_day'] },
+  );
+};
+
+const notesOn = (visit, { t, zone, now }) => {
+  const clockChange = clockChangeIn(zone, visit);
+  return [
+    isOpen(visit) && t('hours:stillThere'),
+    ...flagsOf(visit, now).map((flag) => t(`visits:flag.${flag}`)),
+    clockChange && t(clockChange > 0 ? 'hours:clocksForward' : 'hours:clocksBack'),
+  ].filter(Boolean);
+};
+
+/** A row a visit, with the part of its time that counts in the period. */
+export const visitTableOf = ({ period, parts, visits }, everyVisit, sheet) => {
+  const { t, zone } = sheet;
+  const { from, to } = boundsOf(zone, period);
+  const inside = stretchesOf(everyVisit)
+    .map((each) => ({ ...each, from: Math.max(each.from, from), to: Math.min(each.to, to) }))
+    .filter((each) => each.from < each.to);
+  const stretches = groupBy(inside, ({ visit }) => visit);
+  const approved = parts
+    .filter(({ approval }) => approval)
+    .map((part) => ({ ...boundsOf(part.zone, part), at: part.approval.created_at }));
+
+  const rowOf = (visit) => {
+    const time = (isWanted) => inHours(timeIn(stretches.get(visit)?.filter(isWanted) ?? []));
+    const begins = Math.min(Math.max(visit.dated_at, from), to - 1);
+    const approval = approved.find((each) => each.from <= begins && begins < each.to);
+    const state = visit.updated_at > approval?.at ? 'changedSince' : 'approved';
+    const correction = visit.corrections.at(-1);
+    return {
+      ...sheet.personOf(visit.user_id),
+      ...sheet.placeOf(visit),
+      title: visit.title,
+      day: sheet.dayOf(visit.dated_at),
+      arrived: sheet.momentOf(visit.arrived_at),
+      left: sheet.momentOf(visit.left_at),
+      on_site: time(({ type }) => type === 'on_site'),
+      betweenBefore: time(({ type }) => type !== 'on_site'),
+      approval: t(`hours:${approval ? state : 'notApproved'}`),
+      notes: notesOn(visit, sheet).join(' '),
+      checkedBy: sheet.nameOf(correction?.by),
+      reason: correction?.reason,
+      zone,
+    };
+  };
+  return tableOf(
+    [
+      ...['payrollId', 'person', 'client', 'site', 'title', 'day', 'arrived', 'left'],
+      ...['on_site', 'betweenBefore', 'approval', 'notes', 'checkedBy', 'reason', 'zone'],
+    ],
+    // Travel in the period's last minutes leads to a visit that lies outside it.
+    [...new Set([...visits, ...stretches.keys()])].map(rowOf),
+    { t, sortedBy: ['person', 'personId'] },
+  );
+};
+
+export const buildingTableOf = (tallies, period, sheet) =>
+  tableOf(
+    [
+      ...['client', 'site', 'first_day', 'last_day', 'scheduled', ...OUTCOMES],
+      ...['planned', 'worked', 'flagged', 'approval', 'zone'],
+    ],
+    tallies.map((tally) => ({
+      ...tally,
+      ...period,
+      ...sheet.placeOf(tally),
+      planned: inHours(tally.planned),
+      worked: inHours(tally.worked),
+      approval: sheet.t(period.isApproved ? 'hours:approved' : 'hours:notApproved'),
+      zone: sheet.zone,
+    })),
+    { t: sheet.t, sortedBy: ['client', 'site'] },
+  );

@@ -1,0 +1,45 @@
+import { tasksOf } from '../jobs/checklist.js';
+import { tableOf } from './tables.js';
+
+export const ticketTableOf = (tickets, { t, nameOf, placeOf, momentOf, zone }) =>
+  tableOf(
+    [
+      ...['number', 'title', 'description', 'client', 'site', 'status', 'priority', 'assignee'],
+      ...['reportedBy', 'reported', 'due', 'resolved', 'resolution_note', 'zone'],
+    ],
+    tickets.map((ticket) => ({
+      ...ticket,
+      ...placeOf(ticket),
+      status: t(`common:status.${ticket.status}`),
+      priority: t(`common:priorities.${ticket.priority}`),
+      assignee: nameOf(ticket.assignee_id),
+      reportedBy: nameOf(ticket.created_by),
+      reported: momentOf(ticket.created_at),
+      due: momentOf(ticket.due_at),
+      resolved: momentOf(ticket.resolved_at),
+      zone,
+    })),
+    { t },
+  );
+
+export const orderTableOf = (orders, { t, nameOf, placeOf, momentOf, zone }) =>
+  tableOf(
+    [
+      ...['number', 'title', 'client', 'site', 'status', 'reason', 'crew'],
+      ...['start', 'end', 'started', 'completed', 'lines', 'lines_done', 'zone'],
+    ],
+    orders.map((order) => ({
+      ...order,
+      ...placeOf(order),
+      status: t(`common:status.${order.status}`),
+      reason: order.cancel_reason && t(`workOrders:cancelReason.${order.cancel_reason}`),
+      crew: order.assignee_ids.map(nameOf).join('; '),
+      start: momentOf(order.scheduled_start),
+      end: momentOf(order.scheduled_end),
+      started: momentOf(order.started_at),
+      completed: momentOf(order.completed_at),
+      lines: tasksOf(order).length,
+      zone,
+    })),
+    { t },
+  );

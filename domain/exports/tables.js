@@ -1,0 +1,40 @@
+import { calendarDateIn, clockTimeIn } from '../time/zones.js';
+
+const collator = new Intl.Collator();
+
+/** A table for `csvOf`, from rows that are objects. Its headings are in the language of `t`. */
+export const tableOf = (columns, rows, { t, sortedBy = [] }) => {
+  const compare = (a, b) =>
+    sortedBy.reduce((order, key) => order || collator.compare(a[key] ?? '', b[key] ?? ''), 0);
+  return [
+    columns.map((column) => t(`exports:column.${column}`)),
+    ...[...rows].sort(compare).map((row) => columns.map((column) => row[column] ?? null)),
+  ];
+};
+
+const byId = (records) => new Map(records.map((record) => [record.id, record]));
+
+/** How an export writes people, places and times. It also carries `t`, `zone` and `now`. */
+export const sheetFor = (directories, { t, zone, now }) => {
+  const [staff, personnel, clients, sites] = ['staff', 'personnel', 'clients', 'sites'].map(
+    (name) => byId(directories[name]),
+  );
+  const nameOf = (id) => {
+    const person = staff.get(id);
+    return id && (person && !person.erased ? person.full_name : t('common:formerEmployee'));
+  };
+  const dayOf = (at) => calendarDateIn(zone, at);
+  return {
+    ...{ t, zone, now, nameOf, dayOf },
+    momentOf: (at) => (at ? `${dayOf(at)} ${clockTimeIn(zone, at)}` : null),
+    personOf: (id) => ({
+      personId: id,
+      person: nameOf(id),
+      payrollId: personnel.get(id)?.payroll_id,
+    }),
+    placeOf: ({ client_id, site_id }) => ({
+      client: clients.get(client_id)?.name,
+      site: sites.get(site_id)?.name,
+    }),
+  };
+};

@@ -1,0 +1,18 @@
+import { approvalQueriesFor, visitQueriesFor } from '#domain/hours/queries';
+import { monthOf } from '#domain/time/periods';
+import { concernsOf, everyVisitOf, openConcerns } from '#repositories/hours';
+import { A_DAY } from '../samples.js';
+
+const parts = [{ ...monthOf(A_DAY), zone: 'UTC', week_starts_on: 0 }];
+
+export const server = [
+  visitQueriesFor(parts),
+  visitQueriesFor(parts, 'someone'),
+  approvalQueriesFor(parts[0]),
+].flatMap(Object.values);
+
+export const app = (user) => [
+  ...Object.values(visitQueriesFor(parts, user.id)),
+  concernsOf(user.id, parts[0]),
+  ...(user.role === 'field' ? [] : [...server, everyVisitOf(user.id), openConcerns]),
+];
