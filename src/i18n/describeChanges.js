@@ -61,10 +61,18 @@ export const describeOperation = (t, { type, action, path, values }) => {
   });
 };
 
-export const describeLoss = (t, { outcome, reason, fields, by }, nameOf) =>
+export const describeLostPart = (t, part) =>
+  part.action === 'edit'
+    ? t('sync:lostEdit', { fields: fieldNames(t, part.fields) })
+    : describeOperation(t, part);
+
+export const describeLoss = (t, { path, outcome, reason, fields, by }, nameOf) =>
   outcome === 'conflict' && !reason
     ? t('sync:loss.conflict', { who: nameOf(by), fields: fieldNames(t, fields) })
-    : t([`sync:loss.${reason}`, 'sync:loss.forbidden'], { who: nameOf(by) });
+    : t([`sync:loss.${reason}`, 'sync:loss.forbidden'], {
+        who: nameOf(by),
+        context: kindNameOf(path),
+      });
 
 /** All that the user typed into an operation, a value a line. */
 export const typedTextOf = ({ values }) =>

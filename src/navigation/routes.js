@@ -23,6 +23,7 @@ import { KeptFilesScreen } from '#screens/App/Files/KeptFilesScreen';
 import { RfpFoldersScreen } from '#screens/App/Files/RfpFoldersScreen';
 import { StaffFilesScreen } from '#screens/App/Files/StaffFilesScreen';
 import { ClientImportScreen, StaffImportScreen } from '#screens/App/Import/ImportScreen';
+import { AllPhotosScreen } from '#screens/App/Jobs/AllPhotosScreen';
 import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
 import { JoiningScreen } from '#screens/App/Joining/JoiningScreen';
 import { NotificationsScreen } from '#screens/App/Notifications/NotificationsScreen';
@@ -72,6 +73,7 @@ export const SIGNED_IN_ROUTES = [
   }),
   route('OrderForm', OrderFormScreen, 'edit/work-order/:id?'),
   route('VisitForm', VisitFormScreen, 'edit/time/:id/:visit?', managers),
+  route('AllPhotos', AllPhotosScreen, 'photos/:jobs(tickets|workOrders)/:jobId'),
   route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders)/:jobId/:id'),
   route('FoundTasks', TasksScreen, 'find/tasks'),
   route('TaskForm', TaskFormScreen, 'edit/task/:id?'),

@@ -2,6 +2,7 @@ import { settingsPathOf } from '../../../domain/kinds/notificationSettings.js';
 import { newDeletionRequest, rejectionSchema } from '../../../domain/kinds/profiles.js';
 import { Problem } from '../../../domain/shared/Problem.js';
 import { deleteFilesAbout } from '../files/personFiles.js';
+import { removeBytesOf } from '../media/cleanup.js';
 import { tell } from '../notifications/announce.js';
 import { devicesOf } from '../notifications/devices.js';
 import { deleteAll, readAll, serverTime, stamped } from '../shared/firestore.js';
@@ -30,7 +31,7 @@ const erase = async (server, person) => {
   await deleteFilesAbout(server, person);
 
   const avatars = await readAll(db.collection(`${person.path}/photos`));
-  await Promise.all(avatars.map(({ path }) => server.mediaRemover(path)));
+  await Promise.all(avatars.map((avatar) => removeBytesOf(server, avatar)));
 
   const located = await readAll(theirs('workOrders', 'located_by'));
   const nowhere = { start_lat: null, start_lng: null, start_accuracy: null, located_by: null };

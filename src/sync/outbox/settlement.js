@@ -1,6 +1,6 @@
 import { VERDICT_FIELDS, isLoss } from '#domain/changes/outcomes';
 import { collectionOf } from '#domain/records/paths';
-import { pick, same } from '#domain/shared/values';
+import { pick } from '#domain/shared/values';
 import { followersOf } from './dependencies.js';
 import { UPLOADED } from './operations.js';
 import { mediaPathOf, overlay } from './overlay.js';
@@ -45,8 +45,8 @@ export const createSettlement = ({ ledger, stored, copy, disk, clock, onLost }) 
       ...accepted.filter(({ path }) => !(path in records)).map(confirmDirectWrite),
     ]);
 
-  const lose = async (operation, verdict, noticeId) => {
-    const loss = { ...pick(verdict, VERDICT_FIELDS), id: noticeId, at: clock.now() };
+  const lose = async (operation, verdict) => {
+    const loss = { ...pick(verdict, VERDICT_FIELDS), id: operation.id, at: clock.now() };
     // Itself last, and all out of the ledger at once, so that no follower is ever free to go.
     const fallen = [...followersOf(ledger, operation, verdict).reverse(), operation];
     const lost = fallen.map((each) => ({ ...each, loss }));
@@ -80,15 +80,7 @@ export const createSettlement = ({ ledger, stored, copy, disk, clock, onLost }) 
       await updateCopy(records, accepted);
       await advance(accepted.filter(isQueued), records);
       for (const [at, operation] of batch.entries()) {
-        if (!isLoss(verdicts[at]) || !isQueued(operation)) continue;
-        // A Start and its Complete are judged apart, but are lost for one reason, in one notice.
-        const first = batch.find(
-          ({ path, action }, index) =>
-            path === operation.path &&
-            action === operation.action &&
-            same(verdicts[index], verdicts[at]),
-        );
-        await lose(operation, verdicts[at], first.id);
+        if (isLoss(verdicts[at]) && isQueued(operation)) await lose(operation, verdicts[at]);
       }
     },
   };
