@@ -7,6 +7,12 @@ import { buildingIdOf, stretchesOf, timeIn } from './stretches.js';
 export const OUTCOMES = ['done', 'missed', 'closed', 'cancelled', 'open'];
 export const TALLIED = ['scheduled', ...OUTCOMES, 'planned', 'worked', 'flagged'];
 
+/** The fields of an order that a tally needs. */
+export const TALLIED_FROM = [
+  ...['client_id', 'site_id', 'status', 'cancel_reason', 'scheduled_start', 'scheduled_end'],
+  ...['due_at', 'assignee_ids', 'covers', 'visits'],
+];
+
 /**
  * What became of a building's orders. The five outcomes add up to `scheduled`.
  * @typedef {object} Tally

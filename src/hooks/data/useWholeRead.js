@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useOnlineCall } from '#hooks/account/useAccount';
 import { readWhole } from '#sync/reads/whole';
@@ -13,19 +14,20 @@ export const useWholeReader = () => {
 
 /**
  * The same for a screen, as `{ records, progress, error, retry }`. Screens that ask alike share one
- * reading, and null specs wait.
+ * reading, and null specs wait. The records hold every change made up to the time `begunAfter`.
  */
 export const useWholeRead = (input) => {
   const specs = useStable(input);
   const read = useWholeReader();
+  const { reader } = useApp().services.backend;
   const [progress, setProgress] = useState(null);
   const query = {
     queryKey: ['whole', specs],
-    queryFn: ({ signal }) =>
-      read(specs, {
-        signal,
-        onProgress: (figures) => signal.aborted || setProgress({ ...figures, specs }),
-      }),
+    queryFn: async ({ signal }) => {
+      const onProgress = (figures) => signal.aborted || setProgress({ ...figures, specs });
+      const begunAfter = reader.pastServerTime();
+      return { begunAfter, records: await read(specs, { signal, onProgress }) };
+    },
     enabled: Boolean(specs),
     staleTime: Infinity,
     gcTime: 0,
@@ -34,7 +36,7 @@ export const useWholeRead = (input) => {
   };
   const { data, error, refetch } = useQuery(query, useWorkspace().uris);
   return {
-    records: error ? undefined : data,
+    ...(!error && data),
     progress: progress?.specs === specs ? progress : null,
     error,
     retry: () => refetch(),

@@ -18,35 +18,69 @@ import { PersonRow } from '#screens/App/Shared/PersonRow';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './VisitRow.styles.js';
 
-/** One visit: who, when, what is in doubt, and a supervisor's ways to settle that. */
-export const VisitRow = ({ order, visit }) => {
+/** Who last checked a visit, and why. */
+export const VisitReview = ({ visit }) => {
+  const { t } = useTranslation('visits');
+  const nameOf = useNames();
+  const review = visit.corrections.at(-1);
+  // Their own taps may come in after it was said that they did not work.
+  if (!review || (review.type === 'removed' && hasTime(visit))) return null;
+  return (
+    <Text variant="caption" color="quiet">
+      {[t(`reviewed.${review.type}`, { name: nameOf(review.by) }), review.reason]
+        .filter(Boolean)
+        .join(': ')}
+    </Text>
+  );
+};
+
+/** What is in doubt about a visit, and a supervisor's ways to settle that once its order is there. */
+export const VisitFlags = ({ order, visit, flags }) => {
   const { t } = useTranslation('visits');
   const { styles } = useStyles(stylesFor);
   const navigation = useNavigation();
-  const [format, nameOf, attempt] = [useFormat(), useNames(), useAttempt()];
+  const attempt = useAttempt();
   const { acceptVisit } = useOrderActions();
   const canCorrect = canCorrectTimeOf(useUser(), visit.user_id);
-  const flags = flagsOf(visit, useNow());
-  const length = lengthOf(visit);
-  // Their own taps may come in after it was said that they did not work.
-  const review = visit.corrections
-    .slice(-1)
-    .find(({ type }) => type !== 'removed' || !hasTime(visit));
+  if (flags.length === 0) return null;
 
-  const correct = () => navigation.navigate('VisitForm', { id: order.id, visit: visit.id });
   const context = hasTime(visit) ? undefined : 'missing';
   const ways = [
-    { label: t('correct', { context }), onPress: correct },
+    {
+      label: t('correct', { context }),
+      onPress: () => navigation.navigate('VisitForm', { id: visit.order_id, visit: visit.id }),
+    },
     !isOpen(visit) && {
       label: t('accept', { context }),
+      disabled: !order,
       onPress: () => attempt(() => acceptVisit(order, visit)),
     },
   ];
+  return (
+    <Stack style={styles.flags}>
+      <Callout
+        tone="amber"
+        icon="flag"
+        body={flags.map((flag) => t(`flag.${flag}`)).join('\n')}
+        actions={canCorrect ? ways : []}
+      />
+    </Stack>
+  );
+};
+
+/** One visit on its order: who and when. */
+export const VisitRow = ({ order, visit }) => {
+  const { t } = useTranslation('visits');
+  const navigation = useNavigation();
+  const [format, nameOf] = [useFormat(), useNames()];
+  const canCorrect = canCorrectTimeOf(useUser(), visit.user_id);
+  const flags = flagsOf(visit, useNow());
+  const length = lengthOf(visit);
   const pencil = (
     <IconButton
       icon="edit"
       label={t('correctFor', { name: nameOf(visit.user_id) })}
-      onPress={correct}
+      onPress={() => navigation.navigate('VisitForm', { id: order.id, visit: visit.id })}
     />
   );
 
@@ -62,24 +96,9 @@ export const VisitRow = ({ order, visit }) => {
             {format.length(length)}
           </Text>
         )}
-        {review && (
-          <Text variant="caption" color="quiet">
-            {[t(`reviewed.${review.type}`, { name: nameOf(review.by) }), review.reason]
-              .filter(Boolean)
-              .join(': ')}
-          </Text>
-        )}
+        <VisitReview visit={visit} />
       </PersonRow>
-      {flags.length > 0 && (
-        <Stack style={styles.flags}>
-          <Callout
-            tone="amber"
-            icon="flag"
-            body={flags.map((flag) => t(`flag.${flag}`)).join('\n')}
-            actions={canCorrect ? ways : []}
-          />
-        </Stack>
-      )}
+      <VisitFlags order={order} visit={visit} flags={flags} />
     </Stack>
   );
 };
