@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
 import { seedDemoCompany } from '../../dev/demo/seed.js';
 import { csvFile, expect, photoFile, test } from '../support/fixtures.js';
 import { SCREENS, SIGNED_OUT_SCREENS, demoLogin, untilLoaded } from '../support/screens.js';
@@ -38,6 +39,15 @@ const SPREADSHEET = [
   'Lincoln Square Dental;Main office;4700 N Lincoln Ave, Chicago, IL;2400',
   'Westbrook Public Library;East branch;;12000',
 ];
+
+// Chromium's PDF viewer is one flat grey for seconds after its frame has loaded, and gives no sign.
+const untilPdfIsDrawn = ({ page }) =>
+  expect
+    .poll(async () => {
+      const { channels } = await sharp(await page.locator('iframe[title]').screenshot()).stats();
+      return channels[0].mean > 128 && channels[0].stdev > 10;
+    })
+    .toBe(true);
 
 const showDialogs = async (phone, t, shoot) => {
   for (const [name, [path, ...buttons]] of Object.entries(DIALOGS)) {
@@ -136,7 +146,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     const shoot = async (phone, name, path, { isLoaded = true } = {}) => {
       if (path) await phone.launch(path);
       if (isLoaded) await untilLoaded(phone);
-      await phone.page.waitForTimeout(name === 'file-preview' ? 2000 : 450);
+      if (name === 'file-preview') await untilPdfIsDrawn(phone);
+      await phone.page.waitForTimeout(450);
       await phone.page.screenshot({ path: `screenshots/${look}/${name}.png` });
     };
     const shootAll = async (phone, screens) => {

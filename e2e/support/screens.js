@@ -32,6 +32,7 @@ export const SCREENS = {
     'order-flagged': '/work-orders/school/details',
     'time-form': '/edit/time/school',
     'order-under-way': '/work-orders/gym/photos',
+    'all-photos': '/photos/workOrders/harbor-past',
     photo: '/photos/workOrders/harbor-past/office-after',
     rfps: '/rfps',
     rfp: '/rfps/hotel',
