@@ -5,8 +5,10 @@ const ON_ANY = ['id', 'path', 'tapped_at', 'created_at', 'updated_at', 'updated_
 
 /** The fields that a record may gain after it is made. */
 const GAINED = {
-  tickets: ['order_ids'],
+  photos: ['caption_es'],
+  tickets: ['unvouched_ids', 'order_ids'],
   workOrders: [
+    'unvouched_ids',
     'start_missed',
     'located_by',
     'start_accuracy',

@@ -14,6 +14,7 @@ import notifications from './en/notifications.json';
 import reports from './en/reports.json';
 import periods from './en/periods.json';
 import rfps from './en/rfps.json';
+import sites from './en/sites.json';
 import sync from './en/sync.json';
 import tasks from './en/tasks.json';
 import thread from './en/thread.json';
@@ -38,6 +39,7 @@ export const en = {
   reports,
   periods,
   rfps,
+  sites,
   sync,
   tasks,
   thread,

@@ -14,6 +14,7 @@ import notifications from './es/notifications.json';
 import reports from './es/reports.json';
 import periods from './es/periods.json';
 import rfps from './es/rfps.json';
+import sites from './es/sites.json';
 import sync from './es/sync.json';
 import tasks from './es/tasks.json';
 import thread from './es/thread.json';
@@ -38,6 +39,7 @@ export const es = {
   reports,
   periods,
   rfps,
+  sites,
   sync,
   tasks,
   thread,
