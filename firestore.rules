@@ -131,10 +131,12 @@ service cloud.firestore {
     }
 
     function isNewPhoto(data, id, parentPath, phases) {
+      let thumbnail = data.get('thumbnail_bytes', null);
       return isNew(data, id, 'uploaded_by', ['phase', 'taken_at', 'mime', 'size_bytes',
-          'storage_key', 'upload_state'], ['caption'])
+          'storage_key', 'upload_state'], ['caption', 'thumbnail_bytes'])
         && isPendingMedia(data, parentPath + '/photos/' + id) && data.mime == 'image/jpeg'
-        && maybeText(data.get('caption', null), 200) && data.phase in phases && isTime(data.taken_at);
+        && maybeText(data.get('caption', null), 200) && data.phase in phases && isTime(data.taken_at)
+        && (thumbnail == null || (thumbnail is int && thumbnail >= 1 && thumbnail <= 200 * 1024));
     }
 
     function isNewConcern(data, id) {
@@ -335,11 +337,18 @@ service cloud.firestore {
         && isText(request.resource.data.body, 2000);
     }
 
+    // Nothing that arrives late takes away what an order held when it was completed.
+    function replacesCompletedCaption(jobs, id) {
+      let caption = resource.data.get('caption', null);
+      return jobs == 'workOrders' && caption != null && request.resource.data.get('caption', null) != caption
+        && stored(jobs, id).status == 'completed' && resource.data.created_at <= stored(jobs, id).completed_at;
+    }
+
     match /{jobs}/{id}/photos/{photoId} {
       allow read: if sees(jobs, id);
       allow get: if isStaff() && isMe(resource.data.uploaded_by) && jobs != 'guides';
       allow update: if isOwnUpload() && changesOnly(['caption', 'upload_state'])
-        && maybeText(request.resource.data.get('caption', null), 200);
+        && maybeText(request.resource.data.get('caption', null), 200) && !replacesCompletedCaption(jobs, id);
     }
 
     match /{jobs}/{id}/activity/{entryId} {
