@@ -4,6 +4,7 @@ import { files } from './steps/files.js';
 import { rfps } from './steps/rfps.js';
 import { searchWords } from './steps/searchWords.js';
 import { checklists } from './steps/checklists.js';
+import { reminders } from './steps/reminders.js';
 import { seriesNews } from './steps/seriesNews.js';
 import { siteSupervisors } from './steps/siteSupervisors.js';
 import { threadStamps } from './steps/threadStamps.js';
@@ -45,5 +46,6 @@ export const STEPS = [
   rfps,
   contacts,
   typedComments,
+  reminders,
   siteSupervisors,
 ];

@@ -1,60 +1,44 @@
 import { kindNameOf } from '../records/paths.js';
-import { kindOf } from '../records/registry.js';
-import { unique, without } from '../shared/values.js';
+import { canRead } from '../records/registry.js';
+import { assignmentNews, dueDateMoved, followersOf, newlyAssigned, takenOff } from './assignees.js';
+import { orderNews } from './orderNews.js';
+import { statusNews, ticketNews } from './ticketNews.js';
 
-/*
- * Who hears what. A piece of news is `{ type, event, to, toRoles }`: its notification type, the
- * sentence to use, and who hears it by id or by role. Someone in several hears only the first.
- * News that `isPersonal` also reaches someone who can no longer read its record.
+/**
+ * Something to tell about a record. Someone in several pieces of one story hears only the first.
+ * @typedef {object} News
+ * @property {string} type Of its notifications.
+ * @property {string} event Names its sentence.
+ * @property {string[]} [to] Who hears it, by id.
+ * @property {string[]} [toRoles]
+ * @property {boolean} [toSupervisor] So does whoever answers for the record's site.
+ * @property {boolean} [orAdmins] They hear it if nobody else can.
+ * @property {boolean} [isPersonal] It also reaches someone who can no longer read the record.
+ * @property {object} [asKnown] An earlier version of the record, to word it from.
  */
 
-const responsibleFor = (record) => (record ? kindOf(record.path).responsibleFor(record) : []);
-const followersOf = (record) => unique([record.created_by, ...responsibleFor(record)]);
-
-const newlyAssigned = (before, after) => ({
-  type: 'assignment',
-  event: 'assigned',
-  to: without(responsibleFor(after), responsibleFor(before)),
-});
-
-const ticketNews = (before, after) => [
-  newlyAssigned(before, after),
-  !before &&
-    !after.assignee_id && { type: 'ticket_update', event: 'unassigned', toRoles: ['supervisor'] },
-  after.status !== (before?.status ?? 'open') && {
-    type: 'ticket_update',
-    event: `status.${after.status}`,
-    to: followersOf(after),
-  },
-];
-
-const orderNews = (before, after) => {
-  const news = (event, to) => ({ type: 'assignment', event, to });
-  // In a series, one order carries the news for the others.
-  if ((after.announced_with ?? null) !== (before?.announced_with ?? null)) return [];
-  if (after.status === 'cancelled') {
-    return [before && before.status !== 'cancelled' && news('cancelled', after.assignee_ids)];
-  }
-  if (!before) return [news(after.series_id ? 'assignedToSeries' : 'assigned', after.assignee_ids)];
-  const moved = ['scheduled_start', 'scheduled_end'].some((at) => before[at] !== after[at]);
+const rfpNews = (before, after) => {
+  if (!before) return [newlyAssigned(before, after)];
+  const isWithdrawn = before.stage !== 'withdrawn' && after.stage === 'withdrawn';
   return [
     newlyAssigned(before, after),
-    { ...news('removed', without(before.assignee_ids, after.assignee_ids)), isPersonal: true },
-    moved && news('rescheduled', after.assignee_ids),
+    // An owner who has become field staff must learn nothing of RFPs.
+    { ...takenOff(before, after), isPersonal: false },
+    isWithdrawn && assignmentNews('cancelled', [after.owner_id]),
+    dueDateMoved(before, after),
   ];
 };
 
-const NEWS_BY_KIND = {
-  tickets: ticketNews,
-  workOrders: orderNews,
-  rfps: (before, after) => [newlyAssigned(before, after)],
-};
+const NEWS_BY_KIND = { tickets: ticketNews, workOrders: orderNews, rfps: rfpNews };
 
 // Nothing is said of a record until it has its number; then it is news as a whole.
-const announced = (record) => (record?.number === null ? null : record);
+const announced = (record) => (record?.number === null || record?.deleted ? null : record);
 
-/** The news in one write to a record, or in a comment on it, and who caused it. */
-export const newsOf = ({ before, after, comment }) => {
+const isAddressed = (news) => news && (news.toRoles || news.toSupervisor || news.to.length > 0);
+
+/** The news in a write to a record, a comment on it or a `move` in its log, and who caused it. */
+export const newsOf = ({ before, after, comment, move }) => {
+  if (move) return { actorId: move.actor_id, news: [statusNews(after, move.to)] };
   if (comment) {
     const news = { type: 'ticket_update', event: 'commented', to: followersOf(after) };
     return { actorId: comment.author_id, news: [news] };
@@ -63,14 +47,12 @@ export const newsOf = ({ before, after, comment }) => {
   if (!current) return { actorId: null, news: [] };
   return {
     actorId: current.updated_by ?? current.created_by,
-    news: NEWS_BY_KIND[kindNameOf(current.path)](earlier, current).filter(
-      (news) => news && (news.toRoles || news.to.length > 0),
-    ),
+    news: NEWS_BY_KIND[kindNameOf(current.path)](earlier, current).filter(isAddressed),
   };
 };
 
 /** Pairs each person with the one piece of news they hear. */
-export const listenersOf = ({ actorId, news }, people) =>
+export const listenersOf = ({ record, actorId, news }, people) =>
   people
     .filter((person) => person.active && person.id !== actorId)
     .map((person) => ({
@@ -79,4 +61,4 @@ export const listenersOf = ({ actorId, news }, people) =>
         ({ to, toRoles }) => to?.includes(person.id) || toRoles?.includes(person.role),
       ),
     }))
-    .filter(({ heard }) => heard);
+    .filter(({ person, heard }) => heard && (heard.isPersonal || canRead(person, record)));

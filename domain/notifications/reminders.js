@@ -7,43 +7,57 @@ import { kindNameOf } from '../records/paths.js';
 import { kindOf } from '../records/registry.js';
 import { OFFICE_ROLES } from '../people/roles.js';
 import { momentIn } from '../time/zones.js';
+import { responsibleFor } from './assignees.js';
 
 /*
- * A step is news that may be sent once, from `at` up to `until`. Its key holds the date that it
- * warns of, so moving that date arms it again. Its `mark` is written on the record as it is sent.
+ * A step is news that each person may hear once, from `at` up to `until`. Its key is its name and
+ * the date that it warns of, so moving that date arms it again. "Overdue" has no date, and so goes
+ * once an item. A step's `mark` is written on the record as it is sent.
  */
 
+const WEEKLY_OR_MORE = ['daily', 'weekdays'];
+const START_GRACE = 30 * MINUTE;
+const END_GRACE = HOUR;
+
 const dueSteps = (record) => {
-  const kind = kindOf(record.path);
-  if (record.due_at == null || !kind.isOpen(record)) return [];
+  if (record.due_at == null || !kindOf(record.path).isOpen(record)) return [];
   const { due_at } = record;
-  const responsible = kind.responsibleFor(record);
-  const to = responsible.length > 0 ? responsible : [record.created_by];
-  return [
-    {
-      key: `soon ${due_at}`,
-      at: due_at - DAY,
-      until: due_at,
-      type: 'due_soon',
-      event: 'dueSoon',
-      to,
-    },
-    { key: 'overdue', at: due_at, until: Infinity, type: 'overdue', event: 'overdue', to },
-  ];
+  const responsible = responsibleFor(record);
+  const soon = {
+    key: `soon ${due_at}`,
+    at: due_at - DAY,
+    until: due_at,
+    type: 'due_soon',
+    event: 'dueSoon',
+  };
+  const overdue = {
+    key: 'overdue',
+    until: Infinity,
+    type: 'overdue',
+    ...(kindNameOf(record.path) === 'workOrders'
+      ? { at: due_at + END_GRACE, event: 'unfinished', toSupervisor: true }
+      : { at: due_at, event: 'overdue' }),
+  };
+  return (WEEKLY_OR_MORE.includes(record.repeat) ? [overdue] : [soon, overdue]).map((step) => ({
+    ...step,
+    to: responsible.length > 0 ? responsible : [record.created_by],
+    orAdmins: true,
+  }));
 };
 
-const missedStartSteps = ({ status, scheduled_start, due_at, assignee_ids, created_by }) => {
+const missedStartSteps = ({ status, scheduled_start, due_at, assignee_ids, start_missed }) => {
   if (status !== 'scheduled') return [];
-  const at = scheduled_start + 30 * MINUTE;
+  const at = scheduled_start + START_GRACE;
   return [
     {
       key: `missed ${scheduled_start}`,
       at,
-      until: Math.max(due_at, at + HOUR),
-      type: 'due_soon',
+      until: due_at + END_GRACE,
+      type: 'overdue',
       event: 'missedStart',
-      to: [...assignee_ids, created_by],
-      mark: { start_missed: true },
+      to: assignee_ids,
+      toSupervisor: true,
+      mark: !start_missed && { start_missed: true },
     },
   ];
 };
@@ -60,6 +74,7 @@ const walkthroughSteps = ({ walkthrough_at, stage, owner_id }) => {
       type: 'due_soon',
       event: 'walkthrough',
       to: [owner_id],
+      orAdmins: true,
     },
   ];
 };
@@ -87,16 +102,23 @@ export const reminderStepsOf = (record, zone) => {
   return [...dueSteps(record), ...missedStartSteps(record), ...walkthroughSteps(record)];
 };
 
-/** Which steps to send at `now`, and when to look again. */
-export const planReminders = (steps, sentKeys, now) => {
-  // "Overdue" is remembered through a moved date or a reopening: it goes once an item.
-  const sent = sentKeys.filter(
-    (key) => key === 'overdue' || steps.some((step) => step.key === key),
-  );
-  const waiting = steps.filter((step) => !sent.includes(step.key) && now < step.until);
+const nameOf = (key) => key.split(' ')[0];
+
+/** `told` holds, by a step's key, the ids of those who have heard it. */
+export const isUntold = (told, { key, to }) =>
+  !told[key] || to.some((id) => !told[key].includes(id));
+
+/** Which steps to send at `now`, when to look again, and what is still worth remembering. */
+export const planReminders = (steps, toldBefore, now) => {
+  // What has no step now is remembered, because the item may be reopened.
+  const isReplaced = (key) =>
+    !steps.some((step) => step.key === key) &&
+    steps.some((step) => nameOf(step.key) === nameOf(key));
+  const told = Object.fromEntries(Object.entries(toldBefore).filter(([key]) => !isReplaced(key)));
+  const waiting = steps.filter((step) => isUntold(told, step) && now < step.until);
   const later = waiting.filter((step) => step.at > now).map((step) => step.at);
   return {
-    sent,
+    told,
     due: waiting.filter((step) => step.at <= now),
     nextAt: later.length > 0 ? Math.min(...later) : null,
   };

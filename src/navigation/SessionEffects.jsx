@@ -7,6 +7,7 @@ import { showToast, useAttempt } from '#hooks/app/useFeedback';
 import { useMediaIntake } from '#hooks/media/useMediaIntake';
 import { useNotificationActions, useUnreadCount } from '#hooks/notifications/useNotifications';
 import { detailRouteOf, linkedPathOf } from './recordRoutes.js';
+import { useReadOnOpening } from './useReadOnOpening.js';
 
 const usePushes = (navigation) => {
   const { push, services } = useApp();
@@ -81,6 +82,7 @@ const Openings = ({ navigation, crashes, photographedJob }) => {
     if (photographedJob) navigation.navigate(...detailRouteOf(photographedJob.path));
   }, [navigation, photographedJob]);
   usePushes(navigation);
+  useReadOnOpening(navigation);
   return null;
 };
 

@@ -1,12 +1,8 @@
 import pLimit from 'p-limit';
-import { kindNameOf } from '#domain/records/paths';
 import { MINUTE } from '#domain/time/durations';
 import { i18n } from '#i18n/i18n';
 
 const REMIND_AFTER = 30 * MINUTE;
-
-// Nobody needs reminding that they have read a notification.
-const isWork = ({ operation }) => kindNameOf(operation.path) !== 'notifications';
 
 /**
  * Sends unsent work from a pocket, and tells its user if that has not worked. A run drains the
@@ -47,7 +43,7 @@ export const createBackgroundSending = ({
   const situationNow = () => {
     if (presence === 'inFront') return presence;
     if (!outbox()) return 'signedOut';
-    return outbox().ledger.items().some(isWork) ? presence : 'sent';
+    return outbox().ledger.workCount() > 0 ? presence : 'sent';
   };
 
   const arrange = () => {

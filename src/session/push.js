@@ -1,20 +1,32 @@
+import { FAILURE } from '#domain/changes/outcomes';
 import { isLinkFor } from '#domain/notifications/links';
+import { withDeadline } from '#services/deadline';
+import { pauseAfter } from '#sync/outbox/retryPolicy';
 import { createSignal, createStore } from '#utils/observable';
 
+const succeeds = (work) =>
+  work.then(
+    () => true,
+    () => false,
+  );
+
 /**
- * Ties pushes to the session. The state is `{ permission, tapped }`: a tapped link waits there
- * until its own user is signed in and the app is unlocked, and is taken once.
+ * Ties pushes to the session. The state is `{ permission, isUnregistered, tapped }`. A phone
+ * `isUnregistered` when pushes are allowed but its token has failed to reach the server. A tapped
+ * link waits until its own user is signed in and the app is unlocked, and is taken once.
  */
 export const createPush = ({
   session,
   lock,
-  services: { pushGateway, network, lifecycle, backend, report },
+  services: { pushGateway, network, lifecycle, backend, clock, report },
 }) => {
-  const state = createStore({ permission: null, tapped: null });
+  const state = createStore({ permission: null, isUnregistered: false, tapped: null });
   const arrivals = createSignal();
   let waitingLink = null;
   let device = null;
-  let registeredAs = null;
+  let registration = null;
+  let tries = 0;
+  let cancelRetry;
 
   const userId = () => session.get().workspace?.user.id;
 
@@ -30,20 +42,33 @@ export const createPush = ({
     releaseWaitingLink();
   };
 
-  // Failures here come from a missing signal or token, and all is tried again at the next chance.
-  const reconcile = async () => {
-    pushGateway.unregister().catch(() => {});
-    if (!userId()) {
-      registeredAs = null;
-      return;
+  const register = async () => {
+    device ??= await withDeadline(pushGateway.device());
+    if (!userId()) return;
+    const identity = `${userId()} ${device.token}`;
+    if (registration?.identity !== identity) {
+      registration = { identity, written: pushGateway.register(device.token, device.platform) };
     }
-    state.set({ permission: await pushGateway.permission() });
-    if (state.get().permission !== 'granted') return;
-    device ??= await pushGateway.device().catch(() => null);
-    const identity = `${userId()} ${device?.token}`;
-    if (!device || registeredAs === identity) return;
-    registeredAs = identity;
-    await pushGateway.register(device.token, device.platform).catch(() => (registeredAs = null));
+    await registration.written;
+  };
+
+  const registerIfAllowed = async () => {
+    if (userId()) state.set({ permission: await pushGateway.permission() });
+    const isWanted = Boolean(userId()) && state.get().permission === 'granted';
+    const isUnregistered = isWanted && !(await succeeds(register()));
+    if (isUnregistered || !isWanted) registration = null;
+    state.set({ isUnregistered });
+    return !isUnregistered;
+  };
+
+  // Failures here come from a missing signal or token, so trying slows down and goes on.
+  const reconcile = async () => {
+    const results = await Promise.all([succeeds(pushGateway.unregister()), registerIfAllowed()]);
+    tries = results.every(Boolean) ? 0 : tries + 1;
+    cancelRetry?.();
+    if (tries > 0) {
+      cancelRetry = clock.after(pauseAfter(FAILURE, { tries }), () => reconcile().catch(report));
+    }
   };
   const reconcileIf = (isWorthIt) => isWorthIt && reconcile().catch(report);
 
@@ -57,6 +82,12 @@ export const createPush = ({
     askPermission: async () => {
       await lock.withoutLocking(pushGateway.askPermission);
       reconcileIf(true);
+    },
+
+    /** Writes the token afresh, since the server drops one that its relay has called dead. */
+    registerAgain: () => {
+      registration = null;
+      return reconcile();
     },
 
     start: () => {

@@ -38,10 +38,9 @@ test('every kind warns 24 hours ahead and once when overdue', async () => {
   assert.deepEqual(await company.all('notifications'), []);
   await sweepAt(2 * DAY, 2 * DAY + HOUR, 3 * DAY, 9 * DAY);
   assert.deepEqual(await typesHeardBy(cleaner), ['due_soon', 'due_soon', 'overdue', 'overdue']);
-  assert.deepEqual(
-    [await typesHeardBy(supervisor), await typesHeardBy(office)],
-    Array(2).fill(['due_soon', 'overdue']),
-  );
+  assert.deepEqual(await typesHeardBy(office), ['due_soon', 'overdue']);
+  // Of their own ticket, and of the unfinished order.
+  assert.deepEqual(await typesHeardBy(supervisor), ['due_soon', 'overdue', 'overdue']);
   assert.doesNotMatch(
     (await company.notificationsOf(office)).map(({ title, body }) => title + body).join(),
     /186/,
@@ -66,6 +65,64 @@ test('moving the due date arms "due soon" again, but "overdue" goes once an item
   await change(ticket, { due_at: now + 5 * DAY });
   await sweepAt(4 * DAY, 6 * DAY);
   assert.deepEqual(await typesHeardBy(supervisor), ['due_soon', 'overdue', 'due_soon']);
+});
+
+test('someone assigned after a reminder went hears it, and nobody hears it twice', async () => {
+  const ticket = await ownTicket(2 * HOUR);
+  await sweepAt(0);
+  await change(ticket, { assignee_id: cleaner.id });
+  await sweepAt(HOUR, 3 * HOUR);
+  for (const { id } of [office, cleaner]) {
+    await change(ticket, { assignee_id: id });
+    await sweepAt(4 * HOUR);
+  }
+  const remindersOf = async (person) =>
+    (await typesHeardBy(person)).filter((type) => type !== 'assignment');
+  assert.deepEqual(await Promise.all([supervisor, cleaner, office].map(remindersOf)), [
+    ['due_soon'],
+    ['due_soon', 'overdue'],
+    ['overdue'],
+  ]);
+});
+
+test('reopening repeats no reminder', async () => {
+  const ticket = await ownTicket(2 * HOUR);
+  await sweepAt(0);
+  await change(ticket, { status: 'resolved' });
+  await change(ticket, { status: 'open' });
+  await sweepAt(HOUR);
+  assert.deepEqual(await typesHeardBy(supervisor), ['due_soon']);
+});
+
+test('admins are reminded of an RFP whose owner became field staff, but never of a task', async () => {
+  const admin = await company.person('admin');
+  await trigger(await company.rfp(office, { due_at: now + HOUR }));
+  await trigger(await company.task(cleaner, { due_at: now + HOUR }));
+  await change(office, { role: 'field' });
+  await company.update(cleaner, { active: false });
+  await sweepAt(0, 2 * HOUR);
+  assert.deepEqual(await typesHeardBy(admin), ['due_soon', 'overdue']);
+  assert.equal((await company.all('notifications')).length, 2);
+});
+
+test('a date with no time is reminded of without one, and is the same day from another zone', async () => {
+  const due_at = Date.parse('2031-03-04T23:59:59.999-08:00');
+  await trigger(await company.task(cleaner, { due_at }));
+  await sweep(server, due_at - HOUR);
+  assert.equal((await company.notificationsOf(cleaner))[0].body, 'Due Tue, Mar 4');
+});
+
+test('deleting a task takes away the reminder that went, and sends no other', async () => {
+  const [task, kept] = await Promise.all(
+    [1, 2].map(async () => trigger(await company.task(cleaner, { due_at: now + HOUR }))),
+  );
+  await sweepAt(0);
+  await trigger(await company.set(task.path, { deleted: true, owner_id: cleaner.id }), task);
+  await sweepAt(2 * HOUR);
+  assert.deepEqual(
+    (await company.notificationsOf(cleaner)).map(({ entity_id }) => entity_id),
+    [kept.id, kept.id],
+  );
 });
 
 test('what is resolved, done or submitted is silent', async () => {

@@ -111,7 +111,7 @@ test('a missed start is told once after 30 minutes, and a Start clears the mark'
   await sweep(server, nightOf(1) + 35 * MINUTE);
   assert.deepEqual(
     (await told()).map(({ user_id, type }) => `${user_id} ${type}`).sort(),
-    [cleaner, supervisor].map(({ id }) => `${id} due_soon`).sort(),
+    [cleaner, supervisor].map(({ id }) => `${id} overdue`).sort(),
   );
   assert.equal((await company.read(first.path)).start_missed, true);
   assert.equal(

@@ -1,5 +1,6 @@
 import { SECOND } from '../../../domain/time/durations.js';
 import { newsOf } from '../../../domain/notifications/audience.js';
+import { hasMoved } from '../../../domain/notifications/ticketNews.js';
 import { rootOf } from '../../../domain/records/paths.js';
 import { createIfAbsent, readAll, readRecord } from '../shared/firestore.js';
 import { composeNotifications } from './compose.js';
@@ -25,11 +26,9 @@ export const announceComment = async (server, { before, after: comment }) => {
 };
 
 export const announceWrite = async (server, { before, after }) => {
-  const quote = !before?.number || before.status !== after.status ? after.resolution_note : null;
   await tell(server, {
     record: after,
     occasion: before ? after.updated_at : 'created',
-    quote,
     ...newsOf({ before, after }),
   });
 
@@ -40,10 +39,39 @@ export const announceWrite = async (server, { before, after }) => {
   }
 };
 
-export const sendTestNotification = (server, request, actor) =>
-  tell(server, {
+/** The log entries that came with a write, or all that were held back for the number it gave. */
+const entriesOf = async (db, { before, after }) => {
+  const log = db.collection(`${after.path}/activity`).orderBy('created_at');
+  if (before.number === null) return readAll(log);
+  if (!hasMoved(before, after)) return [];
+  // All that a transaction writes gets one time, which is finer than a Date.
+  const since = await readAll(log.startAt(new Date(Math.floor(after.updated_at))));
+  return since.filter(({ created_at }) => created_at === after.updated_at);
+};
+
+/** A ticket shows only where a batch of changes left it. Its log has each move, so that is told. */
+export const announceMoves = async (server, write) => {
+  const { before, after } = write;
+  if (!before || after.number === null) return;
+  const entries = await entriesOf(server.db, write);
+  // One after another, so that the newest notification is the one that is still true.
+  for (const move of entries.filter(({ type }) => type === 'status')) {
+    await tell(server, {
+      record: after,
+      occasion: move.path,
+      quote: move.note,
+      ...newsOf({ after, move }),
+    });
+  }
+};
+
+export const sendTestNotification = async (server, request, actor) => {
+  if (!server.pushSender) return { outcome: 'noRelay' };
+  await tell(server, {
     record: actor,
     // Taps within the same few seconds are one test.
     occasion: Math.floor(Date.now() / (5 * SECOND)),
     news: [{ type: 'assignment', event: 'test', to: [actor.id] }],
   });
+  return { outcome: 'sent' };
+};

@@ -12,7 +12,7 @@ const updateReminder = (server, path, now, decide) =>
     const record = recordOf(item);
     const plan = planReminders(
       reminderStepsOf(record, company.zone),
-      reminder.get('sent') ?? [],
+      reminder.get('told') ?? {},
       now,
     );
     const revision = (reminder.get('revision') ?? 0) + 1;
@@ -26,32 +26,36 @@ export const sendDueReminders = (server, path, now) =>
     server,
     path,
     now,
-    async ({ sent, due, nextAt, item, record, revision, batch }) => {
+    async ({ told, due, nextAt, item, record, revision, batch }) => {
       for (const step of due) {
-        const story = { record, occasion: `${step.key} ${revision}`, news: [step] };
-        const notifications = await composeNotifications(server, story);
+        const story = { record, occasion: `${step.key} ${revision}`, news: [step], now };
+        const heard = told[step.key] ?? [];
+        const notifications = (await composeNotifications(server, story)).filter(
+          ({ fields }) => !heard.includes(fields.user_id),
+        );
         notifications.forEach(({ ref, fields }) => batch.create(ref, fields));
+        told[step.key] = [...heard, ...notifications.map(({ fields }) => fields.user_id)];
         if (step.mark) writeIfUnchanged(batch, item, stamped(step.mark));
       }
-      return { sent: [...sent, ...due.map((step) => step.key)], next_at: nextAt };
+      return { told, next_at: nextAt };
     },
   );
 
-const stepsMoved = ({ company }, { before, after }) => {
-  const timesOf = (record) => reminderStepsOf(record, company.zone).map((step) => step.at);
-  return !same(timesOf(before), timesOf(after));
+const stepsChanged = ({ company }, { before, after }) => {
+  const outlineOf = (record) => reminderStepsOf(record, company.zone).map(({ at, to }) => [at, to]);
+  return !same(outlineOf(before), outlineOf(after));
 };
 
 /** Notes when the sweep should next look at a record. */
 export const scheduleReminders = async (server, write) => {
-  if (!stepsMoved(server, write)) return;
-  await updateReminder(server, write.after.path, Date.now(), ({ sent, due, nextAt }) => ({
-    sent,
+  if (!stepsChanged(server, write)) return;
+  await updateReminder(server, write.after.path, Date.now(), ({ told, due, nextAt }) => ({
+    told,
     next_at: due[0]?.at ?? nextAt,
   }));
 };
 
 /** For files, which may be uploaded when they are already about to expire. */
 export const remindAtOnce = async (server, write) => {
-  if (stepsMoved(server, write)) await sendDueReminders(server, write.after.path, Date.now());
+  if (stepsChanged(server, write)) await sendDueReminders(server, write.after.path, Date.now());
 };

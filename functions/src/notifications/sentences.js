@@ -1,16 +1,13 @@
 import { kindNameOf } from '../../../domain/records/paths.js';
+import { isWholeDay } from '../../../domain/time/due.js';
+import { HOUR } from '../../../domain/time/durations.js';
 import { languageOf, wordingFor } from '../shared/wording.js';
 
 // With the longest title and names, this keeps a push well inside its 4,096 bytes.
 const QUOTE_LENGTH = 200;
 
-const MOMENT = {
-  weekday: 'short',
-  month: 'short',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-};
+const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
+const MOMENT = { ...DAY, hour: 'numeric', minute: '2-digit' };
 
 const shorten = (text) => {
   const letters = [...text.replace(/\s+/g, ' ')];
@@ -22,7 +19,10 @@ export const wordNews = (event, { reader, record, actor, place, quote, zone }) =
   const t = wordingFor(reader);
   const format = (time, options) =>
     new Intl.DateTimeFormat(languageOf(reader), options).format(time);
-  const momentOf = (time) => time && format(time, { ...MOMENT, timeZone: zone });
+  // A whole day ends at midnight on the phone that chose it. Its noon is that day in our zone too.
+  const dayOf = (end) => format(end - 12 * HOUR, { ...DAY, timeZone: zone });
+  const momentOf = (time) =>
+    time && (isWholeDay(time) ? dayOf(time) : format(time, { ...MOMENT, timeZone: zone }));
   const kind = kindNameOf(record.path);
 
   const sentence = t(`news.${event}`, {

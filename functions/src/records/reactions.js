@@ -6,12 +6,12 @@ import { followRenewal } from '../files/renewal.js';
 import { announceRecord } from '../jobs/announceRecord.js';
 import { reconcileVisits } from '../jobs/reconcileVisits.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
-import { announceComment, announceWrite } from '../notifications/announce.js';
+import { announceComment, announceMoves, announceWrite } from '../notifications/announce.js';
 import { deliverNew } from '../notifications/delivery.js';
-import { dropDeskNotifications } from '../notifications/demotion.js';
 import { evictEarlierHolders } from '../notifications/devices.js';
 import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
+import { dropDeskNotifications, dropNotificationsOfDeleted } from '../notifications/withdrawal.js';
 import { leaveSeriesCrews } from '../series/crews.js';
 import { startSeries } from '../series/makeOrders.js';
 import { bringFilesAlong, followOwnRfp } from '../rfps/filing.js';
@@ -24,7 +24,7 @@ import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticke
 
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
-  tickets: [announceWrite, copyTicketOntoOrders],
+  tickets: [announceWrite, announceMoves, copyTicketOntoOrders],
   workOrders: [announceWrite, announceRecord, linkToTicket],
   visits: [reconcileVisits],
   series: [startSeries],
@@ -44,6 +44,7 @@ const BY_KIND = {
 // For every kind that declares the property.
 const BY_PROPERTY = {
   isOpen: scheduleReminders,
+  entityType: dropNotificationsOfDeleted,
   isSearched: refreshSearchWords,
   hasBytes: removeBytes,
   thread: hintThread,

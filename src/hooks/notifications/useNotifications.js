@@ -7,6 +7,7 @@ import { useOnlineCall, useUser } from '#hooks/account/useAccount';
 import { useActions } from '#hooks/data/useActions';
 import { useKeptList, usePagedList } from '#hooks/data/useList';
 import { useKnown } from '#hooks/data/useRecord';
+import { useIsOnline } from '#hooks/data/useSources';
 import {
   newestNotifications,
   notificationList,
@@ -24,11 +25,13 @@ export const useNotificationSettings = () => {
   return useKnown('notificationSettings', user.id) ?? usualSettingsOf(user);
 };
 
-export const useUnreadCount = () => {
+export const useUnreadNotifications = () => {
   const settings = useNotificationSettings();
   const { records } = useKeptList(unreadNotifications(useUser()));
-  return records.filter((each) => isUnread(each, settings)).length;
+  return records.filter((each) => isUnread(each, settings));
 };
+
+export const useUnreadCount = () => useUnreadNotifications().length;
 
 export const useNotificationActions = () => useActions(notificationOperations);
 
@@ -44,13 +47,31 @@ export const usePushPermission = () => {
   const { id } = useWorkspace().user;
   const { askedForPush } = useStore(preferences);
   const { permission } = useStore(push);
-  const call = useOnlineCall();
   const closeOffer = () => preferences.set({ askedForPush: [...askedForPush, id] });
   return {
     permission,
     isOffered: permission === 'unasked' && !askedForPush.includes(id),
     closeOffer,
     ask: () => push.askPermission().then(closeOffer),
-    sendTest: () => call((backend) => backend.call('sendTestNotification')),
+  };
+};
+
+/** `sendTest()` resolves with "sent", or with why not: "notAllowed", "unregistered" or "noRelay". */
+export const usePushDelivery = () => {
+  const { push } = useApp();
+  const { isUnregistered } = useStore(push);
+  const isOnline = useIsOnline();
+  const call = useOnlineCall();
+  const sendTest = async (backend) => {
+    await push.registerAgain();
+    if (push.get().permission !== 'granted') return 'notAllowed';
+    if (push.get().isUnregistered) return 'unregistered';
+    return (await backend.call('sendTestNotification')).outcome;
+  };
+  return {
+    // With no signal, the server may well still hold the token from an earlier launch.
+    isUnregistered: isUnregistered && isOnline,
+    registerAgain: push.registerAgain,
+    sendTest: () => call(sendTest),
   };
 };

@@ -2,6 +2,7 @@ import { useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useIsOnline, useLedger } from '#hooks/data/useSources';
 import { closingOperationsFor } from '#repositories/abandonedUploads';
+import { isWork } from '#sync/outbox/ledger';
 import { useNotices } from './useNotices.js';
 
 export const useSendingSummary = () => {
@@ -9,12 +10,12 @@ export const useSendingSummary = () => {
   return {
     isOnline: useIsOnline(),
     isOutdated,
-    waiting: useLedger((ledger) => ledger.size()),
+    waiting: useLedger((ledger) => ledger.workCount()),
     troubled: useLedger((ledger) => ledger.failures()) + list.length + unreadable,
   };
 };
 
-export const useWaitingItems = () => useLedger((ledger) => ledger.items());
+export const useWaitingItems = () => useLedger((ledger) => ledger.items()).filter(isWork);
 
 export const useSyncedAt = () => useStore(useWorkspace().link).syncedAt;
 

@@ -34,6 +34,10 @@ const createIndex = (keyOf) => {
 /** A record's operations share a lane, which has one request at a time. An upload has its own. */
 const laneOf = ({ type, path }) => (type === 'upload' ? `bytes ${path}` : rootOf(path));
 
+// Read marks go like the rest, but they are not the user's work, and nobody is told that they wait.
+const READ_MARKS = 'notifications';
+export const isWork = ({ operation }) => collectionOf(operation.path) !== READ_MARKS;
+
 /** The unsent operations in memory, indexed so that adding one costs the same however many wait. */
 export const createLedger = () => {
   const entries = new Map();
@@ -71,6 +75,7 @@ export const createLedger = () => {
     get: (id) => entries.get(id)?.operation,
     statusOf: (id) => entries.get(id)?.status ?? WAITING,
     size: () => entries.size,
+    workCount: () => entries.size - byCollection.at(READ_MARKS).length,
     failures: () => failed.size,
     laneKeys: byLane.keys,
     lane: byLane.at,
@@ -96,7 +101,7 @@ export const createLedger = () => {
         const entry = entries.get(id);
         entry.status = { ...entry.status, ...patchFor(entry.status) };
         // It stays counted through its retries, so that the warning does not flicker.
-        if (entry.status.state === 'failed') failed.add(id);
+        if (entry.status.state === 'failed' && isWork(entry)) failed.add(id);
       }
       changed();
     },

@@ -6,13 +6,14 @@ import { RowGroup } from '#components/molecules/Section';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
 import { canGiveCode } from '#domain/people/joining';
-import { ROLES, isAdmin } from '#domain/people/roles';
+import { ROLES, isAdmin, isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useAdminister, usePendingDeletions } from '#hooks/admin/useAdmin';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useWayIn } from '../Joining/useWayIn.js';
 import { DeletionRequestCard } from './DeletionRequestCard.jsx';
+import { OwnerlessRfps } from './OwnerlessRfps.jsx';
 
 const BusyRow = ({ busy, ...row }) => (
   <ListRow trailing={busy ? <Spinner /> : undefined} {...row} />
@@ -96,6 +97,7 @@ const AdminControls = ({ person, isSelf }) => {
   return (
     <>
       {request && <DeletionRequestCard record={request} isOnTheirPage />}
+      {(isField(person) || !person.active) && <OwnerlessRfps person={person} />}
       <RowGroup title={t('account')}>
         <ListRow icon="edit" title={t('editDetails')} onPress={open('StaffForm')} />
         {!isSelf && (

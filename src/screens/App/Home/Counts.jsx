@@ -98,6 +98,7 @@ const TodaysJobsTile = ({ status }) => {
 export const TeamCounts = () => {
   const { t } = useTranslation('home');
   const unassigned = { status: 'unfinished', assignee: 'nobody' };
+  const resolved = { status: 'resolved' };
   const missed = { status: 'scheduled', missed: true };
   return (
     <RowGroup title={t('team')}>
@@ -121,6 +122,14 @@ export const TeamCounts = () => {
         screen="FoundTickets"
         filters={unassigned}
         count={useTicketCount(unassigned)}
+      />
+      <CountRow
+        icon="done"
+        title={t('ticketsToClose')}
+        state="resolved"
+        screen="FoundTickets"
+        filters={resolved}
+        count={useTicketCount(resolved)}
       />
     </RowGroup>
   );

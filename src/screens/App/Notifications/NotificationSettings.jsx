@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Row } from '#components/atoms/Layout';
-import { Spinner } from '#components/atoms/Spinner';
-import { Callout } from '#components/molecules/Callout';
-import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { Selector } from '#components/molecules/Selector';
 import { SwitchRow } from '#components/molecules/SwitchRow';
@@ -11,15 +8,14 @@ import { useApp } from '#context/AppContext';
 import { useSheet } from '#context/SheetContext';
 import { NOTIFICATION_TYPES } from '#domain/kinds/notifications';
 import { atClockTime } from '#domain/jobs/orderTimes';
-import { showToast, useAttempt, useBusy } from '#hooks/app/useFeedback';
+import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
-import { useOtherApps } from '#hooks/app/useOtherApps';
 import {
   useNotificationActions,
   useNotificationSettings,
-  usePushPermission,
 } from '#hooks/notifications/useNotifications';
 import { TYPE_ICONS } from './NotificationCard.jsx';
+import { PushTestRow, PushWarning } from './PushHealth.jsx';
 import { PushOffer } from './PushOffer.jsx';
 
 // Night crews sleep by day.
@@ -53,11 +49,8 @@ export const NotificationSettings = () => {
   const { t } = useTranslation('notifications');
   const { region } = useApp().services;
   const { muted_types, quiet_hours } = useNotificationSettings();
-  const { permission, sendTest } = usePushPermission();
-  const { systemSettings } = useOtherApps();
   const { updateSettings } = useNotificationActions();
   const attempt = useAttempt();
-  const [run, isSending] = useBusy();
 
   const setType = (type, on) =>
     attempt(() =>
@@ -71,15 +64,7 @@ export const NotificationSettings = () => {
   return (
     <>
       <PushOffer isLasting />
-      {permission === 'denied' && (
-        <Callout
-          tone="amber"
-          icon="muted"
-          title={t('denied.title')}
-          body={t('denied.body')}
-          actions={[{ label: t('denied.open'), onPress: systemSettings }]}
-        />
-      )}
+      <PushWarning />
       <RowGroup title={t('pushes')}>
         {NOTIFICATION_TYPES.map((type) => (
           <SwitchRow
@@ -109,13 +94,7 @@ export const NotificationSettings = () => {
             ))}
           </Row>
         )}
-        <ListRow
-          icon="send"
-          color="primary"
-          title={t('sendTest')}
-          trailing={isSending && <Spinner />}
-          onPress={() => run(() => sendTest().then(() => showToast(t('testSent'))))}
-        />
+        <PushTestRow />
       </RowGroup>
     </>
   );

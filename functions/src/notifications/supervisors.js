@@ -1,0 +1,32 @@
+import { isManager } from '../../../domain/people/roles.js';
+import { workingDayOf } from '../../../domain/time/workingDays.js';
+import { readAll, readRecord } from '../shared/firestore.js';
+
+export const activeStaffIn = (db, roles) =>
+  readAll(db.collection('profiles').where('active', '==', true).where('role', 'in', roles));
+
+const presentAmong = async ({ db, company }, people, now) => {
+  if (people.length === 0) return [];
+  const today = workingDayOf(company.zone, now);
+  const absences = await readAll(db.collection('absences').where('last_day', '>=', today));
+  const begun = absences.filter(({ first_day, is_for_good }) => !is_for_good && first_day <= today);
+  return people.filter(({ id }) => !begun.some(({ user_id }) => user_id === id));
+};
+
+const ownSupervisorOf = async (db, siteId) => {
+  const id = siteId && (await readRecord(db, `sites/${siteId}`))?.supervisor_id;
+  const person = id && (await readRecord(db, `profiles/${id}`));
+  return person?.active && isManager(person) ? [person] : [];
+};
+
+/**
+ * The people who answer for a site at the time `now`: its supervisor; if it has none, or they are
+ * inactive or away, the supervisors who are in; failing that, the admins.
+ */
+export const supervisorsFor = async (server, siteId, now) => {
+  const { db } = server;
+  const own = await presentAmong(server, await ownSupervisorOf(db, siteId), now);
+  if (own.length > 0) return own;
+  const others = await presentAmong(server, await activeStaffIn(db, ['supervisor']), now);
+  return others.length > 0 ? others : activeStaffIn(db, ['admin']);
+};
