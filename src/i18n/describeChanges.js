@@ -12,7 +12,9 @@ const TYPED_FIELDS = [
   'description',
   'checklist',
   'notes',
+  'notes_es',
   'caption',
+  'caption_es',
   'reason',
   'prospect_name',
   'contact_name',
@@ -38,6 +40,8 @@ export const describeActivity = (t, entry, { nameOf, format }) => {
     const [was, now] = [entry.was, entry.now].map((times) => describeTimes(t, format, times));
     return say(`time.${entry.how}`, { person: nameOf(entry.user_id), was, now });
   }
+  if (entry.type === 'vouched')
+    return say('vouched', { added: entry.added.map(nameOf).join(', ') });
   if (entry.type !== 'assigned') return say(entry.type, { count: entry.count });
   const [added, removed] = [entry.added, entry.removed].map((ids) => ids.map(nameOf).join(', '));
   return say(added && removed ? 'reassigned' : (added && 'assigned') || 'unassigned', {
