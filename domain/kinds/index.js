@@ -21,6 +21,8 @@
  * @property {(record: object) => boolean} [isFinal] Whether it can no longer be edited.
  * @property {(record: object) => string[]} [responsibleFor] The people whose work it is.
  * @property {(record: object) => string[]} [keptBy] The people whose phones keep its thread.
+ * @property {(record: object, photos: object[]) => object[]} [keptPictures] The photos whose bytes
+ *   those phones fetch unasked. It is given the photos under the record that a phone holds.
  * @property {{ sortedBy: string, pageSize?: number }} [thread] It is a part of its parent's thread,
  *   which is read newest first: a page at a time, or whole if it has no `pageSize`.
  */
