@@ -92,6 +92,7 @@ test('repeats: a supervisor edits one, then this and all later, and cancels the 
     await phone.sees(`Edit ${row}`);
     await phone.back();
   }
+  await expect(phone.rows().nth(2)).toContainText('Edit 1');
   await phone.press(phone.rows().nth(2));
   await phone.tap('Cancel work order');
   await phone.tapText('This and all later ones');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
+import { Stack } from '#components/atoms/Layout';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { canArrive } from '#domain/jobs/nextStep';
 import { canWorkOrder } from '#domain/jobs/permissions';
@@ -40,10 +41,10 @@ const buttonsFor = (user, { order, photos, checklist }) => {
     unticked: checklist.total - checklist.done,
   };
   return canArrive(user, order) ? (
-    <>
-      <CompleteButton kind="outline" {...completion} />
-      <BeginButton grow order={order} />
-    </>
+    <Stack grow gap="xs">
+      <CompleteButton kind="plain" {...completion} />
+      <BeginButton order={order} />
+    </Stack>
   ) : (
     <>
       {isHere && <LeaveButton large kind="outline" icon={null} order={order} />}
