@@ -1,9 +1,14 @@
 import { extensionOf } from '../../domain/files/media.js';
+import { isField } from '../../domain/people/roles.js';
 import { idOf } from '../../domain/records/paths.js';
 import { pick } from '../../domain/shared/values.js';
 import { versionsAround } from '../fileVersions.js';
 
 const RENEWED_WITH = ['name', 'expires_on', 'mime', 'size_bytes', 'category', 'client_id'];
+
+// Field staff had no way to hide a contract, so that it shows was nobody's choice.
+const staysVisible = ({ field_visible, from_field, category }) =>
+  field_visible && !(from_field && category === 'contract');
 
 const convertFields = ({ from_field, ...file }, path) => ({
   person_id: null,
@@ -11,6 +16,7 @@ const convertFields = ({ from_field, ...file }, path) => ({
   original_id: idOf(path),
   extension: extensionOf(file),
   ...file,
+  field_visible: staysVisible({ ...file, from_field }),
 });
 
 const asRenewal = ({ path, values, ...operation }) => ({
@@ -24,7 +30,7 @@ const asRenewal = ({ path, values, ...operation }) => ({
   values: {
     ...pick(values, RENEWED_WITH),
     // What its user saw is not known, so it may hide the file but not show it.
-    ...(!values.field_visible && { field_visible: false }),
+    ...(!staysVisible(values) && { field_visible: false }),
     extension: extensionOf(values),
     successor_id: idOf(path),
   },
@@ -46,13 +52,22 @@ export const files = {
         replaces_id: earlier[0]?.id ?? null,
         successor_id: later[0]?.id ?? null,
         superseded: later[0]?.upload_state === 'uploaded',
-        field_visible: [file, ...later].every(({ field_visible }) => field_visible),
+        field_visible: [file, ...later].every(staysVisible),
         ...(rfp && { client_id: rfp.client_id }),
       };
       return { fields };
     },
   },
   records: { files: (file) => convertFields(file, file.path) },
+  drafts: {
+    FileForm: ({ values, ...draft }) => ({
+      ...draft,
+      values: values && {
+        ...values,
+        field_visible: staysVisible({ ...values, from_field: isField(draft) }),
+      },
+    }),
+  },
   operations: {
     files: (operation) => {
       const { id, type, action, path, values, loss } = operation;

@@ -285,3 +285,18 @@ test('staff certificate: the office finds who lacks one, and only its holder see
   await expect(phone.rows()).toHaveText([/María Santos/]);
   expect(await phone.stored()).not.toContain(lapsed.id);
 });
+
+test('an unsaved upload comes back in its own form, not in one that a link opened', async ({
+  company,
+  phoneOf,
+}) => {
+  const priya = await company.person('office');
+  const hidden = await company.file(priya, { field_visible: false });
+  const phone = await phoneOf(priya);
+  await phone.launch('/edit/file');
+  await phone.type('Name', 'Half typed');
+  await phone.hasStored('Half typed');
+  await phone.launch(`/edit/file/${hidden.id}`);
+  await expect(phone.field('Name')).toHaveValue('Half typed');
+  await phone.sees('Upload file');
+});

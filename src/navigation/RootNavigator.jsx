@@ -5,6 +5,7 @@ import { useSheet } from '#context/SheetContext';
 import { TypedTextProvider } from '#context/TypedTextContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { UnavailableScreen } from '#screens/App/Shared/RecordGate';
+import { screenIdOf } from '#hooks/sync/useDraft';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes.js';
 import { SessionEffects } from './SessionEffects.jsx';
 import { useLinks } from './useLinks.js';
@@ -63,7 +64,7 @@ export const RootNavigator = ({ theme, crashes }) => {
             key={name}
             name={name}
             component={!openTo || openTo(user) ? component : UnavailableScreen}
-            getId={({ params }) => params?.id}
+            getId={({ params }) => screenIdOf({ name, params })}
           />
         ))}
       </Stack.Navigator>

@@ -32,6 +32,7 @@ test('the migration mends what version 1.1.0 left of files and RFPs', async () =
   await addOldFile('last', { replaces_id: 'gone', field_visible: false });
   await addOldFile('loser', { replaces_id: 'liability-old' });
   await addOldFile('theirs', { from_field: true, uploaded_by: 'maria' });
+  await addOldFile('signed', { from_field: true, uploaded_by: 'maria', category: 'contract' });
   await company.update({ path: 'rfps/summer' }, { client_id: 'harbor' });
   await migrateCompany(company, { pageSize: 3 });
 
@@ -41,7 +42,8 @@ test('the migration mends what version 1.1.0 left of files and RFPs', async () =
     'files/liability': { ...hidden, successor_id: 'last', superseded: true },
     'files/last': { ...hidden, replaces_id: 'liability', superseded: false },
     'files/loser': { original_id: 'loser', replaces_id: null, field_visible: true },
-    'files/theirs': { reader_id: 'maria', extension: 'pdf' },
+    'files/theirs': { reader_id: 'maria', extension: 'pdf', field_visible: true },
+    'files/signed': { reader_id: 'maria', field_visible: false },
     'files/pricing': { client_id: 'harbor', reader_id: null },
     'rfps/freight': { accepted_value: 108600, pipeline_value: 108600 },
     'rfps/summer': { accepted_value: null, pipeline_value: 27500 },

@@ -2,6 +2,11 @@ import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useStable } from '#hooks/data/useSources';
+import { draftKeyOf } from '#sync/drafts';
+
+/** Each draft has its own screen. A form reused with other params would save onto another record. */
+export const screenIdOf = (route) =>
+  route.name.endsWith('Form') ? draftKeyOf('', route) : route.params?.id;
 
 /** What a route held unsaved when the app or the session last ended. */
 export const useEarlierDraft = (route) => {
