@@ -1,9 +1,10 @@
-import { object, string } from 'yup';
+import { number, object, string } from 'yup';
 import { deleteAction } from '../changes/actions.js';
 import { UNCHANGED, applied, refused } from '../changes/outcomes.js';
 import { madeAt } from '../changes/tapTimes.js';
 import { text, time } from '../input/fields.js';
 import { PHOTO_TYPE, mediaFields, pendingMediaAt } from '../files/media.js';
+import { MAX_THUMBNAIL_BYTES } from '../files/thumbnails.js';
 import { kindNameOf, rootOf } from '../records/paths.js';
 import { isAdmin, isManager } from '../people/roles.js';
 import { tickets } from './tickets.js';
@@ -76,6 +77,7 @@ export const photos = {
     taken_at: time().required(),
     mime: mediaFields.mime.oneOf([PHOTO_TYPE]),
     size_bytes: mediaFields.size_bytes,
+    thumbnail_bytes: number().integer().min(1).max(MAX_THUMBNAIL_BYTES).nullable().default(null),
   }),
   initial: (values, { path }) => pendingMediaAt(path),
   hasBytes: true,

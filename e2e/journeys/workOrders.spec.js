@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { thumbnailKeyOf } from '../../domain/files/thumbnails.js';
 import { stamped } from '../../functions/src/shared/firestore.js';
 import { addresses } from '../../test/support/addresses.js';
 import { changeOn } from '../../test/support/calls.js';
@@ -73,9 +74,9 @@ test('acceptance 7: a photo taken offline is pending, and uploads when the link 
   await phone.sees('Uploaded');
   await phone.doesNotSee(/^Offline/);
   const [photo] = await company.all(`${order.path}/photos`);
-  expect([photo.upload_state, await company.mediaKeys()]).toEqual([
+  expect([photo.upload_state, (await company.mediaKeys()).sort()]).toEqual([
     'uploaded',
-    [photo.storage_key],
+    [photo.storage_key, thumbnailKeyOf(photo.storage_key)],
   ]);
 });
 
@@ -155,7 +156,7 @@ test('picked photos are stood upright and shrunk but never enlarged, and a broke
     await jpeg(800, 600, 1),
   );
   await phone.sees('One picture could not be read and was left out.');
-  await expect.poll(company.mediaKeys).toHaveLength(2);
+  await expect.poll(company.mediaKeys).toHaveLength(4);
 
   const measure = async (key) => {
     const { width, height, exif } = await sharp(
@@ -165,6 +166,8 @@ test('picked photos are stood upright and shrunk but never enlarged, and a broke
   };
   expect((await Promise.all((await company.mediaKeys()).map(measure))).sort()).toEqual([
     '1200,1600,',
+    '270,360,',
+    '360,270,',
     '800,600,',
   ]);
 });

@@ -186,7 +186,7 @@ for (const collection of Object.keys(CASES)) {
 
 const OPTIONAL = {
   tickets: ['description'],
-  'tickets/t/photos': ['caption'],
+  'tickets/t/photos': ['caption', 'thumbnail_bytes'],
   tasks: ['notes'],
   clients: ['contact_name', 'email', 'notes', 'phone'],
   rfps: [

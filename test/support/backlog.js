@@ -1,4 +1,11 @@
+import { thumbnailKeyOf } from '../../domain/files/thumbnails.js';
 import { photoOn } from './outboxRig.js';
+
+export const photoWithThumbnailOn = (disk, facts) => {
+  const photo = photoOn(disk, { thumbnail_bytes: 4, ...facts });
+  disk.files.set(`documents/${thumbnailKeyOf(photo.media)}`, Buffer.from('tiny'));
+  return photo;
+};
 
 export const JOB_CHECKLIST = Array.from({ length: 40 }, (_, at) => `Clean room ${at}`).join('\n');
 
@@ -8,7 +15,7 @@ export const workWholeJob = async (sync, disk, { path }) => {
   const photos = [];
   const photograph = async (phase) => {
     for (let count = 0; count < 3; count += 1) {
-      photos.push(sync.view(await sync.photos.add(order(), photoOn(disk, { phase }))));
+      photos.push(sync.view(await sync.photos.add(order(), photoWithThumbnailOn(disk, { phase }))));
     }
     await sync.comments.add(order(), `The ${phase} photos are in.`);
   };

@@ -25,7 +25,7 @@ test('a whole job goes as one request of creates, and then one of changes', asyn
   await rig.clock.pass();
   assert.deepEqual([sizesOf(rig, 'set'), sizesOf(rig, 'change')], [[8], [42]]);
   assert.match(rig.server.arrivals[0], /^set /);
-  assert.deepEqual([rig.copy.find(order.path).status, rig.server.bytes.size], ['completed', 6]);
+  assert.deepEqual([rig.copy.find(order.path).status, rig.server.bytes.size], ['completed', 12]);
 });
 
 test('a backlog over the limit goes in several batches', async () => {
@@ -54,7 +54,7 @@ for (const [service, names, outage] of [
     const { status } = rig.server.records.get(order.path);
     assert.deepEqual(
       [status, rig.server.all(`${order.path}/ticks`).length, rig.server.bytes.size],
-      ['completed', 40, 6],
+      ['completed', 40, 12],
     );
     assert.deepEqual([statesIn(rig), noticesIn(rig)], [[], []]);
   });
