@@ -16,6 +16,7 @@ const TYPED_FIELDS = [
   'caption',
   'caption_es',
   'reason',
+  'answer',
   'prospect_name',
   'contact_name',
   'position',

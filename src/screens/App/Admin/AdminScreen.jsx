@@ -24,13 +24,14 @@ const People = () => {
   );
 };
 
-const LogEntry = ({ record: { action, actor_id, user_id, role, created_at } }) => {
+const LogEntry = ({ record: { action, actor_id, user_id, role, first_day, created_at } }) => {
   const { t } = useTranslation('admin');
   const nameOf = useNames();
   const format = useFormat();
   const facts = {
     actor: nameOf(actor_id),
     person: nameOf(user_id),
+    day: first_day && format.calendarDate(first_day),
     role: role && t(`role.${role}`),
   };
   return (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Card } from '#components/atoms/Card';
 import { Row } from '#components/atoms/Layout';
+import { Spinner } from '#components/atoms/Spinner';
 import { ListRow } from '#components/molecules/ListRow';
 import { rejectionSchema } from '#domain/kinds/profiles';
 import { useAdminister } from '#hooks/admin/useAdmin';
@@ -11,6 +12,7 @@ import { showToast, useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { usePrompt } from '#hooks/app/usePrompt';
 import { useNames } from '#hooks/directory/useDirectory';
+import { useHoursExport } from '#screens/App/Hours/ExportMenu';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 
 export const DeletionRequestCard = ({ record, isOnTheirPage }) => {
@@ -22,6 +24,7 @@ export const DeletionRequestCard = ({ record, isOnTheirPage }) => {
   const confirm = useConfirm();
   const administer = useAdminister();
   const [run, isBusy] = useBusy();
+  const exporting = useHoursExport();
 
   const complete = async () => {
     if (!(await confirm('admin:erase', { name: nameOf(user_id), danger: true }))) return;
@@ -53,9 +56,24 @@ export const DeletionRequestCard = ({ record, isOnTheirPage }) => {
       ) : (
         <PersonRow id={user_id} detail={story} />
       )}
+      <ListRow
+        icon="share"
+        color="primary"
+        title={t('hours:beforeDeletion.title')}
+        detail={t('hours:beforeDeletion.detail')}
+        trailing={exporting.isBusy && <Spinner />}
+        onPress={() => exporting.choose({ personId: user_id })}
+      />
       <Row padded wrap style={{ paddingTop: 0 }}>
         <Button grow kind="outline" label={t('reject')} disabled={isBusy} onPress={reject} />
-        <Button grow kind="danger" label={t('completeDeletion')} busy={isBusy} onPress={complete} />
+        <Button
+          grow
+          kind="danger"
+          label={t('completeDeletion')}
+          busy={isBusy}
+          disabled={exporting.isBusy}
+          onPress={complete}
+        />
       </Row>
     </Card>
   );

@@ -1,0 +1,56 @@
+import { clientTableOf, staffTableOf } from '#domain/exports/directories';
+import { buildingTableOf, payrollTableOf, visitTableOf } from '#domain/exports/hours';
+import { orderTableOf, ticketTableOf } from '#domain/exports/jobs';
+import { TALLIED_FROM, tallyByBuilding } from '#domain/hours/buildings';
+import { partsOf, payrollOf } from '#domain/hours/payroll';
+import { approvalQueriesFor } from '#domain/hours/queries';
+import { ordersIn, ticketsReportedIn } from '#repositories/periods';
+import { readHours, readHoursOf } from './readHours.js';
+
+const ofHours =
+  (tableFor) =>
+  async ({ read, sheet, period, personId, shown }) => {
+    const found = await (personId
+      ? readHoursOf(read, sheet.zone, personId)
+      : readHours(read, sheet.zone, period, shown));
+    const payroll = payrollOf(found.period, found, sheet);
+    return { table: tableFor(payroll, found.visits, sheet), isApproved: payroll.isApproved };
+  };
+
+/**
+ * Each export's `{ table }`, and for hours whether they are approved. It is given `read`, the
+ * `directories`, a `sheet`, and what to cover: a `period`, or all the hours of a `personId`.
+ */
+export const EXPORT_FILES = {
+  payroll: ofHours((payroll, visits, sheet) => payrollTableOf(payroll, sheet)),
+  visits: ofHours(visitTableOf),
+
+  buildings: async ({ read, sheet, period }) => {
+    const { orders, ...found } = await read({
+      orders: { ...ordersIn(sheet.zone, period), only: TALLIED_FROM },
+      ...approvalQueriesFor(period),
+    });
+    const isApproved =
+      partsOf(period, found, sheet.zone).every(({ approval }) => approval) &&
+      ![...found.ownCarryovers, ...found.openCarryovers].some(
+        ({ is_open, last_day }) => is_open && last_day >= period.first_day,
+      );
+    const tallies = tallyByBuilding(orders, sheet.now);
+    return { table: buildingTableOf(tallies, { ...period, isApproved }, sheet), isApproved };
+  },
+
+  tickets: async ({ read, sheet, period }) => {
+    const { tickets } = await read({ tickets: ticketsReportedIn(sheet.zone, period) });
+    return { table: ticketTableOf(tickets, sheet) };
+  },
+  orders: async ({ read, sheet, period }) => {
+    const { orders } = await read({ orders: ordersIn(sheet.zone, period) });
+    return { table: orderTableOf(orders, sheet) };
+  },
+
+  clients: ({ directories, sheet }) => ({ table: clientTableOf(directories, sheet.t) }),
+  staff: ({ directories: { staff, personnel }, sheet }) => {
+    const payrollIds = new Map(personnel.map(({ id, payroll_id }) => [id, payroll_id]));
+    return { table: staffTableOf({ staff, payrollIds }, sheet.t) };
+  },
+};

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { TALLIED_FROM, tallyByBuilding } from '#domain/hours/buildings';
+import { MINUTE } from '#domain/time/durations';
+import { useCompanyZone } from '#hooks/app/useCompany';
+import { useAsTimePasses } from '#hooks/app/useNow';
+import { useCopy } from '#hooks/data/useSources';
+import { useWholeRead } from '#hooks/data/useWholeRead';
+import { ordersIn } from '#repositories/periods';
+
+const { compare } = new Intl.Collator();
+
+/** Each building's Tally for a period, with the names of its `client` and `site`, in their order. */
+export const useBuildings = (period) => {
+  const zone = useCompanyZone();
+  const reading = useWholeRead({ orders: { ...ordersIn(zone, period), only: TALLIED_FROM } });
+  const orders = reading.records?.orders;
+  const now = useAsTimePasses((time) => time - (time % (15 * MINUTE)));
+  const clients = useCopy((copy) => copy.known('clients'));
+  const sites = useCopy((copy) => copy.known('sites'));
+
+  const tallies = useMemo(
+    () =>
+      orders &&
+      tallyByBuilding(orders, now)
+        .map((tally) => ({
+          ...tally,
+          client: clients.get(tally.client_id)?.name ?? '',
+          site: sites.get(tally.site_id)?.name ?? '',
+        }))
+        .sort((a, b) => compare(a.client, b.client) || compare(a.site, b.site)),
+    [orders, now, clients, sites],
+  );
+  return { tallies, reading };
+};

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '#components/atoms/Card';
+import { Text } from '#components/atoms/Text';
+import { ListRow } from '#components/molecules/ListRow';
+import { totalOf } from '#domain/hours/hours';
+import { periodFrom } from '#domain/time/periods';
+import { useCompanyFormat } from '#hooks/app/useCompanyFormat';
+import { useNames } from '#hooks/directory/useDirectory';
+import { Avatar } from '#screens/App/Shared/Avatar';
+import { Figure } from './Figures.jsx';
+
+/** The differences that a period takes up from earlier ones, and then those from its own days. */
+export const differencesIn = ({ period, lines, differences }) => [
+  ...lines
+    .filter(({ carried_from }) => carried_from < period.first_day)
+    .map((line) => ({ ...line, isIncluded: true })),
+  ...differences,
+];
+
+/** How one person's approved week has changed, and where that is paid. */
+export const DifferenceRow = ({ line, onPress }) => {
+  const { t } = useTranslation('hours');
+  const [format, nameOf] = [useCompanyFormat(), useNames()];
+  const signed = (time) => `${time < 0 ? '−' : '+'}${format.hours(Math.abs(time))} h`;
+  const { total, overtime } = totalOf([line]);
+  const { carried_in, isIncluded } = line;
+  const state = (isIncluded && 'included') || (carried_in ? 'carried' : 'outstanding');
+  return (
+    <Card stripe={state === 'outstanding' ? 'pending' : 'open'} testID="difference">
+      <ListRow
+        leading={<Avatar id={line.user_id} size={32} />}
+        title={nameOf(line.user_id)}
+        detail={format.period(line)}
+        trailing={<Figure>{signed(total)}</Figure>}
+        onPress={onPress}
+      >
+        <Text variant="caption" color="quiet">
+          {[
+            overtime !== 0 && t('overtime', { length: signed(overtime) }),
+            t(`difference.${state}`, {
+              day: carried_in && format.period(periodFrom(carried_in, 1)),
+            }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+      </ListRow>
+    </Card>
+  );
+};

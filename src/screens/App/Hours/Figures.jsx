@@ -1,0 +1,83 @@
+import { useWindowDimensions } from 'react-native';
+import { Card } from '#components/atoms/Card';
+import { Row, Stack } from '#components/atoms/Layout';
+import { Text } from '#components/atoms/Text';
+import { useStyles } from '#themes/useStyles';
+import { stylesFor } from './Figures.styles.js';
+
+// A cell is `{ label, value, text, tone }`. It takes its tone only when its value is not nought.
+
+const TABLE_WIDTH = 760;
+
+export const useIsTable = () => {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= TABLE_WIDTH && fontScale < 1.3;
+};
+
+export const Figure = ({ style, ...props }) => {
+  const { styles } = useStyles(stylesFor);
+  return <Text strong style={[styles.number, style]} {...props} />;
+};
+
+const Value = ({ cell: { value, text, tone = 'text' }, style }) => (
+  <Figure strong={value !== 0} color={value === 0 ? 'quiet' : tone} style={style}>
+    {text}
+  </Figure>
+);
+
+export const Cells = ({ cells }) => (
+  <Row top gap="xs">
+    {cells.map((cell) => (
+      <Stack key={cell.label} grow>
+        <Value cell={cell} />
+        <Text variant="caption" color="quiet">
+          {cell.label}
+        </Text>
+      </Stack>
+    ))}
+  </Row>
+);
+
+export const TableHeadings = ({ cells }) => {
+  const { styles } = useStyles(stylesFor);
+  return (
+    <Row aria-hidden style={styles.headings}>
+      <Stack grow />
+      {cells.map(({ label }) => (
+        <Text key={label} variant="caption" color="quiet" style={styles.column}>
+          {label}
+        </Text>
+      ))}
+    </Row>
+  );
+};
+
+/**
+ * A table's row where there is room for one. On a phone it is a card with the first four cells, and
+ * the rest are for its `headline` and children to tell.
+ */
+export const FigureRow = ({ leading, title, detail, headline, cells, onPress, children }) => {
+  const { styles } = useStyles(stylesFor);
+  const isTable = useIsTable();
+  const spoken = [title, detail, ...cells.map(({ label, text }) => `${label}: ${text}`)];
+  return (
+    <Card padded label={spoken.filter(Boolean).join(', ')} onPress={onPress}>
+      <Row>
+        {leading}
+        <Stack grow>
+          <Text strong>{title}</Text>
+          {Boolean(detail) && (
+            <Text variant="caption" color="quiet">
+              {detail}
+            </Text>
+          )}
+        </Stack>
+        {isTable
+          ? cells.map((cell) => <Value key={cell.label} cell={cell} style={styles.column} />)
+          : headline && <Figure variant="heading">{headline}</Figure>}
+      </Row>
+      {!isTable && <Cells cells={cells.slice(0, 4)} />}
+      {!isTable && children}
+    </Card>
+  );
+};
