@@ -165,11 +165,10 @@ service cloud.firestore {
     }
 
     function isNewSite(data, id) {
-      return isNew(data, id, 'created_by', ['client_id', 'name', 'address', 'notes', 'lat', 'lng', 'archived'],
+      return isNew(data, id, 'created_by', ['client_id', 'name', 'address', 'lat', 'lng', 'archived'],
           ['supervisor_id'])
-        && maybeId(data.get('supervisor_id', null))
         && isId(data.client_id) && isText(data.name, 120) && isText(data.address, 300)
-        && maybeText(data.notes, 2000) && data.archived == false
+        && maybeId(data.get('supervisor_id', null)) && data.archived == false
         && ((data.lat == null && data.lng == null)
           || (data.lat >= -90 && data.lat <= 90 && data.lng >= -180 && data.lng <= 180));
     }
@@ -348,6 +347,7 @@ service cloud.firestore {
       allow read: if sees(jobs, id);
       allow get: if isStaff() && isMe(resource.data.uploaded_by) && jobs != 'guides';
       allow update: if isOwnUpload() && changesOnly(['caption', 'upload_state'])
+        && (jobs != 'guides' || isDeskStaff())
         && maybeText(request.resource.data.get('caption', null), 200) && !replacesCompletedCaption(jobs, id);
     }
 

@@ -6,6 +6,7 @@ import { searchWords } from './steps/searchWords.js';
 import { checklists } from './steps/checklists.js';
 import { reminders } from './steps/reminders.js';
 import { seriesNews } from './steps/seriesNews.js';
+import { guides } from './steps/guides.js';
 import { siteSupervisors } from './steps/siteSupervisors.js';
 import { threadStamps } from './steps/threadStamps.js';
 import { typedComments } from './steps/typedComments.js';
@@ -48,4 +49,5 @@ export const STEPS = [
   typedComments,
   reminders,
   siteSupervisors,
+  guides,
 ];

@@ -1,3 +1,5 @@
+import { seedGuides } from './guides.js';
+
 const withUsername = (username, invitation) => ({ email: null, username, invitation });
 
 const STAFF = [
@@ -31,34 +33,14 @@ const CLIENTS = [
 ];
 
 const SITES = [
-  [
-    'harbor-tower',
-    'North Tower',
-    '410 N Harbor Dr, Chicago, IL',
-    'Use the loading dock after 6 PM. The supply closet is on B2, where there is no signal.',
-  ],
+  ['harbor-tower', 'North Tower', '410 N Harbor Dr, Chicago, IL'],
   ['harbor-annex', 'Annex', '428 N Harbor Dr, Chicago, IL'],
-  [
-    'elmwood-main',
-    'Main clinic',
-    '2215 Elmwood Ave, Evanston, IL',
-    'Gloves and hospital-grade disinfectant in every exam room.',
-  ],
-  [
-    'prairie-loop',
-    'Loop branch',
-    '88 W Adams St, Chicago, IL',
-    'Sign in with the guard. Never enter the vault corridor.',
-  ],
+  ['elmwood-main', 'Main clinic', '2215 Elmwood Ave, Evanston, IL'],
+  ['prairie-loop', 'Loop branch', '88 W Adams St, Chicago, IL'],
   ['prairie-oak', 'Oak Park branch', '1040 Lake St, Oak Park, IL'],
   ['northfield-campus', 'Main campus', '5600 N Pulaski Rd, Chicago, IL'],
   ['ironworks-gym', 'West Loop gym', '1131 W Fulton St, Chicago, IL'],
-  [
-    'kessler-suite',
-    'Suite 1900',
-    '33 N LaSalle St, Chicago, IL',
-    'Leave papers on desks exactly as they are.',
-  ],
+  ['kessler-suite', 'Suite 1900', '33 N LaSalle St, Chicago, IL'],
   ['calumet-depot', 'Depot offices', '12200 S Torrence Ave, Chicago, IL'],
   ['juniper-lobby', 'Lobby and halls', '2750 N Juniper St, Chicago, IL'],
 ];
@@ -94,9 +76,16 @@ export const seedDirectory = async (seeder, time) => {
       }),
     ),
   );
+  await seedGuides(seeder, people.dana, time);
   await byId(
-    SITES.map(([id, name, address, notes = null]) =>
-      seeder.add('sites', people.priya, { id, name, address, notes, client_id: id.split('-')[0] }),
+    SITES.map(([id, name, address], index) =>
+      seeder.add('sites', people.priya, {
+        id,
+        name,
+        address,
+        supervisor_id: index < 6 ? 'dana' : 'ruben',
+        client_id: id.split('-')[0],
+      }),
     ),
   );
 

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { THUMBNAIL_SIDE } from '../../domain/files/thumbnails.js';
 
-const each = (values, draw) => values.map(draw).join('');
-const box = (x, y, width, height, fill, radius = 2) =>
+export const each = (values, draw) => values.map(draw).join('');
+export const box = (x, y, width, height, fill, radius = 2) =>
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 const blot = (x, y, size, fill, opacity = 1) =>
   `<ellipse cx="${x}" cy="${y}" rx="${size}" ry="${size / 3.2}" fill="${fill}" opacity="${opacity}"/>`;

@@ -16,6 +16,7 @@
  * @property {boolean} [isNumbered] The server gives it a `number`.
  * @property {boolean} [isSearched] The server keeps `search_words` of its title and number.
  * @property {boolean} [hasBytes] It stands for an object in the media store.
+ * @property {boolean} [isGuarded] What lies under it is closed even to its owner, once it is.
  * @property {string} [entityType] A notification's `entity_type` when it points at one.
  * @property {(record: object) => boolean} [isOpen] Whether its `due_at` still calls for reminders.
  * @property {(record: object) => boolean} [isFinal] Whether it can no longer be edited.
@@ -30,6 +31,7 @@
 export { clients } from './clients.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
+export { guides } from './guides.js';
 export { hints } from './hints.js';
 export { approvals, carryovers, companySettings } from './hours.js';
 export { ticks, visits } from './jobFacts.js';

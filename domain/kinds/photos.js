@@ -5,8 +5,9 @@ import { madeAt } from '../changes/tapTimes.js';
 import { text, time } from '../input/fields.js';
 import { PHOTO_TYPE, mediaFields, pendingMediaAt } from '../files/media.js';
 import { MAX_THUMBNAIL_BYTES } from '../files/thumbnails.js';
+import { editCaptions, isGuide } from '../guides/writing.js';
 import { kindNameOf, rootOf } from '../records/paths.js';
-import { isAdmin, isManager } from '../people/roles.js';
+import { isAdmin, isDeskStaff, isManager } from '../people/roles.js';
 import { tickets } from './tickets.js';
 import { workOrders } from './workOrders.js';
 
@@ -36,7 +37,9 @@ export const isOwnUnsent = (person, photo) =>
   isTaker(person, photo) && photo.upload_state === 'pending';
 
 const looksAfter = (person, photo, parent) =>
-  isTaker(person, photo) || (isManager(person) && Boolean(jobKindOf(parent)));
+  isGuide(parent)
+    ? isDeskStaff(person)
+    : isTaker(person, photo) || (isManager(person) && Boolean(jobKindOf(parent)));
 
 export const canCaptionPhoto = (person, photo, parent) =>
   isTaker(person, photo) && !isFinalJob(parent);
@@ -64,12 +67,13 @@ const remove = {
     const isFinal = related.parent && isFinalJob(related.parent);
     if (isFinal && !isAdmin(actor)) return planOnFinalJob(change, related.parent);
     const entry = { path: rootOf(record.path), activity: { type: 'photoRemoved', change_id: id } };
-    return { ...deletion.plan(change), writes: isFinal || !isTaker(actor, record) ? [entry] : [] };
+    const isLogged = jobKindOf(entry) && (isFinal || !isTaker(actor, record));
+    return { ...deletion.plan(change), writes: isLogged ? [entry] : [] };
   },
 };
 
 export const photos = {
-  parents: ['tickets', 'workOrders', 'profiles'],
+  parents: ['tickets', 'workOrders', 'profiles', 'guides'],
   thread: { sortedBy: 'taken_at', pageSize: 60 },
   owner: 'uploaded_by',
   schema: captionSchema.shape({
@@ -81,5 +85,5 @@ export const photos = {
   }),
   initial: (values, { path }) => pendingMediaAt(path),
   hasBytes: true,
-  actions: { delete: remove },
+  actions: { delete: remove, editCaptions },
 };

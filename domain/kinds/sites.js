@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { editAction } from '../changes/actions.js';
+import { editGuide } from '../guides/writing.js';
 import * as field from '../input/fields.js';
 import { isDeskStaff } from '../people/roles.js';
 import { everyone } from '../records/readers.js';
@@ -14,7 +15,6 @@ const pairedWith = (other) => ({
 export const siteDetails = object({
   name: field.title(),
   address: field.requiredText(300),
-  notes: field.text(field.NOTE_LENGTH),
   lat: field.coordinate(90).test(pairedWith('lng')),
   lng: field.coordinate(180).test(pairedWith('lat')),
 });
@@ -31,6 +31,7 @@ export const sites = {
   titleField: 'name',
   actions: {
     edit: editAction({ schema: editable, allowed: isDeskStaff, linked: [['lat', 'lng']] }),
+    editGuide,
     archive: clients.actions.archive,
   },
 };

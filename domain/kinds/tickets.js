@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { canMove, editAction, loggedEdit } from '../changes/actions.js';
+import { withVouching } from '../guides/vouching.js';
 import * as field from '../input/fields.js';
 import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
 import { isManager } from '../people/roles.js';
@@ -118,7 +119,7 @@ export const tickets = {
   isFinal,
   keptBy: ({ assignee_id, created_by }) => [assignee_id, created_by].filter(Boolean),
   responsibleFor: ({ assignee_id }) => [assignee_id].filter(Boolean),
-  actions: {
+  actions: withVouching({
     move,
     assign,
     edit: editAction({
@@ -128,5 +129,5 @@ export const tickets = {
       isFinal,
       planFor: loggedEdit,
     }),
-  },
+  }),
 };

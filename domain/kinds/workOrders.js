@@ -1,5 +1,6 @@
 import { editAction, loggedEdit } from '../changes/actions.js';
 import { UNCHANGED, isLoss } from '../changes/outcomes.js';
+import { withVouching } from '../guides/vouching.js';
 import * as field from '../input/fields.js';
 import { acceptVisit, correctVisit } from '../jobs/corrections.js';
 import { assign } from '../jobs/crew.js';
@@ -70,7 +71,7 @@ export const workOrders = {
   keptBy: ({ assignee_ids }) => assignee_ids,
   keptPictures: (order) => (!isFinal(order) && order.ticket?.photos) || [],
   responsibleFor: ({ assignee_ids }) => assignee_ids,
-  actions: {
+  actions: withVouching({
     move,
     arrive,
     leave,
@@ -87,5 +88,5 @@ export const workOrders = {
       ...move,
       schema: move.schema.shape({ status: field.choice(['cancelled']) }),
     }),
-  },
+  }),
 };

@@ -24,6 +24,12 @@ export const isRecordPath = (path) => {
 export const canRead = (person, root) =>
   isReaderOf(kindOf(rootOf(root.path)).readers, person, root);
 
+/** What someone put under a record stays theirs to read, unless that record is guarded. */
+export const readsOwnPart = (person, part) =>
+  part.path !== rootOf(part.path) &&
+  part[kindOf(part.path).owner] === person.id &&
+  !kindOf(rootOf(part.path)).isGuarded;
+
 /** The query for all that a person may read of a top-level kind, or null if they may read none. */
 export const readableBy = (person, collection) => {
   const filters = readFiltersOf(KINDS.get(collection).readers, person);

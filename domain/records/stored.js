@@ -28,3 +28,18 @@ export const recordOf = (snapshot) => {
   const { search_words, converted_at, ...fields } = data;
   return { ...fromStored(fields), id: snapshot.id, path: snapshot.ref.path };
 };
+
+/** The records that some query specs find in the server's `db`. */
+export const findStored = async (db, specs) => {
+  const narrowed = (query, [field, operator, value]) =>
+    query.where(field, operator, toStored(value, field));
+  const answers = await Promise.all(
+    specs.map(({ path, where, orderBy }) =>
+      where
+        .reduce(narrowed, db.collection(path))
+        .orderBy(...orderBy)
+        .get(),
+    ),
+  );
+  return answers.flatMap(({ docs }) => docs.map(recordOf));
+};

@@ -31,6 +31,11 @@ import { BidFormScreen } from '#screens/App/Rfps/BidFormScreen';
 import { RfpFormScreen } from '#screens/App/Rfps/RfpFormScreen';
 import { RfpScreen } from '#screens/App/Rfps/RfpScreen';
 import { RfpsScreen } from '#screens/App/Rfps/RfpsScreen';
+import { GuideFormScreen } from '#screens/App/Sites/GuideFormScreen';
+import { GuidePhotoFormScreen } from '#screens/App/Sites/GuidePhotoFormScreen';
+import { GuidePhotoScreen } from '#screens/App/Sites/GuidePhotoScreen';
+import { GuideScreen } from '#screens/App/Sites/GuideScreen';
+import { SiteScreen } from '#screens/App/Sites/SiteScreen';
 import { TaskFormScreen } from '#screens/App/Tasks/TaskFormScreen';
 import { TasksScreen } from '#screens/App/Tasks/TasksScreen';
 import { TicketFormScreen } from '#screens/App/Tickets/TicketFormScreen';
@@ -85,7 +90,12 @@ export const SIGNED_IN_ROUTES = [
   route('Client', ClientScreen, 'clients/:id'),
   route('ClientForm', ClientFormScreen, 'edit/client/:id?', desk),
   route('ContactForm', ContactFormScreen, 'edit/contact/:id/:index?', desk),
+  route('Site', SiteScreen, 'sites/:id'),
   route('SiteForm', SiteFormScreen, 'edit/site/:id?', desk),
+  route('Guide', GuideScreen, 'guides/:id'),
+  route('GuideForm', GuideFormScreen, 'edit/guide/:id', desk),
+  route('GuidePhoto', GuidePhotoScreen, 'guides/:id/:photo'),
+  route('GuidePhotoForm', GuidePhotoFormScreen, 'edit/guide/:id/:photo', desk),
   route('Employees', EmployeesScreen, 'employees'),
   route('Employee', EmployeeScreen, 'employees/:id'),
   route('Files', FilesScreen, 'files'),

@@ -1,10 +1,21 @@
 import { DIRECTORY } from '#sync/copy/querySpec';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
+import { guideOperations } from './guides.js';
 
 export const siteDirectory = { path: 'sites', keep: DIRECTORY, orderBy: ['name', 'asc'] };
 
 export const siteOperations = {
-  create: ({ user, newId }, values) => createOperation(user, `sites/${newId()}`, values),
-  edit: (context, site, values) => changeOperation(site, 'edit', values),
+  create: (context, values) => {
+    const id = context.newId();
+    const create = createOperation(context.user, `sites/${id}`, values);
+    return [
+      create,
+      guideOperations.edit(context, { ...create.values, id, path: create.path }, null, values),
+    ];
+  },
+  edit: (context, site, guide, values) => [
+    changeOperation(site, 'edit', values),
+    guideOperations.edit(context, site, guide, values),
+  ],
   archive: (context, site, archived) => changeOperation(site, 'archive', { archived }),
 };

@@ -1,4 +1,6 @@
+import { isDeskStaff } from '#domain/people/roles';
 import { clientDirectory } from './clients.js';
+import { guideDirectory, ownGuides } from './guides.js';
 import { newestNotifications, ownSettings, unreadNotifications } from './notifications.js';
 import { staffDirectory } from './profiles.js';
 import { siteDirectory } from './sites.js';
@@ -14,12 +16,18 @@ export const workingSetOf = (user) => ({
       ownTickets(user),
       ownOrders(user),
       ownRecentOrders(user, now),
+      ownGuides(user),
       openTasks(user),
       newestNotifications(user),
       unreadNotifications(user),
       ownSettings(user),
     ],
-    directories: [clientDirectory, siteDirectory, staffDirectory(user)],
+    directories: [
+      clientDirectory,
+      siteDirectory,
+      staffDirectory(user),
+      ...(isDeskStaff(user) ? [guideDirectory] : []),
+    ],
   }),
   threadsOf: (record) => keptThreadOf(user, record),
 });

@@ -6,6 +6,7 @@ import { recordSpec } from './copy/querySpec.js';
 import { openDownloads, removeEveryDownload } from './downloads.js';
 import { openDrafts } from './drafts.js';
 import { keepPictures, removeEveryKeptPicture } from './keptPictures.js';
+import { dropLapsedGuides } from './lapsedGuides.js';
 import { SYNCED_AT_KEY, openLink } from './link.js';
 import { openOutbox } from './outbox/outbox.js';
 import { dropUnnamedPictures } from './pictures.js';
@@ -55,6 +56,7 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     reads.watch(ownProfile, { onLive: link.setLive, onAnswer: ([profile]) => onProfile(profile) }),
     keepWorkingSet({ ...parts, ...workingSet, reads, copy }),
     dropUnnamedPictures(copy, dropPicture),
+    dropLapsedGuides({ ...parts, copy }),
     // On a full phone, a picture can outlast a record that was never stored.
     reads.hearHints((path) => copy.find(path) ?? dropPicture(path)),
     network.onChange((connected) => connected && outbox.wake()),

@@ -1,5 +1,6 @@
 import { array, object } from 'yup';
 import { MOST_CONTACTS, contactSchema } from '../../directory/contacts.js';
+import { notesSchema } from '../../guides/writing.js';
 import { clients } from '../../kinds/clients.js';
 import { siteDetails } from '../../kinds/sites.js';
 import { isDeskStaff } from '../../people/roles.js';
@@ -12,7 +13,10 @@ const schema = object({
   client: clients.schema
     .shape({ contacts: array(contactSchema.required()).max(MOST_CONTACTS).default([]) })
     .required(),
-  site: siteDetails.nullable().default(null),
+  site: siteDetails
+    .concat(notesSchema.pick(['notes']))
+    .nullable()
+    .default(null),
 });
 
 export const clientLayout = {

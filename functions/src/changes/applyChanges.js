@@ -6,7 +6,7 @@ import { FAILURE, VERDICT_FIELDS, refused } from '../../../domain/changes/outcom
 import { clockErrorOf } from '../../../domain/changes/tapTimes.js';
 import { reference } from '../../../domain/input/fields.js';
 import { rootOf } from '../../../domain/records/paths.js';
-import { canRead, isRecordPath, kindOf } from '../../../domain/records/registry.js';
+import { canRead, isRecordPath, readsOwnPart } from '../../../domain/records/registry.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { groupBy, pick, unique } from '../../../domain/shared/values.js';
 import { applyInOrder } from './applyInOrder.js';
@@ -37,9 +37,7 @@ const readVisible = async (db, paths, actor) => {
   const records = new Map(snapshots.map((snapshot) => [snapshot.ref.path, recordOf(snapshot)]));
   const isVisible = (record) => {
     const root = record && records.get(rootOf(record.path));
-    if (!root) return false;
-    const isOwnPart = record !== root && record[kindOf(record.path).owner] === actor.id;
-    return isOwnPart || canRead(actor, root);
+    return Boolean(root) && (readsOwnPart(actor, record) || canRead(actor, root));
   };
   return Object.fromEntries(
     paths.map((path) => [path, isVisible(records.get(path)) ? records.get(path) : null]),

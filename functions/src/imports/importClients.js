@@ -1,5 +1,6 @@
 import { clientsIn } from '../../../domain/imports/clients/contacts.js';
 import { clientKeyOf, siteKeyOf } from '../../../domain/imports/clients/keys.js';
+import { BLANK_GUIDE, guidePathOf } from '../../../domain/kinds/guides.js';
 import { newRecordFields } from '../../../domain/records/registry.js';
 import { createIfAbsent, created, derivedId, readAll } from '../shared/firestore.js';
 
@@ -37,12 +38,16 @@ export const importClients = async ({ db }, rows, actor) => {
     return { id: ref.id, isAdded: await create(ref, client, { contacts: client.contacts }) };
   };
 
-  const addSite = async (client_id, site) => {
+  const addSite = async (client_id, { notes = null, ...site }) => {
     const key = siteKeyOf(site);
     const isPresent =
       latestSites.some((latest) => latest.client_id === client_id && siteKeyOf(latest) === key) ||
       (await findExactly(sites, { client_id, name: site.name, address: site.address }));
-    return !isPresent && create(sites.doc(derivedId(client_id, key)), { ...site, client_id });
+    if (isPresent) return false;
+    const ref = sites.doc(derivedId(client_id, key));
+    // First, or an import that was cut off would find the site present and drop its notes.
+    await createIfAbsent(db.doc(guidePathOf(ref.id)), created({ ...BLANK_GUIDE, notes }));
+    return create(ref, { ...site, client_id });
   };
 
   const outcomes = new Map(

@@ -4,7 +4,7 @@ import { checkUploadSize } from '../../../domain/files/media.js';
 import { recordPathOf, storedObjectsOf } from '../../../domain/files/thumbnails.js';
 import { rootOf } from '../../../domain/records/paths.js';
 import { Problem } from '../../../domain/shared/Problem.js';
-import { canRead, isRecordPath } from '../../../domain/records/registry.js';
+import { canRead, isRecordPath, readsOwnPart } from '../../../domain/records/registry.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { unique } from '../../../domain/shared/values.js';
 import { isSharedThroughAnOrder } from '../records/ticketLinks.js';
@@ -20,7 +20,7 @@ const INTENTS = {
       if (!parent) return canRead(actor, record);
       return (
         canRead(actor, parent) ||
-        isOwner(actor, record) ||
+        readsOwnPart(actor, record) ||
         isSharedThroughAnOrder(db, actor, record, parent)
       );
     },

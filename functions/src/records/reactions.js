@@ -3,6 +3,7 @@ import { kindOf } from '../../../domain/records/registry.js';
 import { announceDeletionRequest } from '../accounts/deletion.js';
 import { hintSmallerCount, recountFolders } from '../files/folders.js';
 import { followRenewal } from '../files/renewal.js';
+import { followGrants, startGuide } from '../guides/grants.js';
 import { announceRecord } from '../jobs/announceRecord.js';
 import { reconcileVisits } from '../jobs/reconcileVisits.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
@@ -24,8 +25,9 @@ import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticke
 
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
-  tickets: [announceWrite, announceMoves, copyTicketOntoOrders],
-  workOrders: [announceWrite, announceRecord, linkToTicket],
+  sites: [startGuide],
+  tickets: [followGrants, announceWrite, announceMoves, copyTicketOntoOrders],
+  workOrders: [followGrants, announceWrite, announceRecord, linkToTicket],
   visits: [reconcileVisits],
   series: [startSeries],
   bids: [revalueRfp, bringFilesAlong],

@@ -2,6 +2,7 @@ import { logger } from 'firebase-functions';
 import pLimit from 'p-limit';
 import { rootOf } from '../../../domain/records/paths.js';
 import { SECOND } from '../../../domain/time/durations.js';
+import { regrant } from '../guides/grants.js';
 import { deliver } from '../notifications/delivery.js';
 import { sendDueReminders } from '../notifications/reminders.js';
 import { makeOrders } from '../series/makeOrders.js';
@@ -17,7 +18,12 @@ const AT_ONCE = 25;
 const PAGE_SIZE = 100;
 
 /** By collection group: what to do for a record once a document's `next_at` has come. */
-const CHORES = { deliveries: deliver, reminders: sendDueReminders, series: makeOrders };
+const CHORES = {
+  deliveries: deliver,
+  reminders: sendDueReminders,
+  series: makeOrders,
+  guides: regrant,
+};
 
 const workThrough = async (server, group, now, timeUp) => {
   const attempt = ({ ref }) =>

@@ -43,7 +43,7 @@ export const remediesFor = (notice, { find, user, now }) => {
       ...part,
       seen: pick(find(part.path) ?? {}, part.fields),
     });
-    return outcome === 'applied' || reason === 'invalid';
+    return ['applied', 'conflict'].includes(outcome) || reason === 'invalid';
   };
 
   // The rules do not say why they refuse a new record, so it may always be tried again.

@@ -14,7 +14,7 @@ import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useSites } from '#hooks/directory/useDirectory';
 import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
-import { LinkedJobs } from '#screens/App/Jobs/LinkedJobs';
+import { ClientJobs } from '#screens/App/Jobs/LinkedJobs';
 import { DirectionsButton } from '#screens/App/Jobs/PlaceGroup';
 import { ClientRfps } from '#screens/App/Rfps/ClientRfps';
 import { ContactRows } from '#screens/App/Shared/ContactRows';
@@ -106,14 +106,14 @@ const Client = ({ client }) => {
               title={site.name}
               detail={site.address}
               aside={<DirectionsButton site={site} />}
-              onPress={canEdit && (() => navigation.navigate('SiteForm', { id: site.id }))}
+              onPress={() => navigation.navigate('Site', { id: site.id })}
             />
           ))}
           {sites.length === 0 && <ListRow icon="site" title={t('noSites')} />}
         </RowGroup>
         <Deferred>
-          <LinkedJobs
-            filters={{ client: client.id }}
+          <ClientJobs
+            client={client}
             emptyText={t('noneYet')}
             prefill={
               !client.archived && {

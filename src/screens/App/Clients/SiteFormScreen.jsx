@@ -1,26 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
+import { notesSchema } from '#domain/guides/writing';
 import { sites } from '#domain/kinds/sites';
 import { isManager } from '#domain/people/roles';
 import { useSiteActions } from '#hooks/directory/useDirectory';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 import { usePeopleOptions } from '#screens/App/Shared/options';
-import { FormGate } from '#screens/App/Shared/RecordGate';
+import { GuideFields, GuideFormGate } from '#screens/App/Sites/GuideFields';
 import { archivingOf } from './archiving.js';
+
+const schema = sites.schema.concat(notesSchema);
 
 export const SiteFormScreen = ({ route: { params = {} } }) => {
   const { t } = useTranslation('directory');
   const { create, edit, archive } = useSiteActions();
   const supervisors = usePeopleOptions(isManager);
   return (
-    <FormGate collection="sites" id={params.id}>
-      {(site) => (
+    <GuideFormGate id={params.id}>
+      {(site, guide) => (
         <FormScreen
           title={t(site ? 'editSite' : 'addSite')}
-          schema={sites.schema}
-          values={site ?? { client_id: params.client }}
-          onSave={(values) => (site ? edit(site, values) : create(values))}
+          schema={schema}
+          values={site ? { ...guide, ...site } : { client_id: params.client }}
+          onSave={(values) => (site ? edit(site, guide, values) : create(values))}
           removal={site && archivingOf(t, site, archive)}
         >
           <TextField name="name" label={t('siteName')} keypad="name" />
@@ -33,13 +36,8 @@ export const SiteFormScreen = ({ route: { params = {} } }) => {
             hint={t('supervisorHint')}
             options={supervisors}
           />
-          <TextField
-            optional
-            name="notes"
-            label={t('siteNotes')}
-            hint={t('everyoneReads')}
-            lines={3}
-          />
+          {/* A refused site is sent again with the notes that fell with it. */}
+          {(site || !params.notice) && <GuideFields lines={3} />}
           <TextField optional name="lat" label={t('latitude')} keypad="coordinate" />
           <TextField
             optional
@@ -50,6 +48,6 @@ export const SiteFormScreen = ({ route: { params = {} } }) => {
           />
         </FormScreen>
       )}
-    </FormGate>
+    </GuideFormGate>
   );
 };

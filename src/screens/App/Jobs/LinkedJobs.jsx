@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useNearestOrders } from '#hooks/sites/usePlaceWork';
 import { useTickets } from '#hooks/tickets/useTickets';
 import { useOrders } from '#hooks/workOrders/useWorkOrders';
 import { FEW, ShortList } from '#screens/App/Shared/ShortList';
 import { TicketCard } from '#screens/App/Tickets/TicketCard';
 import { DatedOrderCard } from '#screens/App/WorkOrders/OrderCard';
 
-/** A client's or a person's tickets and work orders. With `prefill`, it offers to add more. */
-export const LinkedJobs = ({ filters, prefill, emptyText }) => {
+/** A few tickets and work orders. With `prefill`, it offers to add more. */
+const JobLists = ({ filters, orders, prefill, emptyText }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const kinds = [
@@ -20,7 +21,7 @@ export const LinkedJobs = ({ filters, prefill, emptyText }) => {
     },
     {
       words: 'workOrders',
-      list: useOrders({ ...filters, ...FEW }),
+      list: orders,
       Item: DatedOrderCard,
       all: 'FoundOrders',
       form: 'OrderForm',
@@ -39,3 +40,11 @@ export const LinkedJobs = ({ filters, prefill, emptyText }) => {
     />
   ));
 };
+
+export const LinkedJobs = ({ filters, ...lists }) => (
+  <JobLists filters={filters} orders={useOrders({ ...filters, ...FEW })} {...lists} />
+);
+
+export const ClientJobs = ({ client: { id }, ...lists }) => (
+  <JobLists filters={{ client: id }} orders={useNearestOrders({ client_id: id }, FEW)} {...lists} />
+);

@@ -5,6 +5,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { useOtherApps } from '#hooks/app/useOtherApps';
 import { usePlace } from '#hooks/directory/useDirectory';
+import { GuideOffer, GuideRow } from '#screens/App/Sites/GuideLinks';
 
 export const DirectionsButton = ({ site }) => {
   const { t } = useTranslation('directory');
@@ -24,25 +25,29 @@ export const PlaceGroup = ({ job }) => {
   const navigation = useNavigation();
   const { client, site } = usePlace(job);
   return (
-    <RowGroup title={t('where')}>
-      {client && (
-        <ListRow
-          icon="client"
-          label={t('client')}
-          title={client.name}
-          onPress={() => navigation.navigate('Client', { id: client.id })}
-        />
-      )}
-      {site && (
-        <ListRow
-          icon="site"
-          label={t('site')}
-          title={site.name}
-          detail={site.address}
-          aside={<DirectionsButton site={site} />}
-        />
-      )}
-      {site?.notes && <ListRow icon="info" label={t('siteNotes')} title={site.notes} />}
-    </RowGroup>
+    <>
+      <RowGroup title={t('where')}>
+        {client && (
+          <ListRow
+            icon="client"
+            label={t('client')}
+            title={client.name}
+            onPress={() => navigation.navigate('Client', { id: client.id })}
+          />
+        )}
+        {site && (
+          <ListRow
+            icon="site"
+            label={t('site')}
+            title={site.name}
+            detail={site.address}
+            aside={<DirectionsButton site={site} />}
+            onPress={() => navigation.navigate('Site', { id: job.site_id })}
+          />
+        )}
+        {site && <GuideRow site={site} />}
+      </RowGroup>
+      <GuideOffer job={job} />
+    </>
   );
 };

@@ -19,6 +19,7 @@ import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
+import { useGuideButton } from '#screens/App/Sites/GuideLinks';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { AssigneeRow } from './AssigneeRow.jsx';
 import { TicketActions } from './TicketActions.jsx';
@@ -31,6 +32,7 @@ const Ticket = ({ ticket }) => {
   const format = useFormat();
   const photos = usePhotos(ticket);
   const moves = ticketMovesFor(user, ticket);
+  const guide = useGuideButton(ticket);
   const edit = {
     icon: 'edit',
     label: t('edit'),
@@ -40,7 +42,7 @@ const Ticket = ({ ticket }) => {
   return (
     <Screen
       title={t('one')}
-      actions={[canEditTicket(user, ticket) && edit]}
+      actions={[guide, canEditTicket(user, ticket) && edit]}
       footer={moves.length > 0 && <TicketActions ticket={ticket} moves={moves} />}
     >
       <Page>

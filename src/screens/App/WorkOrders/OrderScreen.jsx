@@ -11,6 +11,7 @@ import { Comments } from '#screens/App/Jobs/Comments';
 import { Photos } from '#screens/App/Jobs/Photos';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
+import { useGuideButton } from '#screens/App/Sites/GuideLinks';
 import { orderActionsFor } from './OrderActions.jsx';
 import { OrderChecklist } from './OrderChecklist.jsx';
 import { OrderDetails } from './OrderDetails.jsx';
@@ -23,6 +24,7 @@ const Order = ({ order }) => {
   const photos = usePhotos(order);
   const canWork = canWorkOrder(user, order);
   const checklist = useChecklist(order);
+  const guide = useGuideButton(order);
   const edit = {
     icon: 'edit',
     label: t('edit'),
@@ -64,7 +66,7 @@ const Order = ({ order }) => {
       title={order.number ? t('numbered', { number: order.number }) : t('one')}
       subtitle={usePlace(order).name}
       hasBanner={false}
-      actions={[canEditOrder(user, order) && edit]}
+      actions={[guide, canEditOrder(user, order) && edit]}
       footer={orderActionsFor(user, { order, photos, checklist })}
     >
       <OrderTabs tabs={tabs} />
