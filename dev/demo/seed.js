@@ -3,6 +3,7 @@ import { calendarDateOf } from '../../domain/time/calendar.js';
 import { HOUR } from '../../domain/time/durations.js';
 import { atClockTime } from '../../domain/jobs/orderTimes.js';
 import { seedDirectory } from './directory.js';
+import { seedHours } from './hours.js';
 import { seedNotifications } from './notifications.js';
 import { seedOffice } from './office.js';
 import { seedTickets } from './tickets.js';
@@ -18,7 +19,11 @@ export const seedDemoCompany = async (seeder, now = Date.now()) => {
   };
   const company = { seeder, time, ...(await seedDirectory(seeder, time)) };
   const tickets = await seedTickets(company);
-  const [orders] = await Promise.all([seedWorkOrders(company), seedOffice(company)]);
+  const [orders] = await Promise.all([
+    seedWorkOrders(company),
+    seedOffice(company),
+    seedHours(company),
+  ]);
   await seedNotifications(company, [...tickets, ...orders]);
   return company;
 };

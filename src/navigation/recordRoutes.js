@@ -14,6 +14,7 @@ export const SCREENS = {
   files: { detail: 'File', form: 'FileForm' },
   profiles: { detail: 'Settings', form: 'ProfileForm' },
   notificationSettings: { detail: 'Settings' },
+  concerns: { detail: 'Concern' },
   deletionRequests: { detail: 'Employee' },
   notifications: { detail: 'Notifications' },
 };

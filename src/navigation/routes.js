@@ -22,6 +22,12 @@ import { FilesScreen } from '#screens/App/Files/FilesScreen';
 import { KeptFilesScreen } from '#screens/App/Files/KeptFilesScreen';
 import { RfpFoldersScreen } from '#screens/App/Files/RfpFoldersScreen';
 import { StaffFilesScreen } from '#screens/App/Files/StaffFilesScreen';
+import { BuildingsScreen } from '#screens/App/Hours/BuildingsScreen';
+import { ExportsScreen } from '#screens/App/Hours/ExportsScreen';
+import { HoursScreen } from '#screens/App/Hours/HoursScreen';
+import { HoursSettingsScreen } from '#screens/App/Hours/HoursSettingsScreen';
+import { PersonHoursScreen } from '#screens/App/Hours/PersonHoursScreen';
+import { ConcernScreen, MyHoursScreen } from '#screens/App/Hours/WeekScreen';
 import { ClientImportScreen, StaffImportScreen } from '#screens/App/Import/ImportScreen';
 import { AllPhotosScreen } from '#screens/App/Jobs/AllPhotosScreen';
 import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
@@ -106,6 +112,13 @@ export const SIGNED_IN_ROUTES = [
   route('File', FileScreen, 'files/:id'),
   route('FilePreview', FilePreviewScreen, 'files/:id/preview'),
   route('FileForm', FileFormScreen, 'edit/file/:id?'),
+  route('MyHours', MyHoursScreen, 'my-hours'),
+  route('Concern', ConcernScreen, 'wrong-hours/:id'),
+  route('Hours', HoursScreen, 'hours', desk),
+  route('PersonHours', PersonHoursScreen, 'hours/:id', desk),
+  route('Buildings', BuildingsScreen, 'visits-by-building', desk),
+  route('Exports', ExportsScreen, 'exports', desk),
+  route('HoursSettings', HoursSettingsScreen, 'edit/workweek', admins),
   route('Notifications', NotificationsScreen, 'notifications'),
   route('Waiting', WaitingScreen, 'waiting'),
   route('Profile', ProfileScreen, 'profile'),

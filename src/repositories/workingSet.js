@@ -1,6 +1,7 @@
 import { isDeskStaff } from '#domain/people/roles';
 import { clientDirectory } from './clients.js';
 import { guideDirectory, ownGuides } from './guides.js';
+import { hoursSettings } from './hours.js';
 import { newestNotifications, ownSettings, unreadNotifications } from './notifications.js';
 import { staffDirectory } from './profiles.js';
 import { siteDirectory } from './sites.js';
@@ -21,6 +22,7 @@ export const workingSetOf = (user) => ({
       newestNotifications(user),
       unreadNotifications(user),
       ownSettings(user),
+      hoursSettings,
     ],
     directories: [
       clientDirectory,

@@ -39,6 +39,7 @@ const RECORDS = [
     started_at: 1e12,
   }),
   built('workOrders/x/photos/x', { phase: 'after', upload_state: 'uploaded' }),
+  built('concerns/x', { body: 'Tuesday is missing', week: '2027-01-03' }),
   built('sites/x', { client_id: 'x' }),
   built('files/x', { expires_on: '2001-01-01', upload_state: 'uploaded' }),
   ...['tickets/x/comments/x', 'tasks/x', 'clients/x', 'rfps/x', 'rfps/x/bids/x'].map((path) =>

@@ -4,6 +4,8 @@ import { announceDeletionRequest } from '../accounts/deletion.js';
 import { hintSmallerCount, recountFolders } from '../files/folders.js';
 import { followRenewal } from '../files/renewal.js';
 import { followGrants, startGuide } from '../guides/grants.js';
+import { announceConcern } from '../hours/announceConcern.js';
+import { keepCarryovers } from '../hours/carryovers.js';
 import { announceRecord } from '../jobs/announceRecord.js';
 import { reconcileVisits } from '../jobs/reconcileVisits.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
@@ -28,7 +30,8 @@ const BY_KIND = {
   sites: [startGuide],
   tickets: [followGrants, announceWrite, announceMoves, copyTicketOntoOrders],
   workOrders: [followGrants, announceWrite, announceRecord, linkToTicket],
-  visits: [reconcileVisits],
+  visits: [reconcileVisits, keepCarryovers],
+  concerns: [announceConcern],
   series: [startSeries],
   bids: [revalueRfp, bringFilesAlong],
   rfps: [bringFilesAlong, announceWrite],

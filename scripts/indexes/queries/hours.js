@@ -1,6 +1,6 @@
 import { approvalQueriesFor, visitQueriesFor } from '#domain/hours/queries';
 import { monthOf } from '#domain/time/periods';
-import { everyVisitOf } from '#repositories/hours';
+import { concernsOf, everyVisitOf, openConcerns } from '#repositories/hours';
 import { A_DAY } from '../samples.js';
 
 const parts = [{ ...monthOf(A_DAY), zone: 'UTC', week_starts_on: 0 }];
@@ -13,5 +13,6 @@ export const server = [
 
 export const app = (user) => [
   ...Object.values(visitQueriesFor(parts, user.id)),
-  ...(user.role === 'field' ? [] : [...server, everyVisitOf(user.id)]),
+  concernsOf(user.id, parts[0]),
+  ...(user.role === 'field' ? [] : [...server, everyVisitOf(user.id), openConcerns]),
 ];

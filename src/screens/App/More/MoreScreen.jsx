@@ -43,6 +43,12 @@ export const MoreScreen = ({ navigation }) => {
           {link('Files', 'folder', t('files:title'))}
         </RowGroup>
         <RowGroup>
+          {link('MyHours', 'clock', t('hours:mine'))}
+          {isDeskStaff(me) && link('Hours', 'money', t('hours:title'))}
+          {isDeskStaff(me) && link('Buildings', 'site', t('hours:buildings.title'))}
+          {isDeskStaff(me) && link('Exports', 'sheet', t('exports:title'))}
+        </RowGroup>
+        <RowGroup>
           {link('Notifications', 'bell', t('notifications:title'), unread)}
           {link('Waiting', 'unsent', t('sync:title'), waiting || troubled)}
           {link('Settings', 'settings', t('account:settings'))}
