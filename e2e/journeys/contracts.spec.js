@@ -62,7 +62,7 @@ test('repeats: from an empty company, 60 imported sites and a weeknight series r
   for (const words of ['Weeknight clean', 'Branch 60', '"Bank']) await phone.hasStored(words);
   await phone.loseSignal();
   await phone.launch('/work-orders');
-  await phone.sees('Bank · Branch 60');
+  await phone.sees('Branch 60');
   expect(await phone.countRows()).toBe(10);
 });
 

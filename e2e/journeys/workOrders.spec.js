@@ -123,7 +123,7 @@ test('a supervisor schedules an overnight job, edits it and cancels it', async (
     ]);
   await phone.back();
   await phone.sees('No work orders to do');
-  await phone.choose('Cancelled');
+  await phone.pick('To do', 'Cancelled');
   await phone.sees('Strip and wax');
   await phone.choose('Mine');
   await phone.sees('Nothing matches');

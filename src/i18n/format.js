@@ -5,7 +5,7 @@ import { localMidnightOf } from '#domain/time/calendar';
 import { isWholeDay } from '#domain/time/due';
 import { HOUR, MINUTE } from '#domain/time/durations';
 
-const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+export const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 const KB = 1024;
 const MB = 1024 * KB;
 
@@ -34,6 +34,7 @@ export const createFormat = ({ t, currency, timeZone }) => {
   const weekday = dates({ weekday: 'short', month: 'short', day: 'numeric' });
   const date = dates({ year: 'numeric', month: 'short', day: 'numeric' });
   const [whole, exact] = [amounts(0), amounts(2)];
+  const tenths = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
   const day = (at) => {
     const near = NEAR_DAYS[differenceInCalendarDays(at, Date.now())];
@@ -52,6 +53,8 @@ export const createFormat = ({ t, currency, timeZone }) => {
     due: (at) => (isWholeDay(at) ? day(at) : moment(at)),
     money: (amount) => (Number.isInteger(amount) ? whole : exact).format(amount),
     size: formatSize,
+    distance: (metres) =>
+      metres < 1000 ? `${Math.round(metres)} m` : `${tenths.format(metres / 1000)} km`,
 
     hours: ({ scheduled_start: start, scheduled_end: end }) => {
       if (!end) return time(start);

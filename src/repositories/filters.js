@@ -3,3 +3,6 @@ export const equalTo = (values) =>
   Object.entries(values)
     .filter(([, value]) => value !== undefined)
     .map(([field, value]) => [field, Array.isArray(value) ? 'in' : '==', value]);
+
+/** Firestore's limit on a query's `in` values and `anyOf` filters, multiplied together. */
+export const MOST_ALTERNATIVES = 30;

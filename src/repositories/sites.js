@@ -17,5 +17,6 @@ export const siteOperations = {
     changeOperation(site, 'edit', values),
     guideOperations.edit(context, site, guide, values),
   ],
+  moveTo: (context, site, position) => changeOperation(site, 'edit', position),
   archive: (context, site, archived) => changeOperation(site, 'archive', { archived }),
 };

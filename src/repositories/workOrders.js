@@ -10,7 +10,7 @@ import { isField } from '#domain/people/roles';
 import { LONGEST_ORDER } from '#domain/jobs/orderTimes';
 import { readableBy } from '#domain/records/registry';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
-import { equalTo } from './filters.js';
+import { MOST_ALTERNATIVES, equalTo } from './filters.js';
 
 const path = 'workOrders';
 const FINISHED = ['completed', 'cancelled'];
@@ -49,24 +49,50 @@ const overlapping = (day) => {
   ];
 };
 
-/** Work to come runs from the earliest, and history from the latest. */
-export const orderList = (user, { status, assignee, client, day, missed, ticket }) => {
-  const isHistory = !day && (!status || FINISHED.includes(status));
+const starting = (operator, day) =>
+  day ? [['scheduled_start', operator, localMidnightOf(day).getTime()]] : [];
+
+/** It runs forwards `from` a day or backwards from `before` one. With neither, history runs backwards. */
+export const orderList = (
+  user,
+  { status, assignee, client, site, from, before, day, missed, ticket },
+) => {
+  const isHistory = before || (!day && !from && (!status || FINISHED.includes(status)));
   return {
     ...(assignee ? { path } : readableBy(user, path)),
     where: [
       ...equalTo({
         status: status === 'unfinished' ? UNFINISHED_ORDER_STATUSES : status,
-        client_id: client,
+        // A site has one client, and asking for both would take more indexes.
+        ...(site ? { site_id: site } : { client_id: client }),
         ticket_id: ticket,
         start_missed: missed && true,
       }),
       ...(assignee ? [onCrew({ id: assignee })] : []),
       ...(day ? overlapping(day) : []),
+      ...starting('>=', from),
+      ...starting('<', before),
     ],
     orderBy: ['scheduled_start', isHistory ? 'desc' : 'asc'],
   };
 };
+
+/** Whether a list that names no day opens on today. A person's work to do is shown whole, overdue too. */
+export const startsFromToday = ({ status, assignee, before }) =>
+  !before && !FINISHED.includes(status) && !(status === 'unfinished' && assignee);
+
+/** How many clients or sites one list can be asked for. */
+export const mostPlacesFor = (user, { status, assignee }) => {
+  const { anyOf = [] } = orderList(user, { assignee });
+  const statuses = status === 'unfinished' ? UNFINISHED_ORDER_STATUSES.length : 1;
+  return Math.floor(MOST_ALTERNATIVES / statuses / Math.max(anyOf.length, 1));
+};
+
+export const orderNumbered = (user, number) => ({
+  ...readableBy(user, path),
+  where: equalTo({ number }),
+  orderBy: ['scheduled_start', 'asc'],
+});
 
 const editing =
   (edit, assign) =>

@@ -5,6 +5,18 @@ const STATES_BY_TONE = {
   red: ['overdue', 'urgent', 'expired', 'failed'],
 };
 
+// On the Board, red and amber are kept for what needs its reader.
+const BOARD_TONES = {
+  needsCover: 'red',
+  noStart: 'red',
+  overrunning: 'amber',
+  toCheck: 'amber',
+  underWay: 'blue',
+  done: 'green',
+};
+
 /** The colour family for a status, stage, priority or other state. */
 export const toneOf = (state) =>
-  Object.keys(STATES_BY_TONE).find((tone) => STATES_BY_TONE[tone].includes(state)) ?? 'grey';
+  Object.keys(STATES_BY_TONE).find((tone) => STATES_BY_TONE[tone].includes(state)) ??
+  BOARD_TONES[state] ??
+  'grey';

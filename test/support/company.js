@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { openSeeder } from '../../dev/demo/seeder.js';
+import { buildRecord, openSeeder } from '../../dev/demo/seeder.js';
 import { HOUR } from '../../domain/time/durations.js';
 import { PDF_TYPE, PHOTO_TYPE } from '../../domain/files/media.js';
 import { readAll, readRecord, stamped } from '../../functions/src/shared/firestore.js';
+import { asConversion } from '../../functions/src/shared/migration.js';
 import { addresses } from './addresses.js';
 
 const fromStandIns = (name) => async () =>
@@ -53,6 +54,15 @@ export const openCompany = (projectId = addresses.projectId) => {
           }),
         ),
       ),
+
+    /** Many records in one write, which sets off no reaction. */
+    addUnannounced: async (collection, actor, allFacts) => {
+      const records = allFacts.map((facts) => buildRecord(collection, actor, facts));
+      const batch = db.batch();
+      for (const { id, path, ...fields } of records) batch.set(db.doc(path), asConversion(fields));
+      await batch.commit();
+      return records;
+    },
 
     person: (role, facts) =>
       seeder.addPerson({

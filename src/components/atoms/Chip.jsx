@@ -1,12 +1,13 @@
 import { View } from 'react-native';
+import { toneOf } from '#themes/tones';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Chip.styles.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
-/** One of a set of choices or, with an `icon` after its label, a button. */
-export const Chip = ({ label, selected, icon, role = 'radio', onPress }) => {
+/** One of a set of choices or, with an `icon` after its label, a button. `dot` is a state to show the colour of. */
+export const Chip = ({ label, selected, icon, dot, role = 'radio', onPress }) => {
   const { styles, theme } = useStyles(stylesFor);
   const ink = selected ? 'onPrimary' : 'text';
   return (
@@ -16,6 +17,14 @@ export const Chip = ({ label, selected, icon, role = 'radio', onPress }) => {
       {...(!icon && { role, 'aria-checked': selected })}
     >
       <View style={[styles.chip, selected && styles.selected]}>
+        {dot && (
+          <View
+            style={[
+              styles.dot,
+              { backgroundColor: selected ? theme.colors[ink] : theme.tones[toneOf(dot)].solid },
+            ]}
+          />
+        )}
         <Text strong variant="small" color={ink} numberOfLines={1}>
           {label}
         </Text>

@@ -12,5 +12,6 @@ export const stylesFor = ({ colors, radius, space, touch }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

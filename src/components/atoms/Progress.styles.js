@@ -5,5 +5,6 @@ export const stylesFor = ({ radius, tones }) => ({
     borderRadius: radius.pill,
     backgroundColor: tones.grey.tint,
   },
+  begun: { position: 'absolute', backgroundColor: tones.blue.solid },
   fill: { height: '100%', borderRadius: radius.pill },
 });

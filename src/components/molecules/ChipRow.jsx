@@ -4,9 +4,18 @@ import { Column, Row } from '#components/atoms/Layout';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './ChipRow.styles.js';
 
-/** A row of filters that scrolls sideways under the header. */
-export const ChipRow = ({ children }) => {
+/** A row of filters that scrolls sideways, unless it may `wrap`. */
+export const ChipRow = ({ wrap, children }) => {
   const { styles } = useStyles(stylesFor);
+  if (wrap) {
+    return (
+      <Column>
+        <Row wrap style={[styles.row, styles.wrapped]}>
+          {children}
+        </Row>
+      </Column>
+    );
+  }
   return (
     <Column>
       <ScrollView
@@ -27,6 +36,7 @@ export const ChipChoices = ({ label, options, value, onChange, wrap }) => (
       <Chip
         key={option.label}
         label={option.label}
+        dot={option.dot}
         selected={option.value === value}
         onPress={() => onChange(option.value)}
       />

@@ -30,14 +30,14 @@ export const invitationTo = (t, icon, onPress) => ({
   action: { label: t('empty.action'), onPress },
 });
 
-const Cell = ({ Item, heading, record }) => {
+const Cell = ({ Item, heading, record, dense }) => {
   const { styles } = useStyles(stylesFor);
   return heading ? (
     <Stack style={styles.heading}>
       <SectionTitle title={heading} />
     </Stack>
   ) : (
-    <Stack testID="row" style={styles.row}>
+    <Stack testID="row" style={!dense && styles.row}>
       <Item record={record} />
     </Stack>
   );
@@ -46,6 +46,7 @@ const Cell = ({ Item, heading, record }) => {
 /**
  * A virtualised list with all of its states. `list` is what a list hook gives. `onClearFilters` is
  * passed while filters are on, so that no rows reads as no match. Other `filters` open at the top.
+ * A `dense` one has no gaps between its rows.
  */
 export const RecordList = ({
   list,
@@ -56,6 +57,7 @@ export const RecordList = ({
   empty,
   filters,
   onClearFilters,
+  dense,
 }) => {
   const { t } = useTranslation();
   const { styles } = useStyles(stylesFor);
@@ -112,7 +114,12 @@ export const RecordList = ({
       data={rows}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <Cell Item={Item} heading={item.heading} record={item.heading ? null : item} />
+        <Cell
+          Item={Item}
+          dense={dense}
+          heading={item.heading}
+          record={item.heading ? null : item}
+        />
       )}
       ListHeaderComponent={top || null}
       ListEmptyComponent={placeholder()}

@@ -15,10 +15,13 @@ export const useFilters = (usual = {}) => {
     setTyped('');
   };
 
+  // `due` comes only from Home's counts, and holds only with the filters that it came with.
+  const setFilters = (values) => setChosen({ ...chosen, due: undefined, ...values });
+
   return {
     filters: { ...chosen, ...(search && { search }) },
-    // `due` comes only from Home's counts, and holds only with the filters that it came with.
-    setFilter: (name) => (value) => setChosen({ ...chosen, due: undefined, [name]: value }),
+    setFilters,
+    setFilter: (name) => (value) => setFilters({ [name]: value }),
     searchBox: { value: typed, onChange: setTyped },
     onClearFilters: typed.trim() || !same(chosen, usual) ? clear : undefined,
   };

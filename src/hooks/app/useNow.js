@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 import { calendarDateOf } from '#domain/time/calendar';
-import { SECOND } from '#domain/time/durations';
+import { MINUTE, SECOND } from '#domain/time/durations';
 import { useWhileInFront } from './useWhileInFront.js';
 
 const STEP = 10 * SECOND;
@@ -29,5 +29,8 @@ export const useAsTimePasses = (valueAt) =>
   useSyncExternalStore(subscribe, () => valueAt(read().now));
 
 export const useNow = () => useWhileInFront(subscribe, () => read().now);
+
+export const useMinute = () =>
+  useWhileInFront(subscribe, () => Math.floor(read().now / MINUTE) * MINUTE);
 
 export const useToday = () => useSyncExternalStore(subscribe, () => read().today);

@@ -42,18 +42,25 @@ const usePaging = (spec, shown) => {
 /** Those of the phone's records that a spec describes. Nothing is fetched. */
 export const useHeldRecords = (input) => useRecords(useStable(input));
 
-/** A list from the working set or a directory, which the phone keeps live unasked. */
-export const useKeptList = (input) => {
+const useListenerState = (isAnswered, hasFailed) => {
   const { reads } = useWorkspace();
-  const spec = useStable(input);
-  const isAnswered = useCopy((copy) => isRead(copy.listOf(spec)));
-  const [edge, isOnline, hasFailed] = [useEdge(spec), useIsOnline(), useHasFailed(spec)];
+  const isOnline = useIsOnline();
   return {
-    records: useRecords(spec, isAnswered ? edge : null),
     hasFailed,
     refresh: hasFailed ? reads.retry : undefined,
     isLoading: !isAnswered && isOnline && !hasFailed,
     isPartial: !isAnswered && !isOnline,
+  };
+};
+
+/** A list from the working set or a directory, which the phone keeps live unasked. */
+export const useKeptList = (input) => {
+  const spec = useStable(input);
+  const isAnswered = useCopy((copy) => isRead(copy.listOf(spec)));
+  const edge = useEdge(spec);
+  return {
+    records: useRecords(spec, isAnswered ? edge : null),
+    ...useListenerState(isAnswered, useHasFailed(spec)),
   };
 };
 
@@ -63,6 +70,19 @@ export const useLiveList = (input) => {
   const spec = useStable(input);
   useEffect(() => reads.watch(spec), [reads, spec]);
   return useKeptList(spec);
+};
+
+/** Keeps several short lists live, and gives their state as one. `useHeldRecords` has their rows. */
+export const useLiveLists = (inputs) => {
+  const { reads, copy } = useWorkspace();
+  const specs = useStable(inputs);
+  const isAnswered = useCopy(() => specs.every((spec) => isRead(copy.listOf(spec))));
+  const hasFailed = useSyncExternalStore(reads.subscribe, () => specs.some(reads.hasFailed));
+  useEffect(() => {
+    const stops = specs.flatMap((spec) => [reads.watch(spec), copy.use(spec)]);
+    return () => stops.forEach((stop) => stop());
+  }, [reads, copy, specs]);
+  return useListenerState(isAnswered, hasFailed);
 };
 
 /**

@@ -1,11 +1,20 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useWhileInFront } from '#hooks/app/useWhileInFront';
+import { isSameRows } from '#sync/copy/lists';
 
 /** Specs are built afresh at each render. This keeps one identity for as long as they are equal. */
 export const useStable = (spec) => {
   const json = JSON.stringify(spec ?? null);
   return useMemo(() => JSON.parse(json), [json]);
+};
+
+/** A list is made afresh at any change to its collection. This keeps it until one of its own rows changes. */
+export const useSteadyRows = (rows) => {
+  const [last, setLast] = useState(rows);
+  if (isSameRows(last, rows)) return last;
+  setLast(rows);
+  return rows;
 };
 
 export const useLedger = (select) => {

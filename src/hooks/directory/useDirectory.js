@@ -59,3 +59,10 @@ export const usePlace = ({ client_id, site_id }) => {
   const names = [client, site].filter(Boolean).map(({ name }) => name);
   return { client, site, name: names.join(' · ') || null };
 };
+
+/** The name that an order goes by, its `building`'s, and its `client`'s if that is another. */
+export const useBuilding = (order) => {
+  const { client, site } = usePlace(order);
+  const building = (site ?? client)?.name ?? order.title;
+  return { building, client: client && client.name !== building ? client.name : null };
+};

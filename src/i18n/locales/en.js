@@ -1,6 +1,7 @@
 import account from './en/account.json';
 import admin from './en/admin.json';
 import auth from './en/auth.json';
+import board from './en/board.json';
 import common from './en/common.json';
 import directory from './en/directory.json';
 import errors from './en/errors.json';
@@ -26,6 +27,7 @@ export const en = {
   account,
   admin,
   auth,
+  board,
   common,
   directory,
   errors,

@@ -1,6 +1,7 @@
 import account from './es/account.json';
 import admin from './es/admin.json';
 import auth from './es/auth.json';
+import board from './es/board.json';
 import common from './es/common.json';
 import directory from './es/directory.json';
 import errors from './es/errors.json';
@@ -26,6 +27,7 @@ export const es = {
   account,
   admin,
   auth,
+  board,
   common,
   directory,
   errors,

@@ -16,7 +16,7 @@ import { keyOf, positionOf, rowsAmong } from './querySpec.js';
 /** Whether a list has been read to its end, or as far as its `limit` asks. */
 export const isRead = (list) => Boolean(list && (list.spec.limit || !list.edge));
 
-const isSameRows = (a, b) => a.length === b.length && a.every((row, at) => row === b[at]);
+export const isSameRows = (a, b) => a.length === b.length && a.every((row, at) => row === b[at]);
 
 export const createLists = (records) => {
   const lists = new Map();

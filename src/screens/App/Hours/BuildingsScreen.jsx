@@ -14,8 +14,9 @@ import { useCompanyFormat, useCompanyToday } from '#hooks/app/useCompanyFormat';
 import { useBuildings } from '#hooks/hours/useBuildings';
 import { useExport } from '#hooks/hours/useExport';
 import { ReadingState } from '#screens/App/Shared/ReadingState';
+import { useHasRoomForTable } from '#themes/useColumn';
 import { ExportBar } from './ExportMenu.jsx';
-import { FigureRow, TableHeadings, useIsTable } from './Figures.jsx';
+import { FigureRow, TableHeadings } from './Figures.jsx';
 import { PeriodScreen } from './PeriodScreen.jsx';
 
 const useCells = (tally) => {
@@ -72,7 +73,7 @@ const Tallies = ({ tallies, refresh }) => {
   const [search, setSearch] = useState('');
   const isFound = searchFor(search);
   const total = { ...sumsOf(tallies, TALLIED), client: t('buildings.all') };
-  const [cells, isTable] = [useCells(total), useIsTable()];
+  const [cells, isTable] = [useCells(total), useHasRoomForTable()];
   const byClient = groupBy(tallies, ({ client_id }) => client_id);
   const header = (
     <>

@@ -1,18 +1,11 @@
-import { useWindowDimensions } from 'react-native';
 import { Card } from '#components/atoms/Card';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
+import { useHasRoomForTable } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Figures.styles.js';
 
 // A cell is `{ label, value, text, tone }`. It takes its tone only when its value is not nought.
-
-const TABLE_WIDTH = 760;
-
-export const useIsTable = () => {
-  const { width, fontScale } = useWindowDimensions();
-  return width >= TABLE_WIDTH && fontScale < 1.3;
-};
 
 export const Figure = ({ style, ...props }) => {
   const { styles } = useStyles(stylesFor);
@@ -58,7 +51,7 @@ export const TableHeadings = ({ cells }) => {
  */
 export const FigureRow = ({ leading, title, detail, headline, cells, onPress, children }) => {
   const { styles } = useStyles(stylesFor);
-  const isTable = useIsTable();
+  const isTable = useHasRoomForTable();
   const spoken = [title, detail, ...cells.map(({ label, text }) => `${label}: ${text}`)];
   return (
     <Card padded label={spoken.filter(Boolean).join(', ')} onPress={onPress}>

@@ -11,9 +11,10 @@ import { checkedPeriod } from '#domain/time/periods';
 import { useNames } from '#hooks/directory/useDirectory';
 import { Avatar } from '#screens/App/Shared/Avatar';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
+import { useHasRoomForTable } from '#themes/useColumn';
 import { ApprovalState, UncheckedEarlier } from './Approval.jsx';
 import { DifferenceRow, differencesIn } from './DifferenceRow.jsx';
-import { FigureRow, TableHeadings, useIsTable } from './Figures.jsx';
+import { FigureRow, TableHeadings } from './Figures.jsx';
 import { PayrollSummary } from './PayrollSummary.jsx';
 import { useHourCells } from './useHourCells.js';
 import { VisitLine } from './VisitLine.jsx';
@@ -58,7 +59,7 @@ const Item = ({ record: { section, period, user_id: id, subject } }) => {
 /** What needs a look comes first, and then a row a person. */
 export const PayrollList = ({ payroll, concerns, refresh, onOpen }) => {
   const { t } = useTranslation('hours');
-  const [nameOf, isTable] = [useNames(), useIsTable()];
+  const [nameOf, isTable] = [useNames(), useHasRoomForTable()];
   const [search, setSearch] = useState('');
   const isFound = searchFor(search);
   const { period, lines, visits } = payroll;

@@ -1,18 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Icon } from '#components/atoms/Icon';
-import { IconButton } from '#components/atoms/IconButton';
-import { Row } from '#components/atoms/Layout';
-import { Text } from '#components/atoms/Text';
-import { Touchable } from '#components/atoms/Touchable';
-import { DayPicker } from '#components/organisms/DayPicker';
+import { Stepper } from '#components/molecules/Stepper';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
-import { calendarDateOf, localMidnightOf, shiftCalendarDate } from '#domain/time/calendar';
+import { shiftCalendarDate } from '#domain/time/calendar';
 import { checkedPeriod, isSamePeriod, monthOf } from '#domain/time/periods';
 import { useCompanyFormat, useCompanyToday } from '#hooks/app/useCompanyFormat';
+import { useDayPicker } from '#hooks/app/useDayPicker';
 import { useAttempt } from '#hooks/app/useFeedback';
-import { useStyles } from '#themes/useStyles';
-import { stylesFor } from './PeriodBar.styles.js';
 
 const yearOf = (day) => ({
   first_day: `${day.slice(0, 4)}-01-01`,
@@ -24,11 +18,7 @@ const after = ({ last_day }, periodOn) => periodOn(shiftCalendarDate(last_day, 1
 const usePeriodPicker = (period, units) => {
   const { t } = useTranslation('periods');
   const [ask, format, today] = [useSheet(), useCompanyFormat(), useCompanyToday()];
-
-  const askForDay = async (label, day) => {
-    const picked = await ask(DayPicker, { label, value: localMidnightOf(day) });
-    return picked && calendarDateOf(picked);
-  };
+  const askForDay = useDayPicker();
   return async () => {
     const presets = Object.entries(units).flatMap(([unit, periodOn]) => [
       { value: `this.${unit}`, period: periodOn(today) },
@@ -55,7 +45,6 @@ const usePeriodPicker = (period, units) => {
  */
 export const PeriodBar = ({ period, onChange, unit = 'month', periodOn = monthOf, isFixed }) => {
   const { t } = useTranslation('periods');
-  const { styles, theme } = useStyles(stylesFor);
   const [attempt, format, today] = [useAttempt(), useCompanyFormat(), useCompanyToday()];
   const pick = usePeriodPicker(period, { [unit]: periodOn, month: monthOf, year: yearOf });
   const step =
@@ -67,30 +56,16 @@ export const PeriodBar = ({ period, onChange, unit = 'month', periodOn = monthOf
     });
 
   return (
-    <Row gap="none" style={styles.bar}>
-      <IconButton
-        kind="header"
-        icon="previous"
-        label={t('earlier')}
-        onPress={() => onChange(before(period, step))}
-      />
-      <Touchable
-        label={`${t('period')}: ${format.period(period)}`}
-        onPress={isFixed ? undefined : choose}
-        style={styles.label}
-      >
-        <Text strong centered color="onHeader">
-          {format.period(period)}
-        </Text>
-        {!isFixed && <Icon name="down" size={11} color={theme.colors.onHeader} />}
-      </Touchable>
-      <IconButton
-        kind="header"
-        icon="next"
-        label={t('later')}
-        disabled={period.last_day >= today}
-        onPress={() => onChange(after(period, step))}
-      />
-    </Row>
+    <Stepper
+      name={t('period')}
+      value={format.period(period)}
+      previous={{ label: t('earlier'), onPress: () => onChange(before(period, step)) }}
+      next={{
+        label: t('later'),
+        disabled: period.last_day >= today,
+        onPress: () => onChange(after(period, step)),
+      }}
+      onPick={isFixed ? undefined : choose}
+    />
   );
 };

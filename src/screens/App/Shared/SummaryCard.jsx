@@ -9,10 +9,14 @@ import { StatusPill, UnsentMark } from './Marks.jsx';
 
 const MOST_AVATARS = 3;
 
-/** The list card of a ticket, work order or RFP. Its children are the facts on its last line. */
-export const SummaryCard = ({ record, label, status, peopleIds, children }) => {
+/**
+ * The list card of a ticket, work order or RFP. Its children are the facts on its last line. Its
+ * `title` and `detail` are, unless given, the record's title and place.
+ */
+export const SummaryCard = ({ record, label, status, title, detail, peopleIds, children }) => {
   const navigation = useNavigation();
-  const place = usePlace(record).name ?? record.prospect_name;
+  const place = usePlace(record).name;
+  const subtitle = detail ?? place ?? record.prospect_name;
   return (
     <Card padded stripe={status} onPress={() => navigation.navigate(...detailRouteOf(record.path))}>
       <Stack>
@@ -26,11 +30,11 @@ export const SummaryCard = ({ record, label, status, peopleIds, children }) => {
           <StatusPill status={status} />
         </Row>
         <Text variant="heading" numberOfLines={2}>
-          {record.title}
+          {title ?? record.title}
         </Text>
-        {place && (
+        {subtitle && (
           <Text variant="small" color="quiet" numberOfLines={2}>
-            {place}
+            {subtitle}
           </Text>
         )}
       </Stack>

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Fact } from '#components/atoms/Fact';
 import { Pill } from '#components/atoms/Pill';
+import { Text } from '#components/atoms/Text';
 import { tasksOf } from '#domain/jobs/checklist';
 import { hasMissedStart } from '#domain/jobs/orderStatus';
 import { wasWorkedAnyway } from '#domain/jobs/visits';
 import { useFormat } from '#hooks/app/useFormat';
+import { useBuilding } from '#hooks/directory/useDirectory';
 import { useNumberText } from '#screens/App/Jobs/JobHeading';
 import { OverduePill } from '#screens/App/Shared/Marks';
 import { SummaryCard } from '#screens/App/Shared/SummaryCard';
@@ -12,6 +14,13 @@ import { SummaryCard } from '#screens/App/Shared/SummaryCard';
 export const OrderCard = ({ record, withDay }) => {
   const { t } = useTranslation('workOrders');
   const format = useFormat();
+  const { building, client } = useBuilding(record);
+  const detail = building !== record.title && (
+    <>
+      {client && `${client} · `}
+      <Text variant="small">{record.title}</Text>
+    </>
+  );
   const total = tasksOf(record).length;
   const tasks =
     record.status === 'completed'
@@ -21,6 +30,8 @@ export const OrderCard = ({ record, withDay }) => {
     <SummaryCard
       record={record}
       label={useNumberText(record)}
+      title={building}
+      detail={detail}
       status={record.status}
       peopleIds={record.assignee_ids}
     >

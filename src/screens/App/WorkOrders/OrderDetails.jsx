@@ -8,19 +8,18 @@ import { timeOnSiteOf } from '#domain/jobs/visitFlags';
 import { wasWorkedAnyway } from '#domain/jobs/visits';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
-import { useOtherApps } from '#hooks/app/useOtherApps';
 import { JobHeading } from '#screens/App/Jobs/JobHeading';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { CancelOrder } from './CancelOrder.jsx';
 import { CrewTimes } from './CrewTimes.jsx';
 import { FromTicket } from './FromTicket.jsx';
+import { StartPosition } from './StartPosition.jsx';
 
 const OrderTimes = ({ order }) => {
   const { t } = useTranslation('workOrders');
   const format = useFormat();
-  const { directions } = useOtherApps();
-  const { started_at, completed_at, cancel_reason, start_lat: lat, start_lng: lng } = order;
+  const { started_at, completed_at, cancel_reason } = order;
   const length = completed_at && timeOnSiteOf(order);
 
   return (
@@ -32,17 +31,7 @@ const OrderTimes = ({ order }) => {
       {started_at && (
         <ListRow icon="start" label={t('startedAt')} title={format.moment(started_at)} />
       )}
-      {lat !== null && (
-        <ListRow
-          icon="site"
-          label={t('startedNear')}
-          title={`${lat.toFixed(4)}, ${lng.toFixed(4)}`}
-          detail={
-            order.start_accuracy && t('accuracy', { metres: Math.ceil(order.start_accuracy) })
-          }
-          onPress={() => directions({ lat, lng })}
-        />
-      )}
+      {order.start_lat !== null && <StartPosition order={order} />}
       {completed_at && (
         <ListRow
           icon="done"

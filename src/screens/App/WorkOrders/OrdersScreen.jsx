@@ -1,83 +1,114 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
-import { optionsOf } from '#components/molecules/ChoiceField';
-import { Segments } from '#components/molecules/Segments';
+import { Button } from '#components/atoms/Button';
+import { Row } from '#components/atoms/Layout';
+import { Callout } from '#components/molecules/Callout';
+import { SearchField } from '#components/molecules/SearchField';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
-import { ORDER_STATUSES } from '#domain/jobs/orderStatus';
 import { isField } from '#domain/people/roles';
+import { isCalendarDate } from '#domain/time/calendar';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
 import { useFormat } from '#hooks/app/useFormat';
-import { useNames, usePlace } from '#hooks/directory/useDirectory';
+import { useFoundOrders } from '#hooks/workOrders/useFoundOrders';
 import { useOrders } from '#hooks/workOrders/useWorkOrders';
-import { GivenFilter } from '#screens/App/Shared/FilterChip';
 import { Screen } from '#screens/App/Shared/Screen';
 import { OrderCard } from './OrderCard.jsx';
+import { OrderFilters } from './OrderFilters.jsx';
 
-const Filters = ({ filters: { due, day, missed, client, assignee, status }, setFilter }) => {
-  const { t } = useTranslation('workOrders');
-  const user = useUser();
-  const format = useFormat();
-  const nameOf = useNames();
-  const given = {
-    due: due && t(`due.${due}`),
-    missed: missed && t('missed.title'),
-    day: day && format.calendarDate(day),
-    client: usePlace({ client_id: client }).name,
-    assignee: assignee && assignee !== user.id && nameOf(assignee),
-  };
-  const statuses = optionsOf(['unfinished', ...ORDER_STATUSES, undefined], (value = 'any') =>
-    t(`status.${value}`),
-  );
+const SPREAD = { justifyContent: 'space-between', rowGap: 0, marginVertical: -10 };
+
+// A link may hold anything.
+const dayIn = (text) => (text && isCalendarDate(text) ? text : undefined);
+
+/** Shows only while a list that opens on today has left unfinished work behind. */
+const LeftBehind = ({ filters, before, onPress }) => {
+  const { t } = useTranslation('board');
+  const { records } = useOrders({ ...filters, before, limit: 1 });
   return (
-    <ChipRow>
-      {Object.entries(given).map(
-        ([name, label]) =>
-          label && <GivenFilter key={name} label={label} onChange={setFilter(name)} />,
-      )}
-      <ChipChoices
-        label={t('statusField')}
-        options={statuses}
-        value={status}
-        onChange={setFilter('status')}
-      />
-    </ChipRow>
+    records.length > 0 && (
+      <Button kind="caution" icon="warning" label={t('find.leftBehind')} onPress={onPress} />
+    )
   );
 };
 
 export const OrdersScreen = ({ navigation }) => {
   const { t } = useTranslation('workOrders');
-  const user = useUser();
-  const format = useFormat();
-  const { filters, setFilter, onClearFilters } = useFilters({
+  const [user, format] = [useUser(), useFormat()];
+  const {
+    filters: chosen,
+    setFilters,
+    searchBox,
+    onClearFilters,
+  } = useFilters({
     status: 'unfinished',
     assignee: isField(user) ? user.id : undefined,
   });
-  const list = useOrders(filters);
-  const dayOf = useCallback((order) => format.day(order.scheduled_start), [format]);
+  const filters = { ...chosen, from: dayIn(chosen.from), before: dayIn(chosen.before) };
+  const { list, from, numbered, leftOut } = useFoundOrders(filters);
+  const headingOf = useCallback(
+    (order) =>
+      format.day(order.scheduled_start) + (order === numbered ? ` · #${order.number}` : ''),
+    [format, numbered],
+  );
   const create = () => navigation.navigate('OrderForm');
 
-  const scopes = [{ value: user.id, label: t('mine') }, { label: t('all') }];
-  const scope = filters.assignee === user.id ? user.id : undefined;
+  // Whoever goes to another day is not looking only for what is left to do.
+  const isToDo = filters.status === 'unfinished';
+  const goTo = (days) =>
+    setFilters({
+      from: undefined,
+      before: undefined,
+      ...(isToDo && { status: undefined }),
+      ...days,
+    });
+  const isAway = Boolean(filters.from ?? filters.before);
+  const header = (
+    <>
+      {leftOut > 0 && <Callout tone="amber" body={t('board:find.leftOut', { count: leftOut })} />}
+      <Row wrap style={SPREAD}>
+        {from && (
+          <Button
+            kind="plain"
+            icon="history"
+            label={t('board:find.earlier')}
+            onPress={() => goTo({ before: from })}
+          />
+        )}
+        {isAway && (
+          <Button
+            kind="plain"
+            label={t('board:find.backToToday')}
+            onPress={() => setFilters({ from: undefined, before: undefined })}
+          />
+        )}
+        {from && isToDo && !isAway && !filters.search && (
+          <LeftBehind
+            filters={filters}
+            before={from}
+            onPress={() => setFilters({ before: from })}
+          />
+        )}
+      </Row>
+    </>
+  );
+
   return (
     <Screen
       title={t('title')}
-      below={
-        <Segments
-          label={t('whose')}
-          options={scopes}
-          value={scope}
-          onChange={setFilter('assignee')}
-        />
-      }
+      below={<SearchField label={t('board:find.search')} {...searchBox} />}
       add={{ label: t('new'), onPress: create }}
     >
-      <Filters filters={filters} setFilter={setFilter} />
+      <OrderFilters
+        filters={filters}
+        setFilters={setFilters}
+        jumpTo={(day) => goTo({ from: day })}
+      />
       <RecordList
         list={list}
         Item={OrderCard}
-        headingOf={dayOf}
+        header={(from || isAway || leftOut > 0) && header}
+        headingOf={headingOf}
         filters={filters}
         onClearFilters={onClearFilters}
         empty={invitationTo(t, 'order', create)}
