@@ -9,6 +9,7 @@ import { seriesNews } from './steps/seriesNews.js';
 import { guides } from './steps/guides.js';
 import { siteSupervisors } from './steps/siteSupervisors.js';
 import { threadStamps } from './steps/threadStamps.js';
+import { thumbnails } from './steps/thumbnails.js';
 import { typedComments } from './steps/typedComments.js';
 import { visits } from './steps/visits.js';
 
@@ -41,6 +42,7 @@ export const STEPS = [
   checklists,
   visits,
   threadStamps,
+  thumbnails,
   accounts,
   searchWords,
   files,
