@@ -1,9 +1,8 @@
 import { FORMAT } from '../domain/records/format.js';
 import { draftKeyOf } from '../src/sync/drafts.js';
 import { convertDraft, convertOperation, convertRecord } from './convert.js';
+import { OLD_COPY, convertCopy } from './oldCopy.js';
 import { STEPS } from './steps.js';
-
-const OLD_COPY = 'copy/1/';
 
 // By how a key begins: the entries that its value becomes.
 const CONVERSIONS = {
@@ -40,11 +39,14 @@ const convertKey = async (storage, key, convert) => {
  * Brings what earlier versions stored on this phone, for all its users, to today's shapes. It runs
  * before anything else reads storage. A value that cannot be converted is left as it is.
  */
-export const convertPhone = async ({ storage, report }, steps = STEPS) => {
+export const convertPhone = async ({ storage, clock, report }, steps = STEPS) => {
   const keys = await storage.getAllKeys();
-  // The server has all that the copy held. Removing it first makes room for the rest.
   const oldCopy = keys.filter((key) => key.startsWith(OLD_COPY));
-  if (oldCopy.length > 0) await storage.multiRemove(oldCopy).catch(report);
+  if (oldCopy.length > 0) {
+    await convertCopy({ storage, clock }, steps, keys).catch(report);
+    // Converted or not, it makes room for the rest, which the server does not have.
+    await storage.multiRemove(oldCopy).catch(report);
+  }
 
   for (const [start, convert] of Object.entries(CONVERSIONS)) {
     await Promise.all(

@@ -19,11 +19,13 @@ import { visits } from './steps/visits.js';
  *
  * @typedef {object} Step
  * @property {Record<string, (record: object) => object>} [records] By collection: the whole record
- *   as it is today. It runs on Firestore's documents, and on the records in a phone's session,
+ *   as it is today. It runs on Firestore's documents, and on the records in a phone's session, copy,
  *   drafts and kept files. It also meets records that are today's already, and must not change those.
  * @property {Record<string, (record: object, server: object) => Promise<ServerPart | null>>} [server]
  *   By collection: what takes other documents, or `server.company.zone`. It sees the record before
  *   this step's `records` does, and likewise must find nothing to do for one of today's.
+ * @property {Record<string, (record: object, phone: object) => object[]>} [copy] By collection: the
+ *   `additions` as a phone can work them out, with `phone.now` and `phone.heldOf(collection)`.
  * @property {Record<string, (operation: object) => object | object[]>} [operations] By collection:
  *   what a format 1 outbox entry becomes. One with a `loss` is a notice. Further entries need ids
  *   derived from the first, which keeps its own in case the server has a receipt for it.

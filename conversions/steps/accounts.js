@@ -4,6 +4,12 @@ import { pick } from '../../domain/shared/values.js';
 
 const SETTINGS = ['muted_types', 'quiet_hours', 'notifications_read_at'];
 
+const settingsIn = (profile) => {
+  if (profile.erased || !('muted_types' in profile)) return [];
+  const settings = pick(profile, [...SETTINGS, 'created_at']);
+  return [{ ...settings, path: settingsPathOf(profile), user_id: profile.id }];
+};
+
 const invitationOf = async ({ id, invite_failed }, auth) => {
   const [login] = (await auth.getUsers([{ uid: id }])).users;
   if (login?.metadata.lastSignInTime) return 'accepted';
@@ -16,17 +22,13 @@ export const accounts = {
   server: {
     profiles: async (profile, { auth }) => {
       if (!('muted_types' in profile)) return null;
-      const settings = {
-        ...pick(profile, [...SETTINGS, 'created_at']),
-        path: settingsPathOf(profile),
-        user_id: profile.id,
-      };
       return {
         fields: { invitation: profile.invitation ?? (await invitationOf(profile, auth)) },
-        additions: profile.erased ? [] : [settings],
+        additions: settingsIn(profile),
       };
     },
   },
+  copy: { profiles: settingsIn },
   records: {
     profiles: ({ muted_types, quiet_hours, notifications_read_at, invite_failed, ...profile }) => ({
       username: null,

@@ -53,6 +53,7 @@ const operationFrom = (operation) => {
 
 export const checklists = {
   server: { workOrders: async (order) => ({ additions: ticksIn(order) }) },
+  copy: { workOrders: ticksIn },
   records: { workOrders: orderFrom, series: withLines },
   operations: { workOrders: operationFrom, series: operationFrom },
   drafts: {

@@ -30,7 +30,16 @@ const addToBegunGuide = async (db, path, notes) => {
   );
 };
 
-const guidePartOf = async ({ id, notes, created_at }, server) => {
+const guideOf = ({ id, notes, created_at }, jobs, now) => ({
+  ...BLANK_GUIDE,
+  ...accessFrom(jobs, id, now),
+  notes,
+  created_at,
+  path: guidePathOf(id),
+});
+
+const guidePartOf = async (site, server) => {
+  const { id, notes } = site;
   if (notes === undefined) return null;
   if (notes) await addToBegunGuide(server.db, guidePathOf(id), notes);
   const now = Date.now();
@@ -38,8 +47,7 @@ const guidePartOf = async ({ id, notes, created_at }, server) => {
   const jobs = await Promise.all(
     stored.map(async (job) => ({ ...job, ...(await vouchingPartOf(job, server))?.fields })),
   );
-  const guide = { ...BLANK_GUIDE, ...accessFrom(jobs, id, now), notes, created_at };
-  return { additions: [{ ...guide, path: guidePathOf(id) }] };
+  return { additions: [guideOf(site, jobs, now)] };
 };
 
 const splitCreate = ({ values: { notes, ...values }, ...operation }) => {
@@ -73,6 +81,10 @@ const withGuideSeen = (draft) => {
 /** A site's notes leave the directory for its guide. */
 export const guides = {
   server: { tickets: vouchingPartOf, workOrders: vouchingPartOf, sites: guidePartOf },
+  copy: {
+    sites: (site, { heldOf, now }) =>
+      'notes' in site ? [guideOf(site, ['tickets', 'workOrders'].flatMap(heldOf), now)] : [],
+  },
   records: { sites: ({ notes, ...site }) => site },
   operations: {
     sites: (operation) => {

@@ -45,9 +45,10 @@ const parsed = (text) => {
  * is stored, so that a save writes only what has changed.
  */
 export const openCopyStorage = async ({ storage, user }) => {
+  const copies = `${ROOT}${FORMAT}/`;
   // The role is in the key, so that nothing read in one role is opened in another.
-  const prefix = `${ROOT}${FORMAT}/${user.id}/${user.role}/`;
-  const found = (await storage.getAllKeys()).filter((key) => key.startsWith(ROOT));
+  const prefix = `${copies}${user.id}/${user.role}/`;
+  const found = (await storage.getAllKeys()).filter((key) => key.startsWith(copies));
   await removeKeys(
     storage,
     found.filter((key) => !key.startsWith(prefix)),
