@@ -5,14 +5,14 @@ import { useWorkspace } from './WorkspaceContext.jsx';
 /**
  * What has been typed on one screen outside a form, such as a comment or a dialog's note. It belongs
  * to the screen, and so outlives the control that it was typed into.
- *   store  `texts` by name, and `held`: the names whose controls are on the screen
+ *   store  `texts` by name, and `shown`: the names whose controls are on the screen
  *   keep   stores a name's text, with the screen's tab that it was typed on
  */
 export const TypedTextContext = createContext(null);
 
 export const TypedTextProvider = ({ route, children }) => {
   const { drafts } = useWorkspace();
-  const [store] = useState(() => createStore({ texts: drafts.of(route).texts ?? {}, held: [] }));
+  const [store] = useState(() => createStore({ texts: drafts.of(route).texts ?? {}, shown: [] }));
 
   const value = useMemo(() => {
     const keep = (name, text, innerRoute) => {

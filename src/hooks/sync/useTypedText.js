@@ -9,8 +9,8 @@ export const useTypedText = (name) => {
   const { store, keep } = use(TypedTextContext);
   const route = useRoute();
   useEffect(() => {
-    store.set({ held: [...store.get().held, name] });
-    return () => store.set({ held: store.get().held.filter((each) => each !== name) });
+    store.set({ shown: [...store.get().shown, name] });
+    return () => store.set({ shown: store.get().shown.filter((each) => each !== name) });
   }, [store, name]);
   return {
     subscribe: store.subscribe,
@@ -23,12 +23,12 @@ export const useTypedText = (name) => {
 export const useUnsentTexts = () => {
   const { store, keep } = use(TypedTextContext);
   const route = useRoute();
-  const { texts, held } = useStore(store);
+  const { texts, shown } = useStore(store);
   const names = Object.keys(texts).filter((name) => texts[name].trim());
-  const unheld = names.filter((name) => !held.includes(name));
+  const unshown = names.filter((name) => !shown.includes(name));
   // A control may be drawn a moment after its screen.
-  const hasLasted = useHasLasted(unheld.length > 0, 500);
-  const stranded = unheld.map((name) => ({
+  const hasLasted = useHasLasted(unshown.length > 0, 500);
+  const stranded = unshown.map((name) => ({
     name,
     text: texts[name],
     discard: () => keep(name, '', route),

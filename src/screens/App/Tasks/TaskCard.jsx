@@ -14,7 +14,7 @@ import { DueFact, PriorityFact, UnsentMark } from '#screens/App/Shared/Marks';
 import { useStyles } from '#themes/useStyles';
 import { SwipeToFinish } from './SwipeToFinish.jsx';
 import { stylesFor } from './TaskCard.styles.js';
-import { HoldRowsContext } from './useHeldRows.js';
+import { FreezeRowsContext } from './useFrozenRows.js';
 
 // A finished task can leave the open list before the server's reply puts it among the done.
 const useLastKnown = (id) => {
@@ -31,7 +31,7 @@ export const TaskCard = ({ record }) => {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const { finish } = useTaskActions();
-  const holdRows = use(HoldRowsContext);
+  const freezeRows = use(FreezeRowsContext);
 
   // By the time the rows move, the task may have been unticked again.
   const offerUndo = useLatestCallback(() => {
@@ -40,7 +40,7 @@ export const TaskCard = ({ record }) => {
   });
   const toggle = () =>
     attempt(async () => {
-      await Promise.all([holdRows(), finish(task, !task.done)]);
+      await Promise.all([freezeRows(), finish(task, !task.done)]);
       offerUndo();
     });
 

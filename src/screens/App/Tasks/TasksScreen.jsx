@@ -7,19 +7,19 @@ import { useNow } from '#hooks/app/useNow';
 import { useTasks } from '#hooks/tasks/useTasks';
 import { Screen } from '#screens/App/Shared/Screen';
 import { TaskCard } from './TaskCard.jsx';
-import { HoldRowsContext, useHeldRows } from './useHeldRows.js';
+import { FreezeRowsContext, useFrozenRows } from './useFrozenRows.js';
 
 export const TasksScreen = ({ navigation }) => {
   const { t } = useTranslation('tasks');
   const { filters, onClearFilters } = useFilters();
-  const [list, holdRows] = useHeldRows(useTasks(filters));
+  const [list, freezeRows] = useFrozenRows(useTasks(filters));
   const now = useNow();
   const groupOf = useCallback((task) => t(`group.${taskGroupOf(task, now)}`), [t, now]);
   const create = () => navigation.navigate('TaskForm');
 
   return (
     <Screen title={t('title')} add={{ label: t('new'), onPress: create }}>
-      <HoldRowsContext value={holdRows}>
+      <FreezeRowsContext value={freezeRows}>
         <RecordList
           list={list}
           Item={TaskCard}
@@ -27,7 +27,7 @@ export const TasksScreen = ({ navigation }) => {
           onClearFilters={onClearFilters}
           empty={invitationTo(t, 'task', create)}
         />
-      </HoldRowsContext>
+      </FreezeRowsContext>
     </Screen>
   );
 };

@@ -3,22 +3,22 @@ import useLatestCallback from 'use-latest-callback';
 
 const PAUSE = 600;
 
-export const HoldRowsContext = createContext(null);
+export const FreezeRowsContext = createContext(null);
 
 /**
- * Gives the list to draw, and `hold()`, which keeps its rows where they are until it resolves. So a
+ * Gives the list to draw, and `freeze()`, which keeps its rows where they are until it resolves. So a
  * tick is seen, and the next row does not slide under the finger.
  */
-export const useHeldRows = (list) => {
-  const [held, setHeld] = useState(null);
-  const holds = useRef(0);
+export const useFrozenRows = (list) => {
+  const [frozen, setFrozen] = useState(null);
+  const freezes = useRef(0);
 
-  const hold = useLatestCallback(async () => {
-    holds.current += 1;
-    setHeld(held ?? list);
+  const freeze = useLatestCallback(async () => {
+    freezes.current += 1;
+    setFrozen(frozen ?? list);
     await new Promise((resolve) => setTimeout(resolve, PAUSE));
-    holds.current -= 1;
-    if (holds.current === 0) setHeld(null);
+    freezes.current -= 1;
+    if (freezes.current === 0) setFrozen(null);
   });
-  return [useDeferredValue(held ?? list), hold];
+  return [useDeferredValue(frozen ?? list), freeze];
 };

@@ -62,7 +62,7 @@ export const CompleteButton = ({ order, photos, unticked, ...button }) => {
     if (unticked > 0) return confirm('workOrders:unticked', { count: unticked, warning });
     return !isHasty || confirm('workOrders:hasty', { warning });
   };
-  const finish = async () => {
+  const completeIfSure = async () => {
     if (photos.length === 0) {
       if (await confirm('workOrders:needsPhoto')) openTab('Photos');
     } else if (await isSure()) {
@@ -70,7 +70,7 @@ export const CompleteButton = ({ order, photos, unticked, ...button }) => {
       showToast(t('completedToast'));
     }
   };
-  return <Button label={t('complete')} onPress={() => run(finish)} {...button} />;
+  return <Button label={t('complete')} onPress={() => run(completeIfSure)} {...button} />;
 };
 
 export const LeaveButton = ({ order, ...button }) => {
