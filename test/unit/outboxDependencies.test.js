@@ -94,3 +94,22 @@ test('work on a record that a change makes waits for that change, and falls with
   await rig.outbox.discard(change.id);
   assert.deepEqual([queuedPaths(rig), rig.view(task)], [[], null]);
 });
+
+test('a notice that outlives its Retry is dismissed without the photo that is queued again', async () => {
+  const rig = await createRig(ticket);
+  const photo = await rig.photos.add(ticket, photoOn(rig.disk));
+  rig.failWhen('permission-denied', (name) => name === 'set');
+  await rig.clock.pass();
+
+  rig.failWhen('unavailable');
+  const { multiRemove } = rig.storage;
+  await new Promise((endApp) => {
+    rig.storage.multiRemove = () => new Promise(() => endApp());
+    rig.outbox.sendAgain(rig.outbox.notices.get().list[0]);
+  });
+  rig.storage.multiRemove = multiRemove;
+  await rig.restart();
+  await rig.outbox.dismiss(rig.outbox.notices.get().list[0]);
+  await rig.reconnect();
+  assert.deepEqual([rig.server.bytes.has(photo), rig.disk.files.size], [true, 0]);
+});

@@ -134,3 +134,18 @@ test('an upload over the daily limit waits, and goes by itself once the limit ha
   await rig.clock.pass(2 * HOUR);
   assert.ok(rig.server.bytes.has(path));
 });
+
+test('a run in the background sends work whose request hung when the phone was pocketed', async () => {
+  const rig = await createRig(ticket);
+  let endRequest;
+  rig.server.obstacle = () => new Promise((_, reject) => (endRequest = reject));
+  await rig.tickets.edit(ticket, { title: 'From the basement' });
+  await rig.clock.pass();
+
+  // The app sleeps again as soon as the run is over, so no time passes here.
+  rig.server.obstacle = () => {};
+  const run = rig.outbox.drain();
+  endRequest(failure('deadline-exceeded'));
+  await run;
+  assert.equal(rig.server.records.get(ticket.path).title, 'From the basement');
+});

@@ -17,6 +17,13 @@ const PROBLEMS = {
   'auth/network-request-failed': 'offline',
 };
 
+const REFUSALS = [
+  'auth/user-disabled',
+  'auth/user-token-expired',
+  'auth/invalid-user-token',
+  'auth/invalid-refresh-token',
+];
+
 const explained = (request) =>
   withDeadline(request).catch((error) => {
     throw error.code in PROBLEMS ? new Problem(PROBLEMS[error.code]) : error;
@@ -39,14 +46,13 @@ export const createAuth = (auth) => ({
     });
   },
 
-  /** Gets a new token. A refusal ends the session; a missing signal does not. */
+  /** Gets a new token. A refusal ends the session; a missing signal or an outage does not. */
   refresh: async () => {
     const user = auth.currentUser;
     try {
       await withDeadline(user.getIdToken(true));
     } catch (error) {
-      const isNetwork = ['auth/network-request-failed', 'deadline-exceeded'].includes(error.code);
-      if (!isNetwork && auth.currentUser === user) await signOut(auth);
+      if (REFUSALS.includes(error.code) && auth.currentUser === user) await signOut(auth);
       throw error;
     }
   },

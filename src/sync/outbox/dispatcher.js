@@ -91,18 +91,29 @@ export const createDispatcher = ({ ledger, attempt, clock, limits = LIMITS }) =>
     }
   };
 
+  const wake = () => {
+    endPauses();
+    enter({ name: 'sending', silences: 0 });
+  };
+
+  const tryAll = async () => {
+    wake();
+    while (requests.size > 0) await Promise.all([...requests].map(({ ended }) => ended));
+  };
+
   return {
     sendReady,
 
     /** Tries everything now, whatever it was waiting out. */
-    wake: () => {
-      endPauses();
-      enter({ name: 'sending', silences: 0 });
-    },
+    wake,
 
-    /** Resolves once no request is in the air. */
-    whenIdle: async () => {
-      while (requests.size > 0) await Promise.all([...requests].map(({ ended }) => ended));
+    /**
+     * Resolves once all that can go has gone. The app may then sleep, so what failed gets a second
+     * try at once: its request may have been hanging since the app last ran.
+     */
+    drain: async () => {
+      await tryAll();
+      if (pauses.size > 0) await tryAll();
     },
 
     abortUpload: (path) =>

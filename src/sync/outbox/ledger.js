@@ -109,6 +109,8 @@ export const createLedger = () => {
     /** Whether a record is one that the server has not confirmed yet. */
     isPendingCreate: (path) => byPath.at(path).some(isCreation),
 
+    needsFile: (name) => [...entries.values()].some(({ operation }) => operation.media === name),
+
     /** "failed", "waiting" or null, for a record with all that lies under it. */
     stateUnder: (root) => {
       if (!byRoot.has(root)) return null;

@@ -121,15 +121,9 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
     wake: dispatcher.wake,
 
     /** Tries everything now, and resolves once all that can go has gone. */
-    drain: () => {
-      dispatcher.wake();
-      return dispatcher.whenIdle();
-    },
+    drain: dispatcher.drain,
 
-    holdsFile: (name) =>
-      [...ledger.items().map(({ operation }) => operation), ...lost].some(
-        ({ media }) => media === name,
-      ),
+    holdsFile: (name) => ledger.needsFile(name) || lost.some(({ media }) => media === name),
 
     /** What else would go if this operation were discarded. */
     followersOf: (operation) => followersOf(ledger, operation),

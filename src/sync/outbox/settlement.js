@@ -24,7 +24,9 @@ export const createSettlement = ({ ledger, stored, copy, disk, clock, onLost }) 
   const forget = async (operations) => {
     await stored.remove(operations.map(({ id }) => id));
     ledger.remove(operations);
-    const files = operations.flatMap(({ media }) => media ?? []);
+    const files = operations.flatMap(({ media }) =>
+      media && !ledger.needsFile(media) ? media : [],
+    );
     await Promise.all(files.map((name) => disk.removeFolder(collectionOf(name))));
   };
 
