@@ -121,6 +121,25 @@ test('Settings leads to system settings, stores toggles and quiet hours, and sen
   await expect(banner(phone)).toContainText('Notifications reach this phone');
 });
 
+test('while the token cannot be written, Settings says so and promises no test', async ({
+  company,
+  phoneOf,
+}) => {
+  const [maria, phone] = [await company.person('field'), await phoneOf(null, GRANTED)];
+  await phone.page.route(/documents:commit/, (route) =>
+    route.request().postData()?.includes('deviceTokens') ? route.abort() : route.continue(),
+  );
+  await phone.signIn(maria);
+  await phone.openFromMore('Settings');
+  await phone.sees('This phone is not getting notifications yet');
+  await phone.tap('Send me a test notification');
+  await phone.sees(/^No test was sent/);
+
+  await phone.page.unrouteAll();
+  await phone.doesNotSee('This phone is not getting notifications yet');
+  expect(await holdersOfTokens(company)).toEqual([maria.id]);
+});
+
 test('after a sign-out with no signal, the token is given up and A’s push opens nothing', async ({
   company,
   phoneOf,

@@ -75,7 +75,7 @@ test('a whole shift offline: 10 orders and 30 photos, through a restart, arrive 
   }
   const office = await phoneOf(dana);
   await office.openTab('Work Orders');
-  await office.choose('Completed');
+  await office.pick('To do', 'Completed');
   expect(await office.countRows()).toBe(10);
 });
 
@@ -151,11 +151,12 @@ test('a comment whose reply is lost on a flapping link arrives once and notifies
   phoneOf,
 }) => {
   const { dana, ticket, phone } = await openOwnTicket(company, phoneOf);
-  await phone.context.route(
-    /documents:commit/,
-    (route) => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  let isReplyLost = false;
+  await phone.context.route(/documents:commit/, (route) => {
+    if (isReplyLost || !route.request().postData()?.includes('/comments/')) return route.fallback();
+    isReplyLost = true;
+    return route.fetch().then(() => route.abort());
+  });
   await comment(phone, 'On my way');
   await expect.poll(() => company.all(`${ticket.path}/comments`)).toHaveLength(1);
   for (let flaps = 0; flaps < 4; flaps += 1) {
