@@ -3,6 +3,7 @@ import { UNFINISHED_ORDER_STATUSES } from '#domain/jobs/orderStatus';
 import { UNFINISHED_TICKET_STATUSES } from '#domain/kinds/tickets';
 import { readableBy } from '#domain/records/registry';
 import { equalTo } from './filters.js';
+import { orderList } from './workOrders.js';
 
 // A `place` is `{ site_id }` or `{ client_id }`.
 
@@ -15,11 +16,8 @@ export const nextOrdersAt = (user, place, now) => ({
   orderBy: ['due_at', 'asc'],
 });
 
-export const lastOrdersAt = (user, place) => ({
-  ...readableBy(user, 'workOrders'),
-  where: equalTo({ ...place, status: 'completed' }),
-  orderBy: ['scheduled_start', 'desc'],
-});
+export const lastOrdersAt = (user, { site_id, client_id }) =>
+  orderList(user, { site: site_id, client: client_id, status: 'completed' });
 
 export const openTicketsAt = (user, place) => ({
   ...readableBy(user, 'tickets'),

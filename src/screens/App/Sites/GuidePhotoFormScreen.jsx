@@ -32,8 +32,8 @@ const CaptionsForm = ({ site, photo }) => {
       <Card>
         <GuidePicture photo={latest} />
       </Card>
-      <TextField optional name="caption" label={t('caption.en')} />
-      <TextField optional name="caption_es" label={t('caption.es')} />
+      <TextField optional name="caption" label={t('caption.en')} lines={2} />
+      <TextField optional name="caption_es" label={t('caption.es')} lines={2} />
     </FormScreen>
   );
 };

@@ -11,7 +11,7 @@ import { Skeleton } from '#components/molecules/Skeleton';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useRecord } from '#hooks/data/useRecord';
-import { useNames } from '#hooks/directory/useDirectory';
+import { useStaff } from '#hooks/directory/useDirectory';
 import { useMediaIntake } from '#hooks/media/useMediaIntake';
 import { useWordings } from '#hooks/sites/useGuide';
 import { usePhotos } from '#hooks/thread/useThread';
@@ -53,19 +53,24 @@ const NoNotes = ({ onEdit }) => {
   );
 };
 
+const Readers = ({ guide }) => {
+  const { t } = useTranslation('sites');
+  const names = useStaff()
+    .records.filter(({ id, active }) => active && guide.reader_ids.includes(id))
+    .map(({ full_name }) => full_name)
+    .join(', ');
+  return <Callout tone="grey" icon="lock" body={t(names ? 'readers' : 'noReaders', { names })} />;
+};
+
 const Contents = ({ guide, onEdit }) => {
   const { t } = useTranslation('sites');
   const navigation = useNavigation();
-  const nameOf = useNames();
   const { addPhotos } = useMediaIntake();
   const wordings = useWordings(guide, 'notes');
   const photos = usePhotos(guide);
   const opening = (route, photo) => () =>
     navigation.navigate(route, { id: guide.id, photo: photo.id });
-  const readers = () =>
-    guide.reader_ids.length > 0
-      ? t('readers', { names: guide.reader_ids.map(nameOf).join(', ') })
-      : t('noReaders');
+  const isBlank = wordings.length + photos.records.length === 0;
 
   return (
     <>
@@ -89,7 +94,8 @@ const Contents = ({ guide, onEdit }) => {
           )}
         </Section>
       )}
-      <Callout tone="grey" icon="lock" body={onEdit ? readers() : t('keepPrivate')} />
+      {onEdit && <Readers guide={guide} />}
+      {!onEdit && !isBlank && <Callout tone="grey" icon="lock" body={t('keepPrivate')} />}
     </>
   );
 };
