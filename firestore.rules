@@ -37,10 +37,12 @@ service cloud.firestore {
     }
     function maybeTime(value) { return value == null || isTime(value); }
     function dayOf(value) { return timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])); }
-    function maybeDay(value) {
-      return value == null || (value.matches('(19|20)\\d\\d-\\d\\d-\\d\\d')
-        && dayOf(value).day() == int(value[8:10]));
+    function dateOf(day) { return timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10])); }
+    function isDay(value) {
+      return value.matches('(19|20)\\d\\d-\\d\\d-\\d\\d') && dateOf(value).day() == int(value[8:10]);
     }
+    function maybeDay(value) { return value == null || isDay(value); }
+    function isSpan(first, last) { return isDay(first) && isDay(last) && first <= last; }
     function maybeEmail(value) {
       return value == null
         || (value.size() <= 254 && value.matches("[a-z0-9._%+'-]+@[a-z0-9-]+(\\.[a-z0-9-]+)+"));
@@ -89,8 +91,8 @@ service cloud.firestore {
           data.past_assignee_ids] == ['open', null, null, null, 0, []];
     }
 
-    function isCrew(ids) {
-      return ids is list && ids.size() <= 20 && ids.toSet().size() == ids.size()
+    function areIds(ids, max) {
+      return ids is list && ids.size() <= max && ids.toSet().size() == ids.size()
         && (ids == [] || (ids.join(' ').split(' ') == ids
           && ids.join(' ').matches('[A-Za-z0-9-]{1,64}( [A-Za-z0-9-]{1,64})*')));
     }
@@ -103,31 +105,53 @@ service cloud.firestore {
         && isText(data.title, 120) && data.checklist is list && data.checklist.size() <= 300
         && isId(data.client_id) && isAtClientsSite(data) && isTime(start)
         && (end == null || (end >= start && end <= start + duration.value(31, 'd')))
-        && isCrew(data.assignee_ids);
+        && areIds(data.assignee_ids, 20);
     }
 
     // A short id leaves room for the date in the ids of its orders.
     function isNewSeries(data, id) {
-      return isNewJob(data, id, ['repeat', 'weekdays', 'ends_on', 'first_at'], []) && id.size() <= 50
-        && data.repeat in ['daily', 'weekdays', 'fortnightly', 'monthly']
+      return isNewJob(data, id, ['repeat', 'weekdays', 'month_day', 'first_on', 'ends_on', 'changes',
+          'pauses', 'made_days'], []) && id.size() <= 50
+        && data.repeat in ['daily', 'weekdays', 'fortnightly', 'monthly', 'quarterly', 'halfYearly', 'yearly']
+        && data.month_day in ['date', 'weekday', 'lastWeekday']
         && data.weekdays is list && data.weekdays.size() <= 7
         && data.weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6])
         && (data.repeat != 'weekdays' || data.weekdays.size() > 0)
-        && maybeDay(data.ends_on) && data.first_at == data.scheduled_start;
+        && isDay(data.first_on) && (data.ends_on == null || isSpan(data.first_on, data.ends_on))
+        && [data.changes, data.pauses, data.made_days] == [[], [], []];
+    }
+
+    function isNewSpan(data, id, fields) {
+      return isNew(data, id, 'created_by', fields.concat(['first_day', 'last_day']), [])
+        && isSpan(data.first_day, data.last_day)
+        && dateOf(data.last_day) < dateOf(data.first_day) + duration.value(366, 'd');
+    }
+
+    function isNewAbsence(data, id) {
+      return isNewSpan(data, id, ['user_id', 'is_for_good', 'stand_in_id', 'covers'])
+        && isId(data.user_id) && data.is_for_good is bool && maybeId(data.stand_in_id)
+        && data.covers is map && data.covers.size() <= 500;
+    }
+
+    function isNewClosure(data, id) {
+      return isNewSpan(data, id, ['name', 'extent', 'client_ids', 'site_ids'])
+        && maybeText(data.name, 120) && areIds(data.client_ids, 500) && areIds(data.site_ids, 500)
+        && (data.extent == 'all' || (data.extent == 'clients' && data.client_ids != [])
+          || (data.extent == 'sites' && data.site_ids != []));
     }
 
     // Ids that end in a date are kept for the orders of series.
     function isNewOrder(data, id) {
       return isNewJob(data, id, ['ticket_id', 'status', 'number', 'due_at', 'started_at',
-          'completed_at', 'start_lat', 'start_lng', 'visits', 'past_assignee_ids'], [])
+          'completed_at', 'start_lat', 'start_lng', 'visits', 'past_assignee_ids', 'is_routine'], [])
         && !id.matches('.*-\\d{4}-\\d\\d-\\d\\d')
         && data.due_at == (data.scheduled_end == null
           ? data.scheduled_start + duration.value(8, 'h') : data.scheduled_end)
         && (data.ticket_id == null || (isId(data.ticket_id) && isManager()))
         && (data.assignee_ids.hasOnly([request.auth.uid]) || isManager())
         && [data.status, data.number, data.started_at, data.completed_at, data.start_lat,
-          data.start_lng, data.visits, data.past_assignee_ids]
-          == ['scheduled', null, null, null, null, null, [], []];
+          data.start_lng, data.visits, data.past_assignee_ids, data.is_routine]
+          == ['scheduled', null, null, null, null, null, [], [], false];
     }
 
     function isNewPhoto(data, id, parentPath, phases) {
@@ -325,6 +349,16 @@ service cloud.firestore {
     match /series/{id} {
       allow read: if isDeskStaff();
       allow create: if isManager() && isNewSeries(request.resource.data, id);
+    }
+
+    match /absences/{id} {
+      allow read: if isDeskStaff() || (isStaff() && isMe(resource.data.user_id));
+      allow create: if isManager() && isNewAbsence(request.resource.data, id);
+    }
+
+    match /closures/{id} {
+      allow read: if isDeskStaff();
+      allow create: if isManager() && isNewClosure(request.resource.data, id);
     }
 
     // Authors may always get their own, which is how a phone confirms a write whose reply was lost.

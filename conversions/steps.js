@@ -5,6 +5,7 @@ import { rfps } from './steps/rfps.js';
 import { searchWords } from './steps/searchWords.js';
 import { checklists } from './steps/checklists.js';
 import { reminders } from './steps/reminders.js';
+import { schedule } from './steps/schedule.js';
 import { seriesNews } from './steps/seriesNews.js';
 import { guides } from './steps/guides.js';
 import { siteSupervisors } from './steps/siteSupervisors.js';
@@ -42,6 +43,7 @@ export const STEPS = [
   // One a line.
   seriesNews,
   checklists,
+  schedule,
   visits,
   threadStamps,
   thumbnails,

@@ -40,9 +40,7 @@ const asCrewChange = ({ values, seen }) => ({
 const CHANGES = {
   create: ({ values }) => ({ values: { ...values, visits: [] } }),
   move: (operation) => withReason(operation) || { fields: ['status', 'visits'] },
-  cancelOnward: withReason,
   assign: asCrewChange,
-  assignOnward: asCrewChange,
   locate: ({ values }) => ({ values: { ...values, start_accuracy: null } }),
 };
 

@@ -6,6 +6,7 @@ import { seedDirectory } from './directory.js';
 import { seedHours } from './hours.js';
 import { seedNotifications } from './notifications.js';
 import { seedOffice } from './office.js';
+import { seedSchedule } from './schedule.js';
 import { seedTickets } from './tickets.js';
 import { seedWorkOrders } from './workOrders.js';
 
@@ -24,6 +25,7 @@ export const seedDemoCompany = async (seeder, now = Date.now()) => {
     seedOffice(company),
     seedHours(company),
   ]);
+  await seedSchedule(company);
   await seedNotifications(company, [...tickets, ...orders]);
   return company;
 };

@@ -9,8 +9,10 @@ import { loginAddressOf } from '../../domain/people/usernames.js';
 import { idOf } from '../../domain/records/paths.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { toStored } from '../../domain/records/stored.js';
+import { workingDayOf } from '../../domain/time/workingDays.js';
 import { created, stamped } from '../../functions/src/shared/firestore.js';
 import accounts from '../accounts.json' with { type: 'json' };
+import { DEMO_COMPANY } from '../company.js';
 
 export const PASSWORD = accounts[0].password;
 
@@ -53,6 +55,13 @@ export const openSeeder = (addresses, projectId = addresses.projectId) => {
       await db.doc(path).set(toStored({ updated_at: Date.now(), ...fields }));
       return { ...fields, id: idOf(path), path };
     },
+
+    /** A repeating job whose first day is that of its `scheduled_start`. */
+    addSeries: (actor, facts) =>
+      add('series', actor, {
+        first_on: workingDayOf(DEMO_COMPANY.zone, facts.scheduled_start),
+        ...facts,
+      }),
 
     addPerson: async (facts) => {
       const person = await add('profiles', null, { invitation: 'accepted', ...facts });

@@ -128,16 +128,5 @@ const seedOrder = async (company, [id, kind, site, start, status, crew], index) 
 export const seedWorkOrders = async (company) => {
   const week = weekOf(company.time);
   await company.seeder.set(counterPathOf('workOrders'), { last: FIRST_NUMBER + week.length - 1 });
-  await company.seeder.add('series', company.people.ruben, {
-    ...placeAt('juniper-lobby'),
-    id: 'porter',
-    title: 'Morning porter round',
-    checklist: 'Sweep the entrance\nPolish the elevator doors\nTidy the mail room',
-    scheduled_start: company.time.onDay(1, 7),
-    scheduled_end: company.time.onDay(1, 10),
-    assignee_ids: ['linh'],
-    repeat: 'weekdays',
-    weekdays: [1, 3, 5],
-  });
   return Promise.all(week.map((order, index) => seedOrder(company, order, index)));
 };

@@ -65,6 +65,8 @@ const complete = (change) => {
 };
 
 const cancel = ({ record, values, seen }) => {
+  // The schedule got there first, and must now not bring it back.
+  if (record.called_off) return applied({ ...values, called_off: false });
   if (record.status === 'cancelled') return UNCHANGED;
   if (record.status !== seen.status) return conflict(record, ['status']);
   const { cancel_reason } = values;

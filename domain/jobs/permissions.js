@@ -7,7 +7,6 @@ const wasOnCrewAt = (at, person, order) =>
   (order.crew_removals ?? []).some((removal) => removal.user_id === person.id && at < removal.at);
 
 export const isEditor = (person, order) => isManager(person) || order.created_by === person.id;
-export const leadsSeries = (person, order) => isManager(person) && Boolean(order.series_id);
 
 const isWorker = (person, order) => isManager(person) || isOnCrew(person, order);
 
@@ -27,7 +26,7 @@ export const canEditOrder = (person, order) => isEditor(person, order) && !isFin
 export const canCancelOrder = (person, order) => isManager(person) && !isFinal(order);
 
 export const canChangeOnward = (person, order) =>
-  leadsSeries(person, order) && order.status === 'scheduled';
+  isManager(person) && Boolean(order.series_id) && order.status === 'scheduled';
 
 export const canCorrectTimeOf = (person, userId) =>
   isAdmin(person) || (isManager(person) && person.id !== userId);

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { editAction } from '../changes/actions.js';
+import { applied } from '../changes/outcomes.js';
 import { changeContact, mainContactFields } from '../directory/contacts.js';
 import * as field from '../input/fields.js';
 import { isDeskStaff } from '../people/roles.js';
@@ -12,7 +13,11 @@ const clientDetails = object({
 });
 
 const deskEdit = (schema) => editAction({ schema, allowed: isDeskStaff });
-const archive = deskEdit(object({ archived: field.flag() }));
+const archive = editAction({
+  schema: object({ archived: field.flag() }),
+  allowed: isDeskStaff,
+  planFor: ({ archived }, { at }) => applied({ archived, archived_at: archived ? at : null }),
+});
 
 export const clients = {
   owner: 'created_by',

@@ -28,7 +28,9 @@
  *   which is read newest first: a page at a time, or whole if it has no `pageSize`.
  */
 
+export { absences } from './absences.js';
 export { clients } from './clients.js';
+export { closures } from './closures.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
 export { guides } from './guides.js';

@@ -1,39 +1,15 @@
-import { array, number } from 'yup';
-import { calendarDateOf } from '../time/calendar.js';
-import * as field from '../input/fields.js';
 import { deskStaff } from '../records/readers.js';
-import { jobSchema } from '../jobs/jobSchema.js';
+import { revise } from '../schedule/revising.js';
+import { lastDayField, ruleSchema } from '../schedule/ruleSchema.js';
+import { NEW_SERIES, copy, end, pause, undo } from '../schedule/seriesActions.js';
 
-export const REPEATS = ['daily', 'weekdays', 'fortnightly', 'monthly'];
-
-export const repeatFields = {
-  repeat: field.choice(REPEATS),
-  // 0 is Sunday.
-  weekdays: array(number().required().integer().min(0).max(6))
-    .required()
-    .max(7)
-    .default([])
-    .when('repeat', { is: 'weekdays', then: (days) => days.min(1, { key: 'weekdays' }) }),
-  ends_on: field.calendarDate(),
-};
-
-/** For the form, which judges the first day in the phone's zone. */
-export const endsAfterStart = {
-  name: 'endsAfterStart',
-  message: { key: 'endBeforeStart' },
-  test: (day, { parent }) =>
-    !day || !parent.repeat || day >= calendarDateOf(parent.scheduled_start),
-};
-
-/**
- * A job that repeats. Its first start fixes which days it falls on, and `scheduled_start` and
- * `scheduled_end` are a sample shift that gives the clock times.
- */
+/** A job that repeats. Its own fields are only its first rule: read it with `ruleOn`. */
 export const series = {
   owner: 'created_by',
-  schema: jobSchema.shape(repeatFields),
-  initial: ({ scheduled_start }) => ({ first_at: scheduled_start }),
+  schema: ruleSchema.shape({ ends_on: lastDayField() }),
+  initial: () => NEW_SERIES,
   readers: [deskStaff],
-  refersTo: { client_id: 'clients', site_id: 'sites' },
+  refersTo: { client_id: 'clients', site_id: 'sites', site_ids: 'sites' },
   titleField: 'title',
+  actions: { edit: revise, pause, undo, end, copy },
 };

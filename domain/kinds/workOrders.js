@@ -1,5 +1,4 @@
 import { editAction, loggedEdit } from '../changes/actions.js';
-import { UNCHANGED, isLoss } from '../changes/outcomes.js';
 import { withVouching } from '../guides/vouching.js';
 import * as field from '../input/fields.js';
 import { acceptVisit, correctVisit } from '../jobs/corrections.js';
@@ -8,11 +7,13 @@ import { detailsSchema, jobSchema } from '../jobs/jobSchema.js';
 import { locate, move } from '../jobs/moves.js';
 import { isFinal } from '../jobs/orderStatus.js';
 import { orderDueAt } from '../jobs/orderTimes.js';
-import { isEditor, leadsSeries } from '../jobs/permissions.js';
+import { isEditor } from '../jobs/permissions.js';
 import { tick, untick } from '../jobs/ticking.js';
 import { arrive, leave } from '../jobs/visiting.js';
 import { keepingVisits } from '../jobs/visitRecords.js';
 import { deskStaff, peopleIn, personIn } from '../records/readers.js';
+import { decline } from '../schedule/declining.js';
+import { notingOwnChanges } from '../schedule/ownChanges.js';
 
 const edit = keepingVisits(
   editAction({
@@ -35,18 +36,6 @@ const edit = keepingVisits(
   }),
 );
 
-/** An action for this order and all later ones in its series. It passes over any that has started. */
-const onward = (name, action) => ({
-  ...action,
-  allowed: leadsSeries,
-  plan: (change) => {
-    const result = change.record.status === 'scheduled' ? action.plan(change) : UNCHANGED;
-    return isLoss(result)
-      ? { ...result, patch: undefined, writes: [] }
-      : { ...result, mustBeActive: change.values.added, onward: name };
-  },
-});
-
 export const workOrders = {
   owner: 'created_by',
   schema: jobSchema.shape({ ticket_id: field.reference() }),
@@ -60,6 +49,8 @@ export const workOrders = {
     start_lng: null,
     visits: [],
     past_assignee_ids: [],
+    // Whether it is just as its series wants it, so that it can be foreseen without being read.
+    is_routine: false,
   }),
   readers: [deskStaff, peopleIn('assignee_ids'), personIn('created_by')],
   refersTo: { client_id: 'clients', site_id: 'sites', ticket_id: 'tickets' },
@@ -72,7 +63,7 @@ export const workOrders = {
   keptPictures: (order) => (!isFinal(order) && order.ticket?.photos) || [],
   responsibleFor: ({ assignee_ids }) => assignee_ids,
   actions: withVouching({
-    move,
+    move: notingOwnChanges(move, ({ status }) => status === 'cancelled'),
     arrive,
     leave,
     acceptVisit,
@@ -80,13 +71,8 @@ export const workOrders = {
     tick,
     untick,
     locate,
-    assign,
-    edit,
-    editOnward: onward('edit', edit),
-    assignOnward: onward('assign', assign),
-    cancelOnward: onward('move', {
-      ...move,
-      schema: move.schema.shape({ status: field.choice(['cancelled']) }),
-    }),
+    assign: notingOwnChanges(assign),
+    edit: notingOwnChanges(edit),
+    decline,
   }),
 };

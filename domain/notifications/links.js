@@ -3,10 +3,11 @@ import { choice, reference } from '../input/fields.js';
 import { KINDS, kindsWith } from '../records/registry.js';
 import { pick } from '../shared/values.js';
 
-/** A notification's `entity_type` for each collection that it can point at. */
-export const ENTITY_TYPES = Object.fromEntries(
-  kindsWith('entityType').map((name) => [name, KINDS.get(name).entityType]),
-);
+/** A notification's `entity_type` for each collection that it can point at, and for a working day. */
+export const ENTITY_TYPES = {
+  ...Object.fromEntries(kindsWith('entityType').map((name) => [name, KINDS.get(name).entityType])),
+  days: 'day',
+};
 
 const linkSchema = object({
   id: reference().required(),

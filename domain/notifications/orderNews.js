@@ -1,8 +1,16 @@
+import { without } from '../shared/values.js';
 import { assignmentNews, newlyAssigned, takenOff } from './assignees.js';
+
+const declinings = (before, after) => {
+  const [was, now] = [before, after].map(({ declined_ids }) => declined_ids ?? []);
+  const isBack = without(was, now).some((id) => after.assignee_ids.includes(id));
+  const event = (without(now, was).length > 0 && 'declined') || (isBack && 'undeclined');
+  return event && assignmentNews(event, [], { toSupervisor: true });
+};
 
 export const orderNews = (before, after) => {
   const { assignee_ids: crew } = after;
-  // In a series, one order carries the news for the others.
+  // The schedule tells of its own writes, once for them all.
   if ((after.announced_with ?? null) !== (before?.announced_with ?? null)) return [];
   if (after.status === 'cancelled') {
     if (!before || before.status === 'cancelled') return [];
@@ -11,11 +19,12 @@ export const orderNews = (before, after) => {
       assignmentNews('cancelled', before.assignee_ids, { isPersonal: true, asKnown: before }),
     ];
   }
-  if (!before) return [assignmentNews(after.series_id ? 'assignedToSeries' : 'assigned', crew)];
+  if (!before) return [assignmentNews('assigned', crew)];
   const changed = (...fields) => fields.some((field) => before[field] !== after[field]);
   return [
     newlyAssigned(before, after),
     takenOff(before, after),
+    declinings(before, after),
     changed('client_id', 'site_id') && assignmentNews('relocated', crew),
     changed('scheduled_start', 'scheduled_end') && assignmentNews('rescheduled', crew),
   ];

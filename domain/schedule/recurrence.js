@@ -1,54 +1,62 @@
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { daysBetween, localMidnightOf, shiftCalendarDate } from '../time/calendar.js';
+import { remembering } from '../shared/remembering.js';
+import { daysBetween, shiftCalendarDate } from '../time/calendar.js';
+import { DAY } from '../time/durations.js';
+import { workingDayOf } from '../time/workingDays.js';
 import { calendarDateIn, clockTimeIn, momentIn } from '../time/zones.js';
 
-const DAYS_AHEAD = 14;
+export const MONTHS_APART = { monthly: 1, quarterly: 3, halfYearly: 6, yearly: 12 };
+export const REPEATS = ['daily', 'weekdays', 'fortnightly', ...Object.keys(MONTHS_APART)];
 
-const FALLS_ON = {
-  daily: () => true,
-  weekdays: (day, first, { weekdays }) => weekdays.includes(localMidnightOf(day).getDay()),
-  fortnightly: (day, first) => daysBetween(first, day) % 14 === 0,
-  monthly: (day, first) => {
-    const date = localMidnightOf(day);
-    return date.getDate() === Math.min(localMidnightOf(first).getDate(), getDaysInMonth(date));
-  },
-};
+/** Which day of its month a job falls on: as its first does by date, by weekday, or the last such. */
+export const MONTH_DAYS = ['date', 'weekday', 'lastWeekday'];
 
-/** A shift on `day` with a sample shift's wall-clock times, whatever the clocks have done since. */
-export const shiftOn = (day, { scheduled_start: start, scheduled_end: end }, zone) => {
-  const scheduled_start = momentIn(zone, day, clockTimeIn(zone, start));
-  if (end === null) return { scheduled_start, scheduled_end: null };
-  const lastDay = shiftCalendarDate(
-    day,
-    daysBetween(calendarDateIn(zone, start), calendarDateIn(zone, end)),
-  );
-  // A start in the hour that spring skips moves on, and could pass its own end.
+/** `weekday` is 0 for Sunday, and `week` says which such weekday of its month a day is. */
+export const partsOf = remembering((day) => {
+  const time = new Date(day);
+  const [year, month, date] = [time.getUTCFullYear(), time.getUTCMonth(), time.getUTCDate()];
   return {
-    scheduled_start,
-    scheduled_end: Math.max(scheduled_start, momentIn(zone, lastDay, clockTimeIn(zone, end))),
+    serial: time.getTime() / DAY,
+    monthSerial: year * 12 + month,
+    date,
+    weekday: time.getUTCDay(),
+    week: Math.ceil(date / 7),
+    lastDate: new Date(Date.UTC(year, month + 1, 0)).getUTCDate(),
   };
+});
+
+/** Most months have no fifth Saturday, so that means the last. */
+export const monthDayOf = ({ month_day, first_on }) =>
+  month_day === 'weekday' && partsOf(first_on).week === 5 ? 'lastWeekday' : month_day;
+
+const IS_MONTH_DAY = {
+  date: (day, first) => day.date === Math.min(first.date, day.lastDate),
+  weekday: (day, first) => day.weekday === first.weekday && day.week === first.week,
+  lastWeekday: (day, first) => day.weekday === first.weekday && day.date + 7 > day.lastDate,
 };
 
-/** The days that a series should make orders for at `now`, and how far that brings it. */
-export const planSeries = (series, now, zone) => {
-  const [today, first] = [now, series.first_at].map((time) => calendarDateIn(zone, time));
-  const horizon = [shiftCalendarDate(today, DAYS_AHEAD), first, series.made_through ?? '']
-    .sort()
-    .at(-1);
-  const last = series.ends_on && series.ends_on < horizon ? series.ends_on : horizon;
-  // Yesterday's shift may still be running. Anything earlier is not worth making.
-  const from = [
-    series.made_through ? shiftCalendarDate(series.made_through, 1) : first,
-    shiftCalendarDate(today, -1),
-  ]
-    .sort()
-    .at(-1);
+export const fallsOn = (rule, workingDay) => {
+  if (workingDay < rule.first_on) return false;
+  const [day, first] = [partsOf(workingDay), partsOf(rule.first_on)];
+  if (rule.repeat === 'daily') return true;
+  if (rule.repeat === 'weekdays') return rule.weekdays.includes(day.weekday);
+  if (rule.repeat === 'fortnightly') return (day.serial - first.serial) % 14 === 0;
+  return (
+    (day.monthSerial - first.monthSerial) % MONTHS_APART[rule.repeat] === 0 &&
+    IS_MONTH_DAY[monthDayOf(rule)](day, first)
+  );
+};
 
-  const days = [];
-  for (let day = from; day <= last; day = shiftCalendarDate(day, 1)) {
-    if (FALLS_ON[series.repeat](day, first, series)) days.push(day);
-  }
-  const nextAt =
-    last === series.ends_on ? null : momentIn(zone, shiftCalendarDate(today, 1), '00:00');
-  return { days, madeThrough: last, nextAt };
+const carriedTo = remembering((zone, day, sampleDay, time) => {
+  const daysOn = daysBetween(sampleDay, calendarDateIn(zone, time));
+  return momentIn(zone, shiftCalendarDate(day, daysOn), clockTimeIn(zone, time));
+});
+
+/** A shift on a working day with a sample shift's clock times, whatever the clocks have done since. */
+export const shiftOn = (day, { scheduled_start: start, scheduled_end: end }, zone) => {
+  const carried = (time) => carriedTo(zone, day, workingDayOf(zone, start), time);
+  return {
+    scheduled_start: carried(start),
+    // A start in the hour that spring skips moves on, and could pass its own end.
+    scheduled_end: end === null ? null : Math.max(carried(start), carried(end)),
+  };
 };

@@ -45,7 +45,8 @@ test('repeats: from an empty company, 60 imported sites and a weeknight series r
   await office.tap('Save');
 
   const nights = Array.from(
-    { length: 14 },
+    // Before 04:00 it is still yesterday's working day.
+    { length: new Date().getHours() < 4 ? 13 : 14 },
     (_, day) => new Date(`${inDays(day + 1)}T22:00`),
   ).filter((night) => night.getDay() % 6 !== 0);
   const expected = nights.map((night) => ({
@@ -63,7 +64,7 @@ test('repeats: from an empty company, 60 imported sites and a weeknight series r
   await phone.loseSignal();
   await phone.launch('/work-orders');
   await phone.sees('Branch 60');
-  expect(await phone.countRows()).toBe(10);
+  expect(await phone.countRows()).toBe(nights.length);
 });
 
 test('repeats: a supervisor edits one, then this and all later, and cancels the rest', async ({
@@ -76,7 +77,7 @@ test('repeats: a supervisor edits one, then this and all later, and cancels the 
     client_id: 'c',
     scheduled_start: new Date(`${inDays(1)}T22:00`).getTime(),
   };
-  await company.add('series', dana, { ...job, repeat: 'daily', ends_on: inDays(4) });
+  await company.series(dana, { ...job, ends_on: inDays(4) });
   const phone = await phoneOf(dana);
   await phone.openTab('Work Orders');
   await expect(phone.rows()).toHaveCount(4);
@@ -89,6 +90,10 @@ test('repeats: a supervisor edits one, then this and all later, and cancels the 
     await phone.tap('Close');
     await phone.tap('Save');
     await phone.tapText(scope);
+    if (row > 0) {
+      await phone.sees('Changes 3 jobs');
+      await phone.confirm('Change them');
+    }
     await phone.sees(`Edit ${row}`);
     await phone.back();
   }

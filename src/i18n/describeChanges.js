@@ -26,7 +26,7 @@ const TYPED_FIELDS = [
   'amount',
 ];
 
-const fieldNames = (t, fields) =>
+export const fieldNames = (t, fields) =>
   unique(fields.map((field) => t([`sync:field.${field}`, 'sync:field.other']))).join(', ');
 
 export const describeActivity = (t, entry, { nameOf, format }) => {

@@ -4,7 +4,10 @@ import { idOf, kindNameOf, rootOf } from '#domain/records/paths';
 export const SCREENS = {
   tickets: { detail: 'Ticket', form: 'TicketForm' },
   workOrders: { detail: 'Order', form: 'OrderForm' },
-  series: { detail: 'FoundOrders', form: 'OrderForm' },
+  series: { detail: 'Series', form: 'SeriesForm', createForm: 'OrderForm' },
+  absences: { detail: 'Absences', form: 'AbsenceForm' },
+  closures: { detail: 'Closures', form: 'ClosureForm' },
+  days: { detail: 'FoundOrders' },
   tasks: { detail: 'TaskForm', form: 'TaskForm' },
   rfps: { detail: 'Rfp', form: 'RfpForm' },
   bids: { form: 'BidForm' },
@@ -30,7 +33,8 @@ export const linkedPathOf = ({ entity_type, entity_id }) =>
 
 /** The form that can show a notice's input again, or null if the input came from no form. */
 export const formRouteOf = ({ id, operations: [{ type, action, path }] }) => {
-  const form = SCREENS[kindNameOf(path)]?.form;
+  const screens = SCREENS[kindNameOf(path)] ?? {};
+  const form = (type === 'create' && screens.createForm) || screens.form;
   if (!form || (type !== 'create' && !action?.startsWith('edit'))) return null;
   const parent = path === rootOf(path) ? {} : { rfpId: idOf(rootOf(path)) };
   return [form, { notice: id, ...parent, ...(type !== 'create' && { id: idOf(path) }) }];

@@ -42,6 +42,15 @@ import { GuidePhotoFormScreen } from '#screens/App/Sites/GuidePhotoFormScreen';
 import { GuidePhotoScreen } from '#screens/App/Sites/GuidePhotoScreen';
 import { GuideScreen } from '#screens/App/Sites/GuideScreen';
 import { SiteScreen } from '#screens/App/Sites/SiteScreen';
+import { AbsenceFormScreen } from '#screens/App/Schedule/AbsenceFormScreen';
+import { AbsencesScreen } from '#screens/App/Schedule/AbsencesScreen';
+import { ClosureFormScreen } from '#screens/App/Schedule/ClosureFormScreen';
+import { ClosuresScreen } from '#screens/App/Schedule/ClosuresScreen';
+import { RepeatingJobsScreen } from '#screens/App/Schedule/RepeatingJobsScreen';
+import { SeriesCopyScreen } from '#screens/App/Schedule/SeriesCopyScreen';
+import { SeriesFormScreen } from '#screens/App/Schedule/SeriesFormScreen';
+import { SeriesScreen } from '#screens/App/Schedule/SeriesScreen';
+import { SeriesEndScreen, SeriesPauseScreen } from '#screens/App/Schedule/SeriesStopScreens';
 import { TaskFormScreen } from '#screens/App/Tasks/TaskFormScreen';
 import { TasksScreen } from '#screens/App/Tasks/TasksScreen';
 import { TicketFormScreen } from '#screens/App/Tickets/TicketFormScreen';
@@ -86,6 +95,16 @@ export const SIGNED_IN_ROUTES = [
   route('VisitForm', VisitFormScreen, 'edit/time/:id/:visit?', managers),
   route('AllPhotos', AllPhotosScreen, 'photos/:jobs(tickets|workOrders)/:jobId'),
   route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders)/:jobId/:id'),
+  route('RepeatingJobs', RepeatingJobsScreen, 'repeating-jobs', desk),
+  route('Series', SeriesScreen, 'repeating-jobs/:id', desk),
+  route('SeriesForm', SeriesFormScreen, 'edit/repeating-job/:id', managers),
+  route('SeriesPause', SeriesPauseScreen, 'repeating-jobs/:id/pause', managers),
+  route('SeriesEnd', SeriesEndScreen, 'repeating-jobs/:id/end', managers),
+  route('SeriesCopy', SeriesCopyScreen, 'repeating-jobs/:id/copy', managers),
+  route('Absences', AbsencesScreen, 'absences', desk),
+  route('AbsenceForm', AbsenceFormScreen, 'edit/absence/:id?', managers),
+  route('Closures', ClosuresScreen, 'closures', desk),
+  route('ClosureForm', ClosureFormScreen, 'edit/closure', managers),
   route('FoundTasks', TasksScreen, 'find/tasks'),
   route('TaskForm', TaskFormScreen, 'edit/task/:id?'),
   route('Rfps', RfpsScreen, 'rfps', desk),

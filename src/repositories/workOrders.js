@@ -94,19 +94,6 @@ export const orderNumbered = (user, number) => ({
   orderBy: ['scheduled_start', 'asc'],
 });
 
-const editing =
-  (edit, assign) =>
-  ({ newId }, order, { checklist = order.checklist, ...values }) => [
-    changeOperation(order, edit, {
-      ...values,
-      checklist: reviseChecklist(order, checklist, newId()),
-    }),
-    changeOperation(order, assign, values),
-  ];
-
-const cancelling = (action) => (context, order, cancel_reason) =>
-  changeOperation(order, action, { status: 'cancelled', cancel_reason });
-
 // The server would end them too, but the phone must show it with no signal.
 const leavingOthers = (user, order, heldOrders = []) =>
   heldOrders
@@ -115,11 +102,17 @@ const leavingOthers = (user, order, heldOrders = []) =>
 
 export const orderOperations = {
   create: ({ user, newId }, values) => createOperation(user, `${path}/${newId()}`, values),
-  createSeries: ({ user, newId }, values) => createOperation(user, `series/${newId()}`, values),
-  edit: editing('edit', 'assign'),
-  editOnward: editing('editOnward', 'assignOnward'),
-  cancel: cancelling('move'),
-  cancelOnward: cancelling('cancelOnward'),
+  edit: ({ newId }, order, { checklist = order.checklist, ...values }) => [
+    changeOperation(order, 'edit', {
+      ...values,
+      checklist: reviseChecklist(order, checklist, newId()),
+    }),
+    changeOperation(order, 'assign', values),
+  ],
+  assign: (context, order, assignee_ids) => changeOperation(order, 'assign', { assignee_ids }),
+  decline: (context, order, declines) => changeOperation(order, 'decline', { declines }),
+  cancel: (context, order, cancel_reason) =>
+    changeOperation(order, 'move', { status: 'cancelled', cancel_reason }),
 
   start: ({ user }, order, heldOrders) => [
     ...(startsForOthers(user, order) ? [] : leavingOthers(user, order, heldOrders)),

@@ -4,6 +4,7 @@ import { guideDirectory, ownGuides } from './guides.js';
 import { hoursSettings } from './hours.js';
 import { newestNotifications, ownSettings, unreadNotifications } from './notifications.js';
 import { staffDirectory } from './profiles.js';
+import { scheduleDirectories } from './schedule.js';
 import { siteDirectory } from './sites.js';
 import { openTasks } from './tasks.js';
 import { keptThreadOf } from './threads.js';
@@ -28,6 +29,7 @@ export const workingSetOf = (user) => ({
       clientDirectory,
       siteDirectory,
       staffDirectory(user),
+      ...scheduleDirectories(user, now),
       ...(isDeskStaff(user) ? [guideDirectory] : []),
     ],
   }),

@@ -19,8 +19,10 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faCloudArrowUp } from '@fortawesome/free-solid-svg-icons/faCloudArrowUp';
 import { faComment } from '@fortawesome/free-solid-svg-icons/faComment';
+import { faCopy } from '@fortawesome/free-solid-svg-icons/faCopy';
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faDollarSign } from '@fortawesome/free-solid-svg-icons/faDollarSign';
+import { faDoorClosed } from '@fortawesome/free-solid-svg-icons/faDoorClosed';
 import { faEllipsis } from '@fortawesome/free-solid-svg-icons/faEllipsis';
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faEye } from '@fortawesome/free-solid-svg-icons/faEye';
@@ -67,6 +69,7 @@ import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
 import { faTrophy } from '@fortawesome/free-solid-svg-icons/faTrophy';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import { faUserClock } from '@fortawesome/free-solid-svg-icons/faUserClock';
 import { faUserPlus } from '@fortawesome/free-solid-svg-icons/faUserPlus';
 import { faUserShield } from '@fortawesome/free-solid-svg-icons/faUserShield';
 import { faUserSlash } from '@fortawesome/free-solid-svg-icons/faUserSlash';
@@ -77,6 +80,7 @@ export const ICONS = {
   add: faPlus,
   admin: faUserShield,
   archive: faBoxArchive,
+  away: faUserClock,
   back: faArrowLeft,
   bell: faBell,
   calendar: faCalendarDay,
@@ -87,7 +91,9 @@ export const ICONS = {
   clock: faClock,
   keyboard: faKeyboard,
   close: faXmark,
+  closed: faDoorClosed,
   comment: faComment,
+  copy: faCopy,
   deactivate: faUserSlash,
   device: faMobileScreen,
   directions: faDiamondTurnRight,

@@ -40,6 +40,9 @@ const RECORDS = [
   }),
   built('workOrders/x/photos/x', { phase: 'after', upload_state: 'uploaded' }),
   built('concerns/x', { body: 'Tuesday is missing', week: '2027-01-03' }),
+  built('series/x', { client_id: 'x', site_id: 'x', assignee_ids: ['x'] }),
+  built('absences/x', { user_id: 'x' }),
+  built('closures/x'),
   built('sites/x', { client_id: 'x' }),
   built('files/x', { expires_on: '2001-01-01', upload_state: 'uploaded' }),
   ...['tickets/x/comments/x', 'tasks/x', 'clients/x', 'rfps/x', 'rfps/x/bids/x'].map((path) =>

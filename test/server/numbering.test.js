@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
-import { DAY } from '../../domain/time/durations.js';
-import { calendarDateIn } from '../../domain/time/zones.js';
 import { giveNumber } from '../../functions/src/records/numbering.js';
 import { openDirectServer } from '../support/directServer.js';
 
@@ -17,14 +15,7 @@ beforeEach(async () => {
   ]);
 });
 
-const addSeries = (facts) =>
-  company.add('series', supervisor, {
-    title: 'Nightly',
-    client_id: 'c',
-    scheduled_start: Date.now() + DAY,
-    repeat: 'daily',
-    ...facts,
-  });
+const addSeries = (facts) => company.series(supervisor, facts);
 
 const countingFrom = (first, { length }) => Array.from({ length }, (_, index) => first + index);
 
@@ -50,7 +41,7 @@ test('series take their numbers in blocks, around a call-out, and none is skippe
 
 test('an order that already has the id of a series’ day does not stall it', async () => {
   const series = await addSeries();
-  const day = calendarDateIn(server.company.zone, series.scheduled_start);
+  const day = series.first_on;
   const squatter = await company.order(cleaner, { id: `${series.id}-${day}`, title: 'Call-out' });
   await trigger(series);
   assert.equal((await company.all('workOrders', ['series_day', '==', day])).length, 1);

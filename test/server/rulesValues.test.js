@@ -55,9 +55,25 @@ const CASES = {
     },
   },
   series: {
-    repeat: { valid: ['monthly'], invalid: ['hourly', null] },
+    repeat: { valid: ['monthly', 'quarterly', 'halfYearly', 'yearly'], invalid: ['hourly', null] },
     weekdays: { valid: [[0, 6]], invalid: [[], [7], ['1'], 1] },
-    ends_on: day,
+    month_day: { valid: ['weekday', 'lastWeekday'], invalid: ['first', null] },
+    first_on: { valid: ['2028-02-29'], invalid: [null, ...day.invalid] },
+    ends_on: { ...day, invalid: ['2001-09-08', ...day.invalid] },
+  },
+  absences: {
+    user_id: { valid: ['a'], invalid: [null, 'a/b'] },
+    stand_in_id: { valid: [null, 'a'], invalid: ['a/b'] },
+    covers: { valid: [{ s: 'a', 's-2028-02-02': null }], invalid: [null, ['a'], 'a'] },
+    last_day: {
+      valid: ['2028-02-01', '2029-01-31'],
+      invalid: [null, '2028-01-31', '2029-02-01', '2028-02-30'],
+    },
+  },
+  closures: {
+    name: text(120),
+    extent: { valid: ['all'], invalid: ['clients', 'sites', 'some'] },
+    site_ids: { valid: [crewOf(500)], invalid: [crewOf(501), ['a/b'], 'a'] },
   },
   'tickets/t/comments': { body: text(2000) },
   'tickets/t/photos': {
@@ -150,7 +166,8 @@ const FORGERIES = {
     { lines_done: 5 },
   ],
   'tickets/t/photos': [{ upload_state: 'uploaded' }, { storage_key: 'files/other' }],
-  series: [{ made_through: '2099-01-01' }, { first_at: 1 }],
+  series: [{ made_days: ['2099-01-01'] }, { changes: [{}] }, { pauses: [{}] }, { copy_id: 'c' }],
+  absences: [{ handed_over: true }, { decided_at: 1 }],
   tasks: [{ done: true }],
   clients: [{ contacts: [{ name: '' }] }],
   files: [

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { toStored } from '../../domain/records/stored.js';
-import { DAY } from '../../domain/time/durations.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { eventually } from '../support/company.js';
 import { openDirectServer } from '../support/directServer.js';
@@ -36,8 +35,7 @@ const queuePushes = async (count) => {
 
 test('while 780 pushes wait on a relay that hangs, orders and reminders go on, and the sweep ends in time', async () => {
   await queuePushes(780);
-  const job = { title: 'Nightly', client_id: 'c', scheduled_start: Date.now() + DAY };
-  await company.add('series', supervisor, { ...job, repeat: 'daily', next_at: 1 });
+  await company.series(supervisor, { next_at: 1 });
   await trigger(await company.task(supervisor, { due_at: Date.now() - 1 }));
   const hanging = [];
   server.pushSender = { send: () => new Promise((resolve, reject) => hanging.push(reject)) };

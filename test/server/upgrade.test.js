@@ -97,8 +97,10 @@ test('work queued by version 1.1.0 all arrives after the upgrade', async () => {
     }
   }
   for (const [path, fields] of Object.entries(EFFECTS)) {
-    const record = await company.read(path);
-    assert.deepEqual(record, { ...record, ...fields });
+    await eventually(async () => {
+      const record = await company.read(path);
+      assert.deepEqual(record, { ...record, ...fields });
+    });
   }
 
   const order = await company.read('workOrders/harbor-tonight');

@@ -90,6 +90,14 @@ export const openCompany = (projectId = addresses.projectId) => {
         number: (lastNumber += 1),
         ...facts,
       }),
+    series: (actor, facts) =>
+      seeder.addSeries(actor, {
+        title: 'Nightly',
+        client_id: 'client',
+        scheduled_start: Date.now() + 24 * HOUR,
+        repeat: 'daily',
+        ...facts,
+      }),
     task: (actor, facts) => add('tasks', actor, { title: 'Buy mops', ...facts }),
     rfp: (actor, facts) =>
       add('rfps', actor, {

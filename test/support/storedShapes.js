@@ -21,9 +21,11 @@ const GAINED = {
     'series_day',
     'repeat',
     'announced_with',
+    'usual_ids',
+    'own_changes',
   ],
   profiles: ['sessions_from', 'code_expires_at'],
-  series: ['announced', 'made_through', 'next_at'],
+  series: ['next_at'],
 };
 
 /** How a stored record differs from what its kind makes today. */

@@ -1,36 +1,33 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, HOUR } from '../../domain/time/durations.js';
-import { planSeries, shiftOn } from '../../domain/schedule/recurrence.js';
+import { series as kind } from '../../domain/kinds/series.js';
+import { shiftOn } from '../../domain/schedule/recurrence.js';
+import { nextDaysOf, ruleOn, withoutHistory } from '../../domain/schedule/rules.js';
+import { NEW_SERIES } from '../../domain/schedule/seriesActions.js';
+import { HOUR } from '../../domain/time/durations.js';
+import { workingDayOf } from '../../domain/time/workingDays.js';
+import { LEAST_INPUT } from '../support/records.js';
 
 // The server's own zone must play no part.
 process.env.TZ = 'Asia/Tokyo';
 
 const ZONE = 'America/Chicago';
 const at = (time) => new Date(time).getTime();
-
-/** Every day that a series is made for when the sweep runs twice a day. */
-const daysMade = (first, rule, span) => {
-  const series = { first_at: at(first), ...rule };
-  const days = [];
-  for (let now = series.first_at; now < series.first_at + span * DAY; now += DAY / 2) {
-    const plan = planSeries(series, now, ZONE);
-    series.made_through = plan.madeThrough;
-    days.push(...plan.days);
-  }
-  return days;
-};
+const seriesWith = (rule) => ({
+  ...NEW_SERIES,
+  ...kind.schema.cast({ ...LEAST_INPUT.series, ...rule }),
+});
+const daysFrom = (first_on, rule, count) =>
+  nextDaysOf(seriesWith({ first_on, ...rule }), '2027-01-01', count).join(' ');
 
 test('a nightly 22:00 repeat from 13 to 15 March 2027 is three orders, each at 22:00', () => {
   const sample = {
     scheduled_start: at('2027-03-13T22:00-06:00'),
     scheduled_end: at('2027-03-14T06:00-05:00'),
   };
-  const shifts = daysMade(
-    sample.scheduled_start,
-    { repeat: 'daily', ends_on: '2027-03-15' },
-    30,
-  ).map((day) => shiftOn(day, sample, ZONE));
+  const shifts = daysFrom('2027-03-13', { repeat: 'daily', ends_on: '2027-03-15' }, 30)
+    .split(' ')
+    .map((day) => shiftOn(day, sample, ZONE));
   assert.deepEqual(
     shifts.map((shift) => shift.scheduled_start),
     ['2027-03-13T22:00-06:00', '2027-03-14T22:00-05:00', '2027-03-15T22:00-05:00'].map(at),
@@ -41,34 +38,53 @@ test('a nightly 22:00 repeat from 13 to 15 March 2027 is three orders, each at 2
   );
 });
 
-test('monthly on the 31st falls on a short month’s last day', () => {
-  assert.deepEqual(daysMade('2027-01-31T22:00-06:00', { repeat: 'monthly' }, 100), [
-    '2027-01-31',
-    '2027-02-28',
-    '2027-03-31',
-    '2027-04-30',
+test('a working day runs from 04:00 to 04:00, and a start that spring skips stays in it', () => {
+  const dayOf = (time) => workingDayOf(ZONE, at(time));
+  assert.deepEqual(['2027-01-12T03:59-06:00', '2027-01-12T04:00-06:00'].map(dayOf), [
+    '2027-01-11',
+    '2027-01-12',
   ]);
+  const sample = { scheduled_start: at('2027-01-12T02:30-06:00'), scheduled_end: null };
+  assert.equal(shiftOn('2027-03-13', sample, ZONE).scheduled_start, at('2027-03-14T03:30-05:00'));
 });
 
-test('every second week keeps its weekday through a change of the clocks', () => {
-  assert.deepEqual(daysMade('2027-03-01T22:00-06:00', { repeat: 'fortnightly' }, 20), [
-    '2027-03-01',
-    '2027-03-15',
-    '2027-03-29',
-  ]);
+const PATTERNS = [
+  ['2027-01-10', { repeat: 'weekdays', weekdays: [1, 0] }, '2027-01-10 2027-01-11 2027-01-17'],
+  ['2027-03-01', { repeat: 'fortnightly' }, '2027-03-01 2027-03-15 2027-03-29'],
+  ['2027-01-31', { repeat: 'monthly' }, '2027-01-31 2027-02-28 2027-03-31'],
+  ['2027-01-02', { repeat: 'monthly', month_day: 'weekday' }, '2027-01-02 2027-02-06 2027-03-06'],
+  ['2027-01-30', { repeat: 'monthly', month_day: 'weekday' }, '2027-01-30 2027-02-27 2027-03-27'],
+  [
+    '2027-02-26',
+    { repeat: 'monthly', month_day: 'lastWeekday' },
+    '2027-02-26 2027-03-26 2027-04-30',
+  ],
+  ['2027-01-02', { repeat: 'quarterly', month_day: 'weekday' }, '2027-01-02 2027-04-03 2027-07-03'],
+  ['2027-08-31', { repeat: 'halfYearly' }, '2027-08-31 2028-02-29 2028-08-31'],
+  ['2032-02-29', { repeat: 'yearly' }, '2032-02-29 2033-02-28 2034-02-28'],
+];
+
+for (const [first, rule, days] of PATTERNS) {
+  test(`${JSON.stringify(rule)} from ${first}`, () => assert.equal(daysFrom(first, rule, 3), days));
+}
+
+test('a new rule that could never make an order is refused', () => {
+  const mondays = { ...LEAST_INPUT.series, weekdays: [1], first_on: '2027-01-12' };
+  const isValidTo = (ends_on) => kind.schema.isValidSync({ ...mondays, ends_on });
+  assert.deepEqual(['2027-01-11', '2027-01-17', '2027-01-18'].map(isValidTo), [false, false, true]);
 });
 
-test('chosen weekdays are made 14 days ahead and no further', () => {
-  assert.deepEqual(
-    daysMade('2027-01-10T09:00-06:00', { repeat: 'weekdays', weekdays: [1, 0] }, 0.5),
-    ['2027-01-10', '2027-01-11', '2027-01-17', '2027-01-18', '2027-01-24'],
-  );
-});
-
-test('a series that begins months ahead has its first order at once', () => {
-  assert.deepEqual(
-    planSeries({ repeat: 'daily', first_at: at('2027-06-01T22:00-05:00') }, at('2027-01-11'), ZONE)
-      .days,
-    ['2027-06-01'],
-  );
+test('folding old changes into the first rule alters no day to come', () => {
+  const change = (from, title, added) => ({ from, values: { title }, added, removed: [] });
+  const changes = [
+    change('2027-01-05', 'One', ['a']),
+    change('2027-04-01', 'Two', ['b']),
+    change('2027-01-06', 'Three', ['c']),
+  ];
+  const series = { ...seriesWith({}), changes };
+  const folded = { ...series, ...withoutHistory(series, '2027-03-01') };
+  assert.equal(folded.changes.length, 2);
+  for (const day of ['2027-03-01', '2027-04-01']) {
+    assert.deepEqual(ruleOn(folded, day), ruleOn(series, day));
+  }
 });

@@ -9,7 +9,6 @@ import { canRead } from '../../../domain/records/registry.js';
 import { toStored } from '../../../domain/records/stored.js';
 import { pick, unique } from '../../../domain/shared/values.js';
 import { DAY } from '../../../domain/time/durations.js';
-import { planOnward } from '../series/onward.js';
 import { createStaging } from './staging.js';
 
 const RECEIPT_LIFE = 365 * DAY;
@@ -38,7 +37,7 @@ const reasonAgainst = async (staging, record, { patch, mustBeActive = [], mustHa
 };
 
 /** Judges one change and stages its writes. Gives its receipt: the verdict, and the paths written. */
-const stageChange = async (server, staging, sent, { actor, arrival }) => {
+const stageChange = async (staging, sent, { actor, arrival }) => {
   const { path } = sent;
   const record = await staging.read(path);
   const { at, isClockWrong } = timeOfTap(sent, { record, actor, ...arrival });
@@ -52,15 +51,12 @@ const stageChange = async (server, staging, sent, { actor, arrival }) => {
   const judged = judgeChange(change, { record, parent, related, actor, at });
   const reason = await reasonAgainst(staging, record, judged);
   const plan = reason ? refused(reason) : judged;
-  const onward = plan.onward
-    ? await planOnward(server, staging, { change, record, actor, at }, plan.onward)
-    : [];
   const activity = plan.activity && {
     ...plan.activity,
     change_id: change.id,
     ...(isClockWrong && { clock_wrong: true }),
   };
-  const writes = [...writesOf(path, { ...plan, activity }), ...onward];
+  const writes = writesOf(path, { ...plan, activity });
   const paths = unique(writes.map((write) => write.path));
   await staging.load(paths);
   for (const write of writes) await staging.write(write, at);
@@ -95,7 +91,7 @@ export const applyInOrder = (server, changes, actor, arrival) =>
         earlierReceipt ??
         (cause
           ? pick(cause.receipt, VERDICT_FIELDS)
-          : await stageChange(server, staging, change, { actor, arrival }));
+          : await stageChange(staging, change, { actor, arrival }));
       answered.push({ change, receipt, isNew: !earlierReceipt });
     }
 

@@ -1,16 +1,17 @@
 import { isManager } from '../../../domain/people/roles.js';
-import { workingDayOf } from '../../../domain/time/workingDays.js';
+import { awayAmong } from '../series/away.js';
 import { readAll, readRecord } from '../shared/firestore.js';
 
 export const activeStaffIn = (db, roles) =>
   readAll(db.collection('profiles').where('active', '==', true).where('role', 'in', roles));
 
-const presentAmong = async ({ db, company }, people, now) => {
-  if (people.length === 0) return [];
-  const today = workingDayOf(company.zone, now);
-  const absences = await readAll(db.collection('absences').where('last_day', '>=', today));
-  const begun = absences.filter(({ first_day, is_for_good }) => !is_for_good && first_day <= today);
-  return people.filter(({ id }) => !begun.some(({ user_id }) => user_id === id));
+const presentAmong = async (server, people, now) => {
+  const away = await awayAmong(
+    server,
+    people.map(({ id }) => id),
+    now,
+  );
+  return people.filter(({ id }) => !away.includes(id));
 };
 
 const ownSupervisorOf = async (db, siteId) => {

@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { composeNotifications } from '../notifications/compose.js';
 import { readRecord } from '../shared/firestore.js';
 
-export const activeAmong = async (db, ids) => {
+const activeAmong = async (db, ids) => {
   const people = await Promise.all(ids.map((id) => readRecord(db, `profiles/${id}`)));
   return ids.filter((id, index) => people[index]?.active);
 };

@@ -15,10 +15,16 @@ import { evictEarlierHolders } from '../notifications/devices.js';
 import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
 import { dropDeskNotifications, dropNotificationsOfDeleted } from '../notifications/withdrawal.js';
-import { leaveSeriesCrews } from '../series/crews.js';
-import { startSeries } from '../series/makeOrders.js';
 import { bringFilesAlong, followOwnRfp } from '../rfps/filing.js';
 import { revalueRfp } from '../rfps/worth.js';
+import {
+  announceOrder,
+  followAbsence,
+  followActivation,
+  followArchiving,
+  followClosure,
+  followSeries,
+} from '../series/reactions.js';
 import { droppingPermanentFailure, finishAll } from '../shared/failures.js';
 import { hintDeparture } from './departures.js';
 import { refreshSearchWords } from './searchWords.js';
@@ -27,19 +33,22 @@ import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticke
 
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
-  sites: [startGuide],
+  sites: [followArchiving, startGuide],
   tickets: [followGrants, announceWrite, announceMoves, copyTicketOntoOrders],
-  workOrders: [followGrants, announceWrite, announceRecord, linkToTicket],
+  workOrders: [followGrants, announceOrder, announceRecord, linkToTicket],
   visits: [reconcileVisits, keepCarryovers],
   concerns: [announceConcern],
-  series: [startSeries],
+  series: [followSeries],
+  absences: [followAbsence],
+  closures: [followClosure],
+  clients: [followArchiving],
   bids: [revalueRfp, bringFilesAlong],
   rfps: [bringFilesAlong, announceWrite],
   files: [remindAtOnce, followRenewal, followOwnRfp, recountFolders],
   folders: [hintSmallerCount],
   comments: [announceComment],
   photos: [copyPhotoOntoOrders],
-  profiles: [dropOldAvatar, leaveSeriesCrews, dropDeskNotifications],
+  profiles: [dropOldAvatar, followActivation, dropDeskNotifications],
   notificationSettings: [markReadUpTo],
   deletionRequests: [announceDeletionRequest],
   notifications: [deliverNew],

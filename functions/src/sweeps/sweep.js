@@ -5,7 +5,7 @@ import { SECOND } from '../../../domain/time/durations.js';
 import { regrant } from '../guides/grants.js';
 import { deliver } from '../notifications/delivery.js';
 import { sendDueReminders } from '../notifications/reminders.js';
-import { makeOrders } from '../series/makeOrders.js';
+import { makeOrders } from '../series/bringIntoLine.js';
 import { finishAll } from '../shared/failures.js';
 import { pagesOf } from '../shared/firestore.js';
 import { isMigrated } from '../shared/migration.js';

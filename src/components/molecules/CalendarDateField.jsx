@@ -7,7 +7,7 @@ import { useFormat } from '#hooks/app/useFormat';
 import { FieldFrame } from './FieldFrame.jsx';
 import { Selector } from './Selector.jsx';
 
-export const CalendarDateField = ({ name, label, hint, required }) => {
+export const CalendarDateField = ({ name, label, hint, required, onChange }) => {
   const { t } = useTranslation();
   const ask = useSheet();
   const format = useFormat();
@@ -15,7 +15,7 @@ export const CalendarDateField = ({ name, label, hint, required }) => {
 
   const pick = async () => {
     const day = await ask(DayPicker, { label, value: value && localMidnightOf(value) });
-    if (day) setValue(calendarDateOf(day));
+    if (day) (onChange ?? setValue)(calendarDateOf(day));
   };
 
   return (
@@ -27,7 +27,7 @@ export const CalendarDateField = ({ name, label, hint, required }) => {
         placeholder={t('chooseDate')}
         invalid={meta.touched && meta.error}
         onPress={pick}
-        onClear={() => setValue(null)}
+        onClear={!required && (() => setValue(null))}
       />
     </FieldFrame>
   );

@@ -15,6 +15,7 @@ export const ListRow = ({
   label,
   title,
   detail,
+  detailColor = 'quiet',
   trailing,
   aside,
   color,
@@ -45,7 +46,7 @@ export const ListRow = ({
             </Text>
           )}
           {Boolean(detail) && (
-            <Text variant="small" color="quiet">
+            <Text variant="small" color={detailColor}>
               {detail}
             </Text>
           )}

@@ -21,6 +21,7 @@ export const MomentField = ({
   name,
   label,
   optional,
+  isTimeOnly,
   hint,
   withDayAlone = wholeDayDue,
   withTime = onSameDay,
@@ -51,15 +52,17 @@ export const MomentField = ({
     <FieldFrame label={label} optional={optional} hint={hint} meta={meta}>
       <Row gap="none">
         <Row grow wrap>
-          <Selector
-            grow
-            label={t('dateOf', { label })}
-            icon="calendar"
-            value={value && format.day(value)}
-            placeholder={t('date')}
-            invalid={invalid}
-            onPress={pickDay}
-          />
+          {!isTimeOnly && (
+            <Selector
+              grow
+              label={t('dateOf', { label })}
+              icon="calendar"
+              value={value && format.day(value)}
+              placeholder={t('date')}
+              invalid={invalid}
+              onPress={pickDay}
+            />
+          )}
           <Selector
             grow
             label={t('timeOf', { label })}

@@ -4,11 +4,12 @@ import { Text } from '#components/atoms/Text';
 import { Callout } from '#components/molecules/Callout';
 import { Sheet } from './Sheet.jsx';
 
-export const ConfirmSheet = ({ title, body, warning, yes, no, danger, onDone }) => {
+export const ConfirmSheet = ({ title, body, note, warning, yes, no, danger, onDone }) => {
   const { t } = useTranslation();
   return (
     <Sheet title={title} onDone={onDone}>
       <Text color="quiet">{body}</Text>
+      {note}
       {warning && <Callout tone="amber" body={warning} />}
       <Button kind={danger ? 'danger' : 'primary'} label={yes} onPress={() => onDone(true)} />
       <Button kind="outline" label={no ?? t('cancel')} onPress={onDone} />

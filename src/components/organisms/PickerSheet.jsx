@@ -59,6 +59,7 @@ export const PickerSheet = ({ title, options, value, emptyText, onDone }) => {
         leading={item.leading}
         title={item.label}
         detail={item.detail}
+        detailColor={item.tone}
         onPress={several ? toggle : () => onDone({ value: item.value })}
         {...(item.icon ? { trailing: null } : choice)}
       />

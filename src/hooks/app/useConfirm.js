@@ -6,12 +6,13 @@ import { useSheet } from '#context/SheetContext';
 export const useConfirm = () => {
   const { t, i18n } = useTranslation();
   const ask = useSheet();
-  return (key, { danger, warning, ...facts } = {}) => {
+  return (key, { danger, note, warning, ...facts } = {}) => {
     const parts = ['title', 'body', 'yes', 'no'].filter((part) =>
       i18n.exists(`${key}.${part}`, facts),
     );
     return ask(ConfirmSheet, {
       danger,
+      note,
       warning,
       ...Object.fromEntries(parts.map((part) => [part, t(`${key}.${part}`, facts)])),
     });

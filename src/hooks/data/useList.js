@@ -65,10 +65,10 @@ export const useKeptList = (input) => {
 };
 
 /** A short list, whole and live for as long as it is on screen. */
-export const useLiveList = (input) => {
+export const useLiveList = (input, { isWanted = true } = {}) => {
   const { reads } = useWorkspace();
   const spec = useStable(input);
-  useEffect(() => reads.watch(spec), [reads, spec]);
+  useEffect(() => (isWanted ? reads.watch(spec) : undefined), [reads, spec, isWanted]);
   return useKeptList(spec);
 };
 

@@ -1,9 +1,13 @@
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useCount, usePagedList } from '#hooks/data/useList';
 import { useJobList, useOwnWork } from '#hooks/data/useOwnWork';
+import { useAsScheduled } from '#hooks/schedule/useJobs';
 import { orderList, ownOrders } from '#repositories/workOrders';
 
-export const useOrders = (filters) => useJobList({ own: ownOrders, list: orderList }, filters);
+export const useOrders = (filters) => {
+  const list = useJobList({ own: ownOrders, list: orderList }, filters);
+  return { ...list, records: useAsScheduled(list.records) };
+};
 
 export const useOwnOrders = (due) => useOwnWork(ownOrders(useWorkspace().user), due);
 

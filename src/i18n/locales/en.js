@@ -16,6 +16,7 @@ import reports from './en/reports.json';
 import periods from './en/periods.json';
 import rfps from './en/rfps.json';
 import sites from './en/sites.json';
+import schedule from './en/schedule.json';
 import sync from './en/sync.json';
 import tasks from './en/tasks.json';
 import thread from './en/thread.json';
@@ -42,6 +43,7 @@ export const en = {
   periods,
   rfps,
   sites,
+  schedule,
   sync,
   tasks,
   thread,

@@ -16,6 +16,7 @@ import reports from './es/reports.json';
 import periods from './es/periods.json';
 import rfps from './es/rfps.json';
 import sites from './es/sites.json';
+import schedule from './es/schedule.json';
 import sync from './es/sync.json';
 import tasks from './es/tasks.json';
 import thread from './es/thread.json';
@@ -42,6 +43,7 @@ export const es = {
   periods,
   rfps,
   sites,
+  schedule,
   sync,
   tasks,
   thread,

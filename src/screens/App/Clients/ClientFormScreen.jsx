@@ -4,7 +4,7 @@ import { clients } from '#domain/kinds/clients';
 import { useClientActions } from '#hooks/directory/useDirectory';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 import { FormGate } from '#screens/App/Shared/RecordGate';
-import { archivingOf } from './archiving.js';
+import { archivingOf } from './archiving.jsx';
 
 export const ClientFormScreen = ({ route }) => {
   const { t } = useTranslation('directory');

@@ -8,7 +8,7 @@ import { useSiteActions } from '#hooks/directory/useDirectory';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 import { usePeopleOptions } from '#screens/App/Shared/options';
 import { GuideFields, GuideFormGate } from '#screens/App/Sites/GuideFields';
-import { archivingOf } from './archiving.js';
+import { archivingOf } from './archiving.jsx';
 
 const schema = sites.schema.concat(notesSchema);
 

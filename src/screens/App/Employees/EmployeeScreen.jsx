@@ -15,6 +15,7 @@ import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
 import { LinkedJobs } from '#screens/App/Jobs/LinkedJobs';
 import { JoiningCallout } from '#screens/App/Joining/JoiningCallouts';
 import { RfpCard } from '#screens/App/Rfps/RfpsScreen';
+import { LeftJobsCallout, PersonAbsences } from '#screens/App/Schedule/PersonCover';
 import { Avatar } from '#screens/App/Shared/Avatar';
 import { ContactRows } from '#screens/App/Shared/ContactRows';
 import { Heading } from '#screens/App/Shared/Heading';
@@ -70,6 +71,7 @@ const Employee = ({ person }) => {
           {!person.erased && <Pill state="open" label={t(`role.${person.role}`)} />}
           <Pill state={state} label={t(state)} />
         </Heading>
+        {isManager(user) && !person.active && <LeftJobsCallout person={person} />}
         {!person.erased && (
           <>
             <JoiningCallout person={person} />
@@ -83,6 +85,7 @@ const Employee = ({ person }) => {
             <AccountControls person={person} />
           </>
         )}
+        {isManager(user) && person.active && <PersonAbsences person={person} />}
         {isManager(user) && <OpenWork person={person} />}
       </Page>
     </Screen>

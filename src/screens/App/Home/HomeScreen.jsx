@@ -7,6 +7,7 @@ import { useAsTimePasses } from '#hooks/app/useNow';
 import { useNewestNotifications, useUnreadCount } from '#hooks/notifications/useNotifications';
 import { NotificationCard } from '#screens/App/Notifications/NotificationCard';
 import { PushOffer } from '#screens/App/Notifications/PushOffer';
+import { ScheduleShortcuts } from '#screens/App/Schedule/ScheduleShortcuts';
 import { Screen } from '#screens/App/Shared/Screen';
 import { ShortList } from '#screens/App/Shared/ShortList';
 import { OfficeCounts, OwnCounts, TeamCounts } from './Counts.jsx';
@@ -41,6 +42,7 @@ export const HomeScreen = ({ navigation }) => {
         <StorageWarning />
         <PushOffer />
         {isManager(me) && <TeamCounts />}
+        {isManager(me) && <ScheduleShortcuts />}
         {isOffice(me) && <OfficeCounts />}
         <OwnCounts />
         <ShortList

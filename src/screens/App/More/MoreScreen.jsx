@@ -36,6 +36,13 @@ export const MoreScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
+        {isDeskStaff(me) && (
+          <RowGroup>
+            {link('RepeatingJobs', 'renew', t('schedule:repeatingJobs'))}
+            {link('Absences', 'away', t('schedule:absences.title'))}
+            {link('Closures', 'closed', t('schedule:closures.title'))}
+          </RowGroup>
+        )}
         <RowGroup>
           {isDeskStaff(me) && link('Rfps', 'rfp', t('rfps:title'))}
           {link('Clients', 'client', t('directory:clients'))}

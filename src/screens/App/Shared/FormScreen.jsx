@@ -75,7 +75,7 @@ const RemovalButton = ({ removal, onRemoved }) => {
 
   const remove = async () => {
     const warning = dirty && t('editsWillBeLost');
-    if (!(await confirm(removal.question, { danger: true, warning }))) return;
+    if (!(await confirm(removal.question, { danger: true, note: removal.note, warning }))) return;
     await removal.run();
     onRemoved();
   };
@@ -91,7 +91,7 @@ const RemovalButton = ({ removal, onRemoved }) => {
 
 /**
  * A form for `schema`'s fields, starting from `values`. When `onSave` has resolved with a path, it
- * `opens` that record's screen, or else goes back. `removal` is `{ label, question, run }`.
+ * `opens` that record's screen, or else goes back. `removal` is `{ label, question, note, run }`.
  */
 export const FormScreen = ({ schema, values, onSave, removal, children, ...frame }) => {
   const draft = useNoticeDraft(useRoute().params?.notice);

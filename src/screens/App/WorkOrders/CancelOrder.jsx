@@ -8,23 +8,25 @@ import { FieldFrame } from '#components/molecules/FieldFrame';
 import { Sheet } from '#components/organisms/Sheet';
 import { useSheet } from '#context/SheetContext';
 import { CANCEL_REASONS } from '#domain/jobs/orderStatus';
+import { ENDING_REASONS } from '#domain/schedule/seriesActions';
 import { useAttempt } from '#hooks/app/useFeedback';
-import { useOrderActions } from '#hooks/workOrders/useOrderActions';
-import { useScope } from './useScope.js';
+import { useCancelScope } from '#screens/App/Schedule/useOnward';
 
 /** Answers with `{ reason }`. */
-const CancelSheet = ({ scope, onDone }) => {
+const CancelSheet = ({ scope, note, onDone }) => {
   const { t } = useTranslation('workOrders');
   const [reason, setReason] = useState(null);
+  const reasons = scope === 'onward' ? ENDING_REASONS : CANCEL_REASONS;
   const say = (part) => t(`cancelQuestion.${part}`, { context: scope });
   return (
     <Sheet title={say('title')} onDone={onDone}>
       <Text color="quiet">{say('body')}</Text>
+      {note}
       <FieldFrame label={say('why')}>
         <ChipChoices
           wrap
           label={say('why')}
-          options={optionsOf(CANCEL_REASONS, (each) => t(`cancelReason.${each}`))}
+          options={optionsOf(reasons, (each) => t(`cancelReason.${each}`))}
           value={reason}
           onChange={setReason}
         />
@@ -42,14 +44,12 @@ const CancelSheet = ({ scope, onDone }) => {
 
 export const CancelOrder = ({ order }) => {
   const { t } = useTranslation('workOrders');
-  const [ask, attempt, scopeOf] = [useSheet(), useAttempt(), useScope()];
-  const actions = useOrderActions();
+  const [ask, attempt, scopeOf] = [useSheet(), useAttempt(), useCancelScope()];
 
   const cancel = async () => {
-    const scope = await scopeOf(order);
-    const answer = scope && (await ask(CancelSheet, { scope }));
-    if (answer)
-      await (scope === 'onward' ? actions.cancelOnward : actions.cancel)(order, answer.reason);
+    const way = await scopeOf(order);
+    const answer = way && (await ask(CancelSheet, way));
+    if (answer) await way.cancel(answer.reason);
   };
   return (
     <Button

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '#components/molecules/Callout';
 import { ListRow } from '#components/molecules/ListRow';
@@ -6,10 +7,12 @@ import { hasMissedStart, isFinal } from '#domain/jobs/orderStatus';
 import { canCancelOrder, isOnCrew } from '#domain/jobs/permissions';
 import { timeOnSiteOf } from '#domain/jobs/visitFlags';
 import { wasWorkedAnyway } from '#domain/jobs/visits';
+import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
 import { JobHeading } from '#screens/App/Jobs/JobHeading';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
+import { CoverCallout, DeclineButton, DeclinedCallout } from '#screens/App/Schedule/OrderCover';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { CancelOrder } from './CancelOrder.jsx';
 import { CrewTimes } from './CrewTimes.jsx';
@@ -19,6 +22,10 @@ import { StartPosition } from './StartPosition.jsx';
 const OrderTimes = ({ order }) => {
   const { t } = useTranslation('workOrders');
   const format = useFormat();
+  const navigation = useNavigation();
+  const openSeries = isDeskStaff(useUser())
+    ? () => navigation.navigate('Series', { id: order.series_id })
+    : undefined;
   const { started_at, completed_at, cancel_reason } = order;
   const length = completed_at && timeOnSiteOf(order);
 
@@ -26,7 +33,12 @@ const OrderTimes = ({ order }) => {
     <RowGroup title={t('when')}>
       <ListRow icon="calendar" label={t('schedule')} title={format.shift(order)} />
       {order.repeat && (
-        <ListRow icon="renew" label={t('repeats')} title={t(`repeat.${order.repeat}`)} />
+        <ListRow
+          icon="renew"
+          label={t('repeats')}
+          title={t(`repeat.${order.repeat}`)}
+          onPress={openSeries}
+        />
       )}
       {started_at && (
         <ListRow icon="start" label={t('startedAt')} title={format.moment(started_at)} />
@@ -61,6 +73,8 @@ export const OrderDetails = ({ order }) => {
     <>
       <NoticesAbout path={order.path} />
       <JobHeading job={order} />
+      {isDeskStaff(user) && order.status === 'scheduled' && <CoverCallout order={order} />}
+      <DeclinedCallout order={order} />
       {hasMissedStart(order) && (
         <Callout tone="amber" title={t('missed.title')} body={t('missed.body')} />
       )}
@@ -77,6 +91,7 @@ export const OrderDetails = ({ order }) => {
       {timesLead && <CrewTimes order={order} />}
       <PlaceGroup job={order} />
       {!timesLead && <CrewTimes order={order} />}
+      <DeclineButton order={order} />
       {canCancelOrder(user, order) && <CancelOrder order={order} />}
     </>
   );

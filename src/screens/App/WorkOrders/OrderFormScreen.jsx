@@ -1,45 +1,44 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { Card } from '#components/atoms/Card';
-import { PickerField } from '#components/molecules/PickerField';
 import { SwitchRow } from '#components/molecules/SwitchRow';
 import { TextField } from '#components/molecules/TextField';
 import { HOUR } from '#domain/time/durations';
-import { endsAfterStart, repeatFields } from '#domain/kinds/series';
 import { workOrders } from '#domain/kinds/workOrders';
 import { isField, isManager } from '#domain/people/roles';
+import { lastDayField, patternFields } from '#domain/schedule/ruleSchema';
+import { workingDayOf } from '#domain/time/workingDays';
 import { useUser } from '#hooks/account/useAccount';
+import { useCompanyZone, useWorkingDay } from '#hooks/app/useCompany';
 import { showToast } from '#hooks/app/useFeedback';
 import { useAsTimePasses } from '#hooks/app/useNow';
 import { useKnown } from '#hooks/data/useRecord';
+import { useSeriesActions } from '#hooks/schedule/useSchedule';
 import { useNoticeDraft } from '#hooks/sync/useNotices';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
 import { PlaceFields } from '#screens/App/Jobs/PlaceFields';
+import { CrewField } from '#screens/App/Schedule/CrewField';
+import { useSaveOrder } from '#screens/App/Schedule/useOnward';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { usePeopleOptions } from '#screens/App/Shared/options';
 import { FormGate } from '#screens/App/Shared/RecordGate';
 import { ChecklistField } from './ChecklistField.jsx';
 import { RepeatFields } from './RepeatFields.jsx';
 import { ScheduleFields } from './ScheduleFields.jsx';
-import { useScope } from './useScope.js';
 
-const schema = workOrders.schema.shape({
-  repeat: repeatFields.repeat.notRequired().default(null),
-  weekdays: repeatFields.weekdays,
-  ends_on: repeatFields.ends_on.test(endsAfterStart),
-});
+const schemaOn = (today) =>
+  workOrders.schema.shape({
+    ...patternFields,
+    repeat: patternFields.repeat.notRequired().default(null),
+    first_on: patternFields.first_on.notRequired(),
+    ends_on: lastDayField(today),
+  });
 
-const CrewField = ({ isNew }) => {
+const WhoField = ({ order }) => {
   const { t } = useTranslation('workOrders');
   const user = useUser();
-  const people = usePeopleOptions();
   const [{ value }, , { setValue }] = useField('assignee_ids');
-  if (isManager(user))
-    return (
-      <PickerField optional name="assignee_ids" icon="people" label={t('crew')} options={people} />
-    );
-  if (!isNew) return null;
+  if (isManager(user)) return <CrewField id={order?.id} />;
+  if (order) return null;
   return (
     <Card>
       <SwitchRow
@@ -55,7 +54,9 @@ export const OrderFormScreen = ({ route: { params = {} } }) => {
   const { t } = useTranslation('workOrders');
   const user = useUser();
   const actions = useOrderActions();
-  const scopeOf = useScope();
+  const [series, edit] = [useSeriesActions(), useSaveOrder()];
+  const [zone, today] = [useCompanyZone(), useWorkingDay()];
+  const nextHour = useAsTimePasses((now) => Math.ceil(now / HOUR) * HOUR);
   const ticket = useKnown('tickets', params.ticket);
   const lostDraft = useNoticeDraft(params.notice).values;
   const canRepeat = lostDraft
@@ -64,17 +65,8 @@ export const OrderFormScreen = ({ route: { params = {} } }) => {
 
   const create = async (values) => {
     if (!values.repeat) return actions.create(values);
-    await actions.createSeries(values);
+    await series.create(values);
     return showToast(t('seriesSaved'));
-  };
-
-  // Moving a job to another day says nothing about the days of the others.
-  const edit = async (order, values) => {
-    const scope = isSameDay(order.scheduled_start, values.scheduled_start)
-      ? await scopeOf(order)
-      : 'one';
-    if (!scope) return false;
-    return (scope === 'onward' ? actions.editOnward : actions.edit)(order, values);
   };
 
   const blank = {
@@ -83,7 +75,9 @@ export const OrderFormScreen = ({ route: { params = {} } }) => {
     client_id: ticket?.client_id ?? params.client,
     site_id: ticket?.site_id ?? params.site,
     weekdays: [1, 2, 3, 4, 5],
-    scheduled_start: useAsTimePasses((now) => Math.ceil(now / HOUR) * HOUR),
+    repeat: canRepeat && params.repeats ? 'weekdays' : null,
+    first_on: workingDayOf(zone, nextHour),
+    scheduled_start: nextHour,
     assignee_ids: isField(user) ? [user.id] : [],
   };
 
@@ -91,8 +85,8 @@ export const OrderFormScreen = ({ route: { params = {} } }) => {
     <FormGate collection="workOrders" id={params.id}>
       {(order) => (
         <FormScreen
-          title={t(order ? 'edit' : 'new')}
-          schema={schema}
+          title={t((order && 'edit') || (params.repeats ? 'schedule:newSeries' : 'new'))}
+          schema={schemaOn(today)}
           values={order ? { ...order, repeat: null } : blank}
           onSave={(values) => (order ? edit(order, values) : create(values))}
           opens={!order && !lostDraft?.repeat && 'Order'}
@@ -101,7 +95,7 @@ export const OrderFormScreen = ({ route: { params = {} } }) => {
           <PlaceFields needsClient />
           <ScheduleFields />
           {canRepeat && <RepeatFields />}
-          <CrewField isNew={!order} />
+          <WhoField order={order} />
           <ChecklistField name="checklist" />
         </FormScreen>
       )}

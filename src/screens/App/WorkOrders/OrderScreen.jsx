@@ -4,6 +4,7 @@ import { canEditOrder, canWorkOrder } from '#domain/jobs/permissions';
 import { PHOTO_PHASES, isCounted } from '#domain/kinds/photos';
 import { useUser } from '#hooks/account/useAccount';
 import { usePlace } from '#hooks/directory/useDirectory';
+import { useAsScheduled } from '#hooks/schedule/useJobs';
 import { usePhotos } from '#hooks/thread/useThread';
 import { useChecklist } from '#hooks/workOrders/useChecklist';
 import { Activity } from '#screens/App/Jobs/Activity';
@@ -17,7 +18,8 @@ import { OrderChecklist } from './OrderChecklist.jsx';
 import { OrderDetails } from './OrderDetails.jsx';
 import { OrderTabs } from './OrderTabs.jsx';
 
-const Order = ({ order }) => {
+const Order = ({ stored }) => {
+  const [order] = useAsScheduled([stored]);
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const user = useUser();
@@ -76,6 +78,6 @@ const Order = ({ order }) => {
 
 export const OrderScreen = ({ route }) => (
   <RecordGate collection="workOrders" id={route.params.id}>
-    {(order) => <Order order={order} />}
+    {(order) => <Order stored={order} />}
   </RecordGate>
 );

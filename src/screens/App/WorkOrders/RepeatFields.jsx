@@ -1,50 +1,26 @@
-import { useField } from 'formik';
+import { useFormikContext } from 'formik';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '#components/atoms/Chip';
-import { Row } from '#components/atoms/Layout';
 import { CalendarDateField } from '#components/molecules/CalendarDateField';
-import { ChoiceField } from '#components/molecules/ChoiceField';
-import { FieldFrame } from '#components/molecules/FieldFrame';
-import { REPEATS } from '#domain/kinds/series';
+import { REPEATS } from '#domain/schedule/recurrence';
+import { workingDayOf } from '#domain/time/workingDays';
+import { useCompanyZone } from '#hooks/app/useCompany';
+import { PatternFields } from '#screens/App/Schedule/PatternFields';
 
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
-
-const WeekdaysField = () => {
-  const { t } = useTranslation('workOrders');
-  const [{ value }, meta, { setValue }] = useField('weekdays');
-  const toggle = (day) =>
-    setValue(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
-  return (
-    <FieldFrame label={t('onDays')} meta={meta}>
-      <Row wrap style={{ rowGap: 0 }}>
-        {WEEK.map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={t(`weekday.${day}`)}
-            selected={value.includes(day)}
-            onPress={() => toggle(day)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
-  );
-};
-
+/** Makes a new order the first of a series, which is counted from its working day. */
 export const RepeatFields = () => {
   const { t } = useTranslation('workOrders');
-  const [{ value: repeat }] = useField('repeat');
+  const { values, setFieldValue } = useFormikContext();
+  const firstDay = workingDayOf(useCompanyZone(), values.scheduled_start);
+  const isOutdated = Boolean(values.repeat) && values.first_on !== firstDay;
+  useEffect(() => {
+    if (isOutdated) setFieldValue('first_on', firstDay);
+  }, [isOutdated, firstDay, setFieldValue]);
+
   return (
     <>
-      <ChoiceField
-        name="repeat"
-        label={t('repeats')}
-        hint={repeat && t('repeatHint')}
-        values={[null, ...REPEATS]}
-        labelOf={(value) => t(`repeat.${value ?? 'never'}`)}
-      />
-      {repeat === 'weekdays' && <WeekdaysField />}
-      {repeat && <CalendarDateField name="ends_on" label={t('lastDay')} />}
+      <PatternFields repeats={[null, ...REPEATS]} />
+      {values.repeat && <CalendarDateField name="ends_on" label={t('lastDay')} />}
     </>
   );
 };

@@ -12,7 +12,7 @@ import {
 } from '#domain/jobs/orderTimes';
 import { useFormat } from '#hooks/app/useFormat';
 
-export const ScheduleFields = () => {
+export const ScheduleFields = ({ isTimeOnly }) => {
   const { t } = useTranslation('workOrders');
   const format = useFormat();
   const { values, setValues } = useFormikContext();
@@ -31,6 +31,7 @@ export const ScheduleFields = () => {
   return (
     <>
       <MomentField
+        isTimeOnly={isTimeOnly}
         name="scheduled_start"
         label={t('starts')}
         withTime={(clockTime) => startForPickedTime(values, clockTime)}
@@ -38,6 +39,7 @@ export const ScheduleFields = () => {
       />
       <MomentField
         optional
+        isTimeOnly={isTimeOnly}
         name="scheduled_end"
         label={t('ends')}
         hint={length}

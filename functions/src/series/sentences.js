@@ -1,0 +1,46 @@
+import { EFFECTS } from '../../../domain/schedule/news.js';
+import { unique } from '../../../domain/shared/values.js';
+import { workingDayOf } from '../../../domain/time/workingDays.js';
+import { languageOf, wordingFor } from '../shared/wording.js';
+
+const MOST_PLACES = 3;
+const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
+const MOMENT = { ...DAY, hour: 'numeric', minute: '2-digit' };
+
+/**
+ * The title and body that tell a person what happened to their jobs, with the span of each effect.
+ * One that goes on past the day `settledOn` has no end.
+ */
+export const wordEffects = (effects, { reader, schedule, settledOn }) => {
+  const t = wordingFor(reader);
+  const { zone, sites, clients } = schedule;
+  const format = (time, options) =>
+    new Intl.DateTimeFormat(languageOf(reader), options).format(new Date(time));
+  const dayOf = (job) => workingDayOf(zone, job.scheduled_start);
+  const wordDay = (job) => format(dayOf(job), { ...DAY, timeZone: 'UTC' });
+
+  const sentenceOf = (effect) => {
+    const jobs = effects.filter((each) => each.effect === effect).map(({ job }) => job);
+    if (jobs.length === 0) return [];
+    const goesOn = settledOn && jobs.some((job) => job.series_id && dayOf(job) > settledOn);
+    return t(`schedule.${effect}${goesOn ? 'Onward' : ''}`, {
+      count: jobs.length,
+      start: format(jobs[0].scheduled_start, { ...MOMENT, timeZone: zone }),
+      first: wordDay(jobs[0]),
+      span: unique([jobs[0], jobs.at(-1)].map(wordDay)).join(' – '),
+    });
+  };
+  const names = unique(
+    effects.flatMap(
+      ({ job }) => (sites.get(job.site_id) ?? clients.get(job.client_id))?.name ?? [],
+    ),
+  );
+  const [named, count] = [names.slice(0, MOST_PLACES).join(', '), names.length - MOST_PLACES];
+  const places = count > 0 ? t('schedule.andMore', { named, count }) : named;
+  const titles = unique(effects.map(({ job }) => job.title));
+
+  return {
+    title: [t('schedule.title'), ...(titles.length === 1 ? titles : [])].join(': '),
+    body: [...EFFECTS.flatMap(sentenceOf), places].filter(Boolean).join('\n'),
+  };
+};

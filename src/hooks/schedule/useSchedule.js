@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { isDeskStaff } from '#domain/people/roles';
+import { scheduleOf } from '#domain/schedule/schedule';
+import { MINUTE } from '#domain/time/durations';
+import { useCompanyZone } from '#hooks/app/useCompany';
+import { useAsTimePasses } from '#hooks/app/useNow';
+import { useActions } from '#hooks/data/useActions';
+import { useKeptList } from '#hooks/data/useList';
+import { clientDirectory } from '#repositories/clients';
+import { staffDirectory } from '#repositories/profiles';
+import {
+  absenceDirectory,
+  absenceOperations,
+  closureDirectory,
+  closureOperations,
+  seriesDirectory,
+  seriesOperations,
+} from '#repositories/schedule';
+import { siteDirectory } from '#repositories/sites';
+
+// Working days begin on a quarter of an hour in every zone.
+const STEP = 15 * MINUTE;
+const useRoughTime = () => useAsTimePasses((now) => Math.floor(now / STEP) * STEP);
+
+export const useSeriesList = () => useKeptList(seriesDirectory);
+export const useAbsences = () => useKeptList(absenceDirectory(useRoughTime()));
+export const useClosures = () => useKeptList(closureDirectory(useRoughTime()));
+
+export const useSeriesActions = () => useActions(seriesOperations);
+export const useAbsenceActions = () => useActions(absenceOperations);
+export const useClosureActions = () => useActions(closureOperations);
+
+/** The state of several lists as that of one. */
+export const stateOfAll = (lists) => ({
+  isLoading: lists.some(({ isLoading }) => isLoading),
+  isPartial: lists.some(({ isPartial }) => isPartial),
+  hasFailed: lists.some(({ hasFailed }) => hasFailed),
+  refresh: lists.find(({ refresh }) => refresh)?.refresh,
+});
+
+const useViews = ([series, absences, closures, staff, clients, sites]) => {
+  const zone = useCompanyZone();
+  const now = useRoughTime();
+  return useMemo(() => {
+    const records = [...series, ...absences, ...closures, ...staff, ...clients, ...sites];
+    return {
+      schedule: scheduleOf(records, { zone, now }),
+      scheduleWith: (record) =>
+        scheduleOf([...records.filter(({ path }) => path !== record.path), record], { zone, now }),
+    };
+  }, [series, absences, closures, staff, clients, sites, zone, now]);
+};
+
+/**
+ * The `schedule` with unsent changes laid over it, and `scheduleWith(record)`, for one more. Until
+ * it `isKnown`, which for field staff is never, orders are to be taken as the server stored them.
+ */
+export const useSchedule = () => {
+  const isDesk = isDeskStaff(useWorkspace().user);
+  const lists = [
+    useSeriesList(),
+    useAbsences(),
+    useClosures(),
+    useKeptList(staffDirectory(useWorkspace().user)),
+    useKeptList(clientDirectory),
+    useKeptList(siteDirectory),
+  ];
+  const views = useViews(lists.map(({ records }) => records));
+  const state = stateOfAll(isDesk ? lists : []);
+  const isKnown = isDesk && !state.isLoading && !state.isPartial && !state.hasFailed;
+  return { ...views, ...state, isKnown };
+};

@@ -1,0 +1,76 @@
+import { absenceFrom } from '#domain/kinds/absences';
+import { isField } from '#domain/people/roles';
+import { dayAfter } from '#domain/schedule/spans';
+import { calendarDateOf, shiftCalendarDate } from '#domain/time/calendar';
+import { DAY } from '#domain/time/durations';
+import { workingDayStart } from '#domain/time/workingDays';
+import { DIRECTORY } from '#sync/copy/querySpec';
+import { changeOperation, createOperation } from '#sync/outbox/operations';
+import { equalTo } from './filters.js';
+
+// An order that was brought forward by more than this is not looked for.
+const DAYS_BACK = 14;
+const ROWS_OF_HISTORY = 30;
+const MOST_SITES = 10;
+
+export const seriesDirectory = { path: 'series', keep: DIRECTORY, orderBy: ['created_at', 'asc'] };
+
+const notYetOver = (path) => (now) => ({
+  path,
+  keep: DIRECTORY,
+  where: [['last_day', '>=', calendarDateOf(now - DAYS_BACK * DAY)]],
+  orderBy: ['last_day', 'asc'],
+});
+
+export const absenceDirectory = notYetOver('absences');
+export const closureDirectory = notYetOver('closures');
+
+/** What desk staff's phones keep, so that the schedule can be worked out with no signal. */
+export const scheduleDirectories = (user, now) =>
+  isField(user) ? [] : [seriesDirectory, absenceDirectory(now), closureDirectory(now)];
+
+const ordersFrom = (day, zone, where) => ({
+  path: 'workOrders',
+  where: [...where, ['scheduled_start', '>=', workingDayStart(zone, day)]],
+  orderBy: ['scheduled_start', 'asc'],
+});
+
+export const ordersIn = ({ first_day, last_day }, zone, person) =>
+  ordersFrom(first_day, zone, [
+    ...(person ? [['assignee_ids', 'array-contains', person]] : []),
+    ['scheduled_start', '<', workingDayStart(zone, dayAfter(last_day))],
+  ]);
+
+/** The orders that cannot be foreseen from their series: one-offs, and those changed by hand. */
+export const irregularOrders = (today, zone) =>
+  ordersFrom(shiftCalendarDate(today, -DAYS_BACK), zone, equalTo({ is_routine: false }));
+
+export const lastDoneAt = (siteIds) => ({
+  path: 'workOrders',
+  where: equalTo({ site_id: siteIds.slice(0, MOST_SITES), status: 'completed' }),
+  orderBy: ['scheduled_start', 'desc'],
+  limit: ROWS_OF_HISTORY,
+});
+
+const changing = (action) => (context, record, input) => changeOperation(record, action, input);
+
+export const seriesOperations = {
+  create: ({ user, newId }, values) => createOperation(user, `series/${newId()}`, values),
+  edit: changing('edit'),
+  pause: changing('pause'),
+  end: changing('end'),
+  copy: changing('copy'),
+  undo: changing('undo'),
+};
+
+export const absenceOperations = {
+  create: ({ user, newId }, values) =>
+    createOperation(user, `absences/${newId()}`, absenceFrom(values)),
+  edit: changing('edit'),
+  remove: changing('delete'),
+};
+
+export const closureOperations = {
+  create: ({ user, newId }, values) => createOperation(user, `closures/${newId()}`, values),
+  remove: changing('delete'),
+};

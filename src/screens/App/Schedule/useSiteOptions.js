@@ -1,0 +1,12 @@
+import { useClients, useSites } from '#hooks/directory/useDirectory';
+
+/** Every client's buildings, for a picker. */
+export const useSiteOptions = () => {
+  const clients = new Map(useClients().records.map((client) => [client.id, client]));
+  return useSites().records.map(({ id, name, client_id, archived }) => ({
+    value: id,
+    label: name,
+    detail: clients.get(client_id)?.name,
+    retired: archived || clients.get(client_id)?.archived,
+  }));
+};
