@@ -2,12 +2,18 @@ import { orderDueAt } from '../jobs/orderTimes.js';
 import { closes } from '../kinds/closures.js';
 import { workOrders } from '../kinds/workOrders.js';
 import { pick } from '../shared/values.js';
+import { shiftCalendarDate } from '../time/calendar.js';
 import { workingDayOf } from '../time/workingDays.js';
 import { jobKeyOf, staffingOf } from './cover.js';
 import { withOwnLines, withScheduleFields } from './ownChanges.js';
 import { fallsOn, shiftOn } from './recurrence.js';
 import { PLACE, ruleOn, runsOn, scopeOn, stopsOn } from './rules.js';
 import { isInSpan } from './spans.js';
+
+export const DAYS_TO_CORRECT = 7;
+
+/** The first past day for which a closure can still be entered, or taken back. */
+export const correctableFrom = (today) => shiftCalendarDate(today, -DAYS_TO_CORRECT);
 
 /** An order is `called_off` when the schedule cancelled it, and so may bring it back. */
 export const isUnstarted = (order) =>
@@ -61,7 +67,7 @@ const statusFor = (reason) => ({
 /**
  * An order as the schedule wants it: its series' rule on its present day, then closures, then
  * absences and their cover, then what was changed on it alone. One that has begun is left as it is,
- * and one whose day is past can only be called off.
+ * and one whose day is past changes only in whether it was called off.
  */
 export const wantedOrder = (stored, schedule) => {
   const order = withScheduleFields(stored);
@@ -70,8 +76,9 @@ export const wantedOrder = (stored, schedule) => {
 
   const day = workingDayOf(schedule.zone, order.scheduled_start);
   if (day < schedule.today) {
-    const reason = !order.called_off && reasonToCallOff(order, day, schedule);
-    return reason ? { ...order, ...statusFor(reason) } : order;
+    const canReopen = order.cancel_reason === 'closed' && day >= correctableFrom(schedule.today);
+    if (order.called_off && !canReopen) return order;
+    return { ...order, ...statusFor(reasonToCallOff(order, day, schedule)) };
   }
   const ruled = series ? followingRule(order, series, day, schedule.zone) : order;
   return {

@@ -54,13 +54,12 @@ test('an admin rejects one request and completes the next, leaving "Former emplo
   await expect.poll(phone.stored).not.toMatch(/Carl|312 555 0177/);
 
   await admin.sees('Open work to reassign');
-  await admin.tapText('Nightly clean');
-  await admin.tap(/^Edit/);
-  await admin.tap(/^Crew/);
-  await admin.tick('Former employee');
-  await admin.tap('Done');
+  await admin.sees('1 of their jobs has not been handed over');
+  await admin.tap('Hand over their jobs');
+  await admin.pick('Give all to', boss.full_name);
   await admin.tap('Save');
-  await expect.poll(async () => (await company.read(order.path)).assignee_ids).toEqual([]);
+  await expect.poll(async () => (await company.read(order.path)).assignee_ids).toEqual([boss.id]);
+  await admin.doesNotSee('1 of their jobs has not been handed over');
   await admin.launch('/tickets');
   await admin.tapText('Leaking tap');
   await expect(admin.all('comment')).toHaveText(/^Former employee.*I mopped it$/);

@@ -4,7 +4,8 @@ import { describeChange, planChange } from '../../domain/changes/judging.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { candidatesFor } from '../../domain/schedule/availability.js';
 import { impactOf, seriesAfter } from '../../domain/schedule/impact.js';
-import { jobsIn } from '../../domain/schedule/jobs.js';
+import { jobsIn, missingFrom } from '../../domain/schedule/jobs.js';
+import { outlookOf } from '../../domain/schedule/outlook.js';
 import { onwardRevisionsOf } from '../../domain/schedule/revising.js';
 import { ruleOn } from '../../domain/schedule/rules.js';
 import { scheduleOf } from '../../domain/schedule/schedule.js';
@@ -85,12 +86,23 @@ test('“I can’t come” marks a job as needing cover until it is taken back',
   assert.deepEqual([order, declined, restored].map(needsCover), [false, true, false]);
 });
 
-test('a closure entered the morning after closes that night, and nothing else rewrites the past', () => {
+test('a closure entered the morning after closes that night, and can be taken back for a week', () => {
   const order = anOrder({ assignee_ids: ['a'], scheduled_start: now - 18 * HOUR });
   const closure = record('closures', 'snow', { ...spanFrom('2027-01-10', 1), extent: 'all' });
   const closed = wantedOrder(order, scheduleWith(closure, away('a', '2027-01-10', 'b')));
   assert.deepEqual([closed.cancel_reason, closed.assignee_ids], ['closed', ['a']]);
-  assert.equal(wantedOrder(closed, scheduleWith()).status, 'cancelled');
+  const statusAfter = (days) =>
+    wantedOrder(closed, scheduleOf(people, { zone, now: now + days * 24 * HOUR })).status;
+  assert.deepEqual([6, 7].map(statusAfter), ['scheduled', 'cancelled']);
+});
+
+test('a repeating job whose crew has left needs cover', () => {
+  const schedule = scheduleOf([{ ...people[0], active: false }, people[1], tower], { zone, now });
+  assert.deepEqual(
+    [tower, annex].map((series) => outlookOf(series, schedule).state),
+    ['needsCover', 'running'],
+  );
+  assert.deepEqual(missingFrom(jobsIn(spanFrom(FAR, 1), [], schedule)[0]), ['a']);
 });
 
 test('the picker puts free before busy before away, and those who know the building first', () => {

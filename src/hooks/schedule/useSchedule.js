@@ -46,14 +46,16 @@ const useViews = ([series, absences, closures, staff, clients, sites]) => {
     const records = [...series, ...absences, ...closures, ...staff, ...clients, ...sites];
     return {
       schedule: scheduleOf(records, { zone, now }),
-      scheduleWith: (record) =>
-        scheduleOf([...records.filter(({ path }) => path !== record.path), record], { zone, now }),
+      scheduleWith: (...versions) => {
+        const byPath = new Map([...records, ...versions].map((record) => [record.path, record]));
+        return scheduleOf([...byPath.values()], { zone, now });
+      },
     };
   }, [series, absences, closures, staff, clients, sites, zone, now]);
 };
 
 /**
- * The `schedule` with unsent changes laid over it, and `scheduleWith(record)`, for one more. Until
+ * The `schedule` with unsent changes laid over it, and `scheduleWith(...records)`, for more. Until
  * it `isKnown`, which for field staff is never, orders are to be taken as the server stored them.
  */
 export const useSchedule = () => {

@@ -9,6 +9,7 @@ import { RecordList } from '#components/organisms/RecordList';
 import { isManager } from '#domain/people/roles';
 import { standInsOf } from '#domain/schedule/cover';
 import { DAYS_REMEMBERED } from '#domain/schedule/rules';
+import { latestOf } from '#domain/schedule/spans';
 import { shiftCalendarDate } from '#domain/time/calendar';
 import { useUser } from '#hooks/account/useAccount';
 import { useWorkingDay } from '#hooks/app/useCompany';
@@ -16,17 +17,28 @@ import { useConfirm } from '#hooks/app/useConfirm';
 import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
-import { useAbsenceActions, useAbsences } from '#hooks/schedule/useSchedule';
+import { useAbsenceActions, useAbsences, useSchedule } from '#hooks/schedule/useSchedule';
 import { describeSpan } from '#i18n/describeSchedule';
 import { Avatar } from '#screens/App/Shared/Avatar';
 import { UnsentMark } from '#screens/App/Shared/Marks';
 import { Screen } from '#screens/App/Shared/Screen';
+import { Impact, onwardFrom } from './Impact.jsx';
 
 const GROUPS = ['now', 'coming', 'handedOver'];
 
 const groupOf = ({ is_for_good, first_day, last_day }, today) => {
   if (is_for_good) return first_day > shiftCalendarDate(today, -DAYS_REMEMBERED) && 'handedOver';
   return last_day >= today && (first_day <= today ? 'now' : 'coming');
+};
+
+const UndoImpact = ({ handOver }) => {
+  const { series, today } = useSchedule().schedule;
+  const stays = ({ id }) => id !== handOver.id;
+  const restored = [...series.values()]
+    .filter(({ changes }) => !changes.every(stays))
+    .map((each) => ({ ...each, changes: each.changes.filter(stays) }));
+  const span = onwardFrom(latestOf([today, handOver.first_day]), restored);
+  return <Impact record={{ ...handOver, deleted: true }} others={restored} span={span} />;
 };
 
 const AbsenceCard = ({ record: absence }) => {
@@ -38,7 +50,8 @@ const AbsenceCard = ({ record: absence }) => {
   const names = standInsOf(absence).map(nameOf).join(', ');
 
   const undo = async () => {
-    if (await confirm('schedule:undoHandOver', { name: nameOf(user_id) }))
+    const note = <UndoImpact handOver={absence} />;
+    if (await confirm('schedule:undoHandOver', { name: nameOf(user_id), note }))
       await actions.remove(absence);
   };
   const controls = is_for_good

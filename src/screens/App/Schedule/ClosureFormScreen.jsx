@@ -5,7 +5,9 @@ import { ChoiceField } from '#components/molecules/ChoiceField';
 import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { EXTENTS, closures } from '#domain/kinds/closures';
-import { spanFrom } from '#domain/schedule/spans';
+import { spanFields, spanFrom } from '#domain/schedule/spans';
+import { DAYS_TO_CORRECT, correctableFrom } from '#domain/schedule/wanted';
+import { useWorkingDay } from '#hooks/app/useCompany';
 import { showToast } from '#hooks/app/useFeedback';
 import { useStable } from '#hooks/data/useSources';
 import { useClosureActions } from '#hooks/schedule/useSchedule';
@@ -14,6 +16,15 @@ import { useClientOptions } from '#screens/App/Shared/options';
 import { Impact } from './Impact.jsx';
 import { SpanFields, useFirstDay } from './SpanFields.jsx';
 import { useSiteOptions } from './useSiteOptions.js';
+
+const schemaOn = (today) =>
+  closures.schema.shape({
+    first_day: spanFields.first_day.test(
+      'recent',
+      { key: 'dayLongPast', max: DAYS_TO_CORRECT },
+      (day) => day >= correctableFrom(today),
+    ),
+  });
 
 const PlacesFields = () => {
   const { t } = useTranslation('schedule');
@@ -61,7 +72,7 @@ export const ClosureFormScreen = ({ route: { params = {} } }) => {
   return (
     <FormScreen
       title={t('shortcut.closure')}
-      schema={closures.schema}
+      schema={schemaOn(useWorkingDay())}
       values={{ ...spanFrom(useFirstDay(params.day), 1), extent: 'clients' }}
       onSave={save}
     >

@@ -7,6 +7,7 @@ import { Medallion } from '#components/atoms/Medallion';
 import { ListRow } from '#components/molecules/ListRow';
 import { RecordList } from '#components/organisms/RecordList';
 import { isManager } from '#domain/people/roles';
+import { correctableFrom } from '#domain/schedule/wanted';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useAttempt } from '#hooks/app/useFeedback';
@@ -67,7 +68,7 @@ export const ClosuresScreen = ({ navigation }) => {
           .flatMap((id) => schedule[extent].get(id)?.name ?? [])
           .join(', ');
   const records = schedule.closures
-    .filter(({ last_day }) => last_day >= schedule.today)
+    .filter(({ last_day }) => last_day >= correctableFrom(schedule.today))
     .sort((a, b) => a.first_day.localeCompare(b.first_day))
     .map((closure) => ({ ...closure, places: placesOf(closure) }));
 

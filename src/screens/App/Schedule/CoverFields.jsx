@@ -32,7 +32,6 @@ const CoverRow = ({ jobs, absence, schedule, onPress }) => {
   const goesOn = absence.is_for_good && first.series_id;
   const facts = [
     describeSpan(t, format, { first_day: first.day, last_day: goesOn ? null : jobs.at(-1).day }),
-    format.hours(first),
     !goesOn && jobs.length > 1 && t('jobs', { count: jobs.length }),
   ];
   const standIns = unique(jobs.flatMap((job) => standInFor(absence, job) ?? []));
@@ -43,6 +42,7 @@ const CoverRow = ({ jobs, absence, schedule, onPress }) => {
       detail={facts.filter(Boolean).join(' · ')}
       onPress={onPress}
     >
+      <Fact icon="clock">{format.hours(first)}</Fact>
       {standIns.length > 0 && (
         <Fact icon="person" tone="green">
           {standIns.map(nameOf).join(', ')}
@@ -85,8 +85,11 @@ const Summary = ({ jobs, absence, isPartial }) => {
 export const CoverFields = ({ absence }) => {
   const { t } = useTranslation('schedule');
   const [ask, nameOf] = [useSheet(), useNames()];
-  const { values, setValues } = useFormikContext();
-  const { jobs, schedule, isLoading, isPartial, hasFailed } = useJobsLeftBy(absence);
+  const { values, dirty, setValues } = useFormikContext();
+  const { jobs, schedule, isLoading, isPartial, hasFailed } = useJobsLeftBy(
+    absence,
+    Boolean(absence.id) && !dirty,
+  );
   const [chosenView, setView] = useState('building');
   const [shown, setShown] = useState(PAGE_SIZE);
   if (isLoading) return <Skeleton cards={2} />;

@@ -4,6 +4,7 @@ import { impactOf } from '#domain/schedule/impact';
 import { DAYS_AHEAD } from '#domain/schedule/making';
 import { nextDaysOf } from '#domain/schedule/rules';
 import { LONGEST_SPAN, latestOf, spanFrom } from '#domain/schedule/spans';
+import { correctableFrom } from '#domain/schedule/wanted';
 import { useWorkingDay } from '#hooks/app/useCompany';
 import { useFormat } from '#hooks/app/useFormat';
 import { useScheduledOrders } from '#hooks/schedule/useJobs';
@@ -18,15 +19,19 @@ export const onwardFrom = (first_day, series = []) => ({
   goesOn: true,
 });
 
-/** Says how many jobs of a span it would touch if the schedule had this version of a `record`. */
-export const Impact = ({ record, span }) => {
+/** Says how many jobs of a span it would touch if the schedule had this `record`, and any `others`. */
+export const Impact = ({ record, others = [], span: asked }) => {
   const { t } = useTranslation('schedule');
   const format = useFormat();
+  const span = {
+    ...asked,
+    first_day: latestOf([asked.first_day, correctableFrom(useWorkingDay())]),
+  };
   const { orders, schedule, scheduleWith, isLoading, isPartial, hasFailed } =
     useScheduledOrders(span);
   if (isLoading) return <Callout icon="calendar" body={t('impact.counting')} />;
 
-  const counts = impactOf(record, span, orders, [schedule, scheduleWith(record)]);
+  const counts = impactOf(record, span, orders, [schedule, scheduleWith(record, ...others)]);
   const effects = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([effect, count]) => t(`impact.${effect}`, { count }));

@@ -41,7 +41,10 @@ export const NextDates = ({ series }) => {
         <ListRow
           key={job.id}
           title={describeDay(format, job.day)}
-          detail={[format.hours(job), ...job.assignee_ids.map(nameOf)].join(' · ')}
+          detail={
+            job.status !== 'cancelled' &&
+            [format.hours(job), ...job.assignee_ids.map(nameOf)].join(' · ')
+          }
           trailing={
             job.needsCover || job.status !== 'scheduled' ? (
               <Stack>

@@ -15,7 +15,7 @@ import { outlookOf } from '#domain/schedule/outlook';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
 import { useFormat } from '#hooks/app/useFormat';
-import { useNames } from '#hooks/directory/useDirectory';
+import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { useSchedule } from '#hooks/schedule/useSchedule';
 import { buildingOf, describeDay, describePattern } from '#i18n/describeSchedule';
 import { UnsentMark } from '#screens/App/Shared/Marks';
@@ -41,6 +41,7 @@ export const SeriesCard = ({ record: { id, path, rule, state, next, building } }
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const [format, nameOf] = [useFormat(), useNames()];
+  const { client } = usePlace(rule);
   return (
     <Card
       padded
@@ -57,11 +58,14 @@ export const SeriesCard = ({ record: { id, path, rule, state, next, building } }
           <UnsentMark path={path} />
           {state !== 'running' && <SeriesPill state={state} />}
         </Row>
-        <Text variant="small" color="quiet">{`${rule.title} · ${describePattern(t, rule)}`}</Text>
+        <Text variant="small" color="quiet">
+          {[rule.site_id && client?.name, rule.title].filter(Boolean).join(' · ')}
+        </Text>
       </Stack>
       <Row wrap gap="md" style={{ rowGap: 2 }}>
-        {next && <Fact icon="calendar">{describeDay(format, next)}</Fact>}
+        <Fact icon="renew">{describePattern(t, rule)}</Fact>
         <Fact icon="clock">{format.hours(rule)}</Fact>
+        {next && <Fact icon="calendar">{describeDay(format, next)}</Fact>}
         <Fact icon="people">
           {rule.assignee_ids.map(nameOf).join(', ') || t('workOrders:noCrew')}
         </Fact>
