@@ -51,6 +51,8 @@ const RECORDS = [
   stored('notifications/x', {
     user_id: 'x',
     type: 'overdue',
+    entity_type: 'ticket',
+    entity_id: 'other',
     title: 'Ticket #1',
     body: 'Overdue',
     read: false,
