@@ -72,9 +72,13 @@ export const keepPictures = ({ user, copy, link, ...services }) => {
   const catchUp = async () => {
     while (!closing.signal.aborted) {
       const wanted = picturesWantedBy(user, copy);
-      await keepOnly(wanted.map(({ storage_key }) => storage_key));
+      // A full phone cannot list them, and so fetches none for now.
+      const hasRoom = await keepOnly(wanted.map(({ storage_key }) => storage_key)).then(
+        () => true,
+        retryLater,
+      );
       const next = wanted.find(({ storage_key: key }) => !present.has(key) && !failed.has(key));
-      if (!next || !link.get().online) return;
+      if (!next || !hasRoom || !link.get().online) return;
       await bring(next);
     }
   };

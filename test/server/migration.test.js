@@ -42,6 +42,8 @@ test('the script gives every document today’s shape, and has nothing to do a s
   assert.match(stdout, /workOrders: (\d+) of \1 read, [1-9]\d* converted[^]*is in format 2/);
   const migrated = await everyRecord();
   assert.deepEqual(migrated.flatMap(shapeFaultsOf), []);
+  const [shared] = (await company.read('workOrders/law')).ticket.photos;
+  assert.equal(shared.size_bytes, oldRecord(shared.path).size_bytes);
   await migrateCompany(company);
   assert.deepEqual(await everyRecord(), migrated);
   await assert.rejects(runScript(), /Usage: npm run migrate/);

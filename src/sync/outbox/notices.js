@@ -1,4 +1,4 @@
-import { groupBy, pick, unique } from '#domain/shared/values';
+import { groupBy, unique, without } from '#domain/shared/values';
 
 /**
  * What was not saved. It also carries its first operation's loss: `id`, `outcome`, `reason`, `by`.
@@ -11,18 +11,17 @@ import { groupBy, pick, unique } from '#domain/shared/values';
 
 const isEdit = ({ action }) => action === 'edit';
 
-const lostValuesOf = ({ values, fields, loss }) =>
-  pick(
-    values,
-    fields.filter((field) => loss.fields?.includes(field) ?? true),
-  );
+const savedFieldsOf = ({ fields, loss }) => without(fields, loss.fields ?? fields);
+
+const lostValuesOf = (edit) =>
+  Object.entries(edit.values).filter(([field]) => !savedFieldsOf(edit).includes(field));
 
 const partsOf = (operations) => {
   const edits = operations.filter((each) => isEdit(each) && each.path === operations[0].path);
-  const values = Object.assign({}, ...edits.map(lostValuesOf));
+  const values = Object.fromEntries(edits.flatMap(lostValuesOf));
+  const fields = unique(edits.flatMap((edit) => without(edit.fields, savedFieldsOf(edit))));
   return operations.flatMap((operation) => {
     if (!edits.includes(operation)) return { ...operation, operations: [operation] };
-    const fields = Object.keys(values);
     return operation === edits[0] ? { ...operation, values, fields, operations: edits } : [];
   });
 };
