@@ -149,3 +149,12 @@ test('a run in the background sends work whose request hung when the phone was p
   await run;
   assert.equal(rig.server.records.get(ticket.path).title, 'From the basement');
 });
+
+test('a server that is not upgraded yet cannot read a batch, and costs none of its changes', async () => {
+  const rig = await rigWithBacklog();
+  rig.failWhen('invalid', (name) => name === 'call');
+  await rig.clock.pass(HOUR);
+  assert.deepEqual(noticesIn(rig), []);
+  await rig.reconnect();
+  assert.equal(rig.server.records.get(order.path).status, 'completed');
+});

@@ -93,7 +93,9 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
   const explain = async (batch, { code }) => {
     if (DENIALS.includes(code)) return explainDenial(batch, code);
     if (DEFERRALS.includes(code)) return forAll(batch, deferred(code));
-    if (REFUSALS.includes(code) && batch.length === 1) return forAll(batch, refused(code));
+    // A change is refused only by its verdict. An error may be from a server that is yet to be upgraded.
+    const isRefusable = batch.length === 1 && batch[0].type !== 'change';
+    if (REFUSALS.includes(code) && isRefusable) return forAll(batch, refused(code));
     if (code === 'unauthenticated') await auth.refresh();
     // A dead link and a failing server give the same errors. Only the server can answer a read.
     await writer.read(`profiles/${userId}`);
