@@ -46,16 +46,13 @@ const readableBy = (user, records) => {
   return records.filter(({ path }) => readable.has(rootOf(path)));
 };
 
-// The old copy could miss a change, and no hint tells of those. So at the first signal the
-// directories are read from their start, and all else is checked.
+// The old copy could miss a change, so the directories are read again from their start. All else
+// is checked at the first signal, as on any phone that has heard no hints for long.
 const fill = (copy, records, { lists, directories }) => {
   records.forEach((record) => copy.receive([record], 0));
-  const rowsOf = (spec) => copy.rowsOf({ spec });
-  const hasRows = (spec) => rowsOf(spec).length > 0;
+  const hasRows = (spec) => copy.rowsOf({ spec }).length > 0;
   lists.filter(hasRows).forEach((spec) => copy.note(spec, {}));
   directories.filter(hasRows).forEach((spec) => copy.note(spec, { cursor: START }));
-  const listed = new Set(directories.flatMap(rowsOf));
-  records.filter((record) => !listed.has(record)).forEach(({ path }) => copy.doubt(path));
 };
 
 /** Carries over the signed-in user's work and the directories, for a first launch with no signal. */

@@ -81,6 +81,8 @@ export const createMemoryServer = (clock) => {
           if (news === 0 && rows.length === last?.length) return;
           server.reads += Math.max(1, news);
           last = rows;
+          // The rules end a listener on a record that is out of sight.
+          if (spec.id && rows.length === 0) listeners.delete(deliver);
           onLive(true);
           onRecords(rows);
         };

@@ -4,6 +4,7 @@ import { DAY } from '../../domain/time/durations.js';
 import { fileList } from '../../src/repositories/files.js';
 import { notificationList } from '../../src/repositories/notifications.js';
 import { ownOrders } from '../../src/repositories/workOrders.js';
+import { recordSpec } from '../../src/sync/copy/querySpec.js';
 import { createCopyRig, many, totalsOf } from '../support/copyRig.js';
 import { aFile, anOrder, cleaner, supervisor } from '../support/records.js';
 
@@ -151,4 +152,40 @@ test('a removed photo leaves the phone of someone who only looked at its job', a
   rig.server.write(photo.path, { deleted: true, caption: null, storage_key: null });
   await rig.settle();
   assert.deepEqual([rig.isStored(photo.caption), rig.pictures.size], [false, 0]);
+});
+
+test('an open record that is hidden and shown again is live again', async () => {
+  const rig = await createCopyRig(cleaner, [file]);
+  rig.reads.watch(recordSpec(file.path));
+  const closeList = rig.reads.browse(files);
+  for (const field_visible of [false, true]) {
+    rig.server.write(file.path, { field_visible });
+    await rig.settle();
+  }
+  closeList();
+  rig.server.write(file.path, { name: 'Renamed.pdf' });
+  await rig.settle();
+  assert.equal(rig.copy.find(file.path).name, 'Renamed.pdf');
+});
+
+test('hints expire, and a phone that was away for longer than they last checks all it holds', async () => {
+  const rig = await afterOpeningFile();
+  const { server, clock } = rig;
+  const order = server.create(anOrder());
+  await rig.settle();
+  await rig.close();
+  WAYS_TO_LEAVE.hidden(server);
+  const photo = server.create(photoUnder(order));
+
+  await clock.pass(100 * DAY);
+  const hints = [...server.records.values()].filter(({ path }) => path.startsWith('hints/'));
+  assert.ok(
+    hints.length > 0 && hints.every(({ expires_at }) => expires_at > Date.now() + 89 * DAY),
+  );
+  hints.forEach(({ path }) => server.remove(path));
+  server.tokenIssuedAt = clock.now();
+  await rig.relaunch();
+  assert.deepEqual(rig.copy.find(photo.path), photo);
+  assert.deepEqual(server.rowsOf({ path: 'hints', orderBy: ['updated_at', 'asc'] }), []);
+  assert.deepEqual([rig.isStored(file.name), rig.pictures.size], [false, 0]);
 });

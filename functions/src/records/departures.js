@@ -1,5 +1,5 @@
 import { ROLES } from '../../../domain/people/roles.js';
-import { rootOf } from '../../../domain/records/paths.js';
+import { kindNameOf, rootOf } from '../../../domain/records/paths.js';
 import { canRead, isRecordPath } from '../../../domain/records/registry.js';
 import { mapValues, unique } from '../../../domain/shared/values.js';
 import { readRecord } from '../shared/firestore.js';
@@ -21,6 +21,8 @@ const readersOf = (root) => {
 export const hintDeparture = async ({ db }, { before, after }) => {
   if (!before || before.deleted || !isRecordPath(before.path)) return;
   const { path } = before;
+  // Or each hint would leave another as it expires.
+  if (kindNameOf(path) === 'hints') return;
   if (path === rootOf(path)) {
     const staying = readersOf(after);
     const leaving = mapValues(readersOf(before), (readers, key) =>

@@ -108,6 +108,10 @@ export const openCopy = async ({ user, storage, clock }) => {
     note: publishing(lists.note),
     drop: publishing((spec) => lists.remove({ spec })),
     doubt: publishing(doubts.raise),
+    /** A directory needs no checking, because its records never leave anyone's sight. */
+    doubtAll: publishing(() =>
+      retention.outsideDirectories().forEach(({ path }) => doubts.raise(path)),
+    ),
     expire: publishing(arrivals.expire),
     expireCounts: publishing(arrivals.expireCounts),
 

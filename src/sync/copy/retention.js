@@ -66,6 +66,11 @@ export const createRetention = ({ records, lists, arrivals }) => {
     /** `paths()` names records that count as own work whatever list they are in. */
     pin: (paths) => (pinnedPaths = paths),
 
+    outsideDirectories: () => {
+      const listed = new Set(keptRows((keep) => keep === DIRECTORY));
+      return records.lastUsedFirst().filter((record) => !listed.has(record));
+    },
+
     /** Drops those of some outdated records that are neither kept nor open on a screen. */
     dropUnneeded: (outdated) => {
       if (outdated.length === 0) return;

@@ -47,16 +47,13 @@ export const createFollowing = ({ user, copy, listeners, advance }) => {
   };
 
   return shared((spec) => {
-    const listen = () => listeners.listen(keyOf(spec), () => planFor(spec));
-    let stop = listen();
+    const stop = listeners.listen(keyOf(spec), () => planFor(spec));
     // A list goes with a job that leaves the user's sight, and the job may come straight back.
     let wasRead = Boolean(copy.listOf(spec));
     const unsubscribe = copy.subscribe(() => {
       const hasGone = wasRead && !copy.listOf(spec);
       wasRead = Boolean(copy.listOf(spec));
-      if (!hasGone) return;
-      stop();
-      stop = listen();
+      if (hasGone) listeners.restart(keyOf(spec));
     });
     return () => {
       unsubscribe();

@@ -65,6 +65,7 @@ export const createListeners = ({ reader, copy, clock, report }) => {
     listen,
     subscribe,
     stateOf: (name) => named(name)[0]?.state,
+    restart: (name) => named(name).forEach(({ start }) => start()),
     retry: () => [...listeners].forEach(({ state, start }) => state === 'failed' && start()),
     close: () => {
       isClosed = true;

@@ -1,5 +1,5 @@
 import { stoppable } from '#utils/pacing';
-import { keyOf, positionOf } from '../copy/querySpec.js';
+import { keyOf } from '../copy/querySpec.js';
 import { advance } from './changes.js';
 import { keepChecking } from './checks.js';
 import { createCounts } from './counts.js';
@@ -9,6 +9,7 @@ import { hearHints } from './hints.js';
 import { createListeners } from './listeners.js';
 import { createPages } from './pages.js';
 import { createRequests } from './requests.js';
+import { createWatching } from './watching.js';
 
 /**
  * The ways to keep a spec true in the copy. Each returns how to stop it.
@@ -32,16 +33,6 @@ export const createReads = ({ user, reader, copy, report, ...services }) => {
   // Counts wait for their feed.
   const stops = [listeners.subscribe(requests.runDue), keepChecking(parts)];
 
-  const watch = (spec, { onAnswer, onLive } = {}) => {
-    const { limit } = spec;
-    const onRecords = (rows, askedAt) => {
-      const edge = rows.length === limit ? positionOf(spec, rows.at(-1)) : null;
-      copy.answer(spec, { rows, edge }, askedAt);
-      onAnswer?.(rows);
-    };
-    return listeners.listen(keyOf(spec), () => ({ spec, range: { limit }, onRecords }), onLive);
-  };
-
   const retry = () => {
     listeners.retry();
     return requests.retry();
@@ -49,7 +40,7 @@ export const createReads = ({ user, reader, copy, report, ...services }) => {
 
   return {
     ...createPages({ ...parts, feeds }),
-    watch,
+    watch: createWatching(parts),
     follow: createFollowing(parts),
     count: createCounts({ ...parts, feeds }),
     hearHints: (onHint) => hearHints(parts, onHint),
