@@ -1,14 +1,16 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useApp } from '#context/AppContext';
+import { kindNameOf } from '#domain/records/paths';
 import {
   useNotificationActions,
   useUnreadNotifications,
 } from '#hooks/notifications/useNotifications';
-import { detailRouteOf, linkedPathOf } from './recordRoutes.js';
+import { SCREENS, linkedPathOf } from './recordRoutes.js';
 
+// A newer server may tell of a kind that this app has no screen for.
 const leadsTo = (route, notification) =>
   notification.entity_id === route?.params?.id &&
-  detailRouteOf(linkedPathOf(notification))[0] === route.name;
+  SCREENS[kindNameOf(linkedPathOf(notification))]?.detail === route?.name;
 
 /**
  * Marks an item's notifications read when its screen comes to the front, also those that reach the
