@@ -22,6 +22,8 @@ const askStandIns = async (method, path, body) => {
 export const app = createFunctions({
   services: {
     company: () => DEMO_COMPANY,
+    // The emulators start empty.
+    requireMigrated: () => async () => {},
     mailer: () =>
       createMailer({
         url: `smtp://127.0.0.1:${addresses().ports.smtp}`,

@@ -29,19 +29,29 @@ export const createFunctions = ({
 }) => {
   const server = openServer(services);
 
+  const onceMigrated = async (handle, ...inputs) => {
+    await server.requireMigrated();
+    return handle(server, ...inputs);
+  };
+
   const forAnyone = (handle, secrets = []) =>
     onCall({ secrets }, ({ data }) => answer(() => handle(server, data)));
 
   const forStaff = (handle, secrets = []) =>
     onCall({ secrets }, ({ auth, data }) =>
-      answer(async () => handle(server, fromServedApp(data), await admitCaller(server, auth))),
+      answer(async () =>
+        onceMigrated(handle, fromServedApp(data), await admitCaller(server, auth)),
+      ),
     );
 
   const afterWrite = (document, secrets = []) =>
     onDocumentWritten({ document, secrets, retry: true }, ({ data }) =>
       isConversion(data)
         ? null
-        : reactToWrite(server, { before: recordOf(data.before), after: recordOf(data.after) }),
+        : onceMigrated(reactToWrite, {
+            before: recordOf(data.before),
+            after: recordOf(data.after),
+          }),
     );
 
   // One instance, where new records take turns at the counter. A series' orders come numbered, and

@@ -1,3 +1,4 @@
+import { HttpsError } from 'firebase-functions/v2/https';
 import { FORMAT } from '../../../domain/records/format.js';
 import { serverTime, stamped } from './firestore.js';
 
@@ -14,3 +15,12 @@ export const isConversion = ({ before, after }) => {
 export const markMigrated = (db) => db.doc(FORMAT_PATH).set({ format: FORMAT });
 
 export const isMigrated = async (db) => (await db.doc(FORMAT_PATH).get()).get('format') === FORMAT;
+
+/** Gives a check that fails until records have today's shapes. Phones and triggers then try again. */
+export const createMigrationCheck = (server) => {
+  let hasPassed = false;
+  return async () => {
+    hasPassed ||= await isMigrated(server.db);
+    if (!hasPassed) throw new HttpsError('unavailable', '`npm run migrate` has yet to be run.');
+  };
+};

@@ -1,6 +1,7 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { createMigrationCheck } from './migration.js';
 
 /**
  * What every handler is given: Firestore, Auth and the outside services. Each is made on first
@@ -11,6 +12,7 @@ export const openServer = (services) => {
   const makers = {
     db: () => getFirestore(initializeApp()),
     auth: () => getAuth(initializeApp()),
+    requireMigrated: createMigrationCheck,
     ...services,
   };
   for (const [name, make] of Object.entries(makers)) {
