@@ -9,3 +9,5 @@ export const app = (user) => {
     changesOf(user, 'hints'),
   ];
 };
+
+export const expiring = { hints: 'expires_at' };
