@@ -18,11 +18,14 @@ export const addRecordOfWork = async (seeder, order, { absent = [], left = {} } 
     if (left[id]) worked = withDeparture(worked, id, 'leave', { at: left[id] });
   }
   if (completed_at) worked = withCompletion(worked, { at: completed_at });
-  const ticked = tasksOf(order).slice(0, completed_at ? undefined : 2);
+  const ticked = tasksOf(order).slice(0, completed_at ? order.lines_done : 2);
+  const pace = completed_at
+    ? Math.floor((completed_at - started_at) / (ticked.length + 1))
+    : 15 * MINUTE;
 
   await Promise.all([
     ...ticked.map(({ id, text }, index) => {
-      const [by, at] = [present[index % present.length], started_at + (index + 1) * 31 * MINUTE];
+      const [by, at] = [present[index % present.length], started_at + (index + 1) * pace];
       const tick = newTick({ line_id: id, text, by, at, tapped_at: at, created_at: at });
       return seeder.set(`${order.path}/ticks/${id}`, tick);
     }),

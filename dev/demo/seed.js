@@ -8,6 +8,7 @@ import { seedNotifications } from './notifications.js';
 import { seedOffice } from './office.js';
 import { seedSchedule } from './schedule.js';
 import { seedTickets } from './tickets.js';
+import { seedTonight } from './tonight.js';
 import { seedWorkOrders } from './workOrders.js';
 
 /** A made-up company's week, dated from now. */
@@ -22,6 +23,7 @@ export const seedDemoCompany = async (seeder, now = Date.now()) => {
   const tickets = await seedTickets(company);
   const [orders] = await Promise.all([
     seedWorkOrders(company),
+    seedTonight(company),
     seedOffice(company),
     seedHours(company),
   ]);

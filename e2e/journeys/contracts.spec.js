@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import { PDFDocument } from 'pdf-lib';
 import { functionUrl } from '../../dev/launcher/backend.js';
+import { DEMO_COMPANY } from '../../dev/company.js';
 import { HOUR, MINUTE } from '../../domain/time/durations.js';
+import { workingDayOf } from '../../domain/time/workingDays.js';
 import { addresses } from '../../test/support/addresses.js';
 import { changeOn } from '../../test/support/calls.js';
 import { csvFile, expect, inDays, photoFile, test } from '../support/fixtures.js';
@@ -127,11 +129,12 @@ test('missed start: it shows on the supervisor’s Home until an offline Start a
   await runSweep();
 
   await office.sees(/The crew’s phone may be offline/);
-  await office.tap('Jobs with no start yet: 1');
-  await expect(office.rows()).toHaveText([/No start yet/]);
-  await office.back();
+  // Just after 04:00, it is the working day before that the job belongs to.
+  const dayOf = (time) => workingDayOf(DEMO_COMPANY.zone, time);
+  if (dayOf(order.scheduled_start) < dayOf(Date.now())) await office.tapText('1 job is unfinished');
+  await expect(office.all('board-row')).toHaveText([/No start · 3\d min late/]);
   await phone.regainSignal();
-  await expect(office.button('Jobs with no start yet: 0')).toBeVisible();
+  await expect(office.all('board-row')).toHaveText([/Under way/]);
 });
 
 test('ticket to order: the crew sees the description and photo, but not the ticket', async ({

@@ -6,6 +6,7 @@ export const SCREENS = {
     ticket: '/tickets/leak',
     'ticket-hidden': '/tickets/salt',
     'work-orders': '/work-orders',
+    'my-week': '/week',
     order: '/work-orders/harbor-tonight/details',
     'order-checklist': '/work-orders/harbor-tonight/checklist',
     'order-photos': '/work-orders/harbor-tonight/photos',
@@ -27,6 +28,9 @@ export const SCREENS = {
   },
   alex: {
     'home-admin': '/',
+    board: '/board',
+    'their-week': '/week?person=linh',
+    'order-started-far-away': '/work-orders/juniper-garden/details',
     more: '/more',
     'ticket-form': '/edit/ticket',
     'ticket-resolved': '/tickets/recycling',

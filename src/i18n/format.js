@@ -32,6 +32,7 @@ export const createFormat = ({ t, currency, timeZone }) => {
   // A time is never split over two lines.
   const time = (at) => clock(at).replace(/\s/g, '\u00a0');
   const weekday = dates({ weekday: 'short', month: 'short', day: 'numeric' });
+  const dayOfYear = dates({ month: 'short', day: 'numeric' });
   const date = dates({ year: 'numeric', month: 'short', day: 'numeric' });
   const [whole, exact] = [amounts(0), amounts(2)];
   const tenths = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
@@ -50,6 +51,7 @@ export const createFormat = ({ t, currency, timeZone }) => {
     moment,
     longDay: dates({ weekday: 'long', month: 'long', day: 'numeric' }),
     calendarDate: (calendarDate) => date(localMidnightOf(calendarDate)),
+    shortDate: (at) => (isSameYear(at, Date.now()) ? dayOfYear : date)(at),
     due: (at) => (isWholeDay(at) ? day(at) : moment(at)),
     money: (amount) => (Number.isInteger(amount) ? whole : exact).format(amount),
     size: formatSize,

@@ -7,7 +7,7 @@ export const SCREENS = {
   series: { detail: 'Series', form: 'SeriesForm', createForm: 'OrderForm' },
   absences: { detail: 'Absences', form: 'AbsenceForm' },
   closures: { detail: 'Closures', form: 'ClosureForm' },
-  days: { detail: 'FoundOrders' },
+  days: { detail: 'Week' },
   tasks: { detail: 'TaskForm', form: 'TaskForm' },
   rfps: { detail: 'Rfp', form: 'RfpForm' },
   bids: { form: 'BidForm' },

@@ -7,6 +7,7 @@ import { AdminScreen } from '#screens/App/Admin/AdminScreen';
 import { InviteScreen } from '#screens/App/Admin/InviteScreen';
 import { SignInNameScreen } from '#screens/App/Admin/SignInNameScreen';
 import { StaffFormScreen } from '#screens/App/Admin/StaffFormScreen';
+import { BoardScreen } from '#screens/App/Board/BoardScreen';
 import { ClientFormScreen } from '#screens/App/Clients/ClientFormScreen';
 import { ClientScreen } from '#screens/App/Clients/ClientScreen';
 import { ClientsScreen } from '#screens/App/Clients/ClientsScreen';
@@ -57,6 +58,7 @@ import { TicketFormScreen } from '#screens/App/Tickets/TicketFormScreen';
 import { TicketScreen } from '#screens/App/Tickets/TicketScreen';
 import { TicketsScreen } from '#screens/App/Tickets/TicketsScreen';
 import { WaitingScreen } from '#screens/App/Waiting/WaitingScreen';
+import { WeekScreen } from '#screens/App/Week/WeekScreen';
 import { OrderFormScreen } from '#screens/App/WorkOrders/OrderFormScreen';
 import { OrderScreen } from '#screens/App/WorkOrders/OrderScreen';
 import { OrdersScreen } from '#screens/App/WorkOrders/OrdersScreen';
@@ -92,6 +94,8 @@ export const SIGNED_IN_ROUTES = [
     screens: { Details: 'details', Checklist: 'checklist', Photos: 'photos', Activity: 'activity' },
   }),
   route('OrderForm', OrderFormScreen, 'edit/work-order/:id?'),
+  route('Board', BoardScreen, 'board', managers),
+  route('Week', WeekScreen, 'week/:id?'),
   route('VisitForm', VisitFormScreen, 'edit/time/:id/:visit?', managers),
   route('AllPhotos', AllPhotosScreen, 'photos/:jobs(tickets|workOrders)/:jobId'),
   route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders)/:jobId/:id'),

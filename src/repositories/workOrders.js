@@ -1,4 +1,3 @@
-import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { localMidnightOf } from '#domain/time/calendar';
 import { DAY } from '#domain/time/durations';
@@ -7,10 +6,9 @@ import { UNFINISHED_ORDER_STATUSES } from '#domain/jobs/orderStatus';
 import { startsForOthers } from '#domain/jobs/permissions';
 import { openVisitOf } from '#domain/jobs/visits';
 import { isField } from '#domain/people/roles';
-import { LONGEST_ORDER } from '#domain/jobs/orderTimes';
 import { readableBy } from '#domain/records/registry';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
-import { MOST_ALTERNATIVES, equalTo } from './filters.js';
+import { equalTo, mostValuesIn } from './filters.js';
 
 const path = 'workOrders';
 const FINISHED = ['completed', 'cancelled'];
@@ -39,25 +37,12 @@ export const ownRecentOrders = (user, now) => ({
   orderBy: ['due_at', 'asc'],
 });
 
-// The lower bound changes no answer. It keeps the server from scanning years of history.
-const overlapping = (day) => {
-  const start = localMidnightOf(day).getTime();
-  return [
-    ['scheduled_start', '>=', start - LONGEST_ORDER],
-    ['scheduled_start', '<=', endOfDay(start).getTime()],
-    ['due_at', '>=', start],
-  ];
-};
-
 const starting = (operator, day) =>
   day ? [['scheduled_start', operator, localMidnightOf(day).getTime()]] : [];
 
 /** It runs forwards `from` a day or backwards from `before` one. With neither, history runs backwards. */
-export const orderList = (
-  user,
-  { status, assignee, client, site, from, before, day, missed, ticket },
-) => {
-  const isHistory = before || (!day && !from && (!status || FINISHED.includes(status)));
+export const orderList = (user, { status, assignee, client, site, from, before, ticket }) => {
+  const isHistory = before || (!from && (!status || FINISHED.includes(status)));
   return {
     ...(assignee ? { path } : readableBy(user, path)),
     where: [
@@ -66,10 +51,8 @@ export const orderList = (
         // A site has one client, and asking for both would take more indexes.
         ...(site ? { site_id: site } : { client_id: client }),
         ticket_id: ticket,
-        start_missed: missed && true,
       }),
       ...(assignee ? [onCrew({ id: assignee })] : []),
-      ...(day ? overlapping(day) : []),
       ...starting('>=', from),
       ...starting('<', before),
     ],
@@ -82,11 +65,8 @@ export const startsFromToday = ({ status, assignee, before }) =>
   !before && !FINISHED.includes(status) && !(status === 'unfinished' && assignee);
 
 /** How many clients or sites one list can be asked for. */
-export const mostPlacesFor = (user, { status, assignee }) => {
-  const { anyOf = [] } = orderList(user, { assignee });
-  const statuses = status === 'unfinished' ? UNFINISHED_ORDER_STATUSES.length : 1;
-  return Math.floor(MOST_ALTERNATIVES / statuses / Math.max(anyOf.length, 1));
-};
+export const mostPlacesFor = (user, { status, assignee }) =>
+  mostValuesIn(orderList(user, { status, assignee }));
 
 export const orderNumbered = (user, number) => ({
   ...readableBy(user, path),

@@ -11,9 +11,9 @@ import { aTicket, anOrder, supervisor } from '../support/records.js';
 const day = '2027-01-11';
 const unassigned = ticketList(supervisor, { status: 'unfinished', assignee: 'nobody' });
 const today = ['scheduled', 'in_progress', 'completed'].map((status) =>
-  orderList(supervisor, { status, day }),
+  orderList(supervisor, { status, from: day }),
 );
-const HOME = [unassigned, ...today, orderList(supervisor, { status: 'scheduled', missed: true })];
+const HOME = [unassigned, ...today, orderList(supervisor, { status: 'scheduled', before: day })];
 
 const tonight = (facts) =>
   anOrder({ scheduled_start: localMidnightOf(day).getTime() + 20 * HOUR, ...facts });
@@ -83,7 +83,7 @@ const workJob = async (rig, path) => {
   }
 };
 
-test('a job costs a supervisor at Home at most 8 reads, and 3 if the phone holds it', async () => {
+test('a job costs those who count orders at most 8 reads, and 3 if the phone holds it', async () => {
   const { rig, figures } = await atHome();
   assert.equal(rig.copy.find('workOrders/o1'), undefined);
   assert.equal(await rig.readsOf(() => workJob(rig, 'workOrders/o1')), 8);

@@ -22,15 +22,6 @@ export const app = (user) => [
     .flatMap((filters) => (filters.client ? [filters] : [filters, atMostSites(user, filters)]))
     .map((filters) => orderList(user, filters)),
   orderNumbered(user, 1),
-  ...combinations({
-    status: ['unfinished', 'completed'],
-    assignee: [user.id],
-    client: ['c'],
-    day: [A_DAY],
-  }).map((filters) => orderList(user, filters)),
-  ...combinations({ status: ['scheduled', 'completed'], assignee: [user.id] }).map((filters) =>
-    orderList(user, { ...filters, missed: true }),
-  ),
   orderList(user, { ticket: 'own' }),
 ];
 

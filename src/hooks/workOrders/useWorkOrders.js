@@ -1,5 +1,5 @@
 import { useWorkspace } from '#context/WorkspaceContext';
-import { useCount, usePagedList } from '#hooks/data/useList';
+import { usePagedList } from '#hooks/data/useList';
 import { useJobList, useOwnWork } from '#hooks/data/useOwnWork';
 import { useAsScheduled } from '#hooks/schedule/useJobs';
 import { orderList, ownOrders } from '#repositories/workOrders';
@@ -16,5 +16,3 @@ export const useOrdersFrom = (ticket) =>
   usePagedList(orderList(useWorkspace().user, { ticket: ticket.id }), {
     isWanted: Boolean(ticket.order_ids),
   });
-
-export const useOrderCount = (filters) => useCount(orderList(useWorkspace().user, filters));

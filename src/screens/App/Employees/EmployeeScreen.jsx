@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '#components/atoms/Pill';
 import { Text } from '#components/atoms/Text';
@@ -42,6 +43,7 @@ const OpenWork = ({ person }) => {
 
 const Details = ({ person }) => {
   const { t } = useTranslation('admin');
+  const navigation = useNavigation();
   const isDesk = isDeskStaff(useUser());
   const payrollId = useRecord('personnel', isDesk ? person.id : null).record?.payroll_id;
   return (
@@ -51,6 +53,13 @@ const Details = ({ person }) => {
         <ListRow icon="key" label={t('account:username')} title={person.username} />
       )}
       {payrollId && <ListRow icon="position" label={t('payrollId')} title={payrollId} />}
+      {isDesk && (
+        <ListRow
+          icon="calendar"
+          title={t('board:week.theirs')}
+          onPress={() => navigation.navigate('Week', { person: person.id })}
+        />
+      )}
     </RowGroup>
   );
 };

@@ -13,23 +13,9 @@ import { useFileCount } from '#hooks/files/useFiles';
 import { useRfpCount } from '#hooks/rfps/useRfps';
 import { useOpenTasks } from '#hooks/tasks/useTasks';
 import { useOwnTickets, useTicketCount } from '#hooks/tickets/useTickets';
-import { useOrderCount, useOwnOrders } from '#hooks/workOrders/useWorkOrders';
+import { useOwnOrders } from '#hooks/workOrders/useWorkOrders';
 
 // Each count is worked out from the same filters that its list is opened with.
-
-const TileRow = ({ icon, title, children }) => (
-  <ListRow>
-    <Stack gap="sm">
-      <Row>
-        <Icon name={icon} size={14} />
-        <Text strong variant="small">
-          {title}
-        </Text>
-      </Row>
-      <Row>{children}</Row>
-    </Stack>
-  </ListRow>
-);
 
 const CountRow = ({ icon, title, state, screen, filters, count }) => {
   const navigation = useNavigation();
@@ -49,28 +35,48 @@ const OwnRow = ({ icon, title, screen, lists }) => {
   const navigation = useNavigation();
   const user = useUser();
   return (
-    <TileRow icon={icon} title={title}>
-      {['overdue', 'today', undefined].map((due, index) => (
-        <CountTile
-          key={index}
-          group={title}
-          label={t(due ? `due.${due}` : 'assignedToMe')}
-          state={due ?? 'open'}
-          count={lists[index].isLoading ? undefined : lists[index].records.length}
-          onPress={() =>
-            navigation.navigate(screen, { assignee: user.id, status: 'unfinished', due })
-          }
-        />
-      ))}
-    </TileRow>
+    <ListRow>
+      <Stack gap="sm">
+        <Row>
+          <Icon name={icon} size={14} />
+          <Text strong variant="small">
+            {title}
+          </Text>
+        </Row>
+        <Row>
+          {['overdue', 'today', undefined].map((due, index) => (
+            <CountTile
+              key={index}
+              group={title}
+              label={t(due ? `due.${due}` : 'assignedToMe')}
+              state={due ?? 'open'}
+              count={lists[index].isLoading ? undefined : lists[index].records.length}
+              onPress={() =>
+                navigation.navigate(screen, { assignee: user.id, status: 'unfinished', due })
+              }
+            />
+          ))}
+        </Row>
+      </Stack>
+    </ListRow>
   );
 };
+
+const isKnownEmpty = ({ records, isLoading, isPartial, hasFailed }) =>
+  records.length === 0 && !isLoading && !isPartial && !hasFailed;
 
 export const OwnCounts = () => {
   const { t } = useTranslation('home');
   const orders = [useOwnOrders('overdue'), useOwnOrders('today'), useOwnOrders()];
   const tickets = [useOwnTickets('overdue'), useOwnTickets('today'), useOwnTickets()];
   const tasks = [useOpenTasks('overdue'), useOpenTasks('today'), useOpenTasks()];
+  if ([orders, tickets, tasks].flat().every(isKnownEmpty)) {
+    return (
+      <RowGroup title={t('myWork')}>
+        <ListRow icon="done" title={t('nothingOfMine')} />
+      </RowGroup>
+    );
+  }
   return (
     <RowGroup title={t('myWork')}>
       <OwnRow icon="order" title={t('workOrders:title')} screen="FoundOrders" lists={orders} />
@@ -80,41 +86,12 @@ export const OwnCounts = () => {
   );
 };
 
-const TodaysJobsTile = ({ status }) => {
-  const { t } = useTranslation('home');
-  const navigation = useNavigation();
-  const filters = { status, day: useToday() };
-  return (
-    <CountTile
-      group={t('todaysJobs')}
-      label={t(`status.${status}`)}
-      state={status}
-      count={useOrderCount(filters)}
-      onPress={() => navigation.navigate('FoundOrders', filters)}
-    />
-  );
-};
-
 export const TeamCounts = () => {
   const { t } = useTranslation('home');
   const unassigned = { status: 'unfinished', assignee: 'nobody' };
   const resolved = { status: 'resolved' };
-  const missed = { status: 'scheduled', missed: true };
   return (
     <RowGroup title={t('team')}>
-      <TileRow icon="people" title={t('todaysJobs')}>
-        {['scheduled', 'in_progress', 'completed'].map((status) => (
-          <TodaysJobsTile key={status} status={status} />
-        ))}
-      </TileRow>
-      <CountRow
-        icon="warning"
-        title={t('missedStarts')}
-        state="overdue"
-        screen="FoundOrders"
-        filters={missed}
-        count={useOrderCount(missed)}
-      />
       <CountRow
         icon="ticket"
         title={t('unassignedTickets')}

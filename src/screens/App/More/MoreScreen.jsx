@@ -50,6 +50,7 @@ export const MoreScreen = ({ navigation }) => {
           {link('Files', 'folder', t('files:title'))}
         </RowGroup>
         <RowGroup>
+          {link('Week', 'calendar', t('board:week.mine'))}
           {link('MyHours', 'clock', t('hours:mine'))}
           {isDeskStaff(me) && link('Hours', 'money', t('hours:title'))}
           {isDeskStaff(me) && link('Buildings', 'site', t('hours:buildings.title'))}

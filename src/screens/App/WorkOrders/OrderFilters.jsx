@@ -4,6 +4,7 @@ import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
 import { optionsOf } from '#components/molecules/ChoiceField';
 import { ORDER_STATUSES } from '#domain/jobs/orderStatus';
 import { isDeskStaff } from '#domain/people/roles';
+import { localMidnightOf } from '#domain/time/calendar';
 import { useUser } from '#hooks/account/useAccount';
 import { useDayPicker } from '#hooks/app/useDayPicker';
 import { useFormat } from '#hooks/app/useFormat';
@@ -21,7 +22,7 @@ const DateChip = ({ filters: { from, before }, jumpTo }) => {
     if (picked) jumpTo(picked);
   };
   const label = day
-    ? t(from ? 'find.from' : 'find.before', { day: format.calendarDate(day) })
+    ? t(from ? 'find.from' : 'find.before', { day: format.shortDate(localMidnightOf(day)) })
     : t('date');
   return <Chip icon="calendar" label={label} selected={Boolean(day)} onPress={pick} />;
 };

@@ -1,0 +1,34 @@
+import { tasksOf } from '../jobs/checklist.js';
+import { startDistanceOf, wasStartedFarAway } from '../jobs/startPosition.js';
+import { flagsOf } from '../jobs/visitFlags.js';
+import { visitsOf } from '../jobs/visitRecords.js';
+import { wasWorkedAnyway } from '../jobs/visits.js';
+
+const LEAST_SHARE_OF_PLAN = 0.5;
+
+const ifCompleted = (find) => (order) => order.status === 'completed' && find(order);
+
+// Each gives the facts for its words, or nothing.
+const FINDERS = {
+  short: ifCompleted(({ scheduled_start, scheduled_end, started_at, completed_at }) => {
+    const planned = (scheduled_end ?? scheduled_start) - scheduled_start;
+    const took = completed_at - started_at;
+    return took < planned * LEAST_SHARE_OF_PLAN && { took, planned };
+  }),
+  unticked: ifCompleted((order) => {
+    const count = tasksOf(order).length - (order.lines_done ?? 0);
+    return count > 0 && { count };
+  }),
+  ticket: ({ ticket_ids = [] }) => ticket_ids.length > 0 && { count: ticket_ids.length },
+  flagged: (order, { now }) => visitsOf(order).some((visit) => flagsOf(visit, now).length > 0),
+  far: (order, { site }) =>
+    wasStartedFarAway(order, site) && { metres: startDistanceOf(order, site) },
+  workedAnyway: wasWorkedAnyway,
+};
+
+/** What a supervisor should look at in an order, each as `{ name, ...facts }`. */
+export const findingsOf = (order, site, now) =>
+  Object.entries(FINDERS).flatMap(([name, find]) => {
+    const facts = find(order, { site, now });
+    return facts ? { name, ...facts } : [];
+  });

@@ -1,0 +1,30 @@
+export const stylesFor = ({ colors, radius, space, touch }) => ({
+  row: { backgroundColor: colors.card, paddingRight: space.xs },
+  stripe: { position: 'absolute', left: 0, top: 0, bottom: 0, width: space.xs },
+  opener: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: touch + space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
+  cells: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  headings: { minHeight: 0 },
+  tableActions: { width: 2 * touch + space.sm, justifyContent: 'flex-end', paddingRight: space.sm },
+  actions: { paddingRight: space.xs },
+  state: { width: 104, alignItems: 'flex-start' },
+  building: { flex: 5 },
+  crew: { flex: 4 },
+  times: { width: 140 },
+  remarks: { flex: 5 },
+
+  framed: { borderColor: colors.border, borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+
+  title: { justifyContent: 'space-between', marginVertical: -space.sm },
+  summary: { paddingBottom: space.sm },
+  day: { flexGrow: 1, flexBasis: 280 },
+  progress: { flexGrow: 3, flexShrink: 1, flexBasis: 280, paddingHorizontal: space.lg },
+});
