@@ -2,10 +2,11 @@ import { judgeChange, lookupsOf } from '#domain/changes/judging';
 import { rootOf } from '#domain/records/paths';
 import { kindOf } from '#domain/records/registry';
 import { threadPartsOf } from '#domain/records/threads';
-import { mapValues, pick } from '#domain/shared/values';
+import { mapValues } from '#domain/shared/values';
 
 // Only these can pass without the change itself being made anew.
 const PASSING_REASONS = ['forbidden', 'reassigned'];
+const MENDABLE_REASONS = ['invalid', 'neverRuns'];
 
 const isFromForm = ({ type, action }) => type === 'create' || Boolean(action?.startsWith('edit'));
 
@@ -37,13 +38,10 @@ export const remediesFor = (notice, { find, user, now }) => {
     return PASSING_REASONS.includes(part.loss.reason) && verdictOn(part).outcome === 'applied';
   };
 
-  // Its user sees the record as it is now, and the form lets them mend what is invalid.
+  // Its form starts from the record as it is now, and lets its user mend what is invalid.
   const canReopen = (part) => {
-    const { outcome, reason } = verdictOn({
-      ...part,
-      seen: pick(find(part.path) ?? {}, part.fields),
-    });
-    return ['applied', 'conflict'].includes(outcome) || reason === 'invalid';
+    const { outcome, reason } = verdictOn(part);
+    return ['applied', 'conflict'].includes(outcome) || MENDABLE_REASONS.includes(reason);
   };
 
   // The rules do not say why they refuse a new record, so it may always be tried again.
