@@ -1,8 +1,9 @@
 import { flagsOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
 import { hasTime } from '../jobs/visits.js';
+import { placeIdOf } from '../schedule/jobs.js';
 import { groupBy } from '../shared/values.js';
-import { buildingIdOf, stretchesOf, timeIn } from './stretches.js';
+import { stretchesOf, timeIn } from './stretches.js';
 
 export const OUTCOMES = ['done', 'missed', 'closed', 'cancelled', 'open'];
 export const TALLIED = ['scheduled', ...OUTCOMES, 'planned', 'worked', 'flagged'];
@@ -39,9 +40,9 @@ const plannedTimeOf = ({ scheduled_start, scheduled_end, assignee_ids, covers })
 /** A Tally for each building among some orders, with its `client_id` and `site_id`. */
 export const tallyByBuilding = (orders, now) => {
   const onSite = stretchesOf(orders.flatMap(visitsOf)).filter(({ type }) => type === 'on_site');
-  const workedAt = groupBy(onSite, ({ visit }) => buildingIdOf(visit));
+  const workedAt = groupBy(onSite, ({ visit }) => placeIdOf(visit));
 
-  return [...groupBy(orders, buildingIdOf)].map(([id, theirs]) => {
+  return [...groupBy(orders, placeIdOf)].map(([id, theirs]) => {
     const byOutcome = groupBy(theirs, (order) => outcomeOf(order, now));
     const that = (outcome) => byOutcome.get(outcome) ?? [];
     const planned = ['done', 'missed', 'open'].flatMap(that);

@@ -1,7 +1,8 @@
 import { number, object } from 'yup';
 import * as field from '../input/fields.js';
+import { spanFrom } from '../schedule/spans.js';
 import { daysBetween, shiftCalendarDate } from '../time/calendar.js';
-import { monthOf, periodFrom, weekOf } from '../time/periods.js';
+import { monthOf, weekOf } from '../time/periods.js';
 
 const PERIOD_ON = {
   weekly: (day, { week_starts_on }) => weekOf(day, week_starts_on),
@@ -9,7 +10,7 @@ const PERIOD_ON = {
     const [first, week] = [period_starts_on, day].map(
       (each) => weekOf(each, week_starts_on).first_day,
     );
-    return periodFrom(shiftCalendarDate(week, -Math.abs(daysBetween(first, week) % 14)), 14);
+    return spanFrom(shiftCalendarDate(week, -Math.abs(daysBetween(first, week) % 14)), 14);
   },
   semimonthly: (day) => {
     const [month, the] = [monthOf(day), (date) => `${day.slice(0, 8)}${date}`];

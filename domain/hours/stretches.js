@@ -1,5 +1,6 @@
 import { flagsOf } from '../jobs/visitFlags.js';
 import { lengthOf } from '../jobs/visits.js';
+import { placeIdOf } from '../schedule/jobs.js';
 import { groupBy } from '../shared/values.js';
 import { HOUR, MINUTE } from '../time/durations.js';
 
@@ -15,15 +16,13 @@ const LONGEST_BREAK = 20 * MINUTE;
  * @property {object} visit The one that it is part of, or that it leads to.
  */
 
-export const buildingIdOf = ({ site_id, client_id }) => site_id ?? client_id;
-
 /** A visit counts once it has ended, unless its very length is in doubt. */
 export const isCounted = (visit) => lengthOf(visit) > 0 && !flagsOf(visit).includes('long');
 
 const gapBefore = (visit, from, visits) => {
-  const justLeft = visits.filter(({ left_at }) => left_at === from).map(buildingIdOf);
+  const justLeft = visits.filter(({ left_at }) => left_at === from).map(placeIdOf);
   const hasStayed = visits.some(
-    (each) => each.arrived_at === visit.arrived_at && justLeft.includes(buildingIdOf(each)),
+    (each) => each.arrived_at === visit.arrived_at && justLeft.includes(placeIdOf(each)),
   );
   const [type, longest] = hasStayed ? ['break', LONGEST_BREAK] : ['travel', LONGEST_TRAVEL];
   return visit.arrived_at - from <= longest ? [{ type, from, to: visit.arrived_at, visit }] : [];

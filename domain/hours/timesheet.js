@@ -1,7 +1,7 @@
+import { placeIdOf } from '../schedule/jobs.js';
 import { groupBy } from '../shared/values.js';
 import { calendarDateIn } from '../time/zones.js';
 import { totalOf } from './hours.js';
-import { buildingIdOf } from './stretches.js';
 
 /**
  * One person's period laid out, from their `visits` in it and their `days` from `hoursOf`. A visit
@@ -23,7 +23,7 @@ export const timesheetOf = ({ period, zone, days, visits }) => {
       entries: entriesOn.get(day) ?? [],
       ...totalOf(figuresOn.get(day) ?? []),
     })),
-    buildings: [...groupBy(entries, ({ visit }) => buildingIdOf(visit))]
+    buildings: [...groupBy(entries, ({ visit }) => placeIdOf(visit))]
       .map(([id, there]) => ({
         id,
         place: there[0].visit,

@@ -9,6 +9,7 @@ import { ruleOn } from './rules.js';
  * @property {object} person
  * @property {object} [absence] That keeps them away on one of the days.
  * @property {object[]} busyWith Their other jobs at the same times.
+ * @property {number} [longWeek] How long their workweek would be, if it would pass 40 hours.
  * @property {boolean} hasWorkedThere
  */
 
@@ -16,6 +17,7 @@ import { ruleOn } from './rules.js';
 const DRAWBACKS = [
   ({ absence }) => Boolean(absence),
   ({ busyWith }) => busyWith.length > 0,
+  ({ longWeek }) => Boolean(longWeek),
   ({ hasWorkedThere }) => !hasWorkedThere,
   ({ person }) => person.role !== 'field',
 ];
@@ -25,7 +27,7 @@ const bestFirst = (a, b) =>
   a.busyWith.length - b.busyWith.length;
 
 /** `people` as candidates for the `wanted` jobs, given all `jobs` of those days and some `history`. */
-export const candidatesFor = (wanted, people, { jobs, history, schedule }) => {
+export const candidatesFor = (wanted, people, { jobs, history, schedule, longWeeks }) => {
   const places = new Set(wanted.map(placeIdOf));
   const wantedIds = new Set(wanted.map(({ id }) => id));
   const bookings = bookingsOf(jobs.filter(({ id }) => !wantedIds.has(id)));
@@ -42,6 +44,7 @@ export const candidatesFor = (wanted, people, { jobs, history, schedule }) => {
       busyWith: (bookings.get(person.id) ?? [])
         .map(({ job }) => job)
         .filter((other) => wanted.some((job) => doClash(job, other))),
+      longWeek: longWeeks?.get(person.id),
       hasWorkedThere: familiar.has(person.id),
     }))
     .sort(bestFirst);

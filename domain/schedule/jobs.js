@@ -19,7 +19,8 @@ import { wantedOn, wantedOrder } from './wanted.js';
  */
 
 // A job with no end has no known length, so only its first hour is held against anyone.
-const endOf = ({ scheduled_start, scheduled_end }) => scheduled_end ?? scheduled_start + HOUR;
+export const endOf = ({ scheduled_start, scheduled_end }) =>
+  scheduled_end ?? scheduled_start + HOUR;
 
 export const placeIdOf = ({ site_id, client_id }) => site_id ?? client_id;
 

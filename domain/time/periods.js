@@ -1,5 +1,6 @@
 import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { spanFrom } from '../schedule/spans.js';
 import { Problem } from '../shared/Problem.js';
 import { calendarDateOf, isCalendarDate, localMidnightOf, shiftCalendarDate } from './calendar.js';
 import { workingDayStart } from './workingDays.js';
@@ -19,11 +20,6 @@ export const checkedPeriod = ({ first_day, last_day }) => {
 
 export const isSamePeriod = (a, b) => a.first_day === b.first_day && a.last_day === b.last_day;
 
-export const periodFrom = (first_day, length) => ({
-  first_day,
-  last_day: shiftCalendarDate(first_day, length - 1),
-});
-
 export const monthOf = (day) => ({
   first_day: `${day.slice(0, 8)}01`,
   last_day: calendarDateOf(endOfMonth(localMidnightOf(day))),
@@ -31,7 +27,7 @@ export const monthOf = (day) => ({
 
 /** `firstWeekday` counts from 0, which is Sunday. */
 export const weekOf = (day, firstWeekday) =>
-  periodFrom(shiftCalendarDate(day, -((localMidnightOf(day).getDay() - firstWeekday + 7) % 7)), 7);
+  spanFrom(shiftCalendarDate(day, -((localMidnightOf(day).getDay() - firstWeekday + 7) % 7)), 7);
 
 export const midnightIn = (zone, day) => momentIn(zone, day, '00:00');
 

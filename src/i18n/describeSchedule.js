@@ -53,10 +53,15 @@ export const buildingOf = ({ sites, clients }, { site_id, client_id, title }) =>
   (sites.get(site_id) ?? clients.get(client_id))?.name ?? title;
 
 /** Why a Candidate is or is not a good choice. */
-export const describeCandidate = (t, format, schedule, { absence, busyWith, hasWorkedThere }) => {
+export const describeCandidate = (t, format, schedule, candidate) => {
+  const { absence, busyWith, longWeek, hasWorkedThere } = candidate;
   const where = describeSome(t, unique(busyWith.map((job) => buildingOf(schedule, job))));
   const state =
     (absence && t('schedule:candidate.away', { span: describeSpan(t, format, absence) })) ||
     t(where ? 'schedule:candidate.busy' : 'schedule:candidate.free', { where });
-  return [state, hasWorkedThere && t('schedule:candidate.familiar')].filter(Boolean).join(' · ');
+  const overtime =
+    longWeek && !absence && t('schedule:candidate.overtime', { length: format.length(longWeek) });
+  return [state, overtime, hasWorkedThere && t('schedule:candidate.familiar')]
+    .filter(Boolean)
+    .join(' · ');
 };

@@ -5,10 +5,11 @@ import { clockChangeIn, hoursOf, linesOf, totalOf } from '../../domain/hours/hou
 import { payPeriodOn } from '../../domain/hours/payPeriods.js';
 import { inHours } from '../../domain/hours/stretches.js';
 import { flagsOf } from '../../domain/jobs/visitFlags.js';
+import { spanFrom } from '../../domain/schedule/spans.js';
 import { mapValues } from '../../domain/shared/values.js';
 import { shiftCalendarDate } from '../../domain/time/calendar.js';
 import { HOUR, MINUTE } from '../../domain/time/durations.js';
-import { checkedPeriod, monthOf, periodFrom } from '../../domain/time/periods.js';
+import { checkedPeriod, monthOf } from '../../domain/time/periods.js';
 import { aVisit, at, zone } from '../support/hours.js';
 
 const year = { first_day: '2027-01-01', last_day: '2027-12-31', zone, week_starts_on: 0 };
@@ -122,7 +123,7 @@ test('hours agree with a minute-by-minute count', () => {
       );
     });
     const period = {
-      ...periodFrom(shiftCalendarDate(start, skipped), length),
+      ...spanFrom(shiftCalendarDate(start, skipped), length),
       zone,
       week_starts_on,
     };

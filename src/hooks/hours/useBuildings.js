@@ -24,11 +24,12 @@ export const useBuildings = (period) => {
       tallyByBuilding(orders, now)
         .map((tally) => ({
           ...tally,
+          ...period,
           client: clients.get(tally.client_id)?.name ?? '',
           site: sites.get(tally.site_id)?.name ?? '',
         }))
         .sort((a, b) => compare(a.client, b.client) || compare(a.site, b.site)),
-    [orders, now, clients, sites],
+    [orders, period, now, clients, sites],
   );
   return { tallies, reading };
 };

@@ -42,7 +42,7 @@ const TallyRow = ({ record: tally }) => {
   const { t } = useTranslation('hours');
   const navigation = useNavigation();
   const { hours } = useCompanyFormat();
-  const { planned, worked, client_id: client } = tally;
+  const { planned, worked, client_id: client, site_id: site, first_day: from } = tally;
   const time = t('buildings.time', { worked: hours(worked), planned: hours(planned) });
   return (
     <FigureRow
@@ -52,7 +52,10 @@ const TallyRow = ({ record: tally }) => {
         .map((name) => t(`count.${name}`, { count: tally[name] }))
         .join(' · ')}
       cells={useCells(tally)}
-      onPress={client && (() => navigation.navigate('FoundOrders', { client }))}
+      onPress={
+        client &&
+        (() => navigation.navigate('FoundOrders', { client, from, ...(site && { site }) }))
+      }
     >
       {planned > 0 && (
         <Progress

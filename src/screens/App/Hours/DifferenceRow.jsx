@@ -3,7 +3,7 @@ import { Card } from '#components/atoms/Card';
 import { Text } from '#components/atoms/Text';
 import { ListRow } from '#components/molecules/ListRow';
 import { totalOf } from '#domain/hours/hours';
-import { periodFrom } from '#domain/time/periods';
+import { spanFrom } from '#domain/schedule/spans';
 import { useCompanyFormat } from '#hooks/app/useCompanyFormat';
 import { useNames } from '#hooks/directory/useDirectory';
 import { Avatar } from '#screens/App/Shared/Avatar';
@@ -38,7 +38,7 @@ export const DifferenceRow = ({ line, onPress }) => {
           {[
             overtime !== 0 && t('overtime', { length: signed(overtime) }),
             t(`difference.${state}`, {
-              day: carried_in && format.period(periodFrom(carried_in, 1)),
+              day: carried_in && format.period(spanFrom(carried_in, 1)),
             }),
           ]
             .filter(Boolean)

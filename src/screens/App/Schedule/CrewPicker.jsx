@@ -8,7 +8,8 @@ import { useCandidates } from '#hooks/schedule/useCandidates';
 import { describeCandidate } from '#i18n/describeSchedule';
 import { usePeopleOptions } from '#screens/App/Shared/options';
 
-const toneOf = ({ absence, busyWith }) => (absence && 'red') || (busyWith[0] ? 'amber' : 'green');
+const toneOf = ({ absence, busyWith, longWeek }) =>
+  (absence && 'red') || (busyWith[0] || longWeek ? 'amber' : 'green');
 
 /** A PickerSheet of people for some `jobs`, the best first. It leaves out those in `except`. */
 export const CrewPicker = ({ jobs, except = [], offersNobody, ...picker }) => {
