@@ -1,4 +1,5 @@
 import { DIRECTORY } from '#sync/copy/querySpec';
+import { OWN_GUIDES } from '#sync/lapsedGuides';
 import { changeOperation, subjectOf } from '#sync/outbox/operations';
 
 const [path, orderBy] = ['guides', ['created_at', 'asc']];
@@ -8,9 +9,8 @@ export const guideDirectory = { path, orderBy, keep: DIRECTORY };
 
 /** The guides to where the user has work, which are kept with their photos. */
 export const ownGuides = ({ id }) => ({
-  path,
+  ...OWN_GUIDES,
   orderBy,
-  keep: 'ownGuides',
   where: [['reader_ids', 'array-contains', id]],
 });
 

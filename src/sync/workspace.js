@@ -56,7 +56,7 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     reads.watch(ownProfile, { onLive: link.setLive, onAnswer: ([profile]) => onProfile(profile) }),
     keepWorkingSet({ ...parts, ...workingSet, reads, copy }),
     dropUnnamedPictures(copy, dropPicture),
-    dropLapsedGuides({ ...parts, copy }),
+    dropLapsedGuides({ ...parts, copy, reads }),
     // On a full phone, a picture can outlast a record that was never stored.
     reads.hearHints((path) => copy.find(path) ?? dropPicture(path)),
     network.onChange((connected) => connected && outbox.wake()),

@@ -148,6 +148,15 @@ test('a guide that ran out while the app was closed leaves as it opens', async (
   assertHoldsGuide(rig, false);
 });
 
+test('a phone whose clock is ahead gets back what the server still grants, and keeps it', async () => {
+  const rig = await phoneWithOrdersIn(0);
+  await rig.clock.pass(DAY + HOUR);
+  assertHoldsGuide(rig, false);
+  rig.server.setReachable(true);
+  await rig.clock.pass(10 * MINUTE);
+  assert.ok(rig.isStored('Code 4471') && rig.isStored('Alarm panel'));
+});
+
 test('desk staff keep every guide with no signal, and no grant', async () => {
   const guide = {
     ...BLANK_GUIDE,

@@ -55,7 +55,9 @@ export const createReads = ({ user, reader, copy, report, ...services }) => {
     hasFailed: (spec) =>
       listeners.stateOf(keyOf(spec)) === 'failed' || requests.hasFailed(keyOf(spec)),
 
-    /** Tells when `hasFailed` may have changed. */
+    isLive: (spec) => listeners.stateOf(keyOf(spec)) === 'live',
+
+    /** Tells when `hasFailed` or `isLive` may have changed. */
     subscribe: (listener) => {
       const unsubscribes = [listeners.subscribe(listener), requests.subscribe(listener)];
       return () => unsubscribes.forEach((unsubscribe) => unsubscribe());

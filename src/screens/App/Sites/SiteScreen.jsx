@@ -18,6 +18,7 @@ import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { GuideRow } from './GuideLinks.jsx';
+import { SiteRoutines } from './SiteRoutines.jsx';
 import { SiteWork } from './SiteWork.jsx';
 import { SupervisorRow, useSupervisor } from './SupervisorRow.jsx';
 
@@ -91,6 +92,7 @@ const Site = ({ site }) => {
           <GuideRow site={site} />
         </RowGroup>
         <Deferred>
+          <SiteRoutines site={site} />
           <SiteWork site={site} />
           {!site.archived && !client?.archived && <NewWork site={site} />}
           <LinkedFiles title={t('sites:files')} filters={{ client: site.client_id }} />
