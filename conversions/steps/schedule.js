@@ -69,7 +69,7 @@ const storedOrderPartOf = async (order, { db, company: { zone } }) => {
   if (order.status !== 'scheduled') return { fields: { series_day } };
 
   const day = workingDayOf(zone, order.scheduled_start);
-  const { usual_ids, ...ruled } = ruledFieldsOf(series, day, zone);
+  const { usual_ids, ...ruled } = ruledFieldsOf(series, day, { zone });
   const routine = { ...ruled, assignee_ids: usual_ids, series_id: series.id };
   const own = pick(order, ORDER_FIELDS);
   const isMoved = day !== series_day;

@@ -1,13 +1,21 @@
-import { array, object } from 'yup';
+import { array, number, object, string } from 'yup';
 import * as field from '../input/fields.js';
+import { FREQUENCIES } from '../scope/frequency.js';
 import { shortHash } from '../shared/shortHash.js';
 import { groupBy, unique } from '../shared/values.js';
-import { readLines, textOf } from './checklistText.js';
+import { textOf } from './checklistText.js';
+import { linesTyped } from './enteredLines.js';
 import { matchLines } from './lineMatching.js';
 
 /**
- * @typedef {{ id: string, text: string, is_heading: boolean }} Line
- *   One line of a checklist. Its id lasts through moves and spelling corrections.
+ * @typedef {object} Line One line of a checklist.
+ * @property {string} id It lasts through moves and spelling corrections.
+ * @property {string} text
+ * @property {boolean} is_heading
+ * @property {string} [text_es]
+ * @property {'week' | 'month' | 'quarter'} [every] How often a repeating job has it, if not at
+ *   every visit. A weekly one has `weekdays`, of which 0 is Sunday.
+ * @property {string} [owed_since] On an order: the day on which it was due, and not done.
  *
  * @typedef {object} Tick A record under its order.
  * @property {string} line_id
@@ -34,17 +42,23 @@ const lineSchema = object({
   id: field.reference().required(),
   text: field.requiredText(Infinity),
   is_heading: field.flag(),
+  text_es: field.text(Infinity).default(undefined),
+  every: string().oneOf(FREQUENCIES),
+  weekdays: array(number().required().integer().min(0).max(6))
+    .max(7)
+    .when('every', { is: 'week', then: (days) => days.required().min(1) }),
+  owed_since: field.calendarDate().default(undefined),
 }).noUnknown();
 
-/** Takes lines, or text to read them from. */
+const lengthOf = (lines, name) => lines.map((line) => line?.[name]).join('').length;
+
+/** Takes lines, or text or a Typing to read them from. */
 export const checklistField = array(lineSchema)
-  .transform((value) => (typeof value === 'string' ? withIds(readLines(value)) : (value ?? [])))
+  .transform((value) => (Array.isArray(value) ? value : withIds(linesTyped(typingOf(value)))))
   .required()
   .max(MOST_LINES, { key: 'tooManyLines', max: MOST_LINES })
-  .test(
-    'length',
-    { key: 'tooLong', max: CHECKLIST_LENGTH },
-    (lines = []) => lines.map((line) => line?.text).join('').length <= CHECKLIST_LENGTH,
+  .test('length', { key: 'tooLong', max: CHECKLIST_LENGTH }, (lines = []) =>
+    ['text', 'text_es'].every((name) => lengthOf(lines, name) <= CHECKLIST_LENGTH),
   )
   .test(
     'ids',
@@ -59,18 +73,23 @@ export const linesOf = ({ checklist }) =>
 
 export const tasksOf = (job) => linesOf(job).filter(({ is_heading }) => !is_heading);
 
-/** A form holds a checklist as lines until it is typed in, and as text from then on. */
-export const typedChecklistOf = (entered) =>
-  Array.isArray(entered) ? textOf(linesOf({ checklist: entered })) : (entered ?? '');
+/** What a form holds, as a Typing. It holds lines until it is typed in, and plain text is typed `over` some. */
+export const typingOf = (entered, over = []) => {
+  if (typeof entered?.text === 'string') return entered;
+  if (!Array.isArray(entered)) return { text: String(entered ?? ''), lines: over };
+  const lines = linesOf({ checklist: entered });
+  return { text: textOf(lines), lines };
+};
+
+export const typedChecklistOf = (entered) => typingOf(entered).text;
 
 /** A job's lines after an edit. A fresh `salt` keeps a new line from taking a removed one's id. */
 export const reviseChecklist = (job, entered, salt) => {
-  const [earlier, text] = [linesOf(job), typedChecklistOf(entered)];
-  if (text === textOf(earlier)) return earlier;
-  const typed = readLines(text);
-  const matches = matchLines(earlier, typed);
+  const earlier = linesOf(job);
+  const typed = linesTyped(typingOf(entered, earlier));
+  const matches = textOf(typed) === textOf(earlier) ? earlier : matchLines(earlier, typed);
   return withIds(
-    typed.map((line, index) => ({ ...matches[index], ...line })),
+    typed.map((line, index) => (matches[index] ? { id: matches[index].id, ...line } : line)),
     salt,
   );
 };

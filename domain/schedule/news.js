@@ -1,3 +1,4 @@
+import { tasksOf } from '../jobs/checklist.js';
 import { groupBy, same, unique } from '../shared/values.js';
 import { PLACE, TIMES } from './rules.js';
 
@@ -6,12 +7,17 @@ export const EFFECTS = ['cancelled', 'lost', 'gained', 'moved', 'rescoped'];
 
 const crewOf = (order) => (order?.status === 'scheduled' ? order.assignee_ids : []);
 
+// A line that comes back is no news: it mostly does so before dawn, and says why itself.
+const dueTasksOf = (order) => tasksOf(order).filter(({ owed_since }) => !owed_since);
+
 const effectOn = (userId, { was, now }) => {
   const [had, has] = [was, now].map((order) => crewOf(order).includes(userId));
   if (!has) return now?.status === 'scheduled' ? 'lost' : 'cancelled';
   if (!had) return 'gained';
   if ([...TIMES, ...PLACE].some((field) => was[field] !== now[field])) return 'moved';
-  return same(was.checklist, now.checklist) ? null : 'rescoped';
+  return was.checklist === now.checklist || same(dueTasksOf(was), dueTasksOf(now))
+    ? null
+    : 'rescoped';
 };
 
 /**

@@ -5,6 +5,7 @@ import { updating } from '../changes/writes.js';
 import * as field from '../input/fields.js';
 import { changedCrew, crewChangeBetween } from '../jobs/crew.js';
 import { isManager } from '../people/roles.js';
+import { wholeScopeOf } from '../scope/visitScope.js';
 import { differingFields, mapValues, pick, same, unique, without } from '../shared/values.js';
 import { workingDayOf } from '../time/workingDays.js';
 import { ownChangesWithout } from './ownChanges.js';
@@ -43,8 +44,9 @@ export const onwardRevisionsOf = (series, order, edited, zone) => {
   // Moving a job to another day says nothing about the days of the others.
   if (day !== workingDayOf(zone, edited.scheduled_start)) return [];
   const rule = { ...ruleOn(series, day), ...shiftOn(day, ruleOn(series, day), zone) };
-  const [changed, everything] = [order, rule]
-    .map((before) => revisionOf(rule, before, pick(edited, ORDER_FIELDS)))
+  const asRule = (job) => ({ ...job, checklist: wholeScopeOf(job.checklist, order, rule) });
+  const [changed, everything] = [asRule(order), rule]
+    .map((before) => revisionOf(rule, before, pick(asRule(edited), ORDER_FIELDS)))
     .map((values) => ({ values, fields: revisedFields(rule, values) }));
   const isMore = !same(...[changed, everything].map(({ values, fields }) => pick(values, fields)));
   const all = { ...everything, values: { ...changed.values, ...everything.values } };

@@ -42,11 +42,11 @@ const withChange = (rule, change) => {
 export const ruleOn = (series, day) =>
   series.changes.filter(({ from }) => from <= day).reduce(withChange, pick(series, RULE_FIELDS));
 
-/** The checklist of a series' visit on a day. */
-export const scopeOn = (series, day) => ruleOn(series, day).checklist;
-
 /** Its first rule, and the fields that each change has set. */
 export const versionsOf = (series) => [series, ...series.changes.map(({ values }) => values)];
+
+export const firstDayOf = (series) =>
+  earliestOf(versionsOf(series).map(({ first_on }) => first_on));
 
 /** Everyone who is on its crew on any day. */
 export const peopleOf = ({ assignee_ids, changes }) => [
@@ -73,8 +73,7 @@ export const settledOn = ({ first_on, ends_on, changes, pauses }) =>
 
 /** The days that it runs on, from `from`. It gives at least `count`, if there are that many. */
 export function* runningDays(series, from, count = 1) {
-  const firsts = versionsOf(series).map(({ first_on }) => first_on);
-  const first_day = latestOf([from, earliestOf(firsts)]);
+  const first_day = latestOf([from, firstDayOf(series)]);
   const settled = latestOf([from, settledOn({ ...series, ends_on: null })]);
   const last_day = earliestOf([
     series.ends_on,

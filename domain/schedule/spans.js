@@ -7,6 +7,7 @@ import { daysBetween, shiftCalendarDate } from '../time/calendar.js';
 export const LONGEST_SPAN = 366;
 
 export const dayAfter = remembering((day) => shiftCalendarDate(day, 1));
+export const dayBefore = remembering((day) => shiftCalendarDate(day, -1));
 
 export const latestOf = (days) => days.filter(Boolean).sort().at(-1);
 export const earliestOf = (days) => days.filter(Boolean).sort()[0];

@@ -1,13 +1,14 @@
 import { orderDueAt } from '../jobs/orderTimes.js';
 import { closes } from '../kinds/closures.js';
 import { workOrders } from '../kinds/workOrders.js';
+import { scopeOn } from '../scope/visitScope.js';
 import { pick } from '../shared/values.js';
 import { shiftCalendarDate } from '../time/calendar.js';
 import { workingDayOf } from '../time/workingDays.js';
 import { jobKeyOf, staffingOf } from './cover.js';
 import { withOwnLines, withScheduleFields } from './ownChanges.js';
 import { fallsOn, shiftOn } from './recurrence.js';
-import { PLACE, ruleOn, runsOn, scopeOn, stopsOn } from './rules.js';
+import { PLACE, ruleOn, runsOn, stopsOn } from './rules.js';
 import { isInSpan } from './spans.js';
 
 export const DAYS_TO_CORRECT = 7;
@@ -41,19 +42,22 @@ const reasonToCallOff = (order, day, schedule) => {
   ].find(({ at }) => at >= placedAt(order, day))?.reason;
 };
 
-/** What a series' rule gives its order on a day, before the crew. */
-export const ruledFieldsOf = (series, day, zone) => {
+/** What a series' rule gives its order on a day, before the crew. A moved one keeps the lines of its own day. */
+export const ruledFieldsOf = (series, day, { zone, today }, ownDay = day) => {
   const rule = ruleOn(series, day);
   return {
     ...pick(rule, ['title', 'repeat', ...PLACE]),
     ...shiftOn(day, rule, zone),
-    checklist: scopeOn(series, day),
+    checklist: scopeOn(series, rule, { day: ownDay, today }),
     usual_ids: rule.assignee_ids,
   };
 };
 
-const followingRule = (order, series, day, zone) => {
-  const ruled = { ...ruledFieldsOf(series, day, zone), ...pick(order, order.own_changes.fields) };
+const followingRule = (order, series, day, schedule) => {
+  const ruled = {
+    ...ruledFieldsOf(series, day, schedule, order.series_day),
+    ...pick(order, order.own_changes.fields),
+  };
   const checklist = withOwnLines(ruled.checklist, order);
   return { ...order, ...ruled, checklist, due_at: orderDueAt(ruled) };
 };
@@ -80,7 +84,7 @@ export const wantedOrder = (stored, schedule) => {
     if (order.called_off && !canReopen) return order;
     return { ...order, ...statusFor(reasonToCallOff(order, day, schedule)) };
   }
-  const ruled = series ? followingRule(order, series, day, schedule.zone) : order;
+  const ruled = series ? followingRule(order, series, day, schedule) : order;
   return {
     ...ruled,
     ...statusFor(reasonToCallOff(ruled, day, schedule)),
@@ -92,7 +96,7 @@ export const wantedOrder = (stored, schedule) => {
 export const wantedOn = (series, day, schedule) => {
   if (day < schedule.today || !runsOn(series, day)) return null;
   const origin = { series_id: series.id, series_day: day };
-  const ruled = ruledFieldsOf(series, day, schedule.zone);
+  const ruled = ruledFieldsOf(series, day, schedule);
   const order = wantedOrder(
     {
       ...ruled,

@@ -109,6 +109,6 @@ export const bringIntoLine = async (server, request) => {
   throw new Error('The schedule kept changing while its orders were brought into line.');
 };
 
-/** The sweep's daily chore for a series. */
+/** Makes the orders that a series lacks, and brings the others into line. */
 export const makeOrders = (server, path, now) =>
   bringIntoLine(server, { scope: wholeSeries([path]), now });

@@ -16,7 +16,7 @@ import { findAll, lastingTo, whereAmong } from './reading.js';
  * @typedef {(server: object, today: string) => Promise<object>} Scope
  */
 
-const ordersIn = ({ db, company }, { first_day, last_day }) => {
+export const ordersIn = ({ db, company }, { first_day, last_day }) => {
   const startOf = (day) => new Date(workingDayStart(company.zone, day));
   const orders = db.collection('workOrders').where('scheduled_start', '>=', startOf(first_day));
   return last_day ? orders.where('scheduled_start', '<', startOf(dayAfter(last_day))) : orders;

@@ -5,7 +5,7 @@ import { SECOND } from '../../../domain/time/durations.js';
 import { regrant } from '../guides/grants.js';
 import { deliver } from '../notifications/delivery.js';
 import { sendDueReminders } from '../notifications/reminders.js';
-import { makeOrders } from '../series/bringIntoLine.js';
+import { advanceSeries } from '../scope/undoneLines.js';
 import { finishAll } from '../shared/failures.js';
 import { pagesOf } from '../shared/firestore.js';
 import { isMigrated } from '../shared/migration.js';
@@ -21,7 +21,7 @@ const PAGE_SIZE = 100;
 const CHORES = {
   deliveries: deliver,
   reminders: sendDueReminders,
-  series: makeOrders,
+  series: advanceSeries,
   guides: regrant,
 };
 

@@ -29,5 +29,6 @@ export const server = [
   from('absences', 'last_day')('user_id'),
   coming('client_id'),
   coming('site_id'),
+  coming('series_id'),
   coming('absent_ids', 'array-contains'),
 ];
