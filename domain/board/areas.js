@@ -30,3 +30,8 @@ export const siteIdsIn = (area, user, schedule) => {
     .sort();
   return isOwn ? [...ids, null] : ids;
 };
+
+export const isAmong = (siteIds) => {
+  const ids = new Set(siteIds);
+  return ({ site_id }) => !siteIds || ids.has(site_id);
+};

@@ -82,12 +82,8 @@ export const boardOf = (jobs, schedule, now) => {
   };
 };
 
-/** The days on which some jobs lack a crew or clash, each as `{ day, gaps, clashes }`. */
-export const troubledDaysOf = (jobs) =>
-  [...groupBy(jobs, ({ day }) => day)]
-    .map(([day, theirs]) => ({
-      day,
-      gaps: theirs.filter(({ needsCover }) => needsCover).length,
-      clashes: theirs.filter((job) => clashesOf(job).length > 0).length,
-    }))
-    .filter(({ gaps, clashes }) => gaps + clashes > 0);
+/** How many of some jobs lack a crew, and how many clash. */
+export const troubleAmong = (jobs) => ({
+  gaps: jobs.filter(({ needsCover }) => needsCover).length,
+  clashes: jobs.filter((job) => clashesOf(job).length > 0).length,
+});

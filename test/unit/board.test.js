@@ -3,12 +3,14 @@ import { test } from 'node:test';
 import { DEMO_COMPANY } from '../../dev/company.js';
 import { nightAt } from '../../dev/demo/tonight.js';
 import { EVERYWHERE, areasOf, siteIdsIn } from '../../domain/board/areas.js';
-import { STATES, boardOf, troubledDaysOf } from '../../domain/board/board.js';
+import { STATES, boardOf, troubleAmong } from '../../domain/board/board.js';
+import { jobsOfAreaOn } from '../../domain/board/days.js';
+import { newRecordFields } from '../../domain/records/registry.js';
 import { asJobs } from '../../domain/schedule/jobs.js';
 import { withScheduleFields } from '../../domain/schedule/ownChanges.js';
 import { scheduleOf } from '../../domain/schedule/schedule.js';
 import { spanFrom } from '../../domain/schedule/spans.js';
-import { DAY, HOUR } from '../../domain/time/durations.js';
+import { HOUR } from '../../domain/time/durations.js';
 import { momentIn } from '../../domain/time/zones.js';
 import { boardLists } from '../../src/repositories/board.js';
 import { createCopyRig, many } from '../support/copyRig.js';
@@ -25,12 +27,13 @@ const shift = (id, start, facts) =>
 const begun = (time) => ({ status: 'in_progress', started_at: at(time) });
 const worked = (from, to) => ({ status: 'completed', started_at: at(from), completed_at: at(to) });
 
-const jobsOf = (orders, schedule, days = 1) =>
-  asJobs(orders.map(withScheduleFields), spanFrom(schedule.today, days), schedule);
-
 const boardAt = (now, orders, records = []) => {
   const schedule = scheduleOf(records, { zone, now });
-  return boardOf(jobsOf(orders, schedule), schedule, now);
+  return boardOf(
+    asJobs(orders.map(withScheduleFields), spanFrom(schedule.today, 1), schedule),
+    schedule,
+    now,
+  );
 };
 const stateAt = (time, order) => boardAt(at(time), [order]).entries[0].state;
 
@@ -94,14 +97,54 @@ test('a finished job is to check for each thing that is worth a look', () => {
     assert.deepEqual(findingsIn(facts), ['toCheck', name]);
 });
 
-test('the days ahead name their gaps and clashes', () => {
-  const later = (days, id, facts) =>
-    anOrder({ id, site_id: id, scheduled_start: at('18:00') + days * DAY, ...facts });
-  const orders = [later(1, 'a'), later(2, 'b', { assignee_ids: [] }), later(3, 'c'), later(3, 'd')];
-  assert.deepEqual(troubledDaysOf(jobsOf(orders, scheduleOf([], { zone, now: at('12:00') }), 7)), [
-    { day: '2027-01-13', gaps: 1, clashes: 0 },
-    { day: '2027-01-14', gaps: 0, clashes: 2 },
-  ]);
+const nightly = (site_id, assignee_ids, made_days = []) => {
+  const path = `series/${site_id}`;
+  const rule = {
+    ...shift(site_id, '18:00'),
+    site_id,
+    assignee_ids,
+    repeat: 'daily',
+    first_on: today,
+  };
+  return {
+    ...newRecordFields(path, rule, supervisor),
+    id: site_id,
+    path,
+    created_at: 1,
+    made_days,
+  };
+};
+
+const areaOn = (day, records) => {
+  const people = ['ana', 'ben'].map((id) => personWith('field', id));
+  const schedule = scheduleOf([...people, ...records], { zone, now: at('12:00') });
+  return jobsOfAreaOn(day, { orders: [], siteIds: ['mine', null], schedule });
+};
+
+test('a day ahead counts its gaps, and its clashes with jobs in others’ buildings too', () => {
+  const away = (user_id, day, stand_in_id) => ({
+    ...{ id: day, path: `absences/${day}`, created_at: 2, covers: {} },
+    ...{ user_id, stand_in_id, ...spanFrom(day, 1) },
+  });
+  const days = ['2027-01-12', '2027-01-13', '2027-01-14', '2027-01-15'];
+  const records = [
+    ...[nightly('mine', ['ana']), nightly('theirs', ['ben'])],
+    ...[away('ana', days[1], null), away('ben', days[2], 'ana'), away('ben', days[3], null)],
+  ];
+  assert.deepEqual(
+    days.map((day) => troubleAmong(areaOn(day, records))),
+    [
+      [0, 0],
+      [1, 0],
+      [0, 1],
+      [0, 0],
+    ].map(([gaps, clashes]) => ({ gaps, clashes })),
+  );
+});
+
+test('tonight shows a job whose order is not made yet, but not one that was moved away', () => {
+  assert.equal(areaOn(today, [nightly('mine', ['ana'])]).length, 1);
+  assert.equal(areaOn(today, [nightly('mine', ['ana'], [today])]).length, 0);
 });
 
 test('one’s own buildings include those whose supervisor is missing, away or gone', () => {

@@ -31,7 +31,12 @@ export const ChipRow = ({ wrap, children }) => {
 };
 
 export const ChipChoices = ({ label, options, value, onChange, wrap }) => (
-  <Row role="radiogroup" aria-label={label} wrap={wrap} style={{ rowGap: 0 }}>
+  <Row
+    role="radiogroup"
+    aria-label={label}
+    wrap={wrap}
+    style={wrap && { rowGap: 0, maxWidth: '100%' }}
+  >
     {options.map((option) => (
       <Chip
         key={option.label}

@@ -1,10 +1,11 @@
 import { useRoute } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
-import { EVERYWHERE, areasOf, siteIdsIn } from '#domain/board/areas';
-import { boardOf, troubledDaysOf } from '#domain/board/board';
-import { asJobs, jobsIn } from '#domain/schedule/jobs';
+import { useEffect, useMemo, useState } from 'react';
+import { EVERYWHERE, areasOf, isAmong, siteIdsIn } from '#domain/board/areas';
+import { boardOf, troubleAmong } from '#domain/board/board';
+import { jobsOfAreaOn } from '#domain/board/days';
+import { asJobs } from '#domain/schedule/jobs';
 import { withScheduleFields } from '#domain/schedule/ownChanges';
-import { spanFrom } from '#domain/schedule/spans';
+import { daysOf, spanFrom } from '#domain/schedule/spans';
 import { isCalendarDate } from '#domain/time/calendar';
 import { useUser } from '#hooks/account/useAccount';
 import { useMinute } from '#hooks/app/useNow';
@@ -14,19 +15,7 @@ import { stateOfAll, useSchedule } from '#hooks/schedule/useSchedule';
 import { boardLists, daysAheadOf, irregularAhead, leftFromYesterday } from '#repositories/board';
 import { irregularOrders, ordersIn } from '#repositories/schedule';
 
-const among = (siteIds) => {
-  const ids = new Set(siteIds);
-  return ({ site_id }) => !siteIds || ids.has(site_id);
-};
-
-const jobsOn = (day, orders, { schedule, isKnown }) => {
-  const span = spanFrom(day, 1);
-  if (!isKnown) return asJobs(orders.map(withScheduleFields), span, schedule);
-  // Today is read whole, so an order that was made for it and is not there has been moved.
-  const read = new Set(orders.map(({ id }) => id));
-  const stands = ({ id, isMade }) => day > schedule.today || !isMade || read.has(id);
-  return jobsIn(span, orders, schedule).filter(stands);
-};
+const BREATH = 30;
 
 const useJobsOn = (day, siteIds, { schedule, isKnown, ...directories }) => {
   const { zone, today } = schedule;
@@ -37,10 +26,12 @@ const useJobsOn = (day, siteIds, { schedule, isKnown, ...directories }) => {
     useHeldRecords(day > today ? irregularOrders(today, zone) : ordersIn(spanFrom(day, 1), zone)),
   );
   const { isLoading } = state;
-  const jobs = useMemo(
-    () => (isLoading ? [] : jobsOn(day, orders, { schedule, isKnown }).filter(among(siteIds))),
-    [day, orders, schedule, isKnown, isLoading, siteIds],
-  );
+  const jobs = useMemo(() => {
+    if (isLoading) return [];
+    return isKnown
+      ? jobsOfAreaOn(day, { orders, siteIds, schedule })
+      : asJobs(orders.map(withScheduleFields), spanFrom(day, 1), schedule).filter(isAmong(siteIds));
+  }, [day, orders, schedule, isKnown, isLoading, siteIds]);
   return { ...state, jobs };
 };
 
@@ -80,16 +71,24 @@ export const useBoard = () => {
 };
 
 export const useLeftOverCount = ({ schedule, siteIds }) =>
-  useHeldRecords(leftFromYesterday(schedule)).filter(among(siteIds)).length;
+  useHeldRecords(leftFromYesterday(schedule)).filter(isAmong(siteIds)).length;
 
-/** The coming week's days with gaps or clashes. Tonight's changes do not work them out again. */
+/**
+ * The coming week's days with gaps or clashes, or null until they are known. They are worked out a
+ * day at a time, so that taps get in between, and not again for tonight's changes.
+ */
 export const useTroubledDays = ({ schedule, siteIds }) => {
   const orders = useSteadyRows(useHeldRecords(irregularAhead(schedule)));
-  const sources = useMemo(() => ({ orders, schedule, siteIds }), [orders, schedule, siteIds]);
-  const drawn = useDeferredValue(sources, null);
-  return useMemo(() => {
-    if (!drawn) return null;
-    const jobs = jobsIn(daysAheadOf(drawn.schedule.today), drawn.orders, drawn.schedule);
-    return troubledDaysOf(jobs.filter(among(drawn.siteIds)));
-  }, [drawn]);
+  const [troubled, setTroubled] = useState(null);
+  useEffect(() => {
+    const found = [];
+    const lookAt = ([day, ...later]) => {
+      found.push({ day, ...troubleAmong(jobsOfAreaOn(day, { orders, siteIds, schedule })) });
+      if (later.length > 0) timer = setTimeout(() => lookAt(later), BREATH);
+      else setTroubled(found.filter(({ gaps, clashes }) => gaps + clashes > 0));
+    };
+    let timer = setTimeout(() => lookAt([...daysOf(daysAheadOf(schedule.today))]), BREATH);
+    return () => clearTimeout(timer);
+  }, [orders, schedule, siteIds]);
+  return troubled;
 };

@@ -11,7 +11,7 @@ export const stylesFor = ({ colors, radius, space, touch }) => ({
   },
   cells: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   headings: { minHeight: 0 },
-  tableActions: { width: 2 * touch + space.sm, justifyContent: 'flex-end', paddingRight: space.sm },
+  tableActions: { width: 2 * touch + space.md, justifyContent: 'flex-end', paddingRight: space.sm },
   actions: { paddingRight: space.xs },
   state: { width: 104, alignItems: 'flex-start' },
   building: { flex: 5 },
@@ -23,7 +23,7 @@ export const stylesFor = ({ colors, radius, space, touch }) => ({
   first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 
-  title: { justifyContent: 'space-between', marginVertical: -space.sm },
+  title: { justifyContent: 'space-between', marginTop: -space.sm, marginBottom: -space.xs },
   summary: { paddingBottom: space.sm },
   day: { flexGrow: 1, flexBasis: 280 },
   progress: { flexGrow: 3, flexShrink: 1, flexBasis: 280, paddingHorizontal: space.lg },

@@ -24,10 +24,12 @@ const useWords = (entry) => {
   const { t } = useTranslation('board');
   const [format, nameOf] = [useFormat(), useNames()];
   const { job, state } = entry;
+  // Those who are missing are named in the remarks.
+  const people = state === 'needsCover' ? job.presentIds : peopleOn(job);
   return {
     ...useBuilding(job),
     state: t(`state.${state}`),
-    crew: describeSome(t, peopleOn(job).map(nameOf)) || t('schedule:nobody'),
+    crew: describeSome(t, people.map(nameOf)) || t('schedule:nobody'),
     planned: format.hours(job),
     real: describeRealTimes(t, format, job),
     remarks: describeRemarks(t, format, nameOf, entry).join(' · '),
@@ -119,7 +121,7 @@ export const BoardRow = ({ entry }) => {
       <Touchable onPress={() => open(entry.job)} style={[styles.opener, isTable && styles.cells]}>
         {isTable ? <Cells entry={entry} /> : <Lines entry={entry} />}
       </Touchable>
-      <Row gap="none" style={isTable ? styles.tableActions : styles.actions}>
+      <Row gap="xs" style={isTable ? styles.tableActions : styles.actions}>
         <RowButtons entry={entry} />
       </Row>
       <Stack style={[styles.stripe, { backgroundColor: theme.tones[toneOf(entry.state)].solid }]} />

@@ -16,6 +16,7 @@ import { useCompanyFormat } from '#hooks/app/useCompanyFormat';
 import { useDayPicker } from '#hooks/app/useDayPicker';
 import { useNames } from '#hooks/directory/useDirectory';
 import { describeNearDay } from '#i18n/describeBoard';
+import { useHasRoomForTable } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Board.styles.js';
 
@@ -77,6 +78,7 @@ const DayStepper = ({ board: { schedule, view, choose } }) => {
 export const BoardSummary = ({ board }) => {
   const { t } = useTranslation('board');
   const { styles } = useStyles(stylesFor);
+  const isWide = useHasRoomForTable();
   const { counts, done, running, total } = board.figures;
   const progress = t('workOrders:progress', { done, total });
   const states = Object.entries(counts).map(([state, count]) => ({
@@ -107,8 +109,9 @@ export const BoardSummary = ({ board }) => {
         )}
       </Row>
       {states.length > 1 && (
-        <ChipRow>
+        <ChipRow wrap={isWide}>
           <ChipChoices
+            wrap={isWide}
             label={t('column.state')}
             options={[{ label: t('common:all') }, ...states]}
             value={board.view.state}

@@ -30,10 +30,15 @@ const CountRow = ({ icon, title, state, screen, filters, count }) => {
   );
 };
 
+const isKnownEmpty = ({ records, isLoading, isPartial, hasFailed }) =>
+  records.length === 0 && !isLoading && !isPartial && !hasFailed;
+
 const OwnRow = ({ icon, title, screen, lists }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useUser();
+  const filters = { assignee: useUser().id, status: 'unfinished' };
+  if (lists.every(isKnownEmpty))
+    return <CountRow {...{ icon, title, screen, filters }} count={0} />;
   return (
     <ListRow>
       <Stack gap="sm">
@@ -51,9 +56,7 @@ const OwnRow = ({ icon, title, screen, lists }) => {
               label={t(due ? `due.${due}` : 'assignedToMe')}
               state={due ?? 'open'}
               count={lists[index].isLoading ? undefined : lists[index].records.length}
-              onPress={() =>
-                navigation.navigate(screen, { assignee: user.id, status: 'unfinished', due })
-              }
+              onPress={() => navigation.navigate(screen, { ...filters, due })}
             />
           ))}
         </Row>
@@ -61,9 +64,6 @@ const OwnRow = ({ icon, title, screen, lists }) => {
     </ListRow>
   );
 };
-
-const isKnownEmpty = ({ records, isLoading, isPartial, hasFailed }) =>
-  records.length === 0 && !isLoading && !isPartial && !hasFailed;
 
 export const OwnCounts = () => {
   const { t } = useTranslation('home');

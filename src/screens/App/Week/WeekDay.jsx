@@ -40,7 +40,11 @@ const JobCard = ({ entry: { job, isNoShow }, person }) => {
         <Text variant="small">{format.hours(job)}</Text>
         {job.status !== 'scheduled' && (
           <Text strong variant="small" color={toneOf(job.status)}>
-            {t(`status.${job.status}`)}
+            {t(
+              job.cancel_reason === 'closed'
+                ? 'workOrders:cancelReason.closed'
+                : `status.${job.status}`,
+            )}
           </Text>
         )}
       </Row>
