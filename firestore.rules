@@ -62,8 +62,9 @@ service cloud.firestore {
     function isNew(data, id, owner, fields, optional) {
       let required = fields.concat([owner, 'tapped_at', 'created_at', 'updated_at']);
       return isId(id) && isMe(data[owner])
-        && data.keys().hasAll(required) && data.keys().hasOnly(required.concat(optional))
-        && isTime(data.tapped_at)
+        && data.keys().hasAll(required)
+        && data.keys().hasOnly(required.concat(optional).concat(['sent_at']))
+        && isTime(data.tapped_at) && data.get('sent_at', request.time) is timestamp
         && data.created_at == request.time && data.updated_at == request.time;
     }
 

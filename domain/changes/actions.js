@@ -15,7 +15,7 @@ import { differingFields, pick, unique } from '../shared/values.js';
  *   that writes other records declares this too, or the phone does not show those writes.
  * @property {Function} plan `({ id, record, related, values, seen, actor, at })` gives a Plan. The
  *   phone runs it to show a pending change, and the server runs it to make that change. The server
- *   also says `isClockWrong`, if it had to adjust `at`.
+ *   also says `isClockWrong`, if it had to adjust `at`, and `isStale`, if that is over two weeks ago.
  */
 
 /**

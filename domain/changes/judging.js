@@ -35,7 +35,13 @@ const exists = (record) => Boolean(record) && !record.deleted;
 const isWellFormed = (change) =>
   Boolean(actionOf(change)) && takes(actionOf(change), change.values);
 
-const inputsOf = ({ id, values, seen, isClockWrong }) => ({ id, values, seen, isClockWrong });
+const inputsOf = ({ id, values, seen, isClockWrong, isStale }) => ({
+  id,
+  values,
+  seen,
+  isClockWrong,
+  isStale,
+});
 
 /** What a change needs to read besides its record, by name. */
 export const lookupsOf = (change, { record, actor }) =>

@@ -6,9 +6,12 @@ const wasOnCrewAt = (at, person, order) =>
   isOnCrew(person, order) ||
   (order.crew_removals ?? []).some((removal) => removal.user_id === person.id && at < removal.at);
 
+export const wasTakenOff = (userId, order) =>
+  order.past_assignee_ids.includes(userId) && !order.assignee_ids.includes(userId);
+
 export const isEditor = (person, order) => isManager(person) || order.created_by === person.id;
 
-const isWorker = (person, order) => isManager(person) || isOnCrew(person, order);
+export const isWorker = (person, order) => isManager(person) || isOnCrew(person, order);
 
 /** Work done offline still lands after its author was taken off the crew. */
 export const isOrWasWorker = (person, order) =>

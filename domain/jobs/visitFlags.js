@@ -1,4 +1,4 @@
-import { without } from '../shared/values.js';
+import { pick, without } from '../shared/values.js';
 import { HOUR } from '../time/durations.js';
 import { visitsOf } from './visitRecords.js';
 import { hasTime, isOpen } from './visits.js';
@@ -16,11 +16,31 @@ const TESTS = {
     hasTime(visit) && isTooLong((visit.left_at ?? now) - visit.arrived_at, visit),
   overlap: (visit) => visit.overlaps,
   clock: (visit) => visit.clock_wrong,
+  late: (visit) => visit.sent_late,
+  offJob: (visit) => visit.off_job,
 };
 
 /** What a supervisor has still to look at in a visit record. An open one is measured up to `now`. */
 export const flagsOf = (visit, now) =>
   without(Object.keys(TESTS), visit.accepted).filter((flag) => TESTS[flag](visit, now));
+
+const spanOf = (visits) => ({
+  started_at: Math.min(...visits.map(({ arrived_at }) => arrived_at)),
+  completed_at: Math.max(...visits.map(({ left_at }) => left_at)),
+});
+
+const isInDoubt = (visit) => isOpen(visit) || flagsOf(visit).length > 0;
+
+/** When a completed job was done: as Start and Complete were tapped, until its time is put right. */
+export const workedSpanOf = (order) => {
+  const visits = visitsOf(order).filter(hasTime);
+  const wasCorrected = order.visits.some(({ corrections }) =>
+    corrections.some(({ type }) => type === 'corrected'),
+  );
+  return wasCorrected && visits.length > 0 && !visits.some(isInDoubt)
+    ? spanOf(visits)
+    : pick(order, ['started_at', 'completed_at']);
+};
 
 /** How long a completed job took, first arrival to last departure, or null if that is in doubt. */
 export const timeOnSiteOf = (order) => {
@@ -29,7 +49,6 @@ export const timeOnSiteOf = (order) => {
     const length = order.completed_at - order.started_at;
     return length > 0 && !isTooLong(length, order) ? length : null;
   }
-  if (visits.some((visit) => isOpen(visit) || flagsOf(visit).length > 0)) return null;
-  const first = Math.min(...visits.map(({ arrived_at }) => arrived_at));
-  return Math.max(...visits.map(({ left_at }) => left_at)) - first;
+  const { started_at, completed_at } = spanOf(visits);
+  return visits.some(isInDoubt) ? null : completed_at - started_at;
 };

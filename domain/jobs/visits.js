@@ -1,4 +1,7 @@
 import { shortHash } from '../shared/shortHash.js';
+import { pick, same } from '../shared/values.js';
+import { isFinal } from './orderStatus.js';
+import { wasTakenOff } from './permissions.js';
 
 /**
  * One person's time on one job. An order holds its own in `visits`.
@@ -10,6 +13,9 @@ import { shortHash } from '../shared/shortHash.js';
  * @property {?('leave' | 'complete' | 'next_job' | 'correction')} ended_by Their own Complete counts
  *   as "leave", and "complete" is someone else's.
  * @property {boolean} clock_wrong One of its times came from a clock that was found to be wrong.
+ * @property {boolean} sent_late One of its times took over two weeks to reach the server.
+ * @property {boolean} off_job It began once the job was over, or got a time once its person was off
+ *   the crew.
  * @property {boolean} overlaps With another of that person's.
  * @property {string[]} accepted The flags that a supervisor has passed, for these times.
  * @property {object[]} corrections Each `{ type, by, at, reason }`, and as `was` the times before.
@@ -42,6 +48,8 @@ export const blankVisitOf = (userId, order) => {
       left_at: null,
       ended_by: null,
       clock_wrong: false,
+      sent_late: false,
+      off_job: false,
       overlaps: false,
       accepted: [],
       corrections: [],
@@ -56,11 +64,20 @@ export const withVisit = (order, visit) => ({
     : [...order.visits, visit],
 });
 
-// Below, a `tap` is `{ at, isClockWrong }`.
-const retimed = (visit, times, { isClockWrong = false }) => ({
+/** For times that come from taps. Nobody answers for those of someone who was taken off the crew. */
+export const withTappedVisit = (order, visit) => {
+  const before = order.visits.find(({ id }) => id === visit.id);
+  const hasMoved = !before || !same(pick(before, TIMES), pick(visit, TIMES));
+  const isOffJob = hasMoved && wasTakenOff(visit.user_id, order);
+  return withVisit(order, isOffJob ? { ...visit, off_job: true } : visit);
+};
+
+// Below, a `tap` is `{ at, isClockWrong, isStale }`.
+const retimed = (visit, times, { isClockWrong = false, isStale = false }) => ({
   ...visit,
   ...times,
   clock_wrong: visit.clock_wrong || isClockWrong,
+  sent_late: visit.sent_late || isStale,
   accepted: [],
 });
 
@@ -79,9 +96,11 @@ export const withArrival = (order, userId, tap) => {
     return order;
   const visit = retimed(blankVisitOf(userId, order), { arrived_at: tap.at }, tap);
   const wasCompletedSince = order.status === 'completed' && tap.at <= order.completed_at;
-  return withVisit(
+  return withTappedVisit(
     order,
-    wasCompletedSince ? endVisit(visit, 'complete', { at: order.completed_at }) : visit,
+    wasCompletedSince
+      ? endVisit(visit, 'complete', { at: order.completed_at })
+      : { ...visit, off_job: isFinal(order) },
   );
 };
 
@@ -90,7 +109,7 @@ const lastVisitOf = (userId, order) =>
 
 export const withDeparture = (order, userId, ended_by, tap) => {
   const visit = lastVisitOf(userId, order);
-  return visit ? withVisit(order, endVisit(visit, ended_by, tap)) : order;
+  return visit ? withTappedVisit(order, endVisit(visit, ended_by, tap)) : order;
 };
 
 /** Complete is its user's own Leave, unless they had already gone on to another job. */
@@ -102,9 +121,10 @@ export const withOwnCompletion = (order, userId, tap) => {
 
 /** Ends every visit that had begun, and gives a blank one to each of the crew who has none. */
 export const withCompletion = (order, tap) => {
-  const visits = order.visits.map((visit) =>
-    visit.arrived_at <= tap.at || tap.isClockWrong ? endVisit(visit, 'complete', tap) : visit,
-  );
+  const { visits } = order.visits
+    .filter((visit) => visit.arrived_at <= tap.at || tap.isClockWrong)
+    .map((visit) => endVisit(visit, 'complete', tap))
+    .reduce(withTappedVisit, order);
   const absent = order.assignee_ids.filter((id) => visitsBy(id, order).length === 0);
   return { ...order, visits: [...visits, ...absent.map((id) => blankVisitOf(id, order))] };
 };

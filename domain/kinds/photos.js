@@ -8,6 +8,7 @@ import { MAX_THUMBNAIL_BYTES } from '../files/thumbnails.js';
 import { editCaptions, isGuide } from '../guides/writing.js';
 import { kindNameOf, rootOf } from '../records/paths.js';
 import { isAdmin, isDeskStaff, isManager } from '../people/roles.js';
+import { pick } from '../shared/values.js';
 import { tickets } from './tickets.js';
 import { workOrders } from './workOrders.js';
 
@@ -17,17 +18,24 @@ export const PHOTO_PHASES = ['before', 'after'];
 export const COUNTING_STATES = ['pending', 'uploaded'];
 export const isCounted = ({ upload_state }) => COUNTING_STATES.includes(upload_state);
 
-/** What an order holds of each of its ticket's photos. */
-export const SHARED_PHOTO_FIELDS = [
+const SHARED_PHOTO_FIELDS = [
   ...['id', 'path', 'caption', 'taken_at', 'uploaded_by'],
   ...['storage_key', 'size_bytes', 'thumbnail_bytes', 'upload_state'],
 ];
 
 export const captionSchema = object({ caption: text(200) });
 
-/** When it was taken if its phone's clock can be believed, and otherwise when it arrived. */
-export const takenAt = ({ taken_at, created_at = taken_at }) =>
-  madeAt({ tapped_at: taken_at, created_at });
+/** When it was taken, however wrong its phone's clock was. */
+export const takenAt = ({ taken_at, sent_at, created_at = taken_at }) =>
+  madeAt({ tapped_at: taken_at, sent_at, created_at });
+
+export const byTimeTaken = (a, b) => takenAt(a) - takenAt(b) || a.taken_at - b.taken_at;
+
+/** What an order holds of each of its ticket's photos. */
+export const sharedPhotoOf = (photo) => ({
+  ...pick(photo, SHARED_PHOTO_FIELDS),
+  taken_at: Math.floor(takenAt(photo)),
+});
 
 const jobKindOf = ({ path }) => ({ tickets, workOrders })[kindNameOf(path)];
 const isFinalJob = (parent) => Boolean(jobKindOf(parent)?.isFinal(parent));
@@ -53,9 +61,17 @@ const deletion = deleteAction({
   kept: ['uploaded_by'],
 });
 
+const entryFor = ({ id, record }, type) => ({
+  path: rootOf(record.path),
+  activity: { type, change_id: id },
+});
+
 // A finished job keeps what it held. Bytes that never left their phone are gone all the same.
-const planOnFinalJob = ({ record, actor }, job) => {
-  if (isOwnUnsent(actor, record)) return applied({ upload_state: 'failed' });
+const planOnFinalJob = (change, job) => {
+  const { record, actor } = change;
+  if (isOwnUnsent(actor, record)) {
+    return applied({ upload_state: 'failed' }, { writes: [entryFor(change, 'photoWithdrawn')] });
+  }
   return isCounted(record) ? refused('photoStays', job.changed_by?.status) : UNCHANGED;
 };
 
@@ -63,10 +79,10 @@ const remove = {
   ...deletion,
   reads: ({ record }) => ({ parent: rootOf(record.path) }),
   plan: (change) => {
-    const { id, record, actor, related } = change;
+    const { record, actor, related } = change;
     const isFinal = related.parent && isFinalJob(related.parent);
     if (isFinal && !isAdmin(actor)) return planOnFinalJob(change, related.parent);
-    const entry = { path: rootOf(record.path), activity: { type: 'photoRemoved', change_id: id } };
+    const entry = entryFor(change, 'photoRemoved');
     const isLogged = jobKindOf(entry) && (isFinal || !isTaker(actor, record));
     return { ...deletion.plan(change), writes: isLogged ? [entry] : [] };
   },

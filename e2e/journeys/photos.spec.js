@@ -59,7 +59,6 @@ test('thumbnails: twelve tiles cost under a tenth of their photos, and an older 
   const downloads = downloadsOf(office);
   await office.launch(`/work-orders/${order.id}/photos`);
   await expect.poll(() => downloads.size).toBe(12);
-  console.log('MEASURED', sumOf(downloads.values()), fullSize);
   expect(sumOf(downloads.values())).toBeLessThan(fullSize / 10);
 
   const bytes = (await photoFile()).buffer;
@@ -116,6 +115,22 @@ test('a discarded or refused upload does not let a job be completed', async ({
   await phone.giveFiles('Add photo, After', await photoFile());
   await phone.sees('Not uploaded');
   await cannotComplete();
+});
+
+test('a completed job whose only photo is withdrawn says so, and takes another', async ({
+  company,
+  phoneOf,
+}) => {
+  const { maria, order } = await crewOn(company, { status: 'completed', completed_at: Date.now() });
+  await company.photo(maria, order, { upload_state: 'failed' });
+  const phone = await phoneOf(maria);
+  await phone.launch(`/work-orders/${order.id}/details`);
+  await phone.sees('This job has no photo');
+  await phone.tap('Go to photos');
+  await phone.giveFiles('Add photo, After', await photoFile());
+  await expect(phone.button('Photo, Uploaded')).toBeVisible();
+  await phone.openTab('Details');
+  await phone.doesNotSee('This job has no photo');
 });
 
 test('of 200 photos, only those near the view are fetched, and all can be scrolled to', async ({

@@ -1,4 +1,5 @@
 import { typedChecklistOf } from '#domain/jobs/checklist';
+import { hasTime } from '#domain/jobs/visits';
 import { kindNameOf, rootOf } from '#domain/records/paths';
 import { unique } from '#domain/shared/values';
 import { describeTimes } from './describeVisits.js';
@@ -39,7 +40,8 @@ export const describeActivity = (t, entry, { nameOf, format }) => {
   if (entry.type === 'edited') return say('edited', { fields: fieldNames(t, entry.fields) });
   if (entry.type === 'time') {
     const [was, now] = [entry.was, entry.now].map((times) => describeTimes(t, format, times));
-    return say(`time.${entry.how}`, { person: nameOf(entry.user_id), was, now });
+    const context = hasTime(entry.was) ? undefined : 'missing';
+    return say(`time.${entry.how}`, { person: nameOf(entry.user_id), was, now, context });
   }
   if (entry.type === 'vouched')
     return say('vouched', { added: entry.added.map(nameOf).join(', ') });

@@ -1,4 +1,4 @@
-import { flagsOf, timeOnSiteOf } from '#domain/jobs/visitFlags';
+import { flagsOf, timeOnSiteOf, workedSpanOf } from '#domain/jobs/visitFlags';
 import { visitsOf } from '#domain/jobs/visitRecords';
 import { hasTime, lengthOf, visitsBy } from '#domain/jobs/visits';
 import { PHOTO_PHASES, takenAt } from '#domain/kinds/photos';
@@ -25,9 +25,12 @@ const summaryPart = ({ t, format, order, client, site, nameOf }) => {
   ]);
 };
 
+/** A time, with its day unless that is the day of one of the `known` times. */
+const timeBeside = (format, at, ...known) =>
+  known.some((each) => format.date(each) === format.date(at)) ? format.time(at) : format.moment(at);
+
 const timesPart = ({ t, format, order, nameOf }) => {
-  const when = (at) =>
-    format.date(at) === format.date(order.started_at) ? format.time(at) : format.moment(at);
+  const when = (at) => timeBeside(format, at, order.started_at);
   // Its two times would give a doubtful length away.
   const cellsOf = (visit) =>
     lengthOf(visit) === null || flagsOf(visit).length > 0
@@ -62,14 +65,14 @@ const checklistPart = ({ t, format, checklist }) => {
   ]);
 };
 
-const photosPart = ({ t, format, photos }) => {
+const photosPart = ({ t, format, order, photos }) => {
   const shown = PHOTO_PHASES.flatMap((phase) =>
     photos
       .filter((photo) => photo.picture && photo.phase === phase)
       .map((photo) => ({
         ...photo,
         label: t(`thread:phase.${phase}`),
-        note: format.time(takenAt(photo)),
+        note: timeBeside(format, takenAt(photo), order.started_at, order.completed_at),
       })),
   );
   const count = photos.filter(({ picture }) => !picture).length;
@@ -82,7 +85,8 @@ const photosPart = ({ t, format, photos }) => {
 
 /** A completed order as a page for its client. It holds no comments and no coordinates. */
 export const serviceReport = (job) => {
-  const { t, format, company, order } = job;
+  const { t, format, company } = job;
+  const order = { ...job.order, ...workedSpanOf(job.order) };
   const heading = {
     name: [t('reports:service'), order.number && `#${order.number}`].filter(Boolean).join(' · '),
     title: order.title,
@@ -91,6 +95,6 @@ export const serviceReport = (job) => {
   };
   return reportPage(
     { t, company, ...heading },
-    [summaryPart, timesPart, checklistPart, photosPart].map((part) => part(job)),
+    [summaryPart, timesPart, checklistPart, photosPart].map((part) => part({ ...job, order })),
   );
 };

@@ -1,5 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
+import { possibleKeysOf } from '#domain/files/thumbnails';
 import { HOUR } from '#domain/time/durations';
 import { background } from '#services/background';
 import { commonServices } from '#services/common';
@@ -76,7 +77,8 @@ test('a launch in the background sends the stored outbox, with no screen and no 
   launch();
   expect(await runTask()).toBe(Success);
   expect(server.records.get(order.path).status).toBe('completed');
-  expect([server.bytes.size, reports]).toEqual([6, []]);
+  const keys = server.all(`${order.path}/photos`).flatMap(({ path }) => possibleKeysOf(path));
+  expect([server.bytes, keys.length, reports]).toEqual([new Set(keys), 12, []]);
 });
 
 test('a run that comes in mid-send waits for that send, and sends nothing beside it', async () => {

@@ -62,7 +62,8 @@ const WRONG_CLOCKS = {
 };
 for (const [name, error] of Object.entries(WRONG_CLOCKS)) {
   test(`times from a clock that says ${name} are corrected and flagged, on a call-out too`, async () => {
-    const callOut = await jobFor([ben], { tapped_at: ago(4.1) + error, created_at: NOW }, ben);
+    const made = { tapped_at: ago(4.1) + error, sent_at: NOW + error, created_at: NOW };
+    const callOut = await jobFor([ben], made, ben);
     for (const [person, job] of [
       [ana, await jobFor([ana])],
       [ben, callOut],
@@ -86,6 +87,21 @@ test('a clock that was put right before sending, or set back in mid-job, is flag
     assert.deepEqual([flagsOf(await visitOn(order)), timeOnSiteOf(order)], [flags, null]);
     assert.ok(order.created_at <= order.started_at && order.completed_at <= Date.now());
   }
+});
+
+test('time that claims to be over two weeks old lands, and is flagged', async () => {
+  const order = await send(ana, await jobFor([ana], { created_at: ago(500) }), [
+    ago(400),
+    ago(397),
+  ]);
+  assert.deepEqual([order.started_at, flagsOf(await visitOn(order))], [ago(400), ['late']]);
+});
+
+test('a visit that its person’s next job ends after they were taken off is flagged', async () => {
+  const wrong = await send(ana, await jobFor([ana]), [ago(4)]);
+  await changeOn(server, dana, wrong, 'assign', { assignee_ids: [ben.id] });
+  await send(ana, await jobFor([ana]), [ago(1)]);
+  assert.deepEqual(flagsOf(await visitOn(wrong)), ['offJob']);
 });
 
 test('a crewmate’s wrong clock does not rewrite a completed job’s start', async () => {

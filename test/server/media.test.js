@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { createFakeMediaStore } from '../../dev/standIns/mediaStore.js';
 import { MAX_UPLOAD_BYTES, PHOTO_TYPE } from '../../domain/files/media.js';
+import { possibleKeysOf, thumbnailKeyOf } from '../../domain/files/thumbnails.js';
 import { signMedia } from '../../functions/src/media/signMedia.js';
 import { createSignedMediaStore } from '../../src/services/signedMediaStore.js';
 import { addresses } from '../support/addresses.js';
@@ -113,6 +114,23 @@ describe('a real store', needsStore, () => {
       ],
       [403, 403, 200, 412],
     );
+  });
+
+  test('keeps a thumbnail beside its photo, at its own size, until both go', async () => {
+    const [photo, small] = [await pendingPhoto(), await pendingPhoto(200)];
+    await company.update(photo, { thumbnail_bytes: 200 });
+    const key = thumbnailKeyOf(photo.path);
+    await assert.rejects(storeOf(field).upload(photo.uri, key));
+    await storeOf(field).upload(small.uri, key);
+    await storeOf(field).upload(photo.uri, photo.path);
+
+    const urls = await Promise.all(
+      possibleKeysOf(photo.path).map((each) => storeOf(supervisor).getUrl(each)),
+    );
+    assert.deepEqual(await Promise.all(urls.map(bytesAt)), [photo.bytes, small.bytes]);
+    await supervisor.api.change(photo, 'delete');
+    for (const url of urls)
+      await eventually(async () => assert.equal((await fetch(url)).status, 404));
   });
 
   test('loses the bytes when their record is deleted', async () => {

@@ -76,6 +76,29 @@ test('a photo that will never arrive does not count for Complete', async () => {
   assert.equal((await complete()).outcome, 'applied');
 });
 
+test('when the last photo of a completed job is withdrawn, that is logged and its people hear once', async () => {
+  const order = await orderThatIs('completed');
+  const photos = [];
+  for (let count = 0; count < 2; count += 1)
+    photos.push(await company.photo(cleaner, order, { upload_state: 'pending' }));
+  const heard = async () =>
+    (await company.all('notifications', ['entity_id', '==', order.id])).map(
+      ({ user_id }) => user_id,
+    );
+
+  for (const photo of photos) {
+    assert.deepEqual(await heard(), []);
+    await changeOn(server, cleaner, photo, 'delete');
+    await trigger(photo, photo);
+  }
+  await trigger(photos[0], photos[0]);
+  assert.deepEqual((await heard()).sort(), [cleaner.id, supervisor.id].sort());
+  assert.deepEqual(
+    (await company.all(`${order.path}/activity`)).map(({ type }) => type),
+    ['photoWithdrawn', 'photoWithdrawn'],
+  );
+});
+
 test('a finished order gains nothing from its ticket, but hears what became of its photos', async () => {
   const ticket = await company.ticket(supervisor);
   const slow = await company.photo(supervisor, ticket, { upload_state: 'pending', thumbnail });

@@ -15,14 +15,18 @@ const order = await company.order(cleaner, {
 const photos = `${order.path}/photos`;
 const input = { ...LEAST_INPUT.photos, phase: 'after' };
 
+const createWith = (fields) => {
+  const path = `${photos}/${randomUUID()}`;
+  return as(cleaner.id).create(path, { ...newRecordFields(path, input, cleaner), ...fields });
+};
+
+test('a new record may say what its phone’s clock read, however wrong', async () => {
+  for (const sent_at of [0, Date.UTC(2150, 0)]) assert.equal(await createWith({ sent_at }), true);
+  for (const sent_at of [null, 'now']) assert.equal(await createWith({ sent_at }), false);
+});
+
 test('a thumbnail’s size is a whole number within its limit, or null', async () => {
-  const isTaken = (thumbnail_bytes) => {
-    const path = `${photos}/${randomUUID()}`;
-    return as(cleaner.id).create(path, {
-      ...newRecordFields(path, input, cleaner),
-      thumbnail_bytes,
-    });
-  };
+  const isTaken = (thumbnail_bytes) => createWith({ thumbnail_bytes });
   for (const size of [null, 1, MAX_THUMBNAIL_BYTES]) assert.equal(await isTaken(size), true);
   for (const size of [0, 1.5, '9', MAX_THUMBNAIL_BYTES + 1])
     assert.equal(await isTaken(size), false);

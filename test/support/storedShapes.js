@@ -1,7 +1,16 @@
 import { kindNameOf } from '../../domain/records/paths.js';
 import { kindOf } from '../../domain/records/registry.js';
 
-const ON_ANY = ['id', 'path', 'tapped_at', 'created_at', 'updated_at', 'updated_by', 'changed_by'];
+const ON_ANY = [
+  'id',
+  'path',
+  'tapped_at',
+  'sent_at',
+  'created_at',
+  'updated_at',
+  'updated_by',
+  'changed_by',
+];
 
 /** The fields that a record may gain after it is made. */
 const GAINED = {

@@ -1,8 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { judgeChange } from '../../domain/changes/judging.js';
+import { newRecordFields } from '../../domain/records/registry.js';
+import { noticesOf } from '../../src/sync/outbox/notices.js';
+import { changeOperation } from '../../src/sync/outbox/operations.js';
 import { remediesFor } from '../../src/sync/outbox/remedies.js';
 import { createRig, photoOn } from '../support/outboxRig.js';
-import { aTicket, anOrder, cleaner } from '../support/records.js';
+import {
+  LEAST_INPUT,
+  aTicket,
+  anOrder,
+  cleaner,
+  personWith,
+  supervisor,
+} from '../support/records.js';
 
 const noticesIn = ({ outbox }) => outbox.notices.get().list;
 
@@ -156,4 +167,30 @@ test('a change to a reassigned ticket can be retried only once the ticket is bac
   await rig.outbox.sendAgain(notice);
   await rig.clock.pass();
   assert.deepEqual([rig.view(ticket.path).status, noticesIn(rig)], ['resolved', []]);
+});
+
+test('lost edits to a repeating job hold only what was lost, and each keeps its own first day', () => {
+  const path = 'series/one';
+  const seen = { ...newRecordFields(path, LEAST_INPUT.series, supervisor), id: 'one', path };
+  let record = seen;
+  const send = (actor, input, order) => {
+    const change = { ...changeOperation(seen, 'edit', input), id: `edit-${order}`, order };
+    const { patch, ...verdict } = judgeChange(change, { record, related: {}, actor, at: 1 });
+    record = { ...record, ...patch };
+    return { ...change, loss: { ...verdict, id: change.id, at: 1 } };
+  };
+  send(personWith('admin'), { from: '2028-02-01', title: 'Theirs', checklist: 'Dust' }, 9);
+  const lost = [
+    { from: '2028-02-07', title: 'Mine', assignee_ids: [cleaner.id] },
+    { from: '2028-06-05', checklist: 'Mop' },
+  ].map((input, order) => send(supervisor, input, order));
+
+  const reopened = (operations) => {
+    const [notice, ...others] = noticesOf(operations);
+    const ways = remediesFor(notice, { find: () => record, user: supervisor, now: 1 });
+    assert.deepEqual([others, ways.retry, ways.comment], [[], [], []]);
+    return ways.reopen.map(({ values }) => values);
+  };
+  assert.deepEqual(reopened(lost), [{ title: 'Mine', from: '2028-02-07' }]);
+  assert.deepEqual(reopened(lost.slice(1)), [lost[1].values]);
 });

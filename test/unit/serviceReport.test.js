@@ -34,6 +34,21 @@ test('each person’s time is printed, unless it is flagged', () => {
   assert.match(textOf({ visits: [accepted] }), /Ana 10:30 PM – 11:30 PM 1 h/);
 });
 
+test('once a supervisor has corrected a job’s time, its start and finish follow', () => {
+  const corrected = visitOf('Ana', 2 * HOUR, { corrections: [{ type: 'corrected' }] });
+  const text = textOf({ completed_at: FINISH + 3 * DAY, visits: [corrected] });
+  assert.match(text, /Jan 11, 2027, 9:30 PM Finished Jan 11, 2027, 11:30 PM Time on site 2 h/);
+  assert.doesNotMatch(text, /Jan 14/);
+});
+
+test('a photo that was added on a later day says so', () => {
+  const photos = [FINISH, FINISH + DAY].map((taken_at) => ({
+    ...{ taken_at, phase: 'after', caption: null },
+    picture: { uri: 'data:,', width: 4, height: 3 },
+  }));
+  assert.match(textOf({}, { photos }), /After\W+11:30 PM .*After\W+Jan 12, 2027, 11:30 PM/);
+});
+
 test('someone who is known not to have come is not named as crew', () => {
   const blank = blankVisitOf('Ben', { id: 'one', visits: [] });
   const crewWith = (accepted) => textOf({ visits: [visitOf('Ana', HOUR), { ...blank, accepted }] });

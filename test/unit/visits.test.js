@@ -80,7 +80,7 @@ test('a job finished offline before it was reassigned stands', () => {
   const phone = work(job.offline(), cleaner, 18, 20);
   job.tap(supervisor, at(21), 'edit', { assignee_ids: [cover.id] });
   job.receive(phone);
-  assert.deepEqual([job.order().status, timesIn(job)[0]], ['completed', 'field 18-20']);
+  assert.deepEqual([job.order().status, timesIn(job)[0]], ['completed', 'field 18-20 offJob']);
 });
 
 test('a job worked offline after it was reassigned or cancelled keeps its status, and shows the work', () => {
@@ -97,9 +97,40 @@ test('a job worked offline after it was reassigned or cancelled keeps its status
     );
     assert.deepEqual(
       [job.order().status, wasWorkedAnyway(job.order()), timesIn(job)],
-      [status, true, ['field 18-20']],
+      [status, true, ['field 18-20 offJob']],
     );
   }
+});
+
+test('nobody gains unflagged time on a job that is over, or no longer theirs', () => {
+  const job = evening(cleaner, mate);
+  job.tap(supervisor, at(17), 'edit', { assignee_ids: [cleaner.id] });
+  work(job, cleaner, 18, 22);
+  for (const [person, from, to] of [
+    [mate, 12, 16],
+    [mate, 18, 22],
+    [cleaner, 90, 94],
+  ]) {
+    job.tap(person, at(from), 'arrive');
+    job.tap(person, at(to), 'leave');
+  }
+  job.tap(supervisor, at(99), 'acceptVisit', job.visits()[2]);
+  assert.deepEqual(timesIn(job), [
+    'field 18-22',
+    'mate 12-16 offJob',
+    'mate 18-22',
+    'field 90-94 offJob',
+  ]);
+});
+
+test('being taken off a job flags a visit that then runs on, and none that had ended', () => {
+  const job = evening(cleaner, mate, cover);
+  for (const person of [cleaner, mate, cover]) job.tap(person, at(18), 'arrive');
+  job.tap(cover, at(18), 'start');
+  job.tap(mate, at(19), 'leave');
+  job.tap(supervisor, at(19), 'edit', { assignee_ids: [cover.id] });
+  job.tap(cover, at(22), 'complete', PHOTOS);
+  assert.deepEqual(timesIn(job), ['field 18-22 offJob', 'mate 18-19', 'cover 18-22']);
 });
 
 test('two supervisors’ changes to a crew both stand', () => {

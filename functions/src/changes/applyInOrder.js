@@ -40,8 +40,8 @@ const reasonAgainst = async (staging, record, { patch, mustBeActive = [], mustHa
 const stageChange = async (staging, sent, { actor, arrival }) => {
   const { path } = sent;
   const record = await staging.read(path);
-  const { at, isClockWrong } = timeOfTap(sent, { record, actor, ...arrival });
-  const change = { ...sent, isClockWrong };
+  const { at, isClockWrong, isStale } = timeOfTap(sent, { record, ...arrival });
+  const change = { ...sent, isClockWrong, isStale };
   const parent = path === rootOf(path) ? undefined : await staging.read(rootOf(path));
   const related = {};
   for (const [name, lookup] of Object.entries(lookupsOf(change, { record, actor }))) {

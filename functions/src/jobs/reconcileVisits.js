@@ -1,5 +1,5 @@
 import { visitWritesFor } from '../../../domain/jobs/visitRecords.js';
-import { TIMES, hasTime, reconciled, withVisit } from '../../../domain/jobs/visits.js';
+import { TIMES, hasTime, reconciled, withTappedVisit } from '../../../domain/jobs/visits.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { differingFields, pick, same } from '../../../domain/shared/values.js';
 import { DAY } from '../../../domain/time/durations.js';
@@ -27,7 +27,7 @@ const amend = async (db, snapshot, changes) => {
   const order = recordOf(orderSnapshot);
   const visit = order?.visits.find(({ id }) => id === snapshot.id);
   if (!visit) return;
-  const patch = pick(withVisit(order, { ...visit, ...changes }), ['visits']);
+  const patch = pick(withTappedVisit(order, { ...visit, ...changes }), ['visits']);
   const batch = writeIfUnchanged(db.batch(), orderSnapshot, stamped(patch));
   const [write] = visitWritesFor(order, patch);
   if (write) await writeIfUnchanged(batch, snapshot, stamped(write.patch)).commit();

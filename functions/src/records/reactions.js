@@ -6,6 +6,7 @@ import { followRenewal } from '../files/renewal.js';
 import { followGrants, startGuide } from '../guides/grants.js';
 import { announceConcern } from '../hours/announceConcern.js';
 import { keepCarryovers } from '../hours/carryovers.js';
+import { announceLostProof } from '../jobs/announceLostProof.js';
 import { announceRecord } from '../jobs/announceRecord.js';
 import { reconcileVisits } from '../jobs/reconcileVisits.js';
 import { dropOldAvatar, removeBytes } from '../media/cleanup.js';
@@ -47,7 +48,7 @@ const BY_KIND = {
   files: [remindAtOnce, followRenewal, followOwnRfp, recountFolders],
   folders: [hintSmallerCount],
   comments: [announceComment],
-  photos: [copyPhotoOntoOrders],
+  photos: [copyPhotoOntoOrders, announceLostProof],
   profiles: [dropOldAvatar, followActivation, dropDeskNotifications],
   notificationSettings: [markReadUpTo],
   deletionRequests: [announceDeletionRequest],

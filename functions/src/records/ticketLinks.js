@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { SHARED_PHOTO_FIELDS } from '../../../domain/kinds/photos.js';
+import { byTimeTaken, sharedPhotoOf } from '../../../domain/kinds/photos.js';
 import { workOrders } from '../../../domain/kinds/workOrders.js';
 import { canRead } from '../../../domain/records/registry.js';
 import { kindNameOf, rootOf } from '../../../domain/records/paths.js';
@@ -26,7 +26,7 @@ export const linkToTicket = async ({ db }, { before, after }) => {
 // A finished order keeps the words that it had, and only learns what became of its photos' bytes.
 const copyFor = (order, ticket, photos) => {
   if (!order.ticket || !workOrders.isFinal(order)) {
-    const shared = photos.map((photo) => pick(photo, SHARED_PHOTO_FIELDS));
+    const shared = photos.sort(byTimeTaken).map(sharedPhotoOf);
     return { ...pick(ticket, ['number', 'description']), photos: shared };
   }
   const states = new Map(photos.map(({ id, upload_state }) => [id, upload_state]));

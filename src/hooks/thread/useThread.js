@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { madeAt } from '#domain/changes/tapTimes';
 import { inOrderWritten, logOf } from '#domain/jobs/log';
+import { byTimeTaken } from '#domain/kinds/photos';
 import { collectionOf } from '#domain/records/paths';
 import { useActions } from '#hooks/data/useActions';
 import { useFollowedList, useHeldRecords } from '#hooks/data/useList';
@@ -20,7 +21,7 @@ const useThreadPart = (job, name, arrange) => {
   return { ...list, records, readAll: async () => arrange(await list.readAll(), since) };
 };
 
-const inOrderTaken = (photos) => [...photos].reverse().sort((a, b) => a.taken_at - b.taken_at);
+const inOrderTaken = (photos) => [...photos].reverse().sort(byTimeTaken);
 
 export const useComments = (job) => useThreadPart(job, 'comments', inOrderWritten);
 

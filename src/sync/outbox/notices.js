@@ -16,15 +16,19 @@ const savedFieldsOf = ({ fields, loss }) => without(fields, loss.fields ?? field
 const lostValuesOf = (edit) =>
   Object.entries(edit.values).filter(([field]) => !savedFieldsOf(edit).includes(field));
 
-const partsOf = (operations) => {
-  const edits = operations.filter((each) => isEdit(each) && each.path === operations[0].path);
-  const values = Object.fromEntries(edits.flatMap(lostValuesOf));
-  const fields = unique(edits.flatMap((edit) => without(edit.fields, savedFieldsOf(edit))));
-  return operations.flatMap((operation) => {
-    if (!edits.includes(operation)) return { ...operation, operations: [operation] };
+/** A repeating job's edits each run `from` a day of their own, and one form shows one such day. */
+export const shareForm = (a, b) => a.path === b.path && a.values.from === b.values.from;
+
+const partsOf = (operations) =>
+  operations.flatMap((operation) => {
+    if (!isEdit(operation) || operation.path !== operations[0].path) {
+      return { ...operation, operations: [operation] };
+    }
+    const edits = operations.filter((each) => isEdit(each) && shareForm(each, operation));
+    const values = Object.fromEntries(edits.flatMap(lostValuesOf));
+    const fields = unique(edits.flatMap((edit) => without(edit.fields, savedFieldsOf(edit))));
     return operation === edits[0] ? { ...operation, values, fields, operations: edits } : [];
   });
-};
 
 const causesOf = (operations) => {
   const losses = operations.map(({ loss }) => loss);

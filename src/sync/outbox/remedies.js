@@ -3,6 +3,7 @@ import { rootOf } from '#domain/records/paths';
 import { kindOf } from '#domain/records/registry';
 import { threadPartsOf } from '#domain/records/threads';
 import { mapValues } from '#domain/shared/values';
+import { shareForm } from './notices.js';
 
 // Only these can pass without the change itself being made anew.
 const PASSING_REASONS = ['forbidden', 'reassigned'];
@@ -12,7 +13,7 @@ const isFromForm = ({ type, action }) => type === 'create' || Boolean(action?.st
 
 /** The parts of a notice that its record's form can show again. */
 export const formPartsOf = ({ parts }) =>
-  parts.filter((part) => isFromForm(part) && part.path === parts[0].path);
+  parts.filter((part) => isFromForm(part) && shareForm(part, parts[0]));
 
 /**
  * For each way to put a notice right, the parts that it can save, judged on the records as the phone

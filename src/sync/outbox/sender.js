@@ -27,8 +27,9 @@ const forAll = (batch, verdict, records = {}) => ({ verdicts: batch.map(() => ve
 
 const nullIfDenied = (error) => (error.code === 'permission-denied' ? null : Promise.reject(error));
 
-const directWriteOf = ({ type, path, values, tapped_at }) =>
-  type === 'create' ? creating(path, { ...values, tapped_at }) : updating(path, values);
+// Beside the server's time of arrival, `sent_at` shows how wrong this phone's clock is.
+const directWriteOf = ({ type, path, values, tapped_at }, sent_at) =>
+  type === 'create' ? creating(path, { ...values, tapped_at, sent_at }) : updating(path, values);
 
 /** Makes a function that sends one batch and works out its Answer. It never throws. */
 export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
@@ -38,7 +39,7 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
   const aFewAtATime = pLimit(LIMITS.direct.requests);
 
   const REQUESTS = {
-    direct: (batch) => writer.commit(batch.map(directWriteOf)),
+    direct: (batch) => writer.commit(batch.map((each) => directWriteOf(each, clock.now()))),
     change: (batch) =>
       backend.call('change', {
         user_id: userId,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { possibleKeysOf } from '../../../domain/files/thumbnails.js';
 import { checklistOf } from '../../../domain/jobs/checklist.js';
 import { MINUTE } from '../../../domain/time/durations.js';
 import { rootOf } from '../../../domain/records/paths.js';
@@ -56,7 +57,7 @@ const checkOperation = async (operation, traces, { attempted, lost, bytes }) => 
   }
   if (operation.media)
     assert.deepEqual(
-      [traces[0].upload_state, bytes.has(operation.path)],
+      [traces[0].upload_state, possibleKeysOf(operation.path).every((key) => bytes.has(key))],
       ['uploaded', true],
       about,
     );

@@ -3,7 +3,7 @@ import { checklistOf } from '../../../domain/jobs/checklist.js';
 import { textOf } from '../../../domain/jobs/checklistText.js';
 import { canEditOrder } from '../../../domain/jobs/permissions.js';
 import { ticketMovesFor } from '../../../domain/kinds/tickets.js';
-import { photoOn } from '../../support/outboxRig.js';
+import { photoWithThumbnailOn } from '../../support/backlog.js';
 
 const oneOf = (items, dice) => items[dice % items.length];
 
@@ -22,11 +22,13 @@ const REVISIONS = [
 
 /** What a user can do. Each is given their phone, a ticket and an order as they see them, and dice. */
 export const TAPS = {
-  create: ({ sync, disk }) => sync.tickets.create({ title: TITLES[0], photos: [photoOn(disk)] }),
+  create: ({ sync, disk }) =>
+    sync.tickets.create({ title: TITLES[0], photos: [photoWithThumbnailOn(disk)] }),
   task: ({ sync }) => sync.tasks.create({ title: 'Buy mops' }),
   comment: ({ sync }, { ticket, order, dice }) =>
     sync.comments.add(oneOf([ticket, order], dice), 'Hello'),
-  photo: ({ sync, disk }, { order }) => sync.photos.add(order, photoOn(disk, { phase: 'after' })),
+  photo: ({ sync, disk }, { order }) =>
+    sync.photos.add(order, photoWithThumbnailOn(disk, { phase: 'after' })),
   edit: ({ sync }, { ticket, dice }) =>
     sync.tickets.edit(ticket, {
       title: oneOf(

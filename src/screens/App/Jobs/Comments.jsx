@@ -11,6 +11,7 @@ import { useIsPendingCreate } from '#hooks/data/useRecord';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useComments } from '#hooks/thread/useThread';
 import { Avatar } from '#screens/App/Shared/Avatar';
+import { ClockNote } from './ClockNote.jsx';
 import { CommentBox } from './CommentBox.jsx';
 
 const SHOWN_AT_ONCE = 20;
@@ -31,6 +32,7 @@ const Comment = ({ comment }) => {
           <Text variant="caption" color="quiet">
             {isUnsent ? t('mark.waiting') : format.moment(comment.at)}
           </Text>
+          <ClockNote record={comment} />
         </Row>
         <Text selectable>{comment.body}</Text>
       </Stack>

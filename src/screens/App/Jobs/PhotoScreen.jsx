@@ -16,6 +16,7 @@ import { useMediaSource, useThumbnail, useUploadState } from '#hooks/media/useMe
 import { usePhotoActions, usePhotos } from '#hooks/thread/useThread';
 import { RecordGate, UnavailableScreen } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
+import { ClockNote } from './ClockNote.jsx';
 
 const Picture = ({ photo, onSwipe }) => {
   const { t } = useTranslation('thread');
@@ -84,6 +85,7 @@ const Gallery = ({ job, firstId, onRemoved }) => {
           variant="small"
           color="quiet"
         >{`${nameOf(photo.uploaded_by)} · ${format.moment(takenAt(photo))}`}</Text>
+        <ClockNote centered record={photo} />
       </Stack>
       <IconButton
         icon="next"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { canEditOrder, canWorkOrder } from '#domain/jobs/permissions';
-import { PHOTO_PHASES, isCounted } from '#domain/kinds/photos';
+import { isCounted } from '#domain/kinds/photos';
 import { useUser } from '#hooks/account/useAccount';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { useAsScheduled } from '#hooks/schedule/useJobs';
@@ -9,13 +9,13 @@ import { usePhotos } from '#hooks/thread/useThread';
 import { useChecklist } from '#hooks/workOrders/useChecklist';
 import { Activity } from '#screens/App/Jobs/Activity';
 import { Comments } from '#screens/App/Jobs/Comments';
-import { Photos } from '#screens/App/Jobs/Photos';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { useGuideButton } from '#screens/App/Sites/GuideLinks';
 import { orderActionsFor } from './OrderActions.jsx';
 import { OrderChecklist } from './OrderChecklist.jsx';
 import { OrderDetails } from './OrderDetails.jsx';
+import { NoPhotoLeft, OrderPhotos } from './OrderPhotos.jsx';
 import { OrderTabs } from './OrderTabs.jsx';
 
 const Order = ({ stored }) => {
@@ -34,7 +34,14 @@ const Order = ({ stored }) => {
   };
 
   const tabs = {
-    Details: { icon: 'info', label: t('details'), content: <OrderDetails order={order} /> },
+    Details: {
+      icon: 'info',
+      label: t('details'),
+      content: [
+        <NoPhotoLeft key="proof" order={order} photos={photos} />,
+        <OrderDetails key="details" order={order} />,
+      ],
+    },
     Checklist: {
       icon: 'task',
       label: t('checklistTab'),
@@ -45,16 +52,7 @@ const Order = ({ stored }) => {
       icon: 'camera',
       label: t('thread:photos'),
       isDone: photos.records.some(isCounted),
-      content: PHOTO_PHASES.map((phase) => (
-        <Photos
-          key={phase}
-          job={order}
-          list={photos}
-          phase={phase}
-          title={t(`thread:phase.${phase}`)}
-          canAdd={canWork}
-        />
-      )),
+      content: <OrderPhotos order={order} photos={photos} />,
     },
     Activity: {
       icon: 'comment',
