@@ -103,7 +103,7 @@ service cloud.firestore {
       let end = data.scheduled_end;
       return isNew(data, id, 'created_by', fields.concat(['title', 'client_id', 'site_id', 'checklist',
           'scheduled_start', 'scheduled_end', 'assignee_ids']), optional)
-        && isText(data.title, 120) && data.checklist is list && data.checklist.size() <= 300
+        && isText(data.title, 120) && data.checklist is list && data.checklist.size() <= 2000
         && isId(data.client_id) && isAtClientsSite(data) && isTime(start)
         && (end == null || (end >= start && end <= start + duration.value(31, 'd')))
         && areIds(data.assignee_ids, 20);

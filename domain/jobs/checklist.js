@@ -27,6 +27,8 @@ import { matchLines } from './lineMatching.js';
  */
 
 export const MOST_LINES = 300;
+// Stored lists may date from before that limit, and be as long as this.
+const MOST_STORED_LINES = 2000;
 export const CHECKLIST_LENGTH = 30_000;
 
 /** Ids come from each line's words, how often those have occurred, and `salt`. */
@@ -52,11 +54,20 @@ const lineSchema = object({
 
 const lengthOf = (lines, name) => lines.map((line) => line?.[name]).join('').length;
 
+/** Typing may not take a list past the limit, or lengthen one that was stored past it. */
+const mostLinesFor = (entered) =>
+  Array.isArray(entered)
+    ? MOST_STORED_LINES
+    : Math.max(MOST_LINES, typingOf(entered).lines.filter(({ id }) => id).length);
+
 /** Takes lines, or text or a Typing to read them from. */
 export const checklistField = array(lineSchema)
   .transform((value) => (Array.isArray(value) ? value : withIds(linesTyped(typingOf(value)))))
   .required()
-  .max(MOST_LINES, { key: 'tooManyLines', max: MOST_LINES })
+  .test('lines', (lines = [], { originalValue, createError }) => {
+    const max = mostLinesFor(originalValue);
+    return lines.length <= max || createError({ message: { key: 'tooManyLines', max } });
+  })
   .test('length', { key: 'tooLong', max: CHECKLIST_LENGTH }, (lines = []) =>
     ['text', 'text_es'].every((name) => lengthOf(lines, name) <= CHECKLIST_LENGTH),
   )

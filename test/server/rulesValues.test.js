@@ -43,7 +43,7 @@ const CASES = {
   },
   workOrders: {
     title,
-    checklist: { valid: [[], linesOf(300)], invalid: [linesOf(301), 'Mop', null] },
+    checklist: { valid: [[], linesOf(2000)], invalid: [linesOf(2001), 'Mop', null] },
     client_id: { valid: ['c'], invalid: [null] },
     scheduled_end: {
       valid: [null, 1e12, 1e12 + 31 * DAY],
