@@ -15,7 +15,7 @@ import { wasTakenOff } from './permissions.js';
  * @property {boolean} clock_wrong One of its times came from a clock that was found to be wrong.
  * @property {boolean} sent_late One of its times took over two weeks to reach the server.
  * @property {boolean} off_job It began once the job was over, or got a time once its person was off
- *   the crew.
+ *   the crew or said not to have worked.
  * @property {boolean} overlaps With another of that person's.
  * @property {string[]} accepted The flags that a supervisor has passed, for these times.
  * @property {object[]} corrections Each `{ type, by, at, reason }`, and as `was` the times before.
@@ -96,12 +96,12 @@ export const withArrival = (order, userId, tap) => {
     return order;
   const visit = retimed(blankVisitOf(userId, order), { arrived_at: tap.at }, tap);
   const wasCompletedSince = order.status === 'completed' && tap.at <= order.completed_at;
-  return withTappedVisit(
-    order,
-    wasCompletedSince
-      ? endVisit(visit, 'complete', { at: order.completed_at })
-      : { ...visit, off_job: isFinal(order) },
-  );
+  const wasExpected = wasCompletedSince ? order.assignee_ids.includes(userId) : !isFinal(order);
+  const wasStruck = visit.corrections.length > 0;
+  return withTappedVisit(order, {
+    ...(wasCompletedSince ? endVisit(visit, 'complete', { at: order.completed_at }) : visit),
+    off_job: !wasExpected || wasStruck,
+  });
 };
 
 const lastVisitOf = (userId, order) =>

@@ -123,6 +123,13 @@ test('nobody gains unflagged time on a job that is over, or no longer theirs', (
   ]);
 });
 
+test('taps that overturn “did not work” are flagged, and so are a supervisor’s on others’ finished job', () => {
+  const job = work(evening(cleaner, mate), cleaner, 18, 22);
+  job.tap(supervisor, at(23), 'acceptVisit', job.visits()[1]);
+  for (const person of [mate, supervisor]) job.tap(person, at(19), 'arrive');
+  assert.deepEqual(timesIn(job), ['field 18-22', 'mate 19-22 offJob', 'supervisor 19-22 offJob']);
+});
+
 test('being taken off a job flags a visit that then runs on, and none that had ended', () => {
   const job = evening(cleaner, mate, cover);
   for (const person of [cleaner, mate, cover]) job.tap(person, at(18), 'arrive');
