@@ -1,3 +1,4 @@
+import { DAY } from '../../domain/time/durations.js';
 import { expect, photoFile, test } from '../support/fixtures.js';
 
 const CLOSED = 'This guide is not open to you';
@@ -91,4 +92,43 @@ test('site notes: a stand-in reads the codes offline, loses them afterwards, and
     await office.tap('Give access');
     await phone.sees('Alarm 4471');
   });
+});
+
+test('a site’s page shows each person what they may see, and its client’s the nearest jobs', async ({
+  company,
+  phoneOf,
+}) => {
+  const [dana, maria] = await Promise.all([
+    company.person('supervisor'),
+    company.person('field', { full_name: 'María' }),
+  ]);
+  const client = await company.client(dana);
+  const site = await company.site(dana, client);
+  const place = { client_id: client.id, site_id: site.id };
+  const inDays = (days) => ({ ...place, scheduled_start: Date.now() + days * DAY });
+  await Promise.all([
+    company.series(dana, {
+      ...inDays(20),
+      title: 'Windows',
+      repeat: 'monthly',
+      assignee_ids: [maria.id],
+    }),
+    company.order(dana, { ...inDays(-2), title: 'Carpets', status: 'completed' }),
+    ...[1, 2, 3].map((days) => company.order(dana, { ...inDays(days), title: `Day ${days}` })),
+    company.ticket(dana, place),
+  ]);
+  const [office, phone] = await Promise.all([phoneOf(dana), phoneOf(maria)]);
+
+  await office.launch(`/clients/${client.id}`);
+  await office.sees(/Day 1/);
+  await office.doesNotSee(/Windows/);
+  await office.tapText(site.address);
+  const othersWork = ['Day 1 · No crew', 'Carpets · No crew', 'Leaking tap'];
+  for (const words of ['María', 'Windows', ...othersWork]) await office.sees(words);
+  await office.tap('Show more');
+  await office.sees('Windows · María');
+
+  await phone.launch(`/sites/${site.id}`);
+  for (const words of ['María', 'Windows', 'Windows · María', 'None yet']) await phone.sees(words);
+  for (const words of othersWork) await phone.doesNotSee(words);
 });
