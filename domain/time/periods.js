@@ -1,5 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfQuarter } from 'date-fns/endOfQuarter';
+import { startOfQuarter } from 'date-fns/startOfQuarter';
 import { spanFrom } from '../schedule/spans.js';
 import { Problem } from '../shared/Problem.js';
 import { calendarDateOf, isCalendarDate, localMidnightOf, shiftCalendarDate } from './calendar.js';
@@ -23,6 +25,11 @@ export const isSamePeriod = (a, b) => a.first_day === b.first_day && a.last_day 
 export const monthOf = (day) => ({
   first_day: `${day.slice(0, 8)}01`,
   last_day: calendarDateOf(endOfMonth(localMidnightOf(day))),
+});
+
+export const quarterOf = (day) => ({
+  first_day: calendarDateOf(startOfQuarter(localMidnightOf(day))),
+  last_day: calendarDateOf(endOfQuarter(localMidnightOf(day))),
 });
 
 /** `firstWeekday` counts from 0, which is Sunday. */

@@ -17,6 +17,8 @@ export const section = ({ title, note }, blocks) =>
 export const subsection = ({ title, note }, blocks) =>
   headed(markup`<h3><strong>${title}</strong><small>${note}</small></h3>`, blocks);
 
+export const NEW_PAGE = markup`<div class="new-page"></div>`;
+
 /** A ruled block of cells that share the page's width evenly. */
 export const row = (cells) =>
   markup`<div class="block row">${cells.map((cell) => markup`<div>${cell}</div>`)}</div>`;

@@ -28,6 +28,34 @@ export const styles = markup`
   .mark { flex: none; width: 11pt; }
   .end { margin-left: auto; }
 
+  .words { margin: 4pt 0; white-space: pre-line; }
+  .new-page { break-before: page; }
+  .good { color: ${tones.green.text}; fill: ${tones.green.solid}; }
+  .fair { color: ${tones.amber.text}; fill: ${tones.amber.solid}; }
+  .poor { color: ${tones.red.text}; fill: ${tones.red.solid}; }
+
+  .headlines { display: flex; gap: 10pt; margin-top: 12pt; }
+  .headlines > div { flex: 1 1 0; padding: 9pt 12pt; border: 1pt solid ${colors.border}; border-radius: 8pt; }
+  .headlines b { display: block; font-size: 21pt; color: ${colors.primary}; }
+  .headlines small { display: block; }
+
+  .columns { display: flex; align-items: baseline; gap: 6pt; padding: 2.5pt 0; font-size: 10pt; border-bottom: 1pt solid ${colors.border}; }
+  .columns > div { flex: 0 0 72pt; text-align: right; }
+  .columns > div:first-child { flex: 1 1 0; text-align: left; }
+  .headings { padding-top: 6pt; font-size: 8.5pt; color: ${colors.quiet}; border-color: ${colors.outline}; }
+
+  .trend { display: block; width: 100%; }
+  .trend line { stroke: ${colors.border}; }
+  .trend text { font-size: 11.5px; fill: ${colors.quiet}; }
+  .trend .value { font-weight: 600; fill: ${colors.text}; paint-order: stroke; stroke: ${colors.card}; stroke-width: 4px; }
+  svg path { fill: none; stroke: ${colors.primary}; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+
+  .signature { display: flex; align-items: flex-end; gap: 18pt; }
+  .signature svg { flex: none; width: 130pt; height: 65pt; border-bottom: 1pt solid ${colors.outline}; }
+  .signature path { stroke-width: 5; }
+  .signature div > * { display: block; }
+  .changed { display: block; font-size: 8.5pt; font-weight: 600; font-style: italic; color: ${tones.amber.text}; }
+
   .photos { display: flex; gap: 7pt; padding: 3pt 0 5pt; }
   figure { flex: 1 1 0; min-width: 0; margin: 0; }
   img { display: block; width: 100%; border-radius: 5pt; object-fit: contain; }

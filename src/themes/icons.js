@@ -49,6 +49,7 @@ import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
+import { faMagnifyingGlassChart } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlassChart';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
 import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faPaperPlane } from '@fortawesome/free-solid-svg-icons/faPaperPlane';
@@ -64,6 +65,7 @@ import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import { faSignature } from '@fortawesome/free-solid-svg-icons/faSignature';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
@@ -111,6 +113,7 @@ export const ICONS = {
   home: faHouse,
   import: faFileImport,
   info: faCircleInfo,
+  inspect: faMagnifyingGlassChart,
   invite: faUserPlus,
   key: faKey,
   language: faGlobe,
@@ -143,6 +146,7 @@ export const ICONS = {
   settings: faGear,
   share: faShareNodes,
   sheet: faFileExcel,
+  signature: faSignature,
   signOut: faRightFromBracket,
   site: faLocationDot,
   start: faPlay,

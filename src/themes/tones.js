@@ -1,8 +1,8 @@
 const STATES_BY_TONE = {
   blue: ['open', 'scheduled', 'identified', 'submitted', 'assignment'],
-  amber: ['in_progress', 'preparing', 'expiring', 'today', 'high', 'pending', 'due_soon'],
-  green: ['resolved', 'completed', 'won', 'accepted', 'valid', 'active'],
-  red: ['overdue', 'urgent', 'expired', 'failed'],
+  amber: ['in_progress', 'preparing', 'expiring', 'today', 'high', 'pending', 'due_soon', 'fair'],
+  green: ['resolved', 'completed', 'won', 'accepted', 'valid', 'active', 'pass', 'good'],
+  red: ['overdue', 'urgent', 'expired', 'failed', 'fail', 'poor'],
 };
 
 // On the Board, red and amber are kept for what needs its reader.

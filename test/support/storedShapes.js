@@ -15,7 +15,7 @@ const ON_ANY = [
 /** The fields that a record may gain after it is made. */
 const GAINED = {
   photos: ['caption_es'],
-  tickets: ['unvouched_ids', 'order_ids'],
+  tickets: ['inspection_id', 'findings', 'unvouched_ids', 'order_ids'],
   workOrders: [
     'unvouched_ids',
     'start_missed',
@@ -26,6 +26,9 @@ const GAINED = {
     'unseen_line_ids',
     'cancel_reason',
     'ticket',
+    'inspection_id',
+    'findings',
+    'signature',
     'series_id',
     'series_day',
     'repeat',

@@ -10,11 +10,14 @@ import files from './en/files.json';
 import home from './en/home.json';
 import hours from './en/hours.json';
 import spreadsheets from './en/import.json';
+import inspections from './en/inspections.json';
 import joining from './en/joining.json';
 import notifications from './en/notifications.json';
 import reports from './en/reports.json';
 import periods from './en/periods.json';
+import review from './en/review.json';
 import rfps from './en/rfps.json';
+import signature from './en/signature.json';
 import sites from './en/sites.json';
 import schedule from './en/schedule.json';
 import sync from './en/sync.json';
@@ -39,7 +42,10 @@ export const en = {
   import: spreadsheets,
   joining,
   notifications,
+  inspections,
   reports,
+  review,
+  signature,
   periods,
   rfps,
   sites,

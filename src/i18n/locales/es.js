@@ -10,11 +10,14 @@ import files from './es/files.json';
 import home from './es/home.json';
 import hours from './es/hours.json';
 import spreadsheets from './es/import.json';
+import inspections from './es/inspections.json';
 import joining from './es/joining.json';
 import notifications from './es/notifications.json';
 import reports from './es/reports.json';
 import periods from './es/periods.json';
+import review from './es/review.json';
 import rfps from './es/rfps.json';
+import signature from './es/signature.json';
 import sites from './es/sites.json';
 import schedule from './es/schedule.json';
 import sync from './es/sync.json';
@@ -39,7 +42,10 @@ export const es = {
   import: spreadsheets,
   joining,
   notifications,
+  inspections,
   reports,
+  review,
+  signature,
   periods,
   rfps,
   sites,
