@@ -217,6 +217,19 @@ test('a holiday months ahead is told today, and its orders are later made with t
   assert.deepEqual([await deliverAll(), await nights(89, 90, 99, 100)], [[], ['a', 'b', 'b', 'a']]);
 });
 
+test('a stand-in hears when a holiday months ahead is called off', async () => {
+  await addSeries();
+  await add('absences', { user_id: 'a', ...span(90, 99), stand_in_id: 'b' });
+  assert.deepEqual(hearers(await apply('absences/x', 'delete')), ['a', 'b']);
+});
+
+test('a crew that keeps some of its days is not told that all are cancelled', async () => {
+  await addSeries();
+  const [{ body }] = await apply(SERIES, 'edit', { from: day(1), repeat: 'fortnightly' });
+  const days = [2, 3, 4].map(worded).join('; ');
+  assert.equal(body, `Its days have changed. Cancelled: ${days}; and so on\ntower`);
+});
+
 test('a hand-over changes the crew for good, and can be undone', async () => {
   await addSeries();
   const news = await add('absences', {

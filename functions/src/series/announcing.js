@@ -46,13 +46,16 @@ export const notificationsFor = (db, pairs, schedule, { actorId, announcement, s
     const [{ job }] = effects;
     const order = effects.length === 1 && distinct.get(jobKeyOf(job)).now;
     const day = workingDayOf(schedule.zone, job.scheduled_start);
+    const kept = pairs.flatMap(({ now }) =>
+      now?.status === 'scheduled' && now.assignee_ids.includes(userId) ? now : [],
+    );
     return notificationOf(db, {
       person,
       record: order?.number && canRead(person, order) ? order : { id: day, path: `days/${day}` },
       occasion: announcement,
       type: 'assignment',
       actorId,
-      words: wordEffects(effects, { reader: person, schedule, settledOn }),
+      words: wordEffects(effects, { reader: person, schedule, settledOn, kept }),
     });
   });
 };

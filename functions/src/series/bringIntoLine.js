@@ -54,7 +54,7 @@ const makePass = async (server, { scope, cause, now }) => {
   const part = { ...found, series: found.series.map(recordOf), orders: found.orders.map(recordOf) };
   const since = earliestOf([today, ...part.orders.map((order) => dayOf(order.scheduled_start))]);
   const [records, receipt] = await Promise.all([
-    readSchedule(db, part, { today, since }),
+    readSchedule(db, part, { today, since, former: cause?.before }),
     cause && receiptOf(db, cause).get(),
   ]);
   const schedule = scheduleOf(records, moment);

@@ -1,4 +1,5 @@
 import { kindNameOf } from '../../../domain/records/paths.js';
+import { standInsOf } from '../../../domain/schedule/cover.js';
 import { DAYS_AHEAD } from '../../../domain/schedule/making.js';
 import { DAYS_REMEMBERED, LONGEST_GAP, settledOn } from '../../../domain/schedule/rules.js';
 import { earliestOf, latestOf } from '../../../domain/schedule/spans.js';
@@ -58,7 +59,8 @@ export const followAbsence = async (server, write) => {
   const versions = [before, after].filter((each) => each && !each.deleted);
   const [absence] = versions;
   if (!absence || (before && after.handed_over)) return;
-  const scope = workOf(absence.user_id);
+  // What was handed over has become its stand-ins' own work.
+  const scope = workOf([absence.user_id, ...(absence.handed_over ? standInsOf(absence) : [])]);
 
   if (!absence.is_for_good) {
     const first_day = earliestOf(versions.map((each) => each.first_day));
@@ -90,7 +92,7 @@ export const followArchiving = async (server, write) => {
 export const followActivation = async (server, write) => {
   const { before, after } = write;
   if (!before || before.active === after.active) return;
-  await follow(server, write, workOf(after.id), { ...onward(server), actorId: null });
+  await follow(server, write, workOf([after.id]), { ...onward(server), actorId: null });
 };
 
 /** On another day an order may want another crew, and then both changes are told as one. */

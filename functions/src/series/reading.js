@@ -1,4 +1,4 @@
-import { ID_PATTERN } from '../../../domain/records/paths.js';
+import { ID_PATTERN, kindNameOf } from '../../../domain/records/paths.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { standInsOf } from '../../../domain/schedule/cover.js';
 import { withScheduleFields } from '../../../domain/schedule/ownChanges.js';
@@ -51,8 +51,13 @@ const peopleOn = ({ assignee_ids, usual_ids, own_changes }) => [
   ...(own_changes.crew?.added ?? []).map(({ user_id }) => user_id),
 ];
 
-/** Every record that decides what is wanted of some series and orders, from the day `since`. */
-export const readSchedule = async (db, { series, orders }, { today, since }) => {
+const NAMED_IN = { series: peopleOf, absences: standInsOf };
+
+/**
+ * Every record that decides what is wanted of some series and orders, from the day `since`. Whoever
+ * was named in some `former` versions is read too, since they may have lost work.
+ */
+export const readSchedule = async (db, { series, orders }, { today, since, former = [] }) => {
   const lacking = without(
     orders.map(({ series_id }) => series_id),
     series.map(({ id }) => id),
@@ -61,6 +66,7 @@ export const readSchedule = async (db, { series, orders }, { today, since }) => 
   const placed = [...allSeries.flatMap(versionsOf), ...orders];
   const people = [
     ...allSeries.flatMap(peopleOf),
+    ...former.flatMap((record) => NAMED_IN[kindNameOf(record.path)]?.(record) ?? []),
     ...orders.map(withScheduleFields).flatMap(peopleOn),
   ];
   const idsIn = (field) => placed.map((each) => each[field]);

@@ -44,16 +44,20 @@ export const wholeSeries =
     return { series, orders: await findAll(whereAmong(recent, 'series_id', ids)), isWhole: true };
   };
 
-export const workOf = (userId) => async (server, today) => {
+export const workOf = (userIds) => async (server, today) => {
   const coming = ordersIn(server, { first_day: today });
   const [all, absences, orders] = await Promise.all([
     seriesLastingTo(server.db, today),
     readAll(lastingTo(server.db, 'absences', today)),
     findAll(
-      ['assignee_ids', 'absent_ids'].map((field) => coming.where(field, 'array-contains', userId)),
+      ['assignee_ids', 'absent_ids'].flatMap((field) =>
+        userIds.map((id) => coming.where(field, 'array-contains', id)),
+      ),
     ),
   ]);
-  const theirs = seriesInvolving(userId, all.map(recordOf), absences).map(({ id }) => id);
+  const theirs = userIds
+    .flatMap((id) => seriesInvolving(id, all.map(recordOf), absences))
+    .map(({ id }) => id);
   return { series: all.filter(({ id }) => theirs.includes(id)), orders };
 };
 

@@ -4,14 +4,15 @@ import { workingDayOf } from '../../../domain/time/workingDays.js';
 import { languageOf, wordingFor } from '../shared/wording.js';
 
 const MOST_PLACES = 3;
+const MOST_DAYS = 3;
 const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
 const MOMENT = { ...DAY, hour: 'numeric', minute: '2-digit' };
 
 /**
  * The title and body that tell a person what happened to their jobs, with the span of each effect.
- * One that goes on past the day `settledOn` has no end.
+ * One that goes on past the day `settledOn` has no end. `kept` are the jobs that they still have.
  */
-export const wordEffects = (effects, { reader, schedule, settledOn }) => {
+export const wordEffects = (effects, { reader, schedule, settledOn, kept }) => {
   const t = wordingFor(reader);
   const { zone, sites, clients } = schedule;
   const format = (time, options) =>
@@ -19,10 +20,16 @@ export const wordEffects = (effects, { reader, schedule, settledOn }) => {
   const dayOf = (job) => workingDayOf(zone, job.scheduled_start);
   const wordDay = (job) => format(dayOf(job), { ...DAY, timeZone: 'UTC' });
 
+  const isLasting = (job) => Boolean(settledOn && job.series_id) && dayOf(job) > settledOn;
+  const stillTheirs = new Set(kept.filter(isLasting).map(({ series_id }) => series_id));
+
   const sentenceOf = (effect) => {
     const jobs = effects.filter((each) => each.effect === effect).map(({ job }) => job);
     if (jobs.length === 0) return [];
-    const goesOn = settledOn && jobs.some((job) => job.series_id && dayOf(job) > settledOn);
+    const goesOn = jobs.some(isLasting);
+    if (goesOn && effect === 'cancelled' && stillTheirs.has(jobs[0].series_id)) {
+      return t('schedule.otherDays', { days: jobs.slice(0, MOST_DAYS).map(wordDay).join('; ') });
+    }
     return t(`schedule.${effect}${goesOn ? 'Onward' : ''}`, {
       count: jobs.length,
       start: format(jobs[0].scheduled_start, { ...MOMENT, timeZone: zone }),

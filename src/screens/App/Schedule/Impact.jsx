@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '#components/molecules/Callout';
 import { impactOf } from '#domain/schedule/impact';
+import { jobsIn } from '#domain/schedule/jobs';
 import { DAYS_AHEAD } from '#domain/schedule/making';
-import { nextDaysOf } from '#domain/schedule/rules';
-import { LONGEST_SPAN, latestOf, spanFrom } from '#domain/schedule/spans';
+import { canEverRun, nextDaysOf, ruleOn } from '#domain/schedule/rules';
+import { latestOf, spanFrom } from '#domain/schedule/spans';
 import { correctableFrom } from '#domain/schedule/wanted';
 import { useWorkingDay } from '#hooks/app/useCompany';
 import { useFormat } from '#hooks/app/useFormat';
@@ -19,27 +20,13 @@ export const onwardFrom = (first_day, series = []) => ({
   goesOn: true,
 });
 
-/** Says how many jobs of a span it would touch if the schedule had this `record`, and any `others`. */
-export const Impact = ({ record, others = [], span: asked }) => {
+const Counts = ({ counts, note, isLoading, isPartial, hasFailed }) => {
   const { t } = useTranslation('schedule');
-  const format = useFormat();
-  const span = {
-    ...asked,
-    first_day: latestOf([asked.first_day, correctableFrom(useWorkingDay())]),
-  };
-  const { orders, schedule, scheduleWith, isLoading, isPartial, hasFailed } =
-    useScheduledOrders(span);
   if (isLoading) return <Callout icon="calendar" body={t('impact.counting')} />;
-
-  const counts = impactOf(record, span, orders, [schedule, scheduleWith(record, ...others)]);
   const effects = Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([effect, count]) => t(`impact.${effect}`, { count }));
-  const day = format.calendarDate(span.last_day);
-  const notes = [
-    span.goesOn && t('impact.goesOn', { day }),
-    (isPartial || hasFailed) && t('impact.partial'),
-  ];
+  const notes = [note, (isPartial || hasFailed) && t('impact.partial')];
   return (
     <Callout
       icon="calendar"
@@ -49,10 +36,35 @@ export const Impact = ({ record, others = [], span: asked }) => {
   );
 };
 
-/** What is scheduled at a client or a site. It looks a year ahead, to miss no job that is rare. */
-export const ArchivingImpact = ({ place }) => (
-  <Impact
-    record={{ ...place, archived: true, archived_at: Infinity }}
-    span={{ ...spanFrom(useWorkingDay(), LONGEST_SPAN), goesOn: true }}
-  />
-);
+/** Says how many jobs of a span it would touch if the schedule had this `record`, and any `others`. */
+export const Impact = ({ record, others = [], span: asked }) => {
+  const { t } = useTranslation('schedule');
+  const format = useFormat();
+  const earliest = correctableFrom(useWorkingDay());
+  const span = { ...asked, first_day: latestOf([asked.first_day, earliest]) };
+  const { orders, schedule, scheduleWith, ...state } = useScheduledOrders(span);
+  return (
+    <Counts
+      counts={impactOf(record, span, orders, [schedule, scheduleWith(record, ...others)])}
+      note={span.goesOn && t('impact.goesOn', { day: format.calendarDate(span.last_day) })}
+      {...state}
+    />
+  );
+};
+
+/** What is scheduled at a client or a site. */
+export const ArchivingImpact = ({ place }) => {
+  const today = useWorkingDay();
+  const { orders, schedule, ...state } = useScheduledOrders(spanFrom(today, 1));
+  const isThere = ({ client_id, site_id }) => [client_id, site_id].includes(place.id);
+  const ended = [...schedule.series.values()].filter(
+    (series) => isThere(ruleOn(series, today)) && canEverRun(series, today),
+  );
+  const oneOffs = jobsIn(
+    { first_day: today, last_day: null },
+    orders.filter(isThere),
+    schedule,
+    [],
+  ).filter(({ series_id, status }) => !series_id && status === 'scheduled');
+  return <Counts counts={{ ended: ended.length, cancelled: oneOffs.length }} {...state} />;
+};
