@@ -1,6 +1,7 @@
 import { SETTINGS_PATH } from '#domain/hours/payPeriods';
 import { stretchesOf, timeIn } from '#domain/hours/stretches';
 import { groupBy } from '#domain/shared/values';
+import { shiftCalendarDate } from '#domain/time/calendar';
 import { recordSpec } from '#sync/copy/querySpec';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
@@ -14,9 +15,14 @@ export const openConcerns = {
   orderBy: ['created_at', 'asc'],
 };
 
-export const concernsOf = (user_id, { first_day, last_day }) => ({
+/** If the workweek has moved since, a concern goes with the week that shares most of its days. */
+export const concernsOf = (user_id, { first_day }) => ({
   path: 'concerns',
-  where: [...equalTo({ user_id }), ['week', '>=', first_day], ['week', '<=', last_day]],
+  where: [
+    ...equalTo({ user_id }),
+    ['week', '>=', shiftCalendarDate(first_day, -3)],
+    ['week', '<=', shiftCalendarDate(first_day, 3)],
+  ],
   orderBy: ['week', 'asc'],
 });
 

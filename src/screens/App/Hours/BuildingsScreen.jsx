@@ -64,9 +64,11 @@ const TallyRow = ({ record: tally }) => {
           tone={worked > planned ? 'amber' : 'blue'}
         />
       )}
-      <Text variant="small" color="quiet">
-        {time}
-      </Text>
+      {planned + worked > 0 && (
+        <Text variant="small" color="quiet">
+          {time}
+        </Text>
+      )}
     </FigureRow>
   );
 };

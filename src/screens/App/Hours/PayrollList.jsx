@@ -5,6 +5,7 @@ import { Card } from '#components/atoms/Card';
 import { SearchField } from '#components/molecules/SearchField';
 import { RecordList } from '#components/organisms/RecordList';
 import { totalOf } from '#domain/hours/hours';
+import { isOpen } from '#domain/jobs/visits';
 import { searchFor } from '#domain/records/search';
 import { groupBy, unique } from '#domain/shared/values';
 import { checkedPeriod } from '#domain/time/periods';
@@ -22,6 +23,7 @@ import { VisitLine } from './VisitLine.jsx';
 const { compare } = new Intl.Collator();
 
 const Item = ({ record: { section, period, user_id: id, subject } }) => {
+  const { t } = useTranslation('hours');
   const navigation = useNavigation();
   const [nameOf, cellsOf] = [useNames(), useHourCells()];
   const openPerson = () => navigation.navigate('PersonHours', { id, ...checkedPeriod(period) });
@@ -43,12 +45,17 @@ const Item = ({ record: { section, period, user_id: id, subject } }) => {
   }
   if (section === 'differences') return <DifferenceRow line={subject} onPress={openPerson} />;
 
-  const cells = cellsOf(totalOf(subject));
+  const cells = cellsOf(totalOf(subject.lines));
   if (!id) return <TableHeadings cells={cells} />;
   return (
     <FigureRow
       leading={<Avatar id={id} size={32} />}
       title={nameOf(id)}
+      detail={
+        subject.flagged
+          ? t('count.flagged', { count: subject.flagged })
+          : subject.isAtWork && t('atWork')
+      }
       headline={`${cells.at(-1).text} h`}
       cells={cells}
       onPress={openPerson}
@@ -69,18 +76,28 @@ export const PayrollList = ({ payroll, concerns, refresh, onOpen }) => {
       .filter(({ user_id }) => isFound(nameOf(user_id)))
       .map((subject, index) => ({
         id: `${section} ${subject.id ?? index}`,
-        ...{ section, period, user_id: subject.user_id, subject: subject.lines ?? subject },
+        ...{ section, period, user_id: subject.user_id, subject },
       }));
-  const linesOf = groupBy(lines, ({ user_id }) => user_id);
-  const people = unique([...linesOf.keys(), ...visits.map(({ user_id }) => user_id)])
+  const [linesOf, visitsOf, flaggedOf] = [lines, visits, payroll.flagged].map((each) =>
+    groupBy(each, ({ user_id }) => user_id),
+  );
+  const people = unique([...linesOf.keys(), ...visitsOf.keys()])
     .sort((a, b) => compare(nameOf(a), nameOf(b)))
-    .map((id) => ({ id, user_id: id, lines: linesOf.get(id) ?? [] }));
+    .map((id) => ({
+      id,
+      user_id: id,
+      lines: linesOf.get(id) ?? [],
+      flagged: flaggedOf.get(id)?.length,
+      isAtWork: visitsOf.get(id)?.some(isOpen),
+    }));
   const table = rowsOf('people', people);
   const records = [
     ...rowsOf('flagged', payroll.flagged),
     ...rowsOf('concerns', concerns),
     ...rowsOf('differences', differencesIn(payroll)),
-    ...(isTable && table.length > 0 ? [{ id: 'headings', section: 'people', subject: [] }] : []),
+    ...(isTable && table.length > 0
+      ? [{ id: 'headings', section: 'people', subject: { lines: [] } }]
+      : []),
     ...table,
   ];
 

@@ -4,6 +4,7 @@ import { Button } from '#components/atoms/Button';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { RecordList } from '#components/organisms/RecordList';
 import { concerns } from '#domain/kinds/hours';
+import { shiftCalendarDate } from '#domain/time/calendar';
 import { weekOf } from '#domain/time/periods';
 import { useUser } from '#hooks/account/useAccount';
 import { useCompanyToday } from '#hooks/app/useCompanyFormat';
@@ -85,6 +86,8 @@ export const MyHoursScreen = () => <WeekScreen personId={useUser().id} />;
 
 export const ConcernScreen = ({ route }) => (
   <RecordGate collection="concerns" id={route.params.id}>
-    {({ id, user_id, week }) => <WeekScreen key={id} personId={user_id} firstShown={week} />}
+    {({ id, user_id, week }) => (
+      <WeekScreen key={id} personId={user_id} firstShown={shiftCalendarDate(week, 3)} />
+    )}
   </RecordGate>
 );
