@@ -164,6 +164,23 @@ service cloud.firestore {
         && (thumbnail == null || (thumbnail is int && thumbnail >= 1 && thumbnail <= 200 * 1024));
     }
 
+    function isSignature(signature) {
+      return signature.size() == 4 && isText(signature.name, 120) && isTime(signature.signed_at)
+        && signature.drawing.size() <= 20000
+        && signature.drawing.matches('M[0-9]{1,3} [0-9]{1,3}([ML][0-9]{1,3} [0-9]{1,3})+')
+        && signature.covers is list && signature.covers.size() <= 3000;
+    }
+
+    function isNewInspection(data, id) {
+      return isNew(data, id, 'created_by', ['client_id', 'site_id', 'order_id', 'ticket_id', 'crew_ids',
+          'areas', 'notes', 'signature', 'photo_ids', 'follow_ups'], [])
+        && isId(data.site_id) && isAtClientsSite(data) && maybeId(data.order_id) && maybeId(data.ticket_id)
+        && data.areas is list && data.areas.size() >= 1 && data.areas.size() <= 500
+        && areIds(data.crew_ids, 20) && maybeText(data.notes, 2000)
+        && (data.signature == null || isSignature(data.signature))
+        && data.photo_ids is list && data.follow_ups == [];
+    }
+
     function isNewConcern(data, id) {
       return isNew(data, id, 'user_id', ['body', 'week', 'site_id', 'status', 'answer', 'answered_by'], [])
         && isText(data.body, 2000) && data.week != null && maybeDay(data.week) && maybeId(data.site_id)
@@ -330,6 +347,26 @@ service cloud.firestore {
       allow read: if isDeskStaff() || (isStaff() && isMe(resource.data.user_id));
     }
 
+    function seesInspection(inspection) {
+      return isDeskStaff() || (isStaff() && request.auth.uid in inspection.crew_ids);
+    }
+
+    match /inspections/{id} {
+      allow read: if seesInspection(resource.data);
+      allow create: if isDeskStaff() && isNewInspection(request.resource.data, id);
+
+      match /photos/{photoId} {
+        allow read: if seesInspection(stored('inspections', id));
+        allow create: if isStaff() && isMe(stored('inspections', id).created_by)
+          && photoId in stored('inspections', id).photo_ids
+          && isNewPhoto(request.resource.data, photoId, 'inspections/' + id, [null]);
+      }
+    }
+
+    match /scorecards/{id} {
+      allow read: if isDeskStaff();
+    }
+
     match /companySettings/{id} {
       allow read: if isStaff();
     }
@@ -383,6 +420,7 @@ service cloud.firestore {
       allow get: if isStaff() && isMe(resource.data.uploaded_by) && jobs != 'guides';
       allow update: if isOwnUpload() && changesOnly(['caption', 'upload_state'])
         && (jobs != 'guides' || isDeskStaff())
+        && (jobs != 'inspections' || changesOnly(['upload_state']))
         && maybeText(request.resource.data.get('caption', null), 200) && !replacesCompletedCaption(jobs, id);
     }
 

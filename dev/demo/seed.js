@@ -4,9 +4,11 @@ import { HOUR } from '../../domain/time/durations.js';
 import { atClockTime } from '../../domain/jobs/orderTimes.js';
 import { seedDirectory } from './directory.js';
 import { seedHours } from './hours.js';
+import { seedInspections } from './inspections.js';
 import { seedNotifications } from './notifications.js';
 import { seedOffice } from './office.js';
 import { seedSchedule } from './schedule.js';
+import { signOrder } from './signatures.js';
 import { seedTickets } from './tickets.js';
 import { seedTonight } from './tonight.js';
 import { seedWorkOrders } from './workOrders.js';
@@ -26,7 +28,9 @@ export const seedDemoCompany = async (seeder, now = Date.now()) => {
     seedTonight(company),
     seedOffice(company),
     seedHours(company),
+    seedInspections(company),
   ]);
+  await signOrder(seeder, 'workOrders/harbor-past', 'Luis Ferrer');
   await seedSchedule(company);
   await seedNotifications(company, [...tickets, ...orders]);
   return company;

@@ -36,6 +36,7 @@ export { files } from './files.js';
 export { guides } from './guides.js';
 export { hints } from './hints.js';
 export { approvals, carryovers, companySettings, concerns } from './hours.js';
+export { inspections, scorecards } from './inspections.js';
 export { ticks, visits } from './jobFacts.js';
 export { notifications } from './notifications.js';
 export { notificationSettings } from './notificationSettings.js';

@@ -31,13 +31,15 @@ export const takenAt = ({ taken_at, sent_at, created_at = taken_at }) =>
 
 export const byTimeTaken = (a, b) => takenAt(a) - takenAt(b) || a.taken_at - b.taken_at;
 
-/** What an order holds of each of its ticket's photos. */
+/** What a job holds of each photo of the ticket or inspection that it came from. */
 export const sharedPhotoOf = (photo) => ({
   ...pick(photo, SHARED_PHOTO_FIELDS),
   taken_at: Math.floor(takenAt(photo)),
 });
 
-const jobKindOf = ({ path }) => ({ tickets, workOrders })[kindNameOf(path)];
+// An inspection keeps its photos as a finished job does.
+const inspections = { isFinal: () => true };
+const jobKindOf = ({ path }) => ({ inspections, tickets, workOrders })[kindNameOf(path)];
 const isFinalJob = (parent) => Boolean(jobKindOf(parent)?.isFinal(parent));
 const isTaker = (person, photo) => photo.uploaded_by === person.id;
 
@@ -89,7 +91,7 @@ const remove = {
 };
 
 export const photos = {
-  parents: ['tickets', 'workOrders', 'profiles', 'guides'],
+  parents: ['tickets', 'workOrders', 'profiles', 'guides', 'inspections'],
   thread: { sortedBy: 'taken_at', pageSize: 60 },
   owner: 'uploaded_by',
   schema: captionSchema.shape({

@@ -1,5 +1,6 @@
 import { object } from 'yup';
 import { canMove, editAction, loggedEdit } from '../changes/actions.js';
+import { borrowedPhotosOf } from '../files/borrowedPhotos.js';
 import { withVouching } from '../guides/vouching.js';
 import * as field from '../input/fields.js';
 import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
@@ -118,6 +119,7 @@ export const tickets = {
   isOpen: ({ status }) => UNFINISHED_TICKET_STATUSES.includes(status),
   isFinal,
   keptBy: ({ assignee_id, created_by }) => [assignee_id, created_by].filter(Boolean),
+  keptPictures: (ticket) => (ticket.resolved_at ? [] : borrowedPhotosOf(ticket)),
   responsibleFor: ({ assignee_id }) => [assignee_id].filter(Boolean),
   actions: withVouching({
     move,

@@ -1,4 +1,5 @@
 import { editAction, loggedEdit } from '../changes/actions.js';
+import { borrowedPhotosOf } from '../files/borrowedPhotos.js';
 import { withVouching } from '../guides/vouching.js';
 import * as field from '../input/fields.js';
 import { acceptVisit, correctVisit } from '../jobs/corrections.js';
@@ -14,6 +15,7 @@ import { keepingVisits } from '../jobs/visitRecords.js';
 import { deskStaff, peopleIn, personIn } from '../records/readers.js';
 import { decline } from '../schedule/declining.js';
 import { notingOwnChanges } from '../schedule/ownChanges.js';
+import { sign } from '../signatures/orders.js';
 
 const edit = keepingVisits(
   editAction({
@@ -60,7 +62,7 @@ export const workOrders = {
   isOpen: (order) => !isFinal(order),
   isFinal,
   keptBy: ({ assignee_ids }) => assignee_ids,
-  keptPictures: (order) => (!isFinal(order) && order.ticket?.photos) || [],
+  keptPictures: (order) => (isFinal(order) ? [] : borrowedPhotosOf(order)),
   responsibleFor: ({ assignee_ids }) => assignee_ids,
   actions: withVouching({
     move: notingOwnChanges(move, ({ status }) => status === 'cancelled'),
@@ -71,6 +73,7 @@ export const workOrders = {
     tick,
     untick,
     locate,
+    sign,
     assign: notingOwnChanges(assign),
     edit: notingOwnChanges(edit),
     decline,

@@ -4,6 +4,7 @@ import { idOf, kindNameOf, rootOf } from '#domain/records/paths';
 export const SCREENS = {
   tickets: { detail: 'Ticket', form: 'TicketForm' },
   workOrders: { detail: 'Order', form: 'OrderForm' },
+  inspections: { detail: 'Inspection' },
   series: { detail: 'Series', form: 'SeriesForm', createForm: 'OrderForm' },
   absences: { detail: 'Absences', form: 'AbsenceForm' },
   closures: { detail: 'Closures', form: 'ClosureForm' },

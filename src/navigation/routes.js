@@ -9,6 +9,7 @@ import { SignInNameScreen } from '#screens/App/Admin/SignInNameScreen';
 import { StaffFormScreen } from '#screens/App/Admin/StaffFormScreen';
 import { BoardScreen } from '#screens/App/Board/BoardScreen';
 import { ClientFormScreen } from '#screens/App/Clients/ClientFormScreen';
+import { ClientReportScreen } from '#screens/App/Clients/ClientReportScreen';
 import { ClientScreen } from '#screens/App/Clients/ClientScreen';
 import { ClientsScreen } from '#screens/App/Clients/ClientsScreen';
 import { ContactFormScreen } from '#screens/App/Clients/ContactFormScreen';
@@ -30,6 +31,9 @@ import { HoursSettingsScreen } from '#screens/App/Hours/HoursSettingsScreen';
 import { PersonHoursScreen } from '#screens/App/Hours/PersonHoursScreen';
 import { ConcernScreen, MyHoursScreen } from '#screens/App/Hours/WeekScreen';
 import { ClientImportScreen, StaffImportScreen } from '#screens/App/Import/ImportScreen';
+import { InspectionFormScreen } from '#screens/App/Inspections/InspectionFormScreen';
+import { InspectionScreen } from '#screens/App/Inspections/InspectionScreen';
+import { InspectionsScreen } from '#screens/App/Inspections/InspectionsScreen';
 import { AllPhotosScreen } from '#screens/App/Jobs/AllPhotosScreen';
 import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
 import { JoiningScreen } from '#screens/App/Joining/JoiningScreen';
@@ -38,6 +42,7 @@ import { BidFormScreen } from '#screens/App/Rfps/BidFormScreen';
 import { RfpFormScreen } from '#screens/App/Rfps/RfpFormScreen';
 import { RfpScreen } from '#screens/App/Rfps/RfpScreen';
 import { RfpsScreen } from '#screens/App/Rfps/RfpsScreen';
+import { SignatureFormScreen } from '#screens/App/Signatures/SignatureFormScreen';
 import { GuideFormScreen } from '#screens/App/Sites/GuideFormScreen';
 import { GuidePhotoFormScreen } from '#screens/App/Sites/GuidePhotoFormScreen';
 import { GuidePhotoScreen } from '#screens/App/Sites/GuidePhotoScreen';
@@ -98,7 +103,11 @@ export const SIGNED_IN_ROUTES = [
   route('Week', WeekScreen, 'week/:id?'),
   route('VisitForm', VisitFormScreen, 'edit/time/:id/:visit?', managers),
   route('AllPhotos', AllPhotosScreen, 'photos/:jobs(tickets|workOrders)/:jobId'),
-  route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders)/:jobId/:id'),
+  route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders|inspections)/:jobId/:id'),
+  route('SignatureForm', SignatureFormScreen, 'edit/signature/:id'),
+  route('Inspections', InspectionsScreen, 'inspections', desk),
+  route('Inspection', InspectionScreen, 'inspections/:id'),
+  route('InspectionForm', InspectionFormScreen, 'edit/inspection/:site', desk),
   route('RepeatingJobs', RepeatingJobsScreen, 'repeating-jobs', desk),
   route('Series', SeriesScreen, 'repeating-jobs/:id', desk),
   route('SeriesForm', SeriesFormScreen, 'edit/repeating-job/:id', managers),
@@ -117,6 +126,7 @@ export const SIGNED_IN_ROUTES = [
   route('BidForm', BidFormScreen, 'edit/bid/:rfpId/:id?', desk),
   route('Clients', ClientsScreen, 'clients'),
   route('Client', ClientScreen, 'clients/:id'),
+  route('ClientReport', ClientReportScreen, 'clients/:id/report', desk),
   route('ClientForm', ClientFormScreen, 'edit/client/:id?', desk),
   route('ContactForm', ContactFormScreen, 'edit/contact/:id/:index?', desk),
   route('Site', SiteScreen, 'sites/:id'),

@@ -2,10 +2,12 @@ import { flagsOf, timeOnSiteOf, workedSpanOf } from '#domain/jobs/visitFlags';
 import { visitsOf } from '#domain/jobs/visitRecords';
 import { hasTime, lengthOf, visitsBy } from '#domain/jobs/visits';
 import { PHOTO_PHASES, takenAt } from '#domain/kinds/photos';
+import { orderFingerprints } from '#domain/signatures/orders';
 import { inRowsOf } from '#utils/rows';
 import { markup } from './markup.js';
 import { facts, reportPage, row, section, subsection } from './page.js';
 import { photoRows } from './photoRows.js';
+import { signingOf } from './signing.js';
 
 // A supervisor has confirmed that they have no time on this job.
 const stayedAway = (userId, order) =>
@@ -29,7 +31,7 @@ const summaryPart = ({ t, format, order, client, site, nameOf }) => {
 const timeBeside = (format, at, ...known) =>
   known.some((each) => format.date(each) === format.date(at)) ? format.time(at) : format.moment(at);
 
-const timesPart = ({ t, format, order, nameOf }) => {
+const timesPart = ({ t, format, order, nameOf, signing }) => {
   const when = (at) => timeBeside(format, at, order.started_at);
   // Its two times would give a doubtful length away.
   const cellsOf = (visit) =>
@@ -41,14 +43,19 @@ const timesPart = ({ t, format, order, nameOf }) => {
     visitsOf(order)
       .filter(hasTime)
       .sort((a, b) => a.arrived_at - b.arrived_at)
-      .map((visit) => row([nameOf(visit.user_id), cellsOf(visit)])),
+      .map((visit) =>
+        row([
+          markup`<span>${nameOf(visit.user_id)}${signing.markOf(visit.id)}</span>`,
+          cellsOf(visit),
+        ]),
+      ),
   );
 };
 
-const checklistPart = ({ t, format, checklist }) => {
+const checklistPart = ({ t, format, signing, checklist }) => {
   const progressOf = ({ done, total }) => total > 0 && t('workOrders:progress', { done, total });
-  const cell = ({ text, ticks: [tick] }) =>
-    markup`<span class="mark ${tick && 'done'}">${tick ? '✓' : '–'}</span><span>${text}</span><small class="end">${tick ? format.time(tick.at) : t('reports:notDone')}</small>`;
+  const cell = ({ id, text, ticks: [tick] }) =>
+    markup`<span class="mark ${tick && 'done'}">${tick ? '✓' : '–'}</span><span>${text}${signing.markOf(id)}</span><small class="end">${tick ? format.time(tick.at) : t('reports:notDone')}</small>`;
   const rowsOf = (tasks) => inRowsOf(2, tasks.map(cell)).map(([left, right]) => row([left, right]));
   // A heading such as "Floor 2" may have only other headings under it.
   const blocksOf = ({ heading, tasks, ...progress }) =>
@@ -65,13 +72,14 @@ const checklistPart = ({ t, format, checklist }) => {
   ]);
 };
 
-const photosPart = ({ t, format, order, photos }) => {
+const photosPart = ({ t, format, order, photos, signing }) => {
   const shown = PHOTO_PHASES.flatMap((phase) =>
     photos
       .filter((photo) => photo.picture && photo.phase === phase)
       .map((photo) => ({
         ...photo,
         label: t(`thread:phase.${phase}`),
+        caption: [photo.caption, signing.markOf(photo.id)],
         note: timeBeside(format, takenAt(photo), order.started_at, order.completed_at),
       })),
   );
@@ -93,8 +101,12 @@ export const serviceReport = (job) => {
     status: `✓ ${t('reports:completedOn', { day: format.date(order.completed_at) })}`,
     zone: format.zone(order.started_at, order.completed_at),
   };
-  return reportPage(
-    { t, company, ...heading },
-    [summaryPart, timesPart, checklistPart, photosPart].map((part) => part({ ...job, order })),
-  );
+  const signing = signingOf(job, order.signature, orderFingerprints(job));
+  return reportPage({ t, company, ...heading }, [
+    signing.markOf('details'),
+    [summaryPart, timesPart, checklistPart, photosPart].map((part) =>
+      part({ ...job, order, signing }),
+    ),
+    signing.part,
+  ]);
 };

@@ -7,8 +7,8 @@ import { Problem } from '../../../domain/shared/Problem.js';
 import { canRead, isRecordPath, readsOwnPart } from '../../../domain/records/registry.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { unique } from '../../../domain/shared/values.js';
-import { isSharedThroughAnOrder } from '../records/ticketLinks.js';
 import { spendAllowance } from './allowance.js';
+import { isLentTo } from './borrowers.js';
 
 const isOwner = (actor, record) => record.uploaded_by === actor.id;
 const hasBytes = (record) => record.storage_key === record.path;
@@ -19,9 +19,7 @@ const INTENTS = {
       if (!hasBytes(record)) return false;
       if (!parent) return canRead(actor, record);
       return (
-        canRead(actor, parent) ||
-        readsOwnPart(actor, record) ||
-        isSharedThroughAnOrder(db, actor, record, parent)
+        canRead(actor, parent) || readsOwnPart(actor, record) || isLentTo(db, actor, record, parent)
       );
     },
     run: async ({ bucket }, record, key) => ({ url: await bucket.signDownload(key) }),

@@ -6,6 +6,12 @@ import { followRenewal } from '../files/renewal.js';
 import { followGrants, startGuide } from '../guides/grants.js';
 import { announceConcern } from '../hours/announceConcern.js';
 import { keepCarryovers } from '../hours/carryovers.js';
+import {
+  copyPhotoOntoFollowUps,
+  reportLateTick,
+  reportToInspection,
+} from '../inspections/followUps.js';
+import { announceScore, keepScorecard } from '../inspections/results.js';
 import { announceLostProof } from '../jobs/announceLostProof.js';
 import { announceRecord } from '../jobs/announceRecord.js';
 import { reconcileVisits } from '../jobs/reconcileVisits.js';
@@ -35,8 +41,10 @@ import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticke
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
   sites: [followArchiving, startGuide],
-  tickets: [followGrants, announceWrite, announceMoves, copyTicketOntoOrders],
-  workOrders: [followGrants, announceOrder, announceRecord, linkToTicket],
+  tickets: [followGrants, announceWrite, announceMoves, copyTicketOntoOrders, reportToInspection],
+  workOrders: [followGrants, announceOrder, announceRecord, linkToTicket, reportToInspection],
+  ticks: [reportLateTick],
+  inspections: [keepScorecard, announceScore],
   visits: [reconcileVisits, keepCarryovers],
   concerns: [announceConcern],
   series: [followSeries],
@@ -48,7 +56,7 @@ const BY_KIND = {
   files: [remindAtOnce, followRenewal, followOwnRfp, recountFolders],
   folders: [hintSmallerCount],
   comments: [announceComment],
-  photos: [copyPhotoOntoOrders, announceLostProof],
+  photos: [copyPhotoOntoOrders, copyPhotoOntoFollowUps, announceLostProof],
   profiles: [dropOldAvatar, followActivation, dropDeskNotifications],
   notificationSettings: [markReadUpTo],
   deletionRequests: [announceDeletionRequest],

@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { borrowedPhotosOf } from '../../../domain/files/borrowedPhotos.js';
 import { byTimeTaken, sharedPhotoOf } from '../../../domain/kinds/photos.js';
 import { workOrders } from '../../../domain/kinds/workOrders.js';
-import { canRead } from '../../../domain/records/registry.js';
 import { kindNameOf, rootOf } from '../../../domain/records/paths.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { pick, same } from '../../../domain/shared/values.js';
@@ -14,7 +14,7 @@ import {
   writeIfUnchanged,
 } from '../shared/firestore.js';
 
-const COPIED_WHEN_MOVED = ['order_ids', 'number', 'description'];
+const COPIED_WHEN_MOVED = ['order_ids', 'number', 'description', 'findings'];
 
 export const linkToTicket = async ({ db }, { before, after }) => {
   if (before || !after.ticket_id) return;
@@ -44,7 +44,8 @@ const copyOnto = (db, ticketPath, orderId) =>
     const order = recordOf(snapshot);
     if (!order) return;
     const photos = await readAll(db.collection(`${ticketPath}/photos`).orderBy('taken_at'));
-    const ticket = copyFor(order, await readRecord(db, ticketPath), photos);
+    const source = await readRecord(db, ticketPath);
+    const ticket = copyFor(order, source, [...borrowedPhotosOf(source), ...photos]);
     if (!same(order.ticket, ticket))
       await writeIfUnchanged(db.batch(), snapshot, stamped({ ticket })).commit();
   });
@@ -64,12 +65,4 @@ export const copyPhotoOntoOrders = async ({ db }, { after }) => {
   if (kindNameOf(path) !== 'tickets') return;
   const { order_ids = [] } = (await readRecord(db, path)) ?? {};
   await Promise.all(order_ids.map((id) => copyOnto(db, path, id)));
-};
-
-export const isSharedThroughAnOrder = async (db, person, photo, { order_ids = [] }) => {
-  const orders = await Promise.all(order_ids.map((id) => readRecord(db, `workOrders/${id}`)));
-  return orders.some(
-    (order) =>
-      canRead(person, order) && order.ticket?.photos.some(({ path }) => path === photo.path),
-  );
 };

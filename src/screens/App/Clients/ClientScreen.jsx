@@ -14,6 +14,7 @@ import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useSites } from '#hooks/directory/useDirectory';
 import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
+import { ClientScores } from '#screens/App/Inspections/PlaceScores';
 import { ClientJobs } from '#screens/App/Jobs/LinkedJobs';
 import { DirectionsButton } from '#screens/App/Jobs/PlaceGroup';
 import { ClientRfps } from '#screens/App/Rfps/ClientRfps';
@@ -89,6 +90,7 @@ const Client = ({ client }) => {
         </Heading>
         {client.notes && <Text selectable>{client.notes}</Text>}
         <Contacts client={client} canEdit={canEdit} />
+        {canEdit && <ClientScores client={client} />}
         <RowGroup
           title={t('sites')}
           action={

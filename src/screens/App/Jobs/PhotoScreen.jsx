@@ -5,6 +5,7 @@ import { Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { PictureViewer } from '#components/organisms/PictureViewer';
+import { borrowedPhotosOf } from '#domain/files/borrowedPhotos';
 import { canCaptionPhoto, canRemovePhoto, captionSchema, takenAt } from '#domain/kinds/photos';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
@@ -44,9 +45,9 @@ const Gallery = ({ job, firstId, onRemoved }) => {
   const attempt = useAttempt();
   const actions = usePhotoActions();
   const { records: own, isLoading, more, loadMore } = usePhotos(job);
-  // An order shows its ticket's photos too, but cannot change them.
-  const isBorrowed = Boolean(job.ticket?.photos.some((each) => each.id === firstId));
-  const records = isBorrowed ? job.ticket.photos : own;
+  const borrowed = borrowedPhotosOf(job);
+  const isBorrowed = borrowed.some((each) => each.id === firstId);
+  const records = isBorrowed ? borrowed : own;
   const [id, setId] = useState(firstId);
   const index = records.findIndex((each) => each.id === id);
   const photo = records[index];

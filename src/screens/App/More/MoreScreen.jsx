@@ -39,6 +39,7 @@ export const MoreScreen = ({ navigation }) => {
         {isDeskStaff(me) && (
           <RowGroup>
             {link('RepeatingJobs', 'renew', t('schedule:repeatingJobs'))}
+            {link('Inspections', 'inspect', t('inspections:title'))}
             {link('Absences', 'away', t('schedule:absences.title'))}
             {link('Closures', 'closed', t('schedule:closures.title'))}
           </RowGroup>

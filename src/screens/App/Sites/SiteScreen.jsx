@@ -12,6 +12,7 @@ import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
+import { SiteScores } from '#screens/App/Inspections/PlaceScores';
 import { DirectionsButton } from '#screens/App/Jobs/PlaceGroup';
 import { Heading } from '#screens/App/Shared/Heading';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
@@ -92,6 +93,7 @@ const Site = ({ site }) => {
           <GuideRow site={site} />
         </RowGroup>
         <Deferred>
+          {canEdit && <SiteScores site={site} />}
           <SiteRoutines site={site} />
           <SiteWork site={site} />
           {!site.archived && !client?.archived && <NewWork site={site} />}

@@ -11,6 +11,7 @@ import { canEditTicket, ticketMovesFor, tickets } from '#domain/kinds/tickets';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
 import { usePhotos } from '#hooks/thread/useThread';
+import { FromInspection, InspectButton } from '#screens/App/Inspections/JobInspection';
 import { Activity } from '#screens/App/Jobs/Activity';
 import { Comments } from '#screens/App/Jobs/Comments';
 import { JobHeading } from '#screens/App/Jobs/JobHeading';
@@ -54,6 +55,7 @@ const Ticket = ({ ticket }) => {
         {ticket.resolution_note && (
           <Callout tone="green" title={t('resolutionNote')} body={ticket.resolution_note} />
         )}
+        <FromInspection job={ticket} />
         <RowGroup>
           <AssigneeRow ticket={ticket} />
           <PersonRow id={ticket.created_by} label={t('reportedBy')} />
@@ -70,6 +72,7 @@ const Ticket = ({ ticket }) => {
             canAdd={!tickets.isFinal(ticket)}
           />
           <TicketOrders ticket={ticket} />
+          {!ticket.inspection_id && <InspectButton site={ticket.site_id} ticket={ticket.id} />}
           <Comments job={ticket} />
           <Activity job={ticket} />
         </Deferred>

@@ -10,6 +10,7 @@ import { wasWorkedAnyway } from '#domain/jobs/visits';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
+import { FromInspection, InspectButton } from '#screens/App/Inspections/JobInspection';
 import { JobHeading } from '#screens/App/Jobs/JobHeading';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
 import { CoverCallout, DeclineButton, DeclinedCallout } from '#screens/App/Schedule/OrderCover';
@@ -64,7 +65,7 @@ const OrderTimes = ({ order }) => {
   );
 };
 
-export const OrderDetails = ({ order }) => {
+export const OrderDetails = ({ order, signature }) => {
   const { t } = useTranslation('workOrders');
   const user = useUser();
   // Those with work to do there need the building first.
@@ -87,10 +88,13 @@ export const OrderDetails = ({ order }) => {
         />
       )}
       {order.ticket_id && <FromTicket order={order} />}
+      <FromInspection job={order} />
       <OrderTimes order={order} />
       {timesLead && <CrewTimes order={order} />}
       <PlaceGroup job={order} />
       {!timesLead && <CrewTimes order={order} />}
+      {signature}
+      {order.started_at && <InspectButton site={order.site_id} order={order.id} />}
       <DeclineButton order={order} />
       {canCancelOrder(user, order) && <CancelOrder order={order} />}
     </>

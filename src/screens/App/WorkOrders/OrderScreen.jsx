@@ -11,6 +11,7 @@ import { Activity } from '#screens/App/Jobs/Activity';
 import { Comments } from '#screens/App/Jobs/Comments';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
+import { OrderSignature } from '#screens/App/Signatures/OrderSignature';
 import { useGuideButton } from '#screens/App/Sites/GuideLinks';
 import { orderActionsFor } from './OrderActions.jsx';
 import { OrderChecklist } from './OrderChecklist.jsx';
@@ -33,13 +34,17 @@ const Order = ({ stored }) => {
     onPress: () => navigation.navigate('OrderForm', { id: order.id }),
   };
 
+  const signature = (
+    <OrderSignature key="signature" order={order} photos={photos} checklist={checklist} />
+  );
+
   const tabs = {
     Details: {
       icon: 'info',
       label: t('details'),
       content: [
         <NoPhotoLeft key="proof" order={order} photos={photos} />,
-        <OrderDetails key="details" order={order} />,
+        <OrderDetails key="details" order={order} signature={signature} />,
       ],
     },
     Checklist: {
@@ -52,7 +57,7 @@ const Order = ({ stored }) => {
       icon: 'camera',
       label: t('thread:photos'),
       isDone: photos.records.some(isCounted),
-      content: <OrderPhotos order={order} photos={photos} />,
+      content: [<OrderPhotos key="photos" order={order} photos={photos} />, signature],
     },
     Activity: {
       icon: 'comment',

@@ -1,0 +1,81 @@
+import { madeAt } from '../changes/tapTimes.js';
+import { groupBy } from '../shared/values.js';
+import { DAY } from '../time/durations.js';
+import { calendarDateIn } from '../time/zones.js';
+
+/** @typedef {{ id: string, at: number, score: ?number }} Result All that a trend needs of an inspection. */
+
+const [GOOD, FAIR] = [90, 75];
+const REMEMBERED = 366 * DAY;
+
+/** How some areas were rated. The `score` is passed over rated, in percent, or null if none was. */
+export const tallyOf = (areas) => {
+  const ratings = areas.flatMap(({ lines }) => lines.map(({ rating }) => rating));
+  const [pass, fail, na] = ['pass', 'fail', 'na'].map(
+    (rating) => ratings.filter((each) => each === rating).length,
+  );
+  // Rounding never hides a failure.
+  const score =
+    pass + fail === 0 ? null : Math.min(Math.round((100 * pass) / (pass + fail)), fail ? 99 : 100);
+  return { pass, fail, na, unrated: ratings.length - pass - fail - na, score };
+};
+
+export const gradeOf = (score) => {
+  if (score === null) return 'unscored';
+  return (score >= GOOD && 'good') || (score >= FAIR ? 'fair' : 'poor');
+};
+
+export const percent = (score) => (score === null ? '–' : `${score}%`);
+
+export const resultOf = (inspection) => ({
+  id: inspection.id,
+  at: Math.round(madeAt(inspection)),
+  score: tallyOf(inspection.areas).score,
+});
+
+/** Each result once, from the earliest. */
+export const inOrder = (results) =>
+  [...new Map(results.map((result) => [result.id, result])).values()].sort((a, b) => a.at - b.at);
+
+/** What a building's scorecard keeps: the year up to its latest inspection. */
+export const keptResults = (results) =>
+  inOrder(results).filter(({ at }, index, all) => at > all.at(-1).at - REMEMBERED);
+
+const scored = (results) => results.filter(({ score }) => score !== null);
+
+export const averageOf = (results) => {
+  const scores = scored(results).map(({ score }) => score);
+  return scores.length > 0 ? Math.round(scores.reduce((a, b) => a + b) / scores.length) : null;
+};
+
+const averagesBy = (results, keyOf) =>
+  [...groupBy(scored(inOrder(results)), keyOf)].map(([when, theirs]) => ({
+    when,
+    score: averageOf(theirs),
+  }));
+
+/** The points of one building's score line: `when` is a calendar date. */
+export const dailyTrendOf = (results, zone) =>
+  averagesBy(results, ({ at }) => calendarDateIn(zone, at));
+
+/** The same for several buildings, by month (`2027-01`) unless all fall in one. */
+export const overallTrendOf = (results, zone) => {
+  const months = averagesBy(results, ({ at }) => calendarDateIn(zone, at).slice(0, 7));
+  return months.length > 1 ? months : dailyTrendOf(results, zone);
+};
+
+const RANKS = {
+  lowest: ({ score }) => score ?? 101,
+  longest: ({ inspected_at }) => inspected_at ?? 0,
+};
+export const RANKINGS = Object.keys(RANKS);
+
+/** Sites with their latest `score` and `inspected_at`, those that most need a visit first. */
+export const rankSites = (sites, resultsBySite, ranking) =>
+  sites
+    .map((site) => {
+      const results = inOrder(resultsBySite.get(site.id) ?? []);
+      const score = scored(results).at(-1)?.score ?? null;
+      return { ...site, score, inspected_at: results.at(-1)?.at ?? null };
+    })
+    .sort((a, b) => RANKS[ranking](a) - RANKS[ranking](b));

@@ -1,0 +1,42 @@
+import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
+import { isOrWasWorker } from '../jobs/permissions.js';
+import { shortHash } from '../shared/shortHash.js';
+import { fingerprint, signatureSchema } from './signature.js';
+
+/** What a signature on an order stands for. `photos` are those that count. */
+export const orderFingerprints = ({ order, checklist, photos }) => [
+  fingerprint('details', order.title, order.client_id, order.site_id),
+  ...[...checklist.tasks, ...checklist.removed].map(({ id, text, ticks }) =>
+    fingerprint(id, text, ticks.length > 0),
+  ),
+  ...photos.map(({ id, caption }) => fingerprint(id, caption)),
+  ...order.visits
+    .filter(({ corrections }) => corrections.length > 0)
+    .map(({ id, corrections }) => fingerprint(id, corrections.length)),
+];
+
+/** Until the job is completed, a signature that went wrong can be made again. */
+export const canSignOrder = (person, order) =>
+  isOrWasWorker(person, order) &&
+  (order.status === 'in_progress' || (order.status === 'completed' && !order.signature));
+
+const versionOf = ({ signature }) => (signature ? shortHash(signature.drawing) : null);
+
+export const sign = {
+  schema: signatureSchema.omit(['signed_at']),
+  allowed: isOrWasWorker,
+  describe: (order, { signed_at, ...signature }) => ({
+    fields: ['signature'],
+    values: sign.schema.validateSync(signature),
+    seen: { signature: versionOf(order) },
+  }),
+  plan: ({ record, values, seen, at }) => {
+    if (record.signature?.drawing === values.drawing) return UNCHANGED;
+    if (record.signature && versionOf(record) !== seen.signature)
+      return conflict(record, ['signature']);
+    if (record.signature && record.status !== 'in_progress')
+      return refused('final', record.changed_by?.status);
+    const activity = { type: 'signed', note: values.name };
+    return applied({ signature: { ...values, signed_at: at } }, { activity });
+  },
+};

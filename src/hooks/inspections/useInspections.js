@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { inOrder, resultOf } from '#domain/inspections/scores';
+import { wordingOf } from '#domain/scope/wording';
+import { useActions } from '#hooks/data/useActions';
+import { useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
+import { inspectionOperations, inspectionsAt, scorecardsAt } from '#repositories/inspections';
+
+export const useInspections = (place, paging) =>
+  usePagedList({ ...inspectionsAt(place), ...paging });
+
+/** A list of the Results at a place, each with its `site_id`. Unsent inspections are among them. */
+export const useResults = (place) => {
+  const scorecards = useLiveList(scorecardsAt(place));
+  const held = useHeldRecords(inspectionsAt(place));
+  const records = useMemo(
+    () =>
+      inOrder([
+        ...held.map((inspection) => ({ ...resultOf(inspection), site_id: inspection.site_id })),
+        ...scorecards.records.flatMap(({ site_id, results }) =>
+          results.map((result) => ({ ...result, site_id })),
+        ),
+      ]),
+    [held, scorecards.records],
+  );
+  return { ...scorecards, records };
+};
+
+export const useInspectionActions = () => useActions(inspectionOperations);
+
+/** Gives `textOf(areaOrLine)` in the reader's language. */
+export const useWording = () => {
+  const { language } = useTranslation().i18n;
+  return (worded) => wordingOf(worded, language);
+};

@@ -1,0 +1,26 @@
+export const stylesFor = ({ colors, radius, space, touch }) => ({
+  heading: { paddingRight: space.md },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: touch + space.xl,
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+  },
+  line: { padding: space.lg, borderTopWidth: 1, borderTopColor: colors.border },
+  rating: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: touch,
+    minWidth: touch,
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+  },
+});

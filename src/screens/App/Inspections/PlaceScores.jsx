@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '#components/atoms/Button';
+import { Stack } from '#components/atoms/Layout';
+import { ListRow } from '#components/molecules/ListRow';
+import { ScoreLine } from '#components/molecules/ScoreLine';
+import { RowGroup } from '#components/molecules/Section';
+import { failuresOf, isFixed } from '#domain/inspections/followUps';
+import { averageOf, dailyTrendOf, overallTrendOf, resultOf } from '#domain/inspections/scores';
+import { useCompanyZone } from '#hooks/app/useCompany';
+import { useFormat } from '#hooks/app/useFormat';
+import { useInspections, useResults } from '#hooks/inspections/useInspections';
+import { FEW, ShortList } from '#screens/App/Shared/ShortList';
+import { InspectButton } from './JobInspection.jsx';
+import { ScorePill } from './Score.jsx';
+
+const trendIn = (t, points) =>
+  points.length > 1 && (
+    <Stack padded>
+      <ScoreLine points={points} label={t('review:trend')} />
+    </Stack>
+  );
+
+const InspectionRow = ({ inspection }) => {
+  const { t } = useTranslation('inspections');
+  const [navigation, format] = [useNavigation(), useFormat()];
+  const { at, score } = resultOf(inspection);
+  const failures = failuresOf(inspection);
+  const counts = { part: failures.filter(isFixed).length, whole: failures.length };
+  return (
+    <ListRow
+      icon="inspect"
+      title={format.day(at)}
+      detail={failures.length > 0 ? t('review:failuresFixed', counts) : t('nothingFailed')}
+      trailing={<ScorePill score={score} />}
+      onPress={() => navigation.navigate('Inspection', { id: inspection.id })}
+    />
+  );
+};
+
+/** A building's score line and latest inspections, for desk staff. */
+export const SiteScores = ({ site }) => {
+  const { t } = useTranslation('inspections');
+  const place = { site_id: site.id };
+  const list = useInspections(place, FEW);
+  const trend = dailyTrendOf(useResults(place).records, useCompanyZone());
+  const [most, setMost] = useState(FEW.limit);
+  const showMore = () => {
+    setMost(most + FEW.limit);
+    if (list.more) list.loadMore();
+  };
+  const hasMore = list.more || list.records.length > most;
+
+  return (
+    <Stack gap="sm">
+      {list.records.length > 0 ? (
+        <RowGroup title={t('title')} action={hasMore && { label: t('earlier'), onPress: showMore }}>
+          {trendIn(t, trend)}
+          {list.records.slice(0, most).map((inspection) => (
+            <InspectionRow key={inspection.id} inspection={inspection} />
+          ))}
+        </RowGroup>
+      ) : (
+        <ShortList title={t('title')} list={list} emptyText={t('never')} />
+      )}
+      {!site.archived && <InspectButton site={site.id} />}
+    </Stack>
+  );
+};
+
+/** The score line of all of a client's buildings, and the way to its report, for desk staff. */
+export const ClientScores = ({ client }) => {
+  const { t } = useTranslation('inspections');
+  const navigation = useNavigation();
+  const list = useResults({ client_id: client.id });
+  const scored = list.records.filter(({ score }) => score !== null);
+  const trend = overallTrendOf(scored, useCompanyZone());
+  return (
+    <Stack gap="sm">
+      {scored.length > 0 ? (
+        <RowGroup title={t('title')}>
+          {trendIn(t, trend)}
+          <ListRow
+            icon="inspect"
+            title={t('review:averageOf', { count: scored.length })}
+            trailing={<ScorePill score={averageOf(scored)} />}
+          />
+        </RowGroup>
+      ) : (
+        <ShortList
+          title={t('title')}
+          list={{ ...list, records: [] }}
+          emptyText={t('review:noScore')}
+        />
+      )}
+      <Button
+        kind="outline"
+        icon="pdf"
+        label={t('review:title')}
+        onPress={() => navigation.navigate('ClientReport', { id: client.id })}
+      />
+    </Stack>
+  );
+};

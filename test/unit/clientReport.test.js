@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { reviewOf } from '../../domain/reports/clientReview.js';
+import { HOUR } from '../../domain/time/durations.js';
+import { quarterOf } from '../../domain/time/periods.js';
+import { clientReport } from '../../src/reports/clientReport.js';
+import { anInspection } from '../support/inspections.js';
+import { aTicket, anOrder } from '../support/records.js';
+import { FINISH as now, reportContextIn, visitOf } from '../support/reports.js';
+
+const sites = [
+  { id: 's', name: 'Tower', lat: 41.8812, lng: -87.6298 },
+  { id: 'idle', name: 'Annex' },
+  { id: 'gone', name: 'Old depot', archived: true },
+];
+const ticket = (id, hours, facts) =>
+  aTicket({
+    id,
+    title: `Title ${id}`,
+    site_id: 's',
+    created_at: now,
+    resolved_at: hours && now + hours * HOUR,
+    ...facts,
+  });
+const records = {
+  orders: [
+    { status: 'completed', visits: [visitOf('Ana', 3 * HOUR)], start_lat: 41.8812 },
+    { status: 'scheduled' },
+    { status: 'cancelled', cancel_reason: 'closed' },
+  ].map((facts) => anOrder({ site_id: 's', ...facts })),
+  tickets: [
+    ticket('a', 1, { description: 'Rude tenant', resolution_note: 'Code 4412' }),
+    ticket('b', 5),
+    ticket('c', 900),
+    ticket('d', null, { site_id: null }),
+  ],
+  inspections: [['pass', 'fail'], ['pass'], ['na']].map((ratings) => anInspection(ratings)),
+};
+const review = reviewOf(records, { sites, namedIds: ['a'], now });
+
+test('a review counts visits, tickets and scores, and its buildings add up', () => {
+  const { visits, tickets, score } = review.overall;
+  assert.deepEqual(visits, { scheduled: 3, done: 1, missed: 1, closed: 1, cancelled: 0, open: 0 });
+  assert.deepEqual(tickets, { reported: 4, resolved: 3, usualTime: 5 * HOUR });
+  assert.equal(score, 75);
+  assert.deepEqual(
+    review.buildings.map((each) => [each.site?.name, each.tickets.reported]),
+    [
+      ['Tower', 3],
+      ['Annex', 0],
+      [undefined, 1],
+    ],
+  );
+});
+
+test('the PDF names only the chosen tickets, and holds nothing meant for staff', () => {
+  for (const language of ['en', 'es']) {
+    const page = clientReport({
+      ...reportContextIn(language),
+      ...review,
+      client: { name: 'A & B' },
+      now,
+    });
+    assert.deepEqual(page.match(/Title \w/g), ['Title a']);
+    assert.match(page, /A &amp; B/);
+    assert.doesNotMatch(page, /Rude|4412|41\.88|Ana|3 h|undefined|NaN|null|column\./);
+  }
+});
+
+test('a quarter runs over three whole months', () => {
+  assert.deepEqual(quarterOf('2026-11-30'), { first_day: '2026-10-01', last_day: '2026-12-31' });
+  assert.deepEqual(quarterOf('2027-01-01'), { first_day: '2027-01-01', last_day: '2027-03-31' });
+});

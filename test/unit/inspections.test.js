@@ -1,0 +1,138 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { describeChange, judgeChange } from '../../domain/changes/judging.js';
+import { standingOf } from '../../domain/inspections/followUps.js';
+import { overallTrendOf, rankSites, tallyOf } from '../../domain/inspections/scores.js';
+import { areasFrom, withRestPassed } from '../../domain/inspections/sheet.js';
+import { inspectionReport } from '../../src/reports/inspectionReport.js';
+import { anInspection, areaRated, times } from '../support/inspections.js';
+import { aTicket, anOrder, cleaner, clerk, supervisor } from '../support/records.js';
+import { reportContextIn } from '../support/reports.js';
+
+const scoreOf = (...ratings) => tallyOf([areaRated(ratings.flat())]).score;
+const reportOf = (inspection) =>
+  inspectionReport({ ...reportContextIn('en'), inspection, photos: [] });
+
+test('7 passed, 3 failed and 5 not applicable is 70%, and all not applicable is no score', () => {
+  const mixed = [...times(7, 'pass'), ...times(3, 'fail'), ...times(5, 'na')];
+  assert.equal(scoreOf(mixed), 70);
+  assert.equal(scoreOf(times(5, 'na')), null);
+  assert.match(reportOf(anInspection(mixed)), />70%</);
+  assert.match(reportOf(anInspection(times(5, 'na'))), /No score/);
+  assert.doesNotMatch(reportOf(anInspection(times(5, 'na'))), />(\d+|NaN|null)%</);
+});
+
+test('a line that nobody rated is no pass, and rounding hides no failure', () => {
+  assert.equal(scoreOf('pass', 'fail', times(8, null)), 50);
+  assert.equal(scoreOf(times(3, null)), null);
+  assert.equal(scoreOf('fail'), 0);
+  assert.equal(scoreOf(times(299, 'pass'), 'fail'), 99);
+});
+
+test('passing an area keeps what was rated in it', () => {
+  const { lines } = withRestPassed(areaRated(['fail', null, 'na']));
+  assert.deepEqual(
+    lines.map(({ rating }) => rating),
+    ['fail', 'pass', 'na'],
+  );
+});
+
+test('a scope’s headings become areas', () => {
+  const checklist =
+    'Lock up\nFloor 2:\nRestrooms:\nMop\nRefill\nKitchen:\nWipe\nKitchen:\nWipe\nRoof:';
+  assert.deepEqual(
+    areasFrom(anOrder({ checklist })).map(({ text, lines }) => [text, lines.length]),
+    [
+      ['Nightly clean', 1],
+      ['Floor 2 · Restrooms', 2],
+      ['Kitchen', 1],
+    ],
+  );
+});
+
+test('buildings rank by their latest score, or by how long they have waited', () => {
+  const sites = ['never', 'old', 'low'].map((id) => ({ id }));
+  const results = new Map([
+    [
+      'old',
+      [
+        { id: 'a', at: 1, score: 10 },
+        { id: 'b', at: 2, score: 95 },
+      ],
+    ],
+    [
+      'low',
+      [
+        { id: 'c', at: 3, score: 0 },
+        { id: 'd', at: 4, score: null },
+      ],
+    ],
+  ]);
+  const idsBy = (ranking) => rankSites(sites, results, ranking).map(({ id }) => id);
+  assert.deepEqual(idsBy('lowest'), ['low', 'old', 'never']);
+  assert.deepEqual(idsBy('longest'), ['never', 'old', 'low']);
+});
+
+test('a client’s trend averages each month of the company’s zone', () => {
+  const results = [
+    ['01-05T10:00', 80],
+    ['01-31T23:00', 90],
+    ['02-02T10:00', null],
+    ['02-03T10:00', 100],
+  ].map(([when, score]) => ({ id: when, at: Date.parse(`2027-${when}-06:00`), score }));
+  assert.deepEqual(overallTrendOf(results, 'America/Chicago'), [
+    { when: '2027-01', score: 85 },
+    { when: '2027-02', score: 100 },
+  ]);
+});
+
+const followUp = (actor, record, input) => {
+  const usual = { kind: 'tickets', line_ids: ['0-0', '0-1'], title: 'Fix', scheduled_start: 5 };
+  const change = { id: 'x', ...describeChange(record, 'followUp', { ...usual, ...input }) };
+  const related = { photos: [], 'person field': cleaner };
+  return judgeChange(change, { record, actor, related, at: 2 });
+};
+
+test('only failures that nobody is seeing to are followed up', () => {
+  const open = { line_id: '0-0', job: 'tickets/t', state: 'open', fixed_at: null };
+  const outcomeWith = (ratings, follow_ups) => {
+    const { outcome, writes = [] } = followUp(supervisor, anInspection(ratings, { follow_ups }));
+    return [outcome, ...writes.map(({ path }) => path)];
+  };
+  assert.deepEqual(outcomeWith(['fail', 'fail'], [open]), ['applied', 'tickets/x-0-1']);
+  assert.deepEqual(outcomeWith(['fail', 'pass'], [open]), ['conflict']);
+  assert.deepEqual(outcomeWith(['fail'], [{ ...open, state: 'dropped' }]), [
+    'applied',
+    'tickets/x-0-0',
+  ]);
+  assert.deepEqual(outcomeWith(['pass'], []), ['refused']);
+});
+
+test('office staff follow up without assigning, and field staff not at all', () => {
+  const record = anInspection(['fail']);
+  assert.equal(followUp(clerk, record).outcome, 'applied');
+  assert.equal(followUp(clerk, record, { assignee_ids: ['field'] }).reason, 'forbidden');
+  assert.equal(followUp(cleaner, record).reason, 'forbidden');
+  const { writes } = followUp(supervisor, record, { assignee_ids: ['left', 'field'] });
+  assert.equal(writes[0].patch.assignee_id, 'field');
+});
+
+test('a failure is put right by a resolved ticket, or by a tick on a completed order', () => {
+  const stateOf = (job, ticks = []) => standingOf('0-0', job, ticks).state;
+  const tick = { line_id: '0-0', undone_at: null };
+  const completed = anOrder({ status: 'completed', completed_at: 9 });
+  assert.equal(stateOf(aTicket()), 'open');
+  assert.equal(stateOf(aTicket({ status: 'closed', resolved_at: 5 })), 'fixed');
+  assert.equal(stateOf(anOrder({ status: 'in_progress' }), [tick]), 'open');
+  assert.equal(stateOf(completed, [tick]), 'fixed');
+  assert.equal(stateOf(completed, [{ ...tick, undone_at: 3 }]), 'dropped');
+  assert.equal(stateOf(anOrder({ status: 'cancelled' })), 'dropped');
+});
+
+test('an inspector’s words stay text in the PDF', () => {
+  const page = reportOf(
+    anInspection([{ rating: 'fail', text: '<b>', note: '<img src=x>' }], { notes: '<i>' }),
+  );
+  assert.match(page, /&lt;img src=x&gt;/);
+  assert.doesNotMatch(page, /<img|<i>/);
+});
