@@ -10,8 +10,13 @@ const STAFF_COLUMNS = [
   ...['role', 'position', 'phone', 'language', 'status'],
 ];
 
+// Under these headings the import leaves "Ruiz, Ana" and an address's lines as they are.
+const DISPLAYED = ['name', 'street'];
+
 const tableOf = (columns, rows, t) => [
-  columns.map((column) => t(`import:meaning.${column}`)),
+  columns.map((column) =>
+    t(`import:${DISPLAYED.includes(column) ? 'display' : 'meaning'}.${column}`),
+  ),
   ...rows.map(({ isActive, ...row }) => {
     const cells = { ...row, status: t(isActive ? 'import:active' : 'import:inactive') };
     return columns.map((column) => cells[column] ?? null);

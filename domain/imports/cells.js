@@ -7,9 +7,16 @@ const PHONE_LABEL =
   /\(?\b(phone|mobile|cell|work|home|main|office|tel|tel[eé]fono|celular|m[oó]vil)\b[.:)]*/gi;
 
 const ACTIVE = /^(active|activ[oa]|current|yes|y|si|true|1|a)$/;
-const INACTIVE =
-  /^(no|n|false|falso|0|i)$|^(inactiv|not active|no activ|non ?active|terminat|termed|archiv|deactivat|disabled|deleted|former|separated|resigned|quit|retired|deceased|cancel|closed|baja|despedid)/;
-const NEGATIVE = /^(no|n|false|falso|0)$/;
+const INACTIVE = new RegExp(
+  [
+    '^(no|n|false|falso|0|i)$',
+    '^(ex|left|lost|ended|former|quit|baja)\\b',
+    '^(in ?activ|no[nt]? ?(activ|employed)|no longer|archiv|deactivat|disabled|deleted|cancel|closed)',
+    '^(?!activ).*\\b(terminat|termed|dismiss|fired|laid off|separat|resign|retired|deceased|despedid|renunci)',
+  ].join('|'),
+);
+// Payroll systems write a date that is not set as 00/00/0000.
+const NEGATIVE = /^(no|n|false|falso|[0 ]+)$/;
 
 const PHONE = field.phone();
 const EMAIL = field.email();
@@ -18,6 +25,10 @@ export const joined = (separator, ...parts) => parts.filter(Boolean).join(separa
 
 /** Empty for the words that people type where there is nothing to say. */
 export const unlessNothing = (cell) => (NOTHING.test(cell) ? '' : cell);
+
+/** The cell, or where it says nothing the first line of `spares` with an e-mail or a phone number. */
+export const orSpare = (cell, spares) =>
+  unlessNothing(cell) || (spares.split('\n').find((spare) => /@|\d{3}\D?\d{4}/.test(spare)) ?? '');
 
 /** Some exports write a zip code, an id or a phone number as an amount: "60,601.00". */
 export const plainDigitsOf = (cell) =>
@@ -52,16 +63,20 @@ export const optionalCells = () => {
   };
 };
 
+// A status may follow its code: "T - Terminated".
+const statusWordsOf = (cell) => comparableOf(cell).replace(/^\w (?=\w{3})/, '');
+
 /** Whether a column's values say who is active, as "Marital status" or "Status: Full time" do not. */
 export const tellsActivity = ({ samples }) =>
-  samples.map(comparableOf).some((word) => ACTIVE.test(word) || INACTIVE.test(word));
+  samples.map(statusWordsOf).some((word) => ACTIVE.test(word) || INACTIVE.test(word));
 
 /** Which of a row's cells marks it inactive, if one does: "status" or "ended". */
 export const inactiveMarkOf = ({ status, ended }, headings) => {
   // "T" is "terminated" as a status, but "true" under a heading such as "Active".
   const initial = /activ/i.test(headings.status) ? 'f' : 't';
-  if (comparableOf(status) === initial || INACTIVE.test(comparableOf(status))) return 'status';
+  const words = statusWordsOf(status);
+  if (words === initial || INACTIVE.test(words)) return 'status';
   // Someone who was hired again keeps their old leaving date.
-  const isBack = ACTIVE.test(comparableOf(status)) && /\d\D+\d/.test(ended);
+  const isBack = ACTIVE.test(words) && /\d\D+\d/.test(ended);
   return unlessNothing(ended) && !NEGATIVE.test(comparableOf(ended)) && !isBack ? 'ended' : null;
 };

@@ -1,6 +1,8 @@
 import { comparableOf } from '../records/search.js';
 
 const LONGEST_HEADING = 80;
+// What a column means once a better one has taken its meaning. An address may have many lines.
+const RUNNERS_UP = { phone: 'sparePhone', email: 'spareEmail', unit: 'unit' };
 // An e-mail, a street number or a phone number: what rows have and headings do not.
 const VALUE = /@|(^|[,;\t|])\s*\d+\s|\d{3}/;
 
@@ -23,6 +25,9 @@ export const wordsOfHeading = (heading) =>
       .replaceAll('#', ' number '),
   );
 
+/** "Display name", as our own exports head it: its cells are taken as they stand. */
+export const isDisplayHeading = (heading) => anyOf('display|visible').test(wordsOfHeading(heading));
+
 /** The meaning of the first of a layout's `headings` that fits, or null. */
 export const meaningOfHeading = (heading, { headings }) => {
   if (heading.length > LONGEST_HEADING || VALUE.test(heading)) return null;
@@ -35,12 +40,12 @@ export const keepBest = (meanings, rankOf) =>
   meanings.map((meaning, at) => {
     const beats = (other, rival) =>
       other === meaning && (rankOf(rival) - rankOf(at) || at - rival) > 0;
-    return meaning && !meanings.some(beats) ? meaning : null;
+    return meanings.some(beats) ? (RUNNERS_UP[meaning] ?? null) : meaning;
   });
 
-/** Gives a column a meaning, and takes it from the column that had it. */
+/** Gives a column a meaning, and takes it from the column that had it unless several may share it. */
 export const withMeaning = (meanings, column, meaning) =>
   meanings.map((current, at) => {
     if (at === column) return meaning;
-    return current === meaning ? null : current;
+    return current === meaning && !Object.values(RUNNERS_UP).includes(meaning) ? null : current;
   });

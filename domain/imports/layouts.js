@@ -3,7 +3,8 @@ import { staffLayout } from './staff/layout.js';
 
 /*
  * A layout is one thing that can be imported:
- *   meanings       what a column can hold; only `multiline` ones keep their line breaks
+ *   meanings       what a column can hold; only `multiline` ones keep their line breaks, and
+ *                  columns that share one arrive as a line each
  *   headings       [meaning, pattern] pairs, of which the first to fit a heading decides
  *   guessMeanings  a meaning, or null, for each of a table's columns
  *   changeMeaning  the meanings after the user has chosen one column's

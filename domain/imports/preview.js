@@ -28,7 +28,7 @@ export const markRows = ({ columns, rows }, layout, { meanings, existing, owner 
     meanings.forEach((meaning, at) => {
       if (!meaning) return;
       const text = layout.multiline?.includes(meaning) ? texts[at] : onOneLine(texts[at]);
-      named[meaning] = joined(', ', named[meaning], text);
+      named[meaning] = joined('\n', named[meaning], text);
     });
     return named;
   };

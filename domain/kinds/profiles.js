@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 import { editAction } from '../changes/actions.js';
 import * as field from '../input/fields.js';
-import { ROLES, isField } from '../people/roles.js';
+import { ROLES, isDeskStaff } from '../people/roles.js';
 import { mailboxField, usernameField } from '../people/usernames.js';
 import { everyone } from '../records/readers.js';
 
@@ -23,7 +23,7 @@ export const signInNameSchema = object({
     .test(
       'desk',
       { key: 'deskNeedsEmail' },
-      (email, { parent }) => !parent.username || isField(parent),
+      (email, { parent }) => !parent.username || !isDeskStaff(parent),
     ),
   username: usernameField().when('email', {
     is: Boolean,

@@ -6,6 +6,8 @@ const [SHORTEST, LONGEST] = [3, 30];
 // Auth knows only addresses. No name under .invalid can exist (RFC 2606), so these get no mail.
 const NO_MAIL_DOMAIN = 'username.brightshift.invalid';
 
+export const NAME_SUFFIX = '(?:jr|sr|ii|iii|iv)\\.?';
+
 export const usernameField = () => {
   const message = { key: 'username', min: SHORTEST, max: LONGEST };
   return field
@@ -25,6 +27,7 @@ export const loginAddressOf = ({ email, username }) => email ?? `${username}@${N
 /** `jose.munoz` for José Muñoz, or `jose.munoz2` if the set `taken` has that. */
 export const suggestUsername = (fullName, taken) => {
   const words = (fullName ?? '')
+    .replace(new RegExp(` ${NAME_SUFFIX}$`, 'i'), '')
     .split(/\s+/)
     .map((word) => comparableOf(word).replace(/[^a-z0-9]/g, ''))
     .filter(Boolean);

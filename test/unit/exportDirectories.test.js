@@ -45,7 +45,7 @@ const clientLists = named({
   contacts: named({ name: text, position: fc.option(text), phone, email }),
   sites: named({
     name: text,
-    address: text.map((start) => `${start} St`),
+    address: textOf(',', '\n').map((start) => `${start} St`),
     lat: fc.constant(41.88),
     lng: fc.constant(-87.63),
   }),
@@ -81,7 +81,7 @@ test('exported clients, contacts and sites import again unchanged, without the s
 
 const staffLists = named(
   {
-    full_name: textOf(),
+    full_name: fc.oneof(text, fc.constantFrom('Ruiz, Ana', 'Li, Bo')),
     position: fc.option(text),
     phone,
     role: fc.constantFrom(...ROLES),

@@ -66,7 +66,8 @@ const GUESSES = {
   'Client,Billing Address,City,Zip,Service Address,City,Zip': 'client,,,,street,city,zip',
   'Client,Shipping Address,Billing City': 'client,street,',
   'Client,Billing Address,City': 'client,street,city',
-  'Name,Company,Fax,Alt. Phone,Main Phone': 'contact,client,,,phone',
+  'Name,Company,Fax,Alt. Phone,Main Phone': 'contact,client,,sparePhone,phone',
+  'Client,Sales Rep Email,Email': 'client,,email',
   'Display Name,Company Name,First Name,Last Name': 'client,,first,last',
   'Building Name,Street Number,Street Name,Suite #,ZIP Code': 'site,house,street,unit,zip',
 };

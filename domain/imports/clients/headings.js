@@ -12,7 +12,7 @@ const EMAIL = 'e ?mails?|emailaddress|correo';
 const PHONE =
   'phones?|phonenumber|telephone|tel|mobile|cell|telefono|celular|movil|contact (number|no)';
 const NOTES = 'notes?|instructions|comments?|memo|notas?|comentarios';
-const CLIENT = 'client|customer|account|display|tenant|cliente';
+const CLIENT = 'client|customer|cust|account|acct|display|tenant|cliente';
 const COMPANY = 'company|business|organi[sz]ation|empresa|compania';
 const SITE =
   '(job |service |work |client |customer )?(site|location|building|bldg|facility|property|branch|store|school)|jobsite|sitio|edificio|sucursal|ubicacion';
@@ -25,6 +25,7 @@ const ofOtherContact = (words) =>
 // The first that fits decides, so "E-mail address" is no street, and "Customer #" no name.
 export const HEADINGS = [
   [null, anyOf('fax|web|website|url|ip|date|since|type|balance|tax|country|county|pais|fecha')],
+  [null, anyOf('sales ?(rep|person)|account manager')],
   ['otherEmail', ofOtherContact(EMAIL)],
   ['otherPhone', ofOtherContact(PHONE)],
   ['otherPosition', ofOtherContact('position|title|puesto|cargo')],
@@ -39,7 +40,12 @@ export const HEADINGS = [
   ['city', anyOf('city|town|ciudad')],
   ['zip', anyOf('zip|zipcode|postal ?code|post ?code|codigo postal|^postal$|cp')],
   ['state', anyOf('state|province|estado|^st$')],
-  ['unit', anyOf('(address|addr|street|line|direccion) 2|suite|apt|^unit( number| no)?$')],
+  [
+    'unit',
+    anyOf(
+      '(address|addr|street|line|direccion|(ship|bill) to) [2-5]|suite|apt|^unit( number| no)?$',
+    ),
+  ],
   ['house', anyOf('(street|house) (number|no)')],
   [null, anyOf('id|number|no|num|code|ref|numero|codigo')],
   ['street', anyOf('\\w*address|addr|street|direccion|domicilio|calle|(ship|bill) to( 1)?$')],
@@ -47,7 +53,7 @@ export const HEADINGS = [
   ['status', anyOf('status|active|estatus|activo')],
   ['first', anyOf('first ?name|given name|^first$')],
   ['last', anyOf('last ?name|surname|apellidos?|^last$')],
-  ['contact', anyOf('contact( name| person| 1)?$|contactname|contacto|attention|attn')],
+  ['contact', anyOf('contact( name| person| 1)?$|contactname|contacto|attention|attn|poc')],
   ['site', nameOf(SITE)],
   ['client', nameOf(`${CLIENT}|${COMPANY}`)],
   ['client', /^(full ?name|name|nombre|razon social)$/],
@@ -145,8 +151,13 @@ export const questionOf = (columns, { meanings, owner, decided = [] }) => {
   if (!meanings.includes('client') && !owner) return { key: 'owner' };
   const isUnread = (at) =>
     !meanings[at] || (meanings[at] === 'site' && !meanings.includes('street'));
+  // An answer about an address is an answer about its further lines too.
+  const answered = decided
+    .filter((at) => columns[at] && headingMeaningOf(columns[at]) === 'street')
+    .map((street) => partsOf(columns, street));
+  const isDecided = (at) => decided.includes(at) || answered.some((parts) => parts[at]);
   const column = columns.findIndex(
-    (each, at) => isUnread(at) && !decided.includes(at) && holdsAddresses(each),
+    (each, at) => isUnread(at) && !isDecided(at) && holdsAddresses(each),
   );
   return column < 0 ? null : { key: 'address', column };
 };

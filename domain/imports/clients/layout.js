@@ -25,7 +25,8 @@ export const clientLayout = {
   chunkSize: 100,
   meanings: [
     ...['client', 'site', 'street', 'house', 'unit', 'city', 'state', 'zip', 'spareAddress'],
-    ...['contact', 'first', 'last', 'phone', 'email', 'notes', 'clientNotes', 'status', 'ended'],
+    ...['contact', 'first', 'last', 'phone', 'sparePhone', 'email', 'spareEmail'],
+    ...['notes', 'clientNotes', 'status', 'ended'],
     ...['otherName', 'otherPosition', 'otherPhone', 'otherEmail', 'lat', 'lng'],
   ],
   multiline: ['street', 'spareAddress', 'notes', 'clientNotes'],

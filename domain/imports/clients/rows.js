@@ -1,60 +1,52 @@
 import { TITLE_LENGTH } from '../../input/fields.js';
-import { joined, optionalCells, unlessNothing, plainDigitsOf } from '../cells.js';
+import { joined, optionalCells, orSpare } from '../cells.js';
+import { isDisplayHeading } from '../columns.js';
+import { addressOf } from './addresses.js';
 import { bringsContact, mergeClient } from './contacts.js';
 import { isCompanyHeading, isGeneralNotesHeading } from './headings.js';
 import { clientKeyOf, likenessesOf, siteKeyOf } from './keys.js';
 
-const zipOf = (cell) => plainDigitsOf(cell).replace(/^\d{3,4}$/, (zip) => zip.padStart(5, '0'));
-
-// An address written as on an envelope starts with whom it is for.
-const linesOf = (address, addressees) =>
-  unlessNothing(address)
-    .split('\n')
-    .map((line) => line.trim())
-    .filter((line, at, lines) => line && (at === lines.length - 1 || !addressees.includes(line)))
-    .map((line, at, lines) => (at < lines.length - 1 ? line.replace(/,$/, '') : line));
+const DITTO = /^(["”〃]|''|same( as above)?|ditto|[ií]dem)$/i;
 
 /** A site's name and address, or only the address if the name was taken from it. */
 export const describeSite = ({ name, address }) =>
   joined(' · ', name !== address.split(',')[0] && name, address);
 
-const siteOf = (cells, addressees) => {
-  const { house, street, spareAddress, notes, lat, lng } = cells;
-  const [unit, city, state, zip] = [cells.unit, cells.city, cells.state, cells.zip].map(
-    unlessNothing,
-  );
-  const area = joined(', ', unit, city, joined(' ', state, zipOf(zip)));
-  const lines = linesOf(street, addressees);
-  const address =
-    lines.length > 0
-      ? joined(' ', house, joined(', ', ...lines, area))
-      : joined(', ', ...linesOf(spareAddress, addressees));
-  if (!cells.site && !address) return null;
-  const name = cells.site || address.split(',')[0].slice(0, TITLE_LENGTH);
-  return { name, address, notes, lat, lng };
-};
+const siteOf = (name, address, { notes, lat, lng }) =>
+  name || address
+    ? { name: name || address.split(/[,\n]/)[0].slice(0, TITLE_LENGTH), address, notes, lat, lng }
+    : null;
 
 /** Gives `read(cells, line)`, to be called on each row in turn: a client may be named only on its first. */
-export const rowReader = ({ headings, owner }) => {
+export const rowReader = ({ headings, owner, body }) => {
   // Where there is a column for the company, a row with none is a private customer.
   const listsPeople = isCompanyHeading(headings.client) && !headings.site;
   // Everyone reads a client's notes, and a site's hold its door codes.
   const areNotesGeneral = isGeneralNotesHeading(headings.notes);
+  const isVerbatim = isDisplayHeading(headings.street);
+  const listed = new Set(body.map(({ client }) => client));
   let above = null;
+
+  // Accounting programs list a building as "Customer:Job", under a row for that customer.
+  const namesIn = ({ client, site, street }) => {
+    if (isVerbatim || !street) return [client, site];
+    if (DITTO.test(client)) return ['', site];
+    const [, parent, job] = client.match(/^(.+?):(.+)$/) ?? [];
+    return listed.has(parent) && !site ? [parent, job.trim()] : [client, site];
+  };
 
   return (cells, line) => {
     const { notes, phone, email } = optionalCells();
     const contact_name = cells.contact || joined(' ', cells.first, cells.last);
     const ownersName = owner && (owner.name ?? (cells.site || cells.street));
-    const ownName = cells.client || ownersName || (listsPeople ? contact_name : '');
+    const [clientName, siteName] = namesIn(cells);
+    const ownName = clientName || ownersName || (listsPeople ? contact_name : '');
     if (ownName) above = { name: ownName, line, cells };
     else if (above) notes.push({ key: 'clientAbove', line: above.line });
 
     const name = above?.name ?? '';
-    const site = siteOf(
-      cells,
-      [name, contact_name].filter((text) => !/^\d/.test(text)),
-    );
+    const address = addressOf(cells, { names: [name, contact_name, siteName], isVerbatim });
+    const site = siteOf(siteName, address, cells);
     const other = {
       position: cells.otherPosition,
       phone: phone(cells.otherPhone),
@@ -64,8 +56,8 @@ export const rowReader = ({ headings, owner }) => {
     const client = {
       name,
       contact_name,
-      phone: phone(cells.phone),
-      email: email(cells.email),
+      phone: phone(orSpare(cells.phone, cells.sparePhone)),
+      email: email(orSpare(cells.email, cells.spareEmail)),
       notes: cells.clientNotes || (!site && areNotesGeneral ? cells.notes : null),
       contacts: hasOther ? [{ name: cells.otherName || name, ...other }] : [],
     };

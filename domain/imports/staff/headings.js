@@ -4,6 +4,8 @@ import { anyOf, keepBest, meaningOfHeading, nameOf, wordsOfHeading } from '../co
 const PERSON =
   'employee|emp|ee|staff|worker|associate|person|(team |staff )?member|cleaner|empleado|trabajador';
 
+const LEAVING = 'termination|term|separation|release|dismissal|^(employment )?end|exit|left';
+
 // The first that fits decides, so "Employee #" is no name, and "Position status" no position.
 export const HEADINGS = [
   [
@@ -18,7 +20,12 @@ export const HEADINGS = [
     anyOf('phones?|phonenumber|telephone|tel|mobile|cell|telefono|celular|movil|contact number'),
   ],
   ['username', anyOf('user ?name|usuario')],
-  ['ended', anyOf('inactive|archived|terminated|(termination|term|separation|release) date|baja')],
+  [
+    'ended',
+    anyOf(
+      `inactive|archived|terminated|baja|(${LEAVING}) date|date (of )?(${LEAVING})|^last day( of \\w+)?$`,
+    ),
+  ],
   ['status', anyOf('status|active|estatus|estado|activo')],
   [
     'payrollId',
@@ -34,10 +41,10 @@ export const HEADINGS = [
   ['first', anyOf('first ?name|given name|^first$|^nombres$')],
   ['last', anyOf('last ?name|surname|family name|^last$|apellidos?')],
   ['name', nameOf(`${PERSON}|full|legal|payroll|display`)],
-  ['name', /^(name|nombre|nombre completo)$/],
+  ['name', /^(name|nombre( completo| visible)?)$/],
 ];
 
-const PREFERRED = anyOf('work|business|legal|payroll|mobile|cell|job|trabajo|celular');
+const PREFERRED = anyOf('work|business|legal|payroll|file|mobile|cell|job|trabajo|celular');
 const AVOIDED = anyOf('personal|home|other|preferred');
 
 const rankOf = (column, meaning) => {

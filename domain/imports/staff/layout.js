@@ -10,8 +10,8 @@ export const staffLayout = {
   // Each row may send an e-mail.
   chunkSize: 5,
   meanings: [
-    ...['name', 'first', 'last', 'email', 'username', 'payrollId'],
-    ...['role', 'position', 'phone', 'language', 'status', 'ended'],
+    ...['name', 'first', 'last', 'email', 'spareEmail', 'username', 'payrollId'],
+    ...['role', 'position', 'phone', 'sparePhone', 'language', 'status', 'ended'],
   ],
   headings: HEADINGS,
   guessMeanings,

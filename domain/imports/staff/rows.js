@@ -1,17 +1,28 @@
-import { suggestUsername } from '../../people/usernames.js';
+import { NAME_SUFFIX, suggestUsername } from '../../people/usernames.js';
 import { comparableOf } from '../../records/search.js';
-import { bareEmailOf, joined, optionalCells, unlessNothing, plainDigitsOf } from '../cells.js';
+import {
+  bareEmailOf,
+  joined,
+  optionalCells,
+  orSpare,
+  unlessNothing,
+  plainDigitsOf,
+} from '../cells.js';
+import { isDisplayHeading } from '../columns.js';
 
 const ROLE_NAMES = {
   field:
-    /^(field|field staff|cleaner|janitor|custodian|crew lead|porter|campo|personal de campo|limpieza)$/,
+    /^(field|field staff|((day|night|lead) )?(cleaner|janitor|custodian|porter)|housekeeper|(floor|carpet|window) tech(nician)?|crew lead|campo|personal de campo|limpieza)$/,
   supervisor: /^(supervisora?|supervision|manager|gerente)$/,
   office: /^(office|office staff|sales|oficina|ventas)$/,
   admin: /^(admin|administrator|administradora?|administracion)$/,
 };
 const LANGUAGE_NAMES = { en: /^(en|english|ingles)$/, es: /^(es|spanish|espanol)$/ };
 
-const SURNAME_FIRST = /^([^,]+), ?(?! ?(?:jr|sr|ii|iii|iv)\.?$)([^,]+)$/i;
+const SURNAME_FIRST = new RegExp(
+  `^([^,]+), ?(?! ?${NAME_SUFFIX}$)([^,]+?)(?:,?( ${NAME_SUFFIX}))?$`,
+  'i',
+);
 
 // Each of these belongs to one person only.
 const IDENTIFIERS = ['email', 'payroll_id', 'username'];
@@ -23,7 +34,7 @@ const choiceOf = (typed, names) =>
 
 const fullNameOf = ({ name, first, last }, isSurnameFirst) => {
   if (first && (last || !name)) return joined(' ', first, last);
-  const whole = isSurnameFirst ? name.replace(SURNAME_FIRST, '$2 $1') : name;
+  const whole = isSurnameFirst ? name.replace(SURNAME_FIRST, '$2 $1$3') : name;
   // Beside "Apellido", "Nombre" may be the first name alone.
   return `${whole} `.includes(` ${last} `) ? whole : joined(' ', whole, last);
 };
@@ -36,22 +47,23 @@ export const isSameName = (a, b) => nameKeyOf(a) === nameKeyOf(b);
 export const awaitsInvitation = ({ active, email, invitation }) =>
   Boolean(active && email) && invitation === 'unsent';
 
-export const rowReader = ({ body }) => {
+export const rowReader = ({ headings, body }) => {
   // Payroll lists write "Ruiz, Ana". Among plain names, a comma is only part of one.
   const isSurnameFirst =
+    !isDisplayHeading(headings.name) &&
     body.filter(({ name }) => SURNAME_FIRST.test(name)).length > body.length / 2;
 
   return (cells) => {
     const { notes, phone } = optionalCells();
     const full_name = fullNameOf(cells, isSurnameFirst);
-    const email = bareEmailOf(cells.email);
+    const email = bareEmailOf(orSpare(cells.email, cells.spareEmail));
     const values = {
       full_name,
       email,
       username: email ? null : cells.username || suggestUsername(full_name, new Set()),
       payroll_id: plainDigitsOf(unlessNothing(cells.payrollId)),
       position: cells.position,
-      phone: phone(cells.phone),
+      phone: phone(orSpare(cells.phone, cells.sparePhone)),
       role: choiceOf(cells.role, ROLE_NAMES),
       language: choiceOf(cells.language, LANGUAGE_NAMES),
     };
