@@ -20,11 +20,11 @@ export const convertDocument = async (steps, stored, server) => {
 };
 
 /** What one outbox entry becomes. Several share its place in the queue. */
-export const convertOperation = (steps, stored) =>
+export const convertOperation = (steps, stored, phone) =>
   steps
     .reduce(
       (entries, { operations }) =>
-        entries.flatMap((entry) => operations?.[kindNameOf(entry.path)]?.(entry) ?? entry),
+        entries.flatMap((entry) => operations?.[kindNameOf(entry.path)]?.(entry, phone) ?? entry),
       [stored],
     )
     .map((entry, index, all) => ({ ...entry, order: stored.order + index / all.length }));

@@ -10,9 +10,9 @@ const CONVERSIONS = {
 
   'downloads/': (steps, key, kept) => [[key, { ...kept, file: convertRecord(steps, kept.file) }]],
 
-  'outbox/': (steps, key, operation) =>
+  'outbox/': async (steps, key, operation, readPhone) =>
     operation.format === 1
-      ? convertOperation(steps, operation).map((entry) => [
+      ? convertOperation(steps, operation, await readPhone()).map((entry) => [
           key.replace(/[^/]*$/, entry.id),
           { ...entry, format: FORMAT },
         ])
@@ -24,10 +24,25 @@ const CONVERSIONS = {
   },
 };
 
+// A damaged value is reported when its own turn comes.
+const sessionAndOutboxIn = async (storage, keys) => {
+  const read = (key) =>
+    storage
+      .getItem(key)
+      .then(JSON.parse)
+      .catch(() => null);
+  const queued = keys.filter((key) => key.startsWith('outbox/'));
+  const [session, ...outbox] = await Promise.all(['session', ...queued].map(read));
+  return { session, outbox: outbox.filter(Boolean).sort((a, b) => a.order - b.order) };
+};
+
 // The old value goes last, so that an app ended halfway converts it again at its next launch.
 const convertKey = async (storage, key, convert) => {
   const text = await storage.getItem(key);
-  const entries = convert(JSON.parse(text)).map(([name, value]) => [name, JSON.stringify(value)]);
+  const entries = (await convert(JSON.parse(text))).map(([name, value]) => [
+    name,
+    JSON.stringify(value),
+  ]);
   const others = entries.filter(([name]) => name !== key);
   const [, replacement] = entries.find(([name]) => name === key) ?? [];
   if (others.length > 0) await storage.multiSet(others);
@@ -48,12 +63,14 @@ export const convertPhone = async ({ storage, clock, report }, steps = STEPS) =>
     await storage.multiRemove(oldCopy).catch(report);
   }
 
+  let reading;
+  const readPhone = () => (reading ??= sessionAndOutboxIn(storage, keys));
   for (const [start, convert] of Object.entries(CONVERSIONS)) {
     await Promise.all(
       keys
         .filter((key) => key.startsWith(start))
         .map((key) =>
-          convertKey(storage, key, (value) => convert(steps, key, value)).catch(report),
+          convertKey(storage, key, (value) => convert(steps, key, value, readPhone)).catch(report),
         ),
     );
   }

@@ -65,6 +65,22 @@ test('an unsent comment is back in its job’s comment box', async () => {
   assert.deepEqual([values, texts], [null, { comment: 'I will need the side door key' }]);
 });
 
+test('a queued profile edit keeps only what its user changed, also when a second undoes it', async () => {
+  const { storage, valuesUnder } = await openOldPhone();
+  const edits = () =>
+    valuesUnder('outbox/maria/')
+      .filter(({ values }) => 'phone' in values)
+      .sort((a, b) => a.order - b.order);
+  const [[edit], [{ phone }]] = [edits(), valuesUnder('session')];
+  const undo = { ...edit, id: 'undo', order: edit.order + 0.5, values: { ...edit.values, phone } };
+  await storage.setItem('outbox/maria/undo', JSON.stringify(undo));
+  await convertPhone({ storage, report: assert.ifError });
+  assert.deepEqual(
+    edits().map(({ values }) => values),
+    [{ phone: edit.values.phone }, { phone }],
+  );
+});
+
 test('a step reaches the session, kept files, drafts and the outbox', async () => {
   const phone = await openUpgradedPhone([sampleStep]);
   assert.equal('phone' in phone.valuesUnder('session')[0], false);
