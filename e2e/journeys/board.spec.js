@@ -92,6 +92,12 @@ test('the days ahead show a gap and a clash, and so does each person’s week', 
 
   const sam = await phoneOf(spare);
   await sam.doesNotSee('The Board');
+  await sam.hasStored('Carpets');
+  await sam.loseSignal();
   await sam.openFromMore('My week');
   await expect(sam.all('week-job')).toHaveText([/Building 02.*Carpets/]);
+  await sam.sees('No jobs');
+  for (let weeks = 0; weeks < 3; weeks += 1) await sam.tap('Next week');
+  await sam.sees('Repeating jobs show here two weeks before their day.');
+  await sam.doesNotSee('No jobs');
 });

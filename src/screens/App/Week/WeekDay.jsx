@@ -83,7 +83,7 @@ const DateMark = ({ day }) => {
 };
 
 /** One day of a person's week: a row on a phone, and a column in a table. */
-export const WeekDay = ({ day, entries, isAway, person, isColumn, isPartial }) => {
+export const WeekDay = ({ day, entries, isAway, isTooFar, person, isColumn, isPartial }) => {
   const { t } = useTranslation('board');
   const { styles } = useStyles(stylesFor);
   const Frame = isColumn ? Stack : Row;
@@ -99,7 +99,7 @@ export const WeekDay = ({ day, entries, isAway, person, isColumn, isPartial }) =
               </Fact>
             ) : (
               <Text variant="small" color="quiet">
-                {t(isPartial ? 'noneSaved' : 'week.free')}
+                {t((isPartial && 'noneSaved') || (isTooFar ? 'week.notYet' : 'week.free'))}
               </Text>
             )}
           </Row>

@@ -46,7 +46,13 @@ const Days = ({ person, span }) => {
   const Frame = isTable ? Row : Stack;
   return (
     <>
-      <SectionTitle title={isPartial ? t('onlyWhatIsSaved') : totals.filter(Boolean).join(' · ')} />
+      {days.some(({ isTooFar }) => isTooFar) ? (
+        <Callout body={t('week.tooFar')} />
+      ) : (
+        <SectionTitle
+          title={isPartial ? t('onlyWhatIsSaved') : totals.filter(Boolean).join(' · ')}
+        />
+      )}
       <Frame {...(isTable ? { top: true } : { gap: 'md' })}>
         {days.map((day) => (
           <WeekDay key={day.day} {...day} {...{ person, isPartial }} isColumn={isTable} />
