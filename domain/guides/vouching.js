@@ -7,21 +7,35 @@ import { mapValues, pick, unique, without } from '../shared/values.js';
 /*
  * Only supervisors and admins put other people on a job, so they vouch for whoever is on it. The
  * exceptions, who gain nothing by the job, are in its `unvouched_ids` once it has been changed.
+ * A stand-in gains only what the person whose place they fill would.
  */
 
 const peopleOn = (job) => job.assignee_ids ?? [job.assignee_id].filter(Boolean);
+
+const awayFrom = (job) => (job.covers ?? []).map(({ user_id }) => user_id);
 
 const callOutMakerOf = (job) => (job.assignee_ids && !job.series_id ? [job.created_by] : []);
 
 const exceptionsOf = (job) => job.unvouched_ids ?? callOutMakerOf(job);
 
-export const vouchedOn = (job) => without(peopleOn(job), exceptionsOf(job));
+const hasOwnPlace = ({ usual_ids, own_changes }, id) =>
+  usual_ids.includes(id) || own_changes?.crew?.added.some(({ user_id }) => user_id === id);
+
+/** The people whose places on a job someone fills. */
+const placesOf = (job, id) => {
+  const covers = (job.covers ?? []).filter(({ stand_in_id }) => stand_in_id === id);
+  const own = covers.length === 0 || hasOwnPlace(job, id) ? [id] : [];
+  return [...own, ...covers.map(({ user_id }) => user_id)];
+};
+
+export const vouchedOn = (job) =>
+  peopleOn(job).filter((id) => without(placesOf(job, id), exceptionsOf(job)).length > 0);
 
 export const unvouchedOn = (job) => without(peopleOn(job), vouchedOn(job));
 
 /** What a job holds once someone other than a supervisor or admin has changed its site. */
 export const withNobodyVouched = (job) => ({
-  unvouched_ids: unique([...exceptionsOf(job), ...peopleOn(job)]),
+  unvouched_ids: unique([...exceptionsOf(job), ...peopleOn(job), ...awayFrom(job)]),
 });
 
 const afterManager = (before, after, { seen }) => {
@@ -72,7 +86,8 @@ const vouch = seeingSite({
     const added = unvouchedOn(record).filter((id) => values.user_ids.includes(id));
     if (added.length === 0) return UNCHANGED;
     const activity = { type: 'vouched', added };
-    return applied({ unvouched_ids: without(exceptionsOf(record), added) }, { activity });
+    const places = added.map((id) => placesOf(record, id)[0]);
+    return applied({ unvouched_ids: without(exceptionsOf(record), places) }, { activity });
   },
 });
 

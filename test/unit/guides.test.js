@@ -6,6 +6,8 @@ import { describeChange, judgeChange } from '../../domain/changes/judging.js';
 import { accessFrom } from '../../domain/guides/grants.js';
 import { wordingsOf } from '../../domain/guides/writing.js';
 import { BLANK_GUIDE } from '../../domain/kinds/guides.js';
+import { staffingOf } from '../../domain/schedule/cover.js';
+import { withScheduleFields } from '../../domain/schedule/ownChanges.js';
 import { mapValues } from '../../domain/shared/values.js';
 import { DAY, HOUR, MINUTE } from '../../domain/time/durations.js';
 import { createCopyRig } from '../support/copyRig.js';
@@ -34,7 +36,32 @@ const crew = (...assignee_ids) => [supervisor, 'assign', { assignee_ids }];
 const reported = { ...ticket, created_by: cleaner.id, assignee_id: null };
 const assign = (seen) => [supervisor, 'assign', { assignee_id: cleaner.id }, seen];
 
+const jose = { ...cleaner, id: 'jose' };
+const josesOrder = anOrder({ ...place, assignee_ids: [jose.id], created_at: 1 });
+const josesCallOut = { ...josesOrder, created_by: jose.id };
+
+/** The order as the schedule staffs it while `away` is absent and `standIn` covers for them. */
+const covered = (job, away, standIn) => {
+  const [day, stored] = ['2027-01-08', withScheduleFields(job)];
+  const absence = { first_day: day, last_day: day, covers: {}, created_at: 9000, updated_at: 9000 };
+  const schedule = {
+    absences: new Map([[away?.id, [{ ...absence, stand_in_id: standIn?.id }]]]),
+    profiles: new Map([cleaner, jose].map(({ id }) => [id, { active: true }])),
+  };
+  return { ...stored, ...staffingOf(stored, stored.usual_ids, day, schedule) };
+};
+
 const OPENING = {
+  'an order on which they stand in': covered(josesOrder, jose, cleaner),
+  'a call-out on which they stand in, once vouched for': after(
+    covered(josesCallOut, jose, cleaner),
+    vouch(supervisor),
+  ),
+  'a call-out that they were put on, and also stand in on': covered(
+    after(josesCallOut, crew(jose.id, cleaner.id)),
+    jose,
+    cleaner,
+  ),
   'an order': order,
   'a ticket': ticket,
   'a ticket that they retitled': after(ticket, [cleaner, 'edit', { title: 'Drip' }]),
@@ -68,6 +95,10 @@ const CLOSED = {
     reported,
     toBank(cleaner),
     assign(reported),
+  ),
+  'a call-out whose maker they stand in for': covered(josesCallOut, jose, cleaner),
+  'a call-out that its maker moved while they were away': covered(
+    after(covered(after(josesCallOut, crew(jose.id, cleaner.id)), cleaner), toBank(jose)),
   ),
   'a resolved ticket': after(ticket, resolve),
   'a ticket that they reopened': after(ticket, resolve, reopen(cleaner)),
