@@ -43,9 +43,9 @@ test('nobody who has left is invited, however the roster says so', async () => {
 
 test('where the preferred e-mail or phone is blank, another column’s is taken', async () => {
   const lines = [
-    'Name,Personal email,Work email,Home phone,Other phone,Mobile,Email consent',
+    'Name,Personal email,Work email,Home phone,Work phone,Personal mobile,Email consent',
     'Ana Ruiz,ana@x.example,N/A,312-555-0100,312-555-0101,',
-    'Dana Cole,dana@x.example,dana@co.example,312-555-0102,,312-555-0103',
+    'Dana Cole,dana@x.example,dana@co.example,312-555-0102,312-555-0101,312-555-0103',
     'Bo Li,,,,,,Yes',
   ];
   assert.deepEqual(await staffIn(lines, 'email', 'phone'), [

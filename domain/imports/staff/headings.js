@@ -44,12 +44,15 @@ export const HEADINGS = [
   ['name', /^(name|nombre( completo| visible)?)$/],
 ];
 
-const PREFERRED = anyOf('work|business|legal|payroll|file|mobile|cell|job|trabajo|celular');
+// A cleaner's "work phone" is usually the office's.
+const MOBILE = anyOf('mobile|cell|celular|movil');
+const PREFERRED = anyOf('work|business|legal|payroll|file|job|trabajo');
 const AVOIDED = anyOf('personal|home|other|preferred');
 
 const rankOf = (column, meaning) => {
   if (meaning === 'status') return Number(tellsActivity(column));
   const words = wordsOfHeading(column.heading);
+  if (MOBILE.test(words)) return 2;
   return Number(PREFERRED.test(words)) - Number(AVOIDED.test(words));
 };
 
