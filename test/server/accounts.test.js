@@ -135,19 +135,19 @@ test('a failed e-mail leaves an invitation that can be sent again', async () => 
   assert.equal((await company.read(`profiles/${user_id}`)).invitation, 'sent');
 });
 
-test('while the mail server hangs, the person shows as having no invitation', async () => {
-  let giveUp;
-  const mailer = { send: () => new Promise((resolve, reject) => (giveUp = reject)) };
+test('a mail server that hangs is given up on in seconds, and the person shows as having no invitation', async () => {
+  const mailer = { send: () => new Promise(() => {}) };
   const request = {
     action: 'invite',
     user_id: randomUUID(),
     values: inviteOf('hung@test.example'),
   };
-  const inviting = administer({ ...company, company: DEMO_COMPANY, mailer }, request, admin);
-  await eventually(() => assert.ok(giveUp));
+  let answer;
+  administer({ ...company, company: DEMO_COMPANY, mailer }, request, admin).then(
+    (given) => (answer = given),
+  );
+  await eventually(() => assert.equal(answer?.mailProblem, 'mailFailed'), Date.now() + 20_000);
   assert.equal((await company.read(`profiles/${request.user_id}`)).invitation, 'unsent');
-  giveUp(new Error('Timed out.'));
-  await inviting;
 });
 
 test('an invitation repeated after a lost reply makes one person, one e-mail and one log entry', async () => {
