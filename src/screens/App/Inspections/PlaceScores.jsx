@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Stack } from '#components/atoms/Layout';
@@ -11,6 +10,7 @@ import { averageOf, dailyTrendOf, overallTrendOf, resultOf } from '#domain/inspe
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { useFormat } from '#hooks/app/useFormat';
 import { useInspections, useResults } from '#hooks/inspections/useInspections';
+import { GrowingList } from '#screens/App/Shared/GrowingList';
 import { FEW, ShortList } from '#screens/App/Shared/ShortList';
 import { InspectButton } from './JobInspection.jsx';
 import { ScorePill } from './Score.jsx';
@@ -22,7 +22,7 @@ const trendIn = (t, points) =>
     </Stack>
   );
 
-const InspectionRow = ({ inspection }) => {
+const InspectionRow = ({ record: inspection }) => {
   const { t } = useTranslation('inspections');
   const [navigation, format] = [useNavigation(), useFormat()];
   const { at, score } = resultOf(inspection);
@@ -45,25 +45,12 @@ export const SiteScores = ({ site }) => {
   const place = { site_id: site.id };
   const list = useInspections(place, FEW);
   const trend = dailyTrendOf(useResults(place).records, useCompanyZone());
-  const [most, setMost] = useState(FEW.limit);
-  const showMore = () => {
-    setMost(most + FEW.limit);
-    if (list.more) list.loadMore();
-  };
-  const hasMore = list.more || list.records.length > most;
 
   return (
     <Stack gap="sm">
-      {list.records.length > 0 ? (
-        <RowGroup title={t('title')} action={hasMore && { label: t('earlier'), onPress: showMore }}>
-          {trendIn(t, trend)}
-          {list.records.slice(0, most).map((inspection) => (
-            <InspectionRow key={inspection.id} inspection={inspection} />
-          ))}
-        </RowGroup>
-      ) : (
-        <ShortList title={t('title')} list={list} emptyText={t('never')} />
-      )}
+      <GrowingList title={t('title')} emptyText={t('never')} list={list} Item={InspectionRow}>
+        {trendIn(t, trend)}
+      </GrowingList>
       {!site.archived && <InspectButton site={site.id} />}
     </Stack>
   );

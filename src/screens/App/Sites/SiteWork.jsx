@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '#components/molecules/ListRow';
-import { RowGroup } from '#components/molecules/Section';
 import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useLastOrders, useNextOrders, useOpenTickets } from '#hooks/sites/usePlaceWork';
 import { useNumberText } from '#screens/App/Jobs/JobHeading';
+import { GrowingList } from '#screens/App/Shared/GrowingList';
 import { StatusPill } from '#screens/App/Shared/Marks';
-import { FEW, ShortList } from '#screens/App/Shared/ShortList';
+import { FEW } from '#screens/App/Shared/ShortList';
 
 const VisitRow = ({ record: order }) => {
   const { t } = useTranslation('sites');
@@ -44,35 +43,19 @@ const TicketRow = ({ record: ticket }) => {
   );
 };
 
-/** A list's first few rows in one card, which grows in place. */
-const GrowingList = ({ words, list, Item }) => {
+const WorkList = ({ words, ...list }) => {
   const { t } = useTranslation('sites');
-  const [most, setMost] = useState(FEW.limit);
   const title = t(`${words}.title`, { context: isField(useUser()) ? 'own' : undefined });
-  if (list.records.length === 0) {
-    return <ShortList title={title} list={list} emptyText={t(`${words}.none`)} />;
-  }
-  const showMore = () => {
-    setMost(most + FEW.limit);
-    if (list.more) list.loadMore();
-  };
-  const hasMore = list.more || list.records.length > most;
-  return (
-    <RowGroup title={title} action={hasMore && { label: t('showMore'), onPress: showMore }}>
-      {list.records.slice(0, most).map((record) => (
-        <Item key={record.id} record={record} />
-      ))}
-    </RowGroup>
-  );
+  return <GrowingList title={title} emptyText={t(`${words}.none`)} {...list} />;
 };
 
 export const SiteWork = ({ site }) => {
   const place = { site_id: site.id };
   return (
     <>
-      <GrowingList words="nextVisits" list={useNextOrders(place, FEW)} Item={VisitRow} />
-      <GrowingList words="lastVisits" list={useLastOrders(place, FEW)} Item={VisitRow} />
-      <GrowingList words="openTickets" list={useOpenTickets(place, FEW)} Item={TicketRow} />
+      <WorkList words="nextVisits" list={useNextOrders(place, FEW)} Item={VisitRow} />
+      <WorkList words="lastVisits" list={useLastOrders(place, FEW)} Item={VisitRow} />
+      <WorkList words="openTickets" list={useOpenTickets(place, FEW)} Item={TicketRow} />
     </>
   );
 };
