@@ -127,6 +127,8 @@ test('a site’s page shows each person what they may see, and its client’s th
   for (const words of ['María', 'Windows', ...othersWork]) await office.sees(words);
   await office.tap('Show more');
   await office.sees('Windows · María');
+  await office.tapText('Windows');
+  await expect(office.button('Change this job')).toBeVisible();
 
   await phone.launch(`/sites/${site.id}`);
   for (const words of ['María', 'Windows', 'Windows · María', 'None yet']) await phone.sees(words);

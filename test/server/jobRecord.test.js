@@ -110,7 +110,7 @@ test('a crewmate’s wrong clock does not rewrite a completed job’s start', as
   assert.equal((await send(ben, order, [NOW - 365 * DAY])).started_at, ago(4));
   assert.deepEqual(
     [flagsOf(await visitOn(order)), flagsOf(await visitOn(order, 1))],
-    [[], ['clock']],
+    [[], ['clock', 'offJob']],
   );
 });
 

@@ -20,6 +20,7 @@ export const DirectionsButton = ({ site }) => {
   );
 };
 
+/** `job` is a ticket or an order, or else a repeating job's rule, which is no record. */
 export const PlaceGroup = ({ job }) => {
   const { t } = useTranslation('directory');
   const navigation = useNavigation();
@@ -47,7 +48,7 @@ export const PlaceGroup = ({ job }) => {
         )}
         {site && <GuideRow site={site} />}
       </RowGroup>
-      <GuideOffer job={job} />
+      {job.path && <GuideOffer job={job} />}
     </>
   );
 };
