@@ -2,7 +2,7 @@ import { madeAt } from '#domain/changes/tapTimes';
 import { dailyTrendOf, overallTrendOf } from '#domain/inspections/scores';
 import { timeToResolve } from '#domain/reports/clientReview';
 import { sumsOf } from '#domain/shared/sums';
-import { describeFigures, describeWait } from '#i18n/describeResults';
+import { describeFigures, describeUndone, describeWait } from '#i18n/describeResults';
 import { headlines, score, table, trendChart } from './figures.js';
 import { markup } from './markup.js';
 import { NEW_PAGE, facts, reportPage, section } from './page.js';
@@ -28,7 +28,8 @@ const trendPart = ({ t, company, overall: { results } }) => {
 };
 
 const comparisonPart = (report) => {
-  const { t, format, buildings } = report;
+  const { t, format, buildings, overall } = report;
+  const others = describeUndone(t, { ...overall.visits, missed: 0 });
   const rowOf = (building) => {
     const [visits, tickets, average] = figuresOf(report, building).map(({ value }) => value);
     const { usualTime } = building.tickets;
@@ -37,7 +38,7 @@ const comparisonPart = (report) => {
   };
   const headings = ['building', 'visits', 'missed', 'tickets', 'wait', 'score'];
   return section(
-    { title: t('review:byBuilding') },
+    { title: t('review:byBuilding'), note: others && t('review:notMissed', { others }) },
     table(
       headings.map((key) => t(`review:column.${key}`)),
       buildings.map(rowOf),
@@ -69,7 +70,7 @@ const buildingPart = (report, building) => {
   return markup`<div class="${results.length + named.length <= MOST_ROWS_UNSPLIT && 'block'}">${section(
     { title: nameOf(t, building), note: site?.address },
     [
-      markup`${facts(figuresOf(report, building))}${missed}`,
+      markup`${report.buildings.length > 1 && facts(figuresOf(report, building))}${missed}`,
       ...(trend.length >= LEAST_FOR_A_LINE ? trendChart(t, trend, 120) : []),
       ...table(columns('inspection', 'failed', 'fixed', 'score'), results.map(resultRow)),
       ...table(columns('ticket', 'reported', 'status', 'wait'), named.map(ticketRow)),

@@ -13,6 +13,11 @@ import { signingOf } from './signing.js';
 
 const MARKS = { pass: ['✓', 'good'], fail: ['✕', 'poor'] };
 
+const ratingMark = ({ rating }) => {
+  const [mark, grade] = MARKS[rating] ?? ['–'];
+  return markup`<strong class="mark ${grade}">${mark}</strong>`;
+};
+
 const summaryPart = ({ t, format, nameOf, inspection, client, site }) => {
   const [tally, failures] = [tallyOf(inspection.areas), failuresOf(inspection)];
   const outOf = (part, whole) => (whole > 0 ? t('review:outOf', { part, whole }) : '–');
@@ -61,8 +66,9 @@ const remarkOn = ({ t, format, photos, signing }, line, note) => {
     own
       .filter(({ picture }) => picture)
       .map((photo) => ({ ...photo, note: format.time(takenAt(photo)) })),
+    { loneRow: 4 },
   );
-  const title = markup`${line.area.text}: ${line.text}${signing.markOf(line.id)}`;
+  const title = markup`${ratingMark(line)} ${line.area.text}: ${line.text}${signing.markOf(line.id)}`;
   return subsection({ title, note }, [
     markup`${line.note && markup`<p class="words">${line.note}</p>`}${firstRow}`,
     ...otherRows,
@@ -93,10 +99,8 @@ const remarksPart = (report) =>
   );
 
 const areasPart = ({ t, inspection, signing }) => {
-  const cell = (line) => {
-    const [mark, grade] = MARKS[line.rating] ?? ['–'];
-    return markup`<strong class="mark ${grade}">${mark}</strong><span>${line.text}${signing.markOf(line.id)}</span><small class="end">${t(`inspections:rating.${line.rating ?? 'unrated'}`)}</small>`;
-  };
+  const cell = (line) =>
+    markup`${ratingMark(line)}<span>${line.text}${signing.markOf(line.id)}</span><small class="end">${t(`inspections:rating.${line.rating ?? 'unrated'}`)}</small>`;
   return section(
     { title: t('inspections:areas') },
     inspection.areas.flatMap((area) =>

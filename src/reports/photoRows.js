@@ -16,9 +16,9 @@ const figure = (photo) => {
 
 /**
  * Blocks of uncropped photos that fill the page's width, whichever way up they were taken. Each photo
- * is `{ picture: { uri, width, height }, label, note, caption }`.
+ * is `{ picture: { uri, width, height }, label, note, caption }`. A wider `loneRow` keeps a few photos small.
  */
-export const photoRows = (photos) => {
+export const photoRows = (photos, { loneRow = LONE_ROW } = {}) => {
   const rows = [];
   for (const photo of photos) {
     if (rows.length > 0 && widthOfRow(rows.at(-1)) < FULL_ROW) rows.at(-1).push(photo);
@@ -26,7 +26,7 @@ export const photoRows = (photos) => {
   }
   return rows.map((row, index) => {
     // A short last row is as tall as the one above it.
-    const room = index > 0 ? widthOfRow(rows[index - 1]) : LONE_ROW;
+    const room = index > 0 ? widthOfRow(rows[index - 1]) : loneRow;
     const spare = widthOfRow(row) < FULL_ROW ? room - widthOfRow(row) : 0;
     return markup`<div class="block photos">${row.map(figure)}${spare > 0 && markup`<div style="flex-grow: ${spare}"></div>`}</div>`;
   });

@@ -1,4 +1,5 @@
 import { gradeOf, keptResults, percent, resultOf } from '../../../domain/inspections/scores.js';
+import { recordOf } from '../../../domain/records/stored.js';
 import { same } from '../../../domain/shared/values.js';
 import { tell } from '../notifications/announce.js';
 import { created, retryOnContention, stamped, writeIfUnchanged } from '../shared/firestore.js';
@@ -8,7 +9,7 @@ export const keepScorecard = async ({ db }, { before, after: inspection }) => {
   const { client_id, site_id } = inspection;
   await retryOnContention(async () => {
     const snapshot = await db.doc(`scorecards/${site_id}`).get();
-    const earlier = snapshot.get('results') ?? [];
+    const earlier = recordOf(snapshot)?.results ?? [];
     const results = keptResults([...earlier, resultOf(inspection)]);
     if (same(results, earlier)) return;
     const fields = (snapshot.exists ? stamped : created)({ client_id, site_id, results });
