@@ -79,13 +79,23 @@ service cloud.firestore {
         || (isId(data.site_id) && stored('sites', data.site_id).client_id == data.client_id);
     }
 
+    // From a job that its maker sees, or was taken off while the ticket waited to be sent.
+    function maybeReport(orderId, category, supplies) {
+      return (orderId == null
+          || (isId(orderId) && (sees('workOrders', orderId) || wasAssigned('workOrders', orderId))))
+        && category in [null, 'dispenser', 'leak', 'drain', 'light', 'access', 'damage', 'equipment',
+          'pests', 'other', 'supplies']
+        && supplies is list && supplies.size() <= 50 && (category != 'supplies' || supplies != []);
+    }
+
     function isNewTicket(data, id) {
       return isNew(data, id, 'created_by', ['title', 'client_id', 'site_id', 'priority',
           'due_at', 'assignee_id', 'status', 'number', 'resolution_note', 'resolved_at',
-          'reopen_count', 'past_assignee_ids'], ['description'])
+          'reopen_count', 'past_assignee_ids'], ['description', 'order_id', 'category', 'supplies'])
         && isText(data.title, 120) && maybeText(data.get('description', null), 4000)
         && maybeId(data.client_id) && isAtClientsSite(data) && maybeTime(data.due_at)
         && data.priority in ['low', 'normal', 'high', 'urgent']
+        && maybeReport(data.get('order_id', null), data.get('category', null), data.get('supplies', []))
         && (data.assignee_id == null
           || (isManager() && isId(data.assignee_id) && stored('profiles', data.assignee_id).active == true))
         && [data.status, data.number, data.resolution_note, data.resolved_at, data.reopen_count,
@@ -120,6 +130,16 @@ service cloud.firestore {
         && (data.repeat != 'weekdays' || data.weekdays.size() > 0)
         && isDay(data.first_on) && (data.ends_on == null || isSpan(data.first_on, data.ends_on))
         && [data.changes, data.pauses, data.made_days] == [[], [], []];
+    }
+
+    function isNewTemplate(data, id) {
+      return isNew(data, id, 'created_by', ['name', 'checklist'], []) && isText(data.name, 120)
+        && data.checklist is list && data.checklist != [] && data.checklist.size() <= 300;
+    }
+
+    function isNewSupplyItem(data, id) {
+      return isNew(data, id, 'created_by', ['name', 'name_es', 'archived'], [])
+        && isText(data.name, 60) && maybeText(data.name_es, 60) && data.archived is bool;
     }
 
     function isNewSpan(data, id, fields) {
@@ -387,6 +407,16 @@ service cloud.firestore {
     match /series/{id} {
       allow read: if isDeskStaff();
       allow create: if isManager() && isNewSeries(request.resource.data, id);
+    }
+
+    match /scopeTemplates/{id} {
+      allow read: if isDeskStaff();
+      allow create: if isDeskStaff() && isNewTemplate(request.resource.data, id);
+    }
+
+    match /supplyItems/{id} {
+      allow read: if isStaff();
+      allow create: if isDeskStaff() && isNewSupplyItem(request.resource.data, id);
     }
 
     match /absences/{id} {

@@ -5,6 +5,7 @@ import { rfps } from './steps/rfps.js';
 import { searchWords } from './steps/searchWords.js';
 import { checklists } from './steps/checklists.js';
 import { reminders } from './steps/reminders.js';
+import { reports } from './steps/reports.js';
 import { schedule } from './steps/schedule.js';
 import { seriesNews } from './steps/seriesNews.js';
 import { guides } from './steps/guides.js';
@@ -54,6 +55,7 @@ export const STEPS = [
   contacts,
   typedComments,
   reminders,
+  reports,
   siteSupervisors,
   guides,
 ];

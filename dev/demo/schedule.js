@@ -1,5 +1,6 @@
 import { HOUR } from '../../domain/time/durations.js';
 import { placeAt } from './directory.js';
+import { BANK_BRANCH, leftUndoneOn } from './scopes.js';
 
 const WEEKNIGHTS = { repeat: 'weekdays', weekdays: [1, 2, 3, 4, 5] };
 
@@ -19,7 +20,7 @@ const SERIES = [
     site: 'prairie-oak',
     first: [1, 17],
     title: 'Nightly office clean',
-    checklist: 'Empty trash and recycling\nVacuum carpets and mats\nWipe the teller counters',
+    checklist: BANK_BRANCH,
     assignee_ids: ['linh'],
     ...WEEKNIGHTS,
   },
@@ -67,6 +68,7 @@ export const seedSchedule = async ({ seeder, people, time }) => {
       scheduled_start: time.onDay(...first),
       scheduled_end: time.onDay(...first) + 3 * HOUR,
       ...facts,
+      ...(facts.checklist === BANK_BRANCH && { line_outcomes: leftUndoneOn(time.date(-1)) }),
     });
   await Promise.all(SERIES.map(add));
 };

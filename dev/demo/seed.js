@@ -9,6 +9,8 @@ import { seedNotifications } from './notifications.js';
 import { seedOffice } from './office.js';
 import { seedSchedule } from './schedule.js';
 import { signOrder } from './signatures.js';
+import { seedScopes } from './scopes.js';
+import { seedSupplyList } from './supplies.js';
 import { seedTickets } from './tickets.js';
 import { seedTonight } from './tonight.js';
 import { seedWorkOrders } from './workOrders.js';
@@ -28,6 +30,8 @@ export const seedDemoCompany = async (seeder, now = Date.now()) => {
     seedTonight(company),
     seedOffice(company),
     seedHours(company),
+    seedScopes(company),
+    seedSupplyList(company),
     seedInspections(company),
   ]);
   await signOrder(seeder, 'workOrders/harbor-past', 'Luis Ferrer');

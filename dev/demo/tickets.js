@@ -1,5 +1,6 @@
 import { counterPathOf } from '../../functions/src/records/numbering.js';
 import { placeAt } from './directory.js';
+import { requestFor } from './supplies.js';
 import { addHistory, addPhoto } from './threads.js';
 
 const FIRST_NUMBER = 1041;
@@ -45,6 +46,18 @@ const TICKETS = [
     status: 'resolved',
     age: 76,
     note: 'Emptied all bins, and added the copy room to the checklist.',
+  },
+  {
+    id: 'dispenser',
+    title: 'Broken dispenser',
+    category: 'dispenser',
+    site: 'harbor-tower',
+    order_id: 'harbor-past',
+    by: 'tasha',
+    to: 'samuel',
+    status: 'in_progress',
+    age: 59,
+    room: 'restroom',
   },
   {
     id: 'scrubber',
@@ -95,12 +108,21 @@ const TICKETS = [
   },
   {
     id: 'liners',
-    title: 'Running low on 45-gallon liners',
+    ...requestFor({ liners: 3, 'ice-melt': 1 }),
     site: 'harbor-annex',
     by: 'linh',
-    priority: 'low',
     status: 'open',
     age: 9,
+    description: 'The 45-gallon liners.',
+  },
+  {
+    id: 'tower-supplies',
+    ...requestFor({ liners: 2, 'toilet-paper': 4, soap: 1 }),
+    site: 'harbor-tower',
+    by: 'tasha',
+    status: 'open',
+    age: 8,
+    order_id: 'harbor-past',
   },
   {
     id: 'leak',

@@ -2,26 +2,13 @@ import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { counterPathOf } from '../../functions/src/records/numbering.js';
 import { placeAt } from './directory.js';
 import { addRecordOfWork } from './jobRecords.js';
+import { NIGHTLY_OFFICE, bilingual } from './scopes.js';
 import { addHistory, addPhoto } from './threads.js';
 
 const FIRST_NUMBER = 2301;
 
 const JOBS = {
-  office: [
-    'Nightly office clean',
-    'office',
-    [
-      'Offices:',
-      'Empty trash and recycling',
-      'Vacuum carpets and mats',
-      'Wipe desks and door handles',
-      'Restrooms and kitchen:',
-      'Clean and restock restrooms',
-      'Mop the kitchen',
-      'Before you leave:',
-      'Lights off, doors locked',
-    ],
-  ],
+  office: ['Nightly office clean', 'office', NIGHTLY_OFFICE],
   clinic: [
     'Exam room disinfection',
     'restroom',
@@ -87,7 +74,7 @@ const seedOrder = async (company, [id, kind, site, start, status, crew], index) 
   const end = start + (kind === 'floors' ? 8 : 4) * HOUR;
   const started_at = ['in_progress', 'completed'].includes(status) ? start + 4 * MINUTE : null;
   const completed_at = status === 'completed' ? end - 22 * MINUTE : null;
-  const checklist = lines.join('\n');
+  const checklist = bilingual(lines);
 
   const order = await seeder.add('workOrders', people.dana, {
     ...{ id, title, status, checklist, started_at, completed_at, ...placeAt(site) },
@@ -97,6 +84,7 @@ const seedOrder = async (company, [id, kind, site, start, status, crew], index) 
     assignee_ids: crew,
     start_missed: status === 'scheduled' && start < time.hoursAgo(1),
     ticket_id: kind === 'carpet' ? 'stain' : null,
+    ...(id === 'harbor-past' && { ticket_ids: ['dispenser'] }),
     created_at: time.hoursAgo(130 - index * 8),
   });
   // One job gives a supervisor something to put right.

@@ -15,6 +15,15 @@ import { vouchedOn } from './vouching.js';
 
 const PAST_DUE = DAY;
 
+export const unfinishedTicketsAt = (siteId) => ({
+  path: 'tickets',
+  where: [
+    ['site_id', '==', siteId],
+    ['status', 'in', UNFINISHED_TICKET_STATUSES],
+  ],
+  orderBy: ['created_at', 'desc'],
+});
+
 /** The queries for all the work that may give a site's guide to someone. */
 export const grantingWorkAt = (siteId, now) => [
   {
@@ -26,14 +35,7 @@ export const grantingWorkAt = (siteId, now) => [
     ],
     orderBy: ['due_at', 'asc'],
   },
-  {
-    path: 'tickets',
-    where: [
-      ['site_id', '==', siteId],
-      ['status', 'in', UNFINISHED_TICKET_STATUSES],
-    ],
-    orderBy: ['created_at', 'desc'],
-  },
+  unfinishedTicketsAt(siteId),
 ];
 
 /** The grants to a site's guide that some tickets and orders give. */

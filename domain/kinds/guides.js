@@ -11,6 +11,7 @@ import { deskStaff, peopleIn } from '../records/readers.js';
  *   its end, when the site's work is looked at again.
  * @property {string[]} reader_ids The people in `grants`.
  * @property {?number} next_at The first of their ends.
+ * @property {{ item_id: string, at: number }[]} [supplies_asked] What open requests there ask for.
  */
 export const BLANK_GUIDE = {
   notes: null,

@@ -1,10 +1,12 @@
-import { object } from 'yup';
+import { object, string } from 'yup';
 import { canMove, editAction, loggedEdit } from '../changes/actions.js';
 import { borrowedPhotosOf } from '../files/borrowedPhotos.js';
 import { withVouching } from '../guides/vouching.js';
 import * as field from '../input/fields.js';
 import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
-import { isManager } from '../people/roles.js';
+import { isDeskStaff, isManager } from '../people/roles.js';
+import { CATEGORIES } from '../reporting/categories.js';
+import { suppliesField } from '../reporting/supplies.js';
 import { pick, unique } from '../shared/values.js';
 import { deskStaff, personIn } from '../records/readers.js';
 
@@ -28,6 +30,12 @@ const details = object({
   site_id: field.reference(),
   priority: field.choice(TICKET_PRIORITIES, 'normal'),
   due_at: field.time(),
+  // The visit that it was reported from, or complains of.
+  order_id: field.reference(),
+  supplies: suppliesField,
+});
+const origin = object({
+  category: string().oneOf(Object.keys(CATEGORIES)).nullable().default(null),
 });
 const assignment = object({ assignee_id: field.reference() });
 
@@ -99,9 +107,22 @@ const assign = editAction({
   },
 });
 
+const edit = editAction({
+  schema: details,
+  // Field staff link a ticket only by reporting it from a job of theirs.
+  allowed: (person, ticket, { values }) =>
+    canWorkOn(person, ticket) && (!values.order_id || isDeskStaff(person)),
+  linked: [['client_id', 'site_id']],
+  isFinal,
+  planFor: (patch, { record }) => {
+    const leavesVisit = record.order_id && ('client_id' in patch || 'site_id' in patch);
+    return loggedEdit({ ...(leavesVisit && { order_id: null }), ...patch });
+  },
+});
+
 export const tickets = {
   owner: 'created_by',
-  schema: details.concat(assignment),
+  schema: details.concat(assignment).concat(origin),
   initial: () => ({
     status: 'open',
     number: null,
@@ -111,7 +132,7 @@ export const tickets = {
     past_assignee_ids: [],
   }),
   readers: [deskStaff, personIn('assignee_id'), personIn('created_by')],
-  refersTo: { client_id: 'clients', site_id: 'sites' },
+  refersTo: { client_id: 'clients', site_id: 'sites', order_id: 'workOrders' },
   titleField: 'title',
   entityType: 'ticket',
   isNumbered: true,
@@ -124,12 +145,6 @@ export const tickets = {
   actions: withVouching({
     move,
     assign,
-    edit: editAction({
-      schema: details,
-      allowed: canWorkOn,
-      linked: [['client_id', 'site_id']],
-      isFinal,
-      planFor: loggedEdit,
-    }),
+    edit,
   }),
 };

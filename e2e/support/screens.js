@@ -11,6 +11,8 @@ export const SCREENS = {
     'order-checklist': '/work-orders/harbor-tonight/checklist',
     'order-photos': '/work-orders/harbor-tonight/photos',
     'order-activity': '/work-orders/harbor-tonight/activity',
+    'problem-form': '/report/problem/harbor-tonight',
+    'supplies-form': '/report/supplies/harbor-tonight',
     'site-field': '/sites/harbor-tower',
     guide: '/guides/harbor-tower',
     'guide-photo': '/guides/harbor-tower/panel',
@@ -50,6 +52,14 @@ export const SCREENS = {
     'repeating-job-pause': '/repeating-jobs/porter/pause',
     'repeating-job-end': '/repeating-jobs/porter/end',
     'repeating-job-copy': '/repeating-jobs/porter/copy',
+    scope: '/repeating-jobs/oak-nightly/scope',
+    templates: '/templates',
+    'template-form': '/edit/template/bank-branch',
+    'ticket-from-visit': '/tickets/dispenser',
+    'supply-request': '/tickets/tower-supplies',
+    'supply-requests': '/supplies',
+    'supply-list': '/supply-list',
+    'supply-form': '/edit/supply/ice-melt',
     absences: '/absences',
     'absence-form': '/edit/absence/linh-holiday',
     closures: '/closures',
@@ -116,6 +126,7 @@ export const untilLoaded = async ({ page }) => {
   await page.getByRole('heading').first().waitFor();
   await page
     .getByRole('progressbar', { name: /^(Loading|Cargando|Downloading|Descargando)$/ })
+    .and(page.locator(':not([data-testid=more] *)'))
     .first()
     .waitFor({ state: 'hidden' });
 };

@@ -7,6 +7,7 @@ import { describeTimes } from './describeVisits.js';
 const TYPED_FIELDS = [
   'title',
   'name',
+  'name_es',
   'full_name',
   'body',
   'resolution_note',

@@ -6,6 +6,8 @@ export const SCREENS = {
   workOrders: { detail: 'Order', form: 'OrderForm' },
   inspections: { detail: 'Inspection' },
   series: { detail: 'Series', form: 'SeriesForm', createForm: 'OrderForm' },
+  scopeTemplates: { detail: 'Templates', form: 'TemplateForm' },
+  supplyItems: { detail: 'SupplyItems', form: 'SupplyItemForm' },
   absences: { detail: 'Absences', form: 'AbsenceForm' },
   closures: { detail: 'Closures', form: 'ClosureForm' },
   days: { detail: 'Week' },

@@ -38,6 +38,7 @@ import { AllPhotosScreen } from '#screens/App/Jobs/AllPhotosScreen';
 import { PhotoScreen } from '#screens/App/Jobs/PhotoScreen';
 import { JoiningScreen } from '#screens/App/Joining/JoiningScreen';
 import { NotificationsScreen } from '#screens/App/Notifications/NotificationsScreen';
+import { ProblemFormScreen, SuppliesFormScreen } from '#screens/App/Reporting/ReportScreens';
 import { BidFormScreen } from '#screens/App/Rfps/BidFormScreen';
 import { RfpFormScreen } from '#screens/App/Rfps/RfpFormScreen';
 import { RfpScreen } from '#screens/App/Rfps/RfpScreen';
@@ -57,6 +58,10 @@ import { SeriesCopyScreen } from '#screens/App/Schedule/SeriesCopyScreen';
 import { SeriesFormScreen } from '#screens/App/Schedule/SeriesFormScreen';
 import { SeriesScreen } from '#screens/App/Schedule/SeriesScreen';
 import { SeriesEndScreen, SeriesPauseScreen } from '#screens/App/Schedule/SeriesStopScreens';
+import { ScopeScreen } from '#screens/App/Scope/ScopeScreen';
+import { TemplateFormScreen, TemplatesScreen } from '#screens/App/Scope/TemplatesScreen';
+import { SuppliesScreen } from '#screens/App/Supplies/SuppliesScreen';
+import { SupplyItemFormScreen, SupplyItemsScreen } from '#screens/App/Supplies/SupplyItemsScreen';
 import { TaskFormScreen } from '#screens/App/Tasks/TaskFormScreen';
 import { TasksScreen } from '#screens/App/Tasks/TasksScreen';
 import { TicketFormScreen } from '#screens/App/Tickets/TicketFormScreen';
@@ -101,6 +106,11 @@ export const SIGNED_IN_ROUTES = [
   route('OrderForm', OrderFormScreen, 'edit/work-order/:id?'),
   route('Board', BoardScreen, 'board', managers),
   route('Week', WeekScreen, 'week/:id?'),
+  route('ProblemForm', ProblemFormScreen, 'report/problem/:id'),
+  route('SuppliesForm', SuppliesFormScreen, 'report/supplies/:id'),
+  route('Supplies', SuppliesScreen, 'supplies', desk),
+  route('SupplyItems', SupplyItemsScreen, 'supply-list', desk),
+  route('SupplyItemForm', SupplyItemFormScreen, 'edit/supply/:id?', desk),
   route('VisitForm', VisitFormScreen, 'edit/time/:id/:visit?', managers),
   route('AllPhotos', AllPhotosScreen, 'photos/:jobs(tickets|workOrders)/:jobId'),
   route('Photo', PhotoScreen, 'photos/:jobs(tickets|workOrders|inspections)/:jobId/:id'),
@@ -114,6 +124,9 @@ export const SIGNED_IN_ROUTES = [
   route('SeriesPause', SeriesPauseScreen, 'repeating-jobs/:id/pause', managers),
   route('SeriesEnd', SeriesEndScreen, 'repeating-jobs/:id/end', managers),
   route('SeriesCopy', SeriesCopyScreen, 'repeating-jobs/:id/copy', managers),
+  route('Scope', ScopeScreen, 'repeating-jobs/:id/scope', desk),
+  route('Templates', TemplatesScreen, 'templates', desk),
+  route('TemplateForm', TemplateFormScreen, 'edit/template/:id?', desk),
   route('Absences', AbsencesScreen, 'absences', desk),
   route('AbsenceForm', AbsenceFormScreen, 'edit/absence/:id?', managers),
   route('Closures', ClosuresScreen, 'closures', desk),

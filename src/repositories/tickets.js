@@ -1,6 +1,7 @@
 import { UNFINISHED_TICKET_STATUSES } from '#domain/kinds/tickets';
 import { isField } from '#domain/people/roles';
 import { readableBy } from '#domain/records/registry';
+import { ticketFrom } from '#domain/reporting/categories';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 import { photoOperations } from './photos.js';
@@ -36,12 +37,19 @@ export const ticketList = (user, { status, assignee, client, search }) => {
   };
 };
 
+export const ticketsAbout = (user, order) => ({
+  ...readableBy(user, path),
+  orderBy,
+  where: equalTo({ order_id: order.id }),
+});
+
 export const ticketOperations = {
   create: (context, { photos = [], ...values }) => {
     const create = createOperation(context.user, `${path}/${context.newId()}`, values);
     const ticket = { ...create.values, path: create.path };
     return [create, ...photos.map((photo) => photoOperations.add(context, ticket, photo))];
   },
+  report: (context, order, report) => ticketOperations.create(context, ticketFrom(order, report)),
   edit: (context, ticket, values) => [
     changeOperation(ticket, 'edit', values),
     changeOperation(ticket, 'assign', values),

@@ -5,7 +5,9 @@ import { hoursSettings } from './hours.js';
 import { newestNotifications, ownSettings, unreadNotifications } from './notifications.js';
 import { staffDirectory } from './profiles.js';
 import { scheduleDirectories } from './schedule.js';
+import { templateDirectory } from './scopeTemplates.js';
 import { siteDirectory } from './sites.js';
+import { supplyDirectory } from './supplies.js';
 import { openTasks } from './tasks.js';
 import { keptThreadOf } from './threads.js';
 import { ownTickets } from './tickets.js';
@@ -29,8 +31,9 @@ export const workingSetOf = (user) => ({
       clientDirectory,
       siteDirectory,
       staffDirectory(user),
+      supplyDirectory,
       ...scheduleDirectories(user, now),
-      ...(isDeskStaff(user) ? [guideDirectory] : []),
+      ...(isDeskStaff(user) ? [guideDirectory, templateDirectory] : []),
     ],
   }),
   threadsOf: (record) => keptThreadOf(user, record),

@@ -43,6 +43,11 @@ const RECORDS = [
   built('series/x', { client_id: 'x', site_id: 'x', assignee_ids: ['x'] }),
   built('absences/x', { user_id: 'x' }),
   built('closures/x'),
+  built('scopeTemplates/x', {
+    name: 'Bank',
+    checklist: [{ id: 'x', text: 'Mop', is_heading: false }],
+  }),
+  built('supplyItems/x', { name: 'Ice melt' }),
   built('sites/x', { client_id: 'x' }),
   built('files/x', { expires_on: '2001-01-01', upload_state: 'uploaded' }),
   ...['tickets/x/comments/x', 'tasks/x', 'clients/x', 'rfps/x', 'rfps/x/bids/x'].map((path) =>

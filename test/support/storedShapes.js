@@ -26,6 +26,7 @@ const GAINED = {
     'unseen_line_ids',
     'cancel_reason',
     'ticket',
+    'ticket_ids',
     'inspection_id',
     'findings',
     'signature',
@@ -37,7 +38,7 @@ const GAINED = {
     'own_changes',
   ],
   profiles: ['sessions_from', 'code_expires_at'],
-  series: ['next_at'],
+  series: ['next_at', 'line_outcomes'],
 };
 
 /** How a stored record differs from what its kind makes today. */

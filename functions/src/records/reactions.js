@@ -22,8 +22,10 @@ import { evictEarlierHolders } from '../notifications/devices.js';
 import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
 import { dropDeskNotifications, dropNotificationsOfDeleted } from '../notifications/withdrawal.js';
+import { linkToVisit, noteSuppliesAsked } from '../reporting/reactions.js';
 import { bringFilesAlong, followOwnRfp } from '../rfps/filing.js';
 import { revalueRfp } from '../rfps/worth.js';
+import { carryUndoneLines } from '../scope/undoneLines.js';
 import {
   announceOrder,
   followAbsence,
@@ -41,8 +43,23 @@ import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticke
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
   sites: [followArchiving, startGuide],
-  tickets: [followGrants, announceWrite, announceMoves, copyTicketOntoOrders, reportToInspection],
-  workOrders: [followGrants, announceOrder, announceRecord, linkToTicket, reportToInspection],
+  tickets: [
+    followGrants,
+    announceWrite,
+    announceMoves,
+    copyTicketOntoOrders,
+    linkToVisit,
+    noteSuppliesAsked,
+    reportToInspection,
+  ],
+  workOrders: [
+    followGrants,
+    announceOrder,
+    announceRecord,
+    linkToTicket,
+    carryUndoneLines,
+    reportToInspection,
+  ],
   ticks: [reportLateTick],
   inspections: [keepScorecard, announceScore],
   visits: [reconcileVisits, keepCarryovers],

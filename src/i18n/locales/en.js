@@ -13,6 +13,7 @@ import spreadsheets from './en/import.json';
 import inspections from './en/inspections.json';
 import joining from './en/joining.json';
 import notifications from './en/notifications.json';
+import reporting from './en/reporting.json';
 import reports from './en/reports.json';
 import periods from './en/periods.json';
 import review from './en/review.json';
@@ -20,6 +21,7 @@ import rfps from './en/rfps.json';
 import signature from './en/signature.json';
 import sites from './en/sites.json';
 import schedule from './en/schedule.json';
+import scope from './en/scope.json';
 import sync from './en/sync.json';
 import tasks from './en/tasks.json';
 import thread from './en/thread.json';
@@ -43,6 +45,7 @@ export const en = {
   joining,
   notifications,
   inspections,
+  reporting,
   reports,
   review,
   signature,
@@ -50,6 +53,7 @@ export const en = {
   rfps,
   sites,
   schedule,
+  scope,
   sync,
   tasks,
   thread,

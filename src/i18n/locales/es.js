@@ -13,6 +13,7 @@ import spreadsheets from './es/import.json';
 import inspections from './es/inspections.json';
 import joining from './es/joining.json';
 import notifications from './es/notifications.json';
+import reporting from './es/reporting.json';
 import reports from './es/reports.json';
 import periods from './es/periods.json';
 import review from './es/review.json';
@@ -20,6 +21,7 @@ import rfps from './es/rfps.json';
 import signature from './es/signature.json';
 import sites from './es/sites.json';
 import schedule from './es/schedule.json';
+import scope from './es/scope.json';
 import sync from './es/sync.json';
 import tasks from './es/tasks.json';
 import thread from './es/thread.json';
@@ -43,6 +45,7 @@ export const es = {
   joining,
   notifications,
   inspections,
+  reporting,
   reports,
   review,
   signature,
@@ -50,6 +53,7 @@ export const es = {
   rfps,
   sites,
   schedule,
+  scope,
   sync,
   tasks,
   thread,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useTitle } from '#hooks/reporting/useReporting';
 import { Heading } from '#screens/App/Shared/Heading';
 import { OverduePill, StatusPill, UnsentMark } from '#screens/App/Shared/Marks';
 
@@ -8,7 +9,7 @@ export const useNumberText = ({ number }) => {
 };
 
 export const JobHeading = ({ job, children }) => (
-  <Heading above={useNumberText(job)} title={job.title}>
+  <Heading above={useNumberText(job)} title={useTitle(job)}>
     <StatusPill status={job.status} />
     <OverduePill record={job} />
     {children}

@@ -40,6 +40,7 @@ export const MoreScreen = ({ navigation }) => {
           <RowGroup>
             {link('RepeatingJobs', 'renew', t('schedule:repeatingJobs'))}
             {link('Inspections', 'inspect', t('inspections:title'))}
+            {link('Templates', 'template', t('scope:templates'))}
             {link('Absences', 'away', t('schedule:absences.title'))}
             {link('Closures', 'closed', t('schedule:closures.title'))}
           </RowGroup>
@@ -49,6 +50,7 @@ export const MoreScreen = ({ navigation }) => {
           {link('Clients', 'client', t('directory:clients'))}
           {link('Employees', 'people', t('directory:employees'))}
           {link('Files', 'folder', t('files:title'))}
+          {isDeskStaff(me) && link('Supplies', 'supplies', t('reporting:requests'))}
         </RowGroup>
         <RowGroup>
           {link('Week', 'calendar', t('board:week.mine'))}

@@ -9,24 +9,31 @@ import { isAfterMidnight } from '#domain/time/workingDays';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { WEEK, describeMonthDay } from '#i18n/describeSchedule';
 
+export const WeekdayChips = ({ value, onChange }) => {
+  const { t } = useTranslation('workOrders');
+  const toggle = (day) =>
+    onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      {WEEK.map((day) => (
+        <Chip
+          key={day}
+          role="checkbox"
+          label={t(`weekday.${day}`)}
+          selected={value.includes(day)}
+          onPress={() => toggle(day)}
+        />
+      ))}
+    </Row>
+  );
+};
+
 const WeekdaysField = () => {
   const { t } = useTranslation('workOrders');
   const [{ value }, meta, { setValue }] = useField('weekdays');
-  const toggle = (day) =>
-    setValue(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
   return (
     <FieldFrame label={t('onDays')} meta={meta}>
-      <Row wrap style={{ rowGap: 0 }}>
-        {WEEK.map((day) => (
-          <Chip
-            key={day}
-            role="checkbox"
-            label={t(`weekday.${day}`)}
-            selected={value.includes(day)}
-            onPress={() => toggle(day)}
-          />
-        ))}
-      </Row>
+      <WeekdayChips value={value} onChange={setValue} />
     </FieldFrame>
   );
 };

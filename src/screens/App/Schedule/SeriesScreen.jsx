@@ -12,7 +12,8 @@ import { isAfterMidnight } from '#domain/time/workingDays';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
 import { useSchedule } from '#hooks/schedule/useSchedule';
-import { buildingOf, describePattern, describeSome } from '#i18n/describeSchedule';
+import { buildingOf, describePattern } from '#i18n/describeSchedule';
+import { describeScope } from '#i18n/describeScope';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
 import { Heading } from '#screens/App/Shared/Heading';
 import { UnsentMark } from '#screens/App/Shared/Marks';
@@ -26,8 +27,8 @@ import { PlannedChanges, SeriesControls } from './SeriesControls.jsx';
 
 const Terms = ({ series, rule, zone }) => {
   const { t } = useTranslation('schedule');
-  const format = useFormat();
-  const tasks = tasksOf(rule).map(({ text }) => text);
+  const [format, navigation] = [useFormat(), useNavigation()];
+  const tasks = tasksOf(rule);
   return (
     <RowGroup>
       <ListRow icon="renew" label={t('workOrders:repeats')} title={describePattern(t, rule)} />
@@ -43,9 +44,10 @@ const Terms = ({ series, rule, zone }) => {
       {tasks.length > 0 && (
         <ListRow
           icon="task"
-          label={t('workOrders:checklist')}
+          label={t('scope:title')}
           title={t('workOrders:taskCount', { count: tasks.length })}
-          detail={describeSome(t, tasks)}
+          detail={describeScope(t, tasks)}
+          onPress={() => navigation.navigate('Scope', { id: series.id })}
         />
       )}
     </RowGroup>

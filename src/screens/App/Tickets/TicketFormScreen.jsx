@@ -1,52 +1,24 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { array } from 'yup';
-import { Pill } from '#components/atoms/Pill';
 import { ChoiceField } from '#components/molecules/ChoiceField';
-import { FieldFrame } from '#components/molecules/FieldFrame';
 import { MomentField } from '#components/molecules/MomentField';
 import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { TICKET_PRIORITIES, tickets } from '#domain/kinds/tickets';
 import { isManager } from '#domain/people/roles';
+import { isSupplyRequest } from '#domain/reporting/supplies';
 import { useUser } from '#hooks/account/useAccount';
-import { useAttachments } from '#hooks/media/useAttachments';
-import { useLocalSource } from '#hooks/media/useMedia';
 import { useTicketActions } from '#hooks/tickets/useTickets';
 import { PlaceFields } from '#screens/App/Jobs/PlaceFields';
-import { PictureTile, TileGrid } from '#screens/App/Jobs/Tiles';
+import { VisitField } from '#screens/App/Reporting/TicketVisit';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 import { usePeopleOptions } from '#screens/App/Shared/options';
 import { FormGate } from '#screens/App/Shared/RecordGate';
+import { SuppliesField } from '#screens/App/Supplies/SuppliesField';
+import { PhotosField } from './PhotosField.jsx';
 
 const schema = tickets.schema.shape({ photos: array().default([]) });
-
-const DraftPhoto = ({ photo, onRemove }) => {
-  const { t } = useTranslation('thread');
-  return (
-    <PictureTile
-      source={useLocalSource(photo.media)}
-      label={t('removePhoto.yes')}
-      onPress={onRemove}
-    >
-      <Pill icon="close" label={t('remove')} />
-    </PictureTile>
-  );
-};
-
-const PhotosField = () => {
-  const { t } = useTranslation('thread');
-  const { files, add, remove } = useAttachments('photos');
-  return (
-    <FieldFrame optional label={t('photos')}>
-      <TileGrid group={t('photos')} onAdd={add}>
-        {files.map((photo) => (
-          <DraftPhoto key={photo.media} photo={photo} onRemove={() => remove(photo)} />
-        ))}
-      </TileGrid>
-    </FieldFrame>
-  );
-};
 
 const AssigneeField = ({ isNew }) => {
   const { t } = useTranslation('tickets');
@@ -76,13 +48,16 @@ export const TicketFormScreen = ({ route: { params = {} } }) => {
         <FormScreen
           title={t(ticket ? 'edit' : 'new')}
           schema={schema}
-          values={ticket ?? { client_id: params.client, site_id: params.site }}
+          values={
+            ticket ?? { client_id: params.client, site_id: params.site, order_id: params.order }
+          }
           onSave={(values) => (ticket ? edit(ticket, values) : create(values))}
           opens={!ticket && 'Ticket'}
         >
           <TextField name="title" label={t('titleField')} placeholder={t('titleHint')} />
           <TextField optional name="description" label={t('description')} lines={3} />
           <PlaceFields />
+          {isSupplyRequest(ticket) ? <SuppliesField /> : <VisitField />}
           <ChoiceField
             name="priority"
             label={t('priority')}

@@ -17,10 +17,12 @@ import { Comments } from '#screens/App/Jobs/Comments';
 import { JobHeading } from '#screens/App/Jobs/JobHeading';
 import { Photos } from '#screens/App/Jobs/Photos';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
+import { TicketVisit } from '#screens/App/Reporting/TicketVisit';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { useGuideButton } from '#screens/App/Sites/GuideLinks';
+import { TicketSupplies } from '#screens/App/Supplies/SupplyRows';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { AssigneeRow } from './AssigneeRow.jsx';
 import { TicketActions } from './TicketActions.jsx';
@@ -52,6 +54,7 @@ const Ticket = ({ ticket }) => {
           <Pill icon="flag" state={ticket.priority} label={t(`priorities.${ticket.priority}`)} />
         </JobHeading>
         {ticket.description && <Text selectable>{ticket.description}</Text>}
+        <TicketSupplies ticket={ticket} />
         {ticket.resolution_note && (
           <Callout tone="green" title={t('resolutionNote')} body={ticket.resolution_note} />
         )}
@@ -71,6 +74,7 @@ const Ticket = ({ ticket }) => {
             title={t('thread:photos')}
             canAdd={!tickets.isFinal(ticket)}
           />
+          <TicketVisit ticket={ticket} />
           <TicketOrders ticket={ticket} />
           {!ticket.inspection_id && <InspectButton site={ticket.site_id} ticket={ticket.id} />}
           <Comments job={ticket} />

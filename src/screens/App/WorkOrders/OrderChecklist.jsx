@@ -15,7 +15,9 @@ import { Skeleton } from '#components/molecules/Skeleton';
 import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
+import { useWording } from '#hooks/scope/useScope';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
+import { describeDay } from '#i18n/describeSchedule';
 
 const TickNote = ({ by, at, words }) => {
   const { t } = useTranslation('workOrders');
@@ -72,7 +74,7 @@ const Heading = ({ text, done, total }) => (
 /** `checklist` is what `useChecklist` gives. */
 export const OrderChecklist = ({ order, checklist, canTick }) => {
   const { t } = useTranslation('workOrders');
-  const attempt = useAttempt();
+  const [attempt, format, wording] = [useAttempt(), useFormat(), useWording()];
   const { tick, untick } = useOrderActions();
   const { tasks, sections, removed, done, total, isLoading, isPartial } = checklist;
   const onToggle = useLatestCallback((id) => {
@@ -85,15 +87,19 @@ export const OrderChecklist = ({ order, checklist, canTick }) => {
   if (sections.length + removed.length === 0)
     return <EmptyState icon="task" title={t('noChecklist.title')} body={t('noChecklist.body')} />;
 
-  const rowOf = ({ id, text, ticks: [first] }) => (
+  const noteOn = ({ id, owed_since }) =>
+    order.unseen_line_ids?.includes(id)
+      ? t('unseenLine')
+      : order.series_id && owed_since && t('scope:owed', { day: describeDay(format, owed_since) });
+  const rowOf = ({ ticks: [first], ...line }) => (
     <Line
-      key={id}
-      id={id}
-      text={text}
+      key={line.id}
+      id={line.id}
+      text={wording(line)}
       by={first?.by}
       at={first?.at}
-      words={first?.text !== text && first?.text}
-      note={!first && order.unseen_line_ids?.includes(id) && t('unseenLine')}
+      words={first?.text !== line.text && first?.text}
+      note={!first && noteOn(line)}
       disabled={!canTick}
       onToggle={onToggle}
     />
@@ -107,7 +113,7 @@ export const OrderChecklist = ({ order, checklist, canTick }) => {
       </Card>
       {sections.map(({ heading, tasks: lines, ...progress }) => (
         <Stack key={heading?.id ?? ''} gap="sm" testID="checklist-section">
-          {heading && <Heading text={heading.text} {...progress} />}
+          {heading && <Heading text={wording(heading)} {...progress} />}
           <RowGroup>{lines.map(rowOf)}</RowGroup>
         </Stack>
       ))}

@@ -13,6 +13,7 @@ import { useFormat } from '#hooks/app/useFormat';
 import { FromInspection, InspectButton } from '#screens/App/Inspections/JobInspection';
 import { JobHeading } from '#screens/App/Jobs/JobHeading';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
+import { OrderTickets, ReportLinks } from '#screens/App/Reporting/OrderReports';
 import { CoverCallout, DeclineButton, DeclinedCallout } from '#screens/App/Schedule/OrderCover';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { CancelOrder } from './CancelOrder.jsx';
@@ -92,6 +93,8 @@ export const OrderDetails = ({ order, signature }) => {
       <OrderTimes order={order} />
       {timesLead && <CrewTimes order={order} />}
       <PlaceGroup job={order} />
+      <ReportLinks order={order} />
+      <OrderTickets order={order} />
       {!timesLead && <CrewTimes order={order} />}
       {signature}
       {order.started_at && <InspectButton site={order.site_id} order={order.id} />}

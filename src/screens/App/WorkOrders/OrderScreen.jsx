@@ -9,6 +9,7 @@ import { usePhotos } from '#hooks/thread/useThread';
 import { useChecklist } from '#hooks/workOrders/useChecklist';
 import { Activity } from '#screens/App/Jobs/Activity';
 import { Comments } from '#screens/App/Jobs/Comments';
+import { ReportLinks } from '#screens/App/Reporting/OrderReports';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { OrderSignature } from '#screens/App/Signatures/OrderSignature';
@@ -38,6 +39,9 @@ const Order = ({ stored }) => {
     <OrderSignature key="signature" order={order} photos={photos} checklist={checklist} />
   );
 
+  // Besides Details, they end the tab that Start opens.
+  const reporting = order.status === 'in_progress' && <ReportLinks key="reporting" order={order} />;
+
   const tabs = {
     Details: {
       icon: 'info',
@@ -51,13 +55,20 @@ const Order = ({ stored }) => {
       icon: 'task',
       label: t('checklistTab'),
       isDone: checklist.total > 0 && checklist.done === checklist.total,
-      content: <OrderChecklist order={order} checklist={checklist} canTick={canWork} />,
+      content: [
+        <OrderChecklist key="lines" order={order} checklist={checklist} canTick={canWork} />,
+        reporting,
+      ],
     },
     Photos: {
       icon: 'camera',
       label: t('thread:photos'),
       isDone: photos.records.some(isCounted),
-      content: [<OrderPhotos key="photos" order={order} photos={photos} />, signature],
+      content: [
+        <OrderPhotos key="photos" order={order} photos={photos} />,
+        signature,
+        order.checklist.length === 0 && reporting,
+      ],
     },
     Activity: {
       icon: 'comment',

@@ -1,0 +1,25 @@
+import { object } from 'yup';
+import { deleteAction, editAction } from '../changes/actions.js';
+import * as field from '../input/fields.js';
+import { MOST_LINES, checklistField } from '../jobs/checklist.js';
+import { isDeskStaff } from '../people/roles.js';
+import { deskStaff } from '../records/readers.js';
+
+const schema = object({
+  name: field.title(),
+  checklist: checklistField
+    .min(1, field.REQUIRED)
+    .max(MOST_LINES, { key: 'tooManyLines', max: MOST_LINES }),
+});
+
+/** A scope to start jobs from. A job takes a copy of its lines, so changing it changes no job. */
+export const scopeTemplates = {
+  owner: 'created_by',
+  schema,
+  readers: [deskStaff],
+  titleField: 'name',
+  actions: {
+    edit: editAction({ schema, allowed: isDeskStaff }),
+    delete: deleteAction({ allowed: isDeskStaff, kept: ['created_by'] }),
+  },
+};

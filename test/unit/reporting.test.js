@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { describeChange, judgeChange } from '../../domain/changes/judging.js';
+import { STARTER_ITEMS, supplyListOf } from '../../domain/kinds/supplyItems.js';
+import { titleIn } from '../../domain/reporting/categories.js';
+import { askedIn, sumByBuilding, sumByItem } from '../../domain/reporting/supplies.js';
+import { supplyItemOperations } from '../../src/repositories/supplies.js';
+import { ticketOperations } from '../../src/repositories/tickets.js';
+import { personWith } from '../support/records.js';
+
+const [cleaner, supervisor] = ['field', 'supervisor'].map((role) => personWith(role));
+const context = { user: cleaner, newId: () => 'new' };
+const order = { id: 'tonight', client_id: 'harbor', site_id: 'tower' };
+const supply = (item_id, quantity) => ({ item_id, name: item_id, name_es: null, quantity });
+
+const reported = (report, facts) => {
+  const [{ path, values }] = ticketOperations.report(context, order, report);
+  return { ...values, path, ...facts };
+};
+const request = (supplies, facts) => reported({ category: 'supplies', supplies }, facts);
+const edit = (actor, record, input) =>
+  judgeChange(describeChange(record, 'edit', input), { record, actor, at: 1 });
+
+test('a report is a ticket at its job’s building, which waits for that job to be sent', () => {
+  const [{ values, refs }] = ticketOperations.report(context, order, { category: 'leak' });
+  assert.deepEqual(
+    [values.title, values.priority, values.site_id, values.order_id, values.assignee_id],
+    ['Water leak', 'high', 'tower', 'tonight', null],
+  );
+  assert.ok(refs.includes('workOrders/tonight'));
+  assert.equal(titleIn('es', values), 'Fuga de agua');
+  assert.equal(titleIn('es', { ...values, title: 'Leak on 3' }), 'Leak on 3');
+});
+
+test('only desk staff link a ticket to a visit, and moving it elsewhere unlinks it', () => {
+  const ticket = reported({ category: 'light' });
+  assert.equal(edit(cleaner, ticket, { order_id: 'other' }).reason, 'forbidden');
+  assert.equal(edit(supervisor, ticket, { order_id: 'other' }).patch.order_id, 'other');
+  assert.equal(edit(cleaner, ticket, { site_id: 'annex' }).patch.order_id, null);
+  assert.equal(
+    edit(supervisor, ticket, { site_id: 'annex', order_id: 'other' }).patch.order_id,
+    'other',
+  );
+  assert.equal('order_id' in edit(cleaner, ticket, { title: 'Two lights' }).patch, false);
+});
+
+test('a request needs an item, when it is made and when it is corrected', () => {
+  assert.throws(() => request([]), { errors: [{ key: 'supplies' }] });
+  for (const quantity of [0, 1.5, 100]) assert.throws(() => request([supply('soap', quantity)]));
+  const ticket = request([supply('soap', 1)]);
+  assert.equal(edit(cleaner, ticket, { supplies: [] }).reason, 'invalid');
+  assert.deepEqual(edit(cleaner, ticket, { supplies: [supply('soap', 3)] }).patch.supplies, [
+    supply('soap', 3),
+  ]);
+});
+
+test('requests are summed by item and by building, passing over what is not an item', () => {
+  const tickets = [
+    request([supply('soap', 1), supply('liners', 2)], { tapped_at: 3 }),
+    request([supply('liners', 4)], { tapped_at: 1, site_id: 'annex' }),
+    request([supply('liners', 1)], {
+      tapped_at: 2,
+      supplies: [supply('liners', 1), null, 'x', supply('soap', 1e9)],
+    }),
+    reported({ category: 'leak' }, { tapped_at: 0, supplies: [supply('soap', 9)] }),
+  ];
+  const read = (sums) => sums.map(({ item_id, quantity }) => `${quantity} ${item_id}`).join();
+  assert.equal(read(sumByItem(tickets)), '7 liners,1 soap');
+  assert.deepEqual(
+    sumByBuilding(tickets).map(({ id, supplies }) => [id, read(supplies)]),
+    [
+      ['annex', '4 liners'],
+      ['tower', '3 liners,1 soap'],
+    ],
+  );
+  assert.deepEqual(askedIn(tickets.slice(1)), [{ item_id: 'liners', at: 2 }]);
+});
+
+test('a new company has a list, and its first change to a starter makes that item’s record', () => {
+  assert.deepEqual(supplyListOf([]), STARTER_ITEMS);
+  const save = (item) =>
+    supplyItemOperations.save(context, item, { name: 'Liners, 45 gal', archived: true });
+  const { type, path, values } = save(STARTER_ITEMS[0]);
+  assert.deepEqual([type, path], ['create', 'supplyItems/liners']);
+
+  const stored = { ...values, id: 'liners', path, archived: false };
+  assert.deepEqual(supplyListOf([{ id: 'salt' }, stored]), [
+    stored,
+    ...STARTER_ITEMS.slice(1),
+    { id: 'salt' },
+  ]);
+  assert.deepEqual(save(stored).values, { archived: true });
+});
