@@ -25,8 +25,8 @@ export const bareLine = ({ text, is_heading, text_es, every, weekdays, owed_sinc
   text,
   is_heading,
   ...(text_es && { text_es }),
-  ...(!is_heading && every && { every, ...(every === 'week' && { weekdays }) }),
-  ...(!is_heading && owed_since && { owed_since }),
+  ...(every && { every, ...(every === 'week' && { weekdays }) }),
+  ...(owed_since && { owed_since }),
 });
 
 /** The lines of a Typing. A reworded one is due as often as before, but its Spanish no longer holds. */

@@ -23,7 +23,9 @@ export const PROBLEMS = without(Object.keys(CATEGORIES), [SUPPLIES]);
 
 /** A ticket's title, in its reader's language while it is still its category's. */
 export const titleIn = (language, { title, category: name }) =>
-  title === CATEGORIES[name]?.title ? wordingOf(CATEGORIES[name], language, 'title') : title;
+  title && title === CATEGORIES[name]?.title
+    ? wordingOf(CATEGORIES[name], language, 'title')
+    : title;
 
 /** The ticket for what was reported from a job. It is nobody's, so it opens no guide to anyone. */
 export const ticketFrom = (order, report) => ({

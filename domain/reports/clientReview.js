@@ -2,6 +2,7 @@ import { madeAt } from '../changes/tapTimes.js';
 import { OUTCOMES, outcomeOf, tallyByBuilding } from '../hours/buildings.js';
 import { failuresOf, isFixed } from '../inspections/followUps.js';
 import { averageOf, inOrder, resultOf } from '../inspections/scores.js';
+import { isSupplyRequest } from '../reporting/supplies.js';
 import { sumsOf } from '../shared/sums.js';
 import { groupBy, mapValues } from '../shared/values.js';
 
@@ -34,7 +35,11 @@ const outcomeOfInspection = (inspection) => {
   };
 };
 
-const figuresOf = ({ orders, tickets, inspections }, { namedIds, now }) => {
+/** A request for supplies is the company's own business. */
+export const concernsClient = (ticket) => !isSupplyRequest(ticket);
+
+const figuresOf = ({ orders, tickets: all, inspections }, { namedIds, now }) => {
+  const tickets = all.filter(concernsClient);
   const times = tickets.map(timeToResolve).filter((time) => time !== null);
   const results = inOrder(inspections.map(outcomeOfInspection));
   return {

@@ -28,7 +28,7 @@ test('scope: nightly, weekly and monthly work at four buildings, from a template
   await office.tick('José Muñoz');
   await office.tap('Done');
   await office.tap('Use a template');
-  await office.tap(/^Office.*3 weekly/);
+  await office.tap(/^Office.*3\sweekly/);
   await office.tap('Details of Weekly');
   const day = (name) => office.all('line-editor').getByRole('checkbox', { name });
   await office.press(day('Wed'));

@@ -10,7 +10,7 @@ export const describeFrequency = (t, line) => {
   });
 };
 
-/** "13 every visit · 3 weekly · 3 monthly". */
+/** "13 every visit · 3 weekly · 3 monthly", which wraps only between its parts. */
 export const describeScope = (t, tasks) =>
   ['visit', ...FREQUENCIES]
     .map((every) => [
@@ -18,5 +18,5 @@ export const describeScope = (t, tasks) =>
       tasks.filter((task) => (isPeriodic(task) ? task.every : 'visit') === every).length,
     ])
     .filter(([, count]) => count > 0)
-    .map(([every, count]) => t(`scope:count.${every}`, { count }))
+    .map(([every, count]) => t(`scope:count.${every}`, { count }).replace(/ /g, '\u00a0'))
     .join(' · ');

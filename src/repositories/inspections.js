@@ -33,7 +33,7 @@ export const reviewSources = (zone, period, client_id) => {
     tickets: {
       path: 'tickets',
       ...theirsBy('created_at'),
-      only: ['number', 'title', 'site_id', 'status', ...WHEN_MADE, 'resolved_at'],
+      only: ['number', 'title', 'category', 'site_id', 'status', ...WHEN_MADE, 'resolved_at'],
     },
     inspections: {
       path,

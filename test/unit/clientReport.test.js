@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { requestFor } from '../../dev/demo/supplies.js';
 import { reviewOf } from '../../domain/reports/clientReview.js';
 import { HOUR } from '../../domain/time/durations.js';
 import { quarterOf } from '../../domain/time/periods.js';
@@ -32,6 +33,7 @@ const records = {
     ticket('a', 1, { description: 'Rude tenant', resolution_note: 'Code 4412' }),
     ticket('b', 5),
     ticket('c', 900),
+    ticket('not counted', 2, requestFor({ soap: 1 })),
     ticket('d', null, { site_id: null }),
   ],
   inspections: [['pass', 'fail'], ['pass'], ['na']].map((ratings) => anInspection(ratings)),

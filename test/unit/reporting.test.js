@@ -4,6 +4,7 @@ import { describeChange, judgeChange } from '../../domain/changes/judging.js';
 import { STARTER_ITEMS, supplyListOf } from '../../domain/kinds/supplyItems.js';
 import { titleIn } from '../../domain/reporting/categories.js';
 import { askedIn, sumByBuilding, sumByItem } from '../../domain/reporting/supplies.js';
+import { wordNews } from '../../functions/src/notifications/sentences.js';
 import { supplyItemOperations } from '../../src/repositories/supplies.js';
 import { ticketOperations } from '../../src/repositories/tickets.js';
 import { personWith } from '../support/records.js';
@@ -30,6 +31,12 @@ test('a report is a ticket at its job’s building, which waits for that job to 
   assert.ok(refs.includes('workOrders/tonight'));
   assert.equal(titleIn('es', values), 'Fuga de agua');
   assert.equal(titleIn('es', { ...values, title: 'Leak on 3' }), 'Leak on 3');
+  const record = { ...values, path: 'tickets/t' };
+  assert.match(
+    wordNews('unassigned', { reader: { language: 'es' }, record }).title,
+    /Fuga de agua$/,
+  );
+  assert.equal(titleIn('es', { name: 'Insurance.pdf', category: 'certificate' }), undefined);
 });
 
 test('only desk staff link a ticket to a visit, and moving it elsewhere unlinks it', () => {

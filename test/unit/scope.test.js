@@ -161,6 +161,11 @@ test('typing keeps a line’s details, and a reworded line loses only its Spanis
   assert.deepEqual(cleared, [{ ...task('Dust the vents'), id: checklist[0].id }]);
 });
 
+test('a line that is made a heading by mistake, and a task again, is due as before', () => {
+  const heading = { checklist: reviseChecklist({ checklist: [SCOPE[3]] }, 'Vents:', 'x') };
+  assert.deepEqual(reviseChecklist(heading, 'Vents', 'y'), [SCOPE[3]]);
+});
+
 test('a line’s details are checked', () => {
   const isValid = (details) => checklistField.isValidSync([task('Mop', details)], { strict: true });
   assert.equal(isValid({ every: 'week', weekdays: [0], text_es: 'Trapear' }), true);

@@ -62,3 +62,8 @@ test('headings group their lines, each with its own progress', () => {
     /2 of 3 done Floor 1 Lobby 1 of 2 done ✓ Mop 11:00 PM – Dust Not ticked Kitchen 1 of 1 done ✓ Wipe/,
   );
 });
+
+test('lines are printed in their original words, whoever shares the report', () => {
+  const checklist = [{ id: 'mop', text: 'Mop', text_es: 'Trapear', is_heading: false }];
+  assert.match(textOf({ checklist }, { language: 'es' }), /✓ Mop /);
+});

@@ -1,4 +1,5 @@
 import { kindNameOf } from '../../../domain/records/paths.js';
+import { titleIn } from '../../../domain/reporting/categories.js';
 import { isWholeDay } from '../../../domain/time/due.js';
 import { HOUR } from '../../../domain/time/durations.js';
 import { languageOf, wordingFor } from '../shared/wording.js';
@@ -41,7 +42,10 @@ export const wordNews = (event, { reader, record, actor, place, quote, zone }) =
   });
 
   return {
-    title: [label, record.title ?? record.name].filter(Boolean).map(shorten).join(': '),
+    title: [label, titleIn(languageOf(reader), record) ?? record.name]
+      .filter(Boolean)
+      .map(shorten)
+      .join(': '),
     body: [quote ? `${sentence}: ${shorten(quote)}` : sentence, place].filter(Boolean).join('\n'),
   };
 };

@@ -8,6 +8,7 @@ import { ActionBar } from '#components/molecules/ActionBar';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup, Section } from '#components/molecules/Section';
 import { RecordList } from '#components/organisms/RecordList';
+import { concernsClient } from '#domain/reports/clientReview';
 import { madeAt } from '#domain/changes/tapTimes';
 import { without } from '#domain/shared/values';
 import { shiftCalendarDate } from '#domain/time/calendar';
@@ -123,7 +124,7 @@ const ClientReport = ({ client }) => {
       {figures ? (
         <Contents
           figures={figures}
-          tickets={reading.records?.tickets}
+          tickets={reading.records?.tickets.filter(concernsClient)}
           namedIds={namedIds}
           onName={setNamedIds}
         />

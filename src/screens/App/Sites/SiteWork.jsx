@@ -5,6 +5,7 @@ import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
+import { useTitle } from '#hooks/reporting/useReporting';
 import { useLastOrders, useNextOrders, useOpenTickets } from '#hooks/sites/usePlaceWork';
 import { useNumberText } from '#screens/App/Jobs/JobHeading';
 import { GrowingList } from '#screens/App/Shared/GrowingList';
@@ -35,7 +36,7 @@ const TicketRow = ({ record: ticket }) => {
   return (
     <ListRow
       icon="ticket"
-      title={ticket.title}
+      title={useTitle(ticket)}
       detail={`${useNumberText(ticket)} · ${assignee}`}
       trailing={<StatusPill status={ticket.status} />}
       onPress={() => navigation.navigate('Ticket', { id: ticket.id })}

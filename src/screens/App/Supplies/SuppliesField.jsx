@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckMark } from '#components/atoms/CheckMark';
 import { Icon } from '#components/atoms/Icon';
 import { IconButton } from '#components/atoms/IconButton';
-import { Row } from '#components/atoms/Layout';
+import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { FieldFrame } from '#components/molecules/FieldFrame';
 import { ListRow } from '#components/molecules/ListRow';
@@ -69,7 +69,9 @@ export const SuppliesField = ({ asked }) => {
     setValue([...byItem.values()].filter((supply) => supply.quantity > 0));
   };
   return (
-    <FieldFrame label={t('whatIsNeeded')} meta={meta}>
+    <Stack gap="xs">
+      {/* The list is long, so its error goes above it. */}
+      <FieldFrame label={t('whatIsNeeded')} meta={meta} />
       <RowGroup>
         {records
           .filter((item) => !item.archived || quantityOf(item) > 0)
@@ -83,6 +85,6 @@ export const SuppliesField = ({ asked }) => {
             />
           ))}
       </RowGroup>
-    </FieldFrame>
+    </Stack>
   );
 };
