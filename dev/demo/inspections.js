@@ -16,7 +16,7 @@ import { drawRoom, withThumbnail } from './pictures.js';
 import { buildRecord } from './seeder.js';
 import { SCRAWL } from './signatures.js';
 
-const FIRST_TICKET = 901;
+const [FIRST_TICKET, FIRST_ORDER] = [901, 2001];
 
 const FAULTS = [
   { id: '2-1', note: 'Streaks on the mirrors in the women’s restroom.', room: 'restroom' },
@@ -96,8 +96,25 @@ const putRight = async ({ seeder, people }, record, failed, nextNumber) => {
   return patch.follow_ups.map((each) => ({ ...each, state: 'fixed', fixed_at: resolved_at }));
 };
 
+/** Half a year of weekly visits, for the client's report to count. */
+const addPastVisits = ({ seeder, people, time }) =>
+  ['harbor-tower', 'harbor-annex'].flatMap((site, index) =>
+    Array.from({ length: 26 }, (_, week) => {
+      const start = time.onDay(-7 * (28 - week) - index, 18);
+      const outcome =
+        index === 1 && week % 12 === 5
+          ? { status: 'cancelled', cancel_reason: 'missed' }
+          : { status: 'completed', started_at: start, completed_at: start + 3 * HOUR };
+      const { id, path, ...fields } = buildRecord('workOrders', people.dana, {
+        ...{ title: 'Weekly deep clean', number: FIRST_ORDER + 2 * week + index, ...placeAt(site) },
+        ...{ scheduled_start: start, created_at: start - DAY, ...outcome },
+      });
+      return seeder.db.doc(path).set(asConversion(fields));
+    }),
+  );
+
 /** Months of inspections. They are written as history is, so that nobody is told of them now. */
-export const seedInspections = (company) => {
+export const seedInspections = async (company) => {
   const { seeder } = company;
   let number = FIRST_TICKET;
 
@@ -113,7 +130,8 @@ export const seedInspections = (company) => {
     return resultOf(record);
   };
 
-  return Promise.all(
+  await Promise.all(addPastVisits(company));
+  await Promise.all(
     HISTORIES.map(async ([site, crew_ids, lastDaysAgo, failures]) => {
       const results = await Promise.all(
         failures.map((failed, index) => {

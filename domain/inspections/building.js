@@ -26,14 +26,16 @@ export const activeCrewOf = (jobs, { profiles }) =>
 /**
  * Who puts an inspection's failures right, and when: the crew of the building's next visit, as that
  * ends. With no visit in the coming week, it is the crew that was inspected, this time tomorrow.
+ * `orders` are the building's unfinished ones.
  */
-export const nextChanceFor = ({ site_id, crew_ids }, schedule, now) => {
-  const [visit] = outlooksAt(site_id, schedule)
-    .flatMap(({ series }) =>
-      nextDaysOf(series, schedule.today, VISITS_AHEAD).map((day) =>
-        wantedOn(series, day, schedule),
-      ),
-    )
+export const nextChanceFor = ({ site_id, crew_ids }, { schedule, orders, now }) => {
+  const repeating = outlooksAt(site_id, schedule).flatMap(({ series }) =>
+    nextDaysOf(series, schedule.today, VISITS_AHEAD).map((day) => wantedOn(series, day, schedule)),
+  );
+  const [visit] = [
+    ...repeating,
+    ...orders.filter((order) => !order.series_id && !order.inspection_id),
+  ]
     .filter((order) => order && !order.called_off && order.assignee_ids.length > 0)
     .map(({ assignee_ids, scheduled_start, scheduled_end }) => ({
       assignee_ids,

@@ -1,39 +1,40 @@
-// Each area's name and then its lines, in English and Spanish.
+// Each area's name and then its lines, in English and Spanish. They are worded as tasks, which a
+// failure becomes.
 const AREAS = [
   [
     ['Entrance and lobby', 'Entrada y vestíbulo'],
-    ['Doors and glass are clear', 'Puertas y vidrios sin manchas'],
-    ['Floors and mats are clean', 'Pisos y tapetes limpios'],
-    ['Counters and seats are dusted', 'Mostradores y asientos sin polvo'],
+    ['Clean doors and glass', 'Limpiar puertas y vidrios'],
+    ['Clean floors and mats', 'Limpiar pisos y tapetes'],
+    ['Dust counters and seats', 'Sacudir mostradores y asientos'],
   ],
   [
     ['Offices', 'Oficinas'],
-    ['Trash is emptied', 'Basura vaciada'],
-    ['Desks and sills are dusted', 'Escritorios y repisas sin polvo'],
-    ['Carpets are vacuumed', 'Alfombras aspiradas'],
+    ['Empty trash', 'Vaciar la basura'],
+    ['Dust desks and sills', 'Sacudir escritorios y repisas'],
+    ['Vacuum carpets', 'Aspirar las alfombras'],
   ],
   [
     ['Restrooms', 'Baños'],
-    ['Toilets and urinals are clean', 'Inodoros y mingitorios limpios'],
-    ['Sinks and mirrors are clean', 'Lavabos y espejos limpios'],
-    ['Soap and paper are stocked', 'Jabón y papel surtidos'],
-    ['Floors are mopped, with no odor', 'Pisos trapeados y sin olor'],
+    ['Clean toilets and urinals', 'Limpiar inodoros y mingitorios'],
+    ['Clean sinks and mirrors', 'Limpiar lavabos y espejos'],
+    ['Restock soap and paper', 'Reponer jabón y papel'],
+    ['Mop floors', 'Trapear los pisos'],
   ],
   [
     ['Kitchen', 'Cocina'],
-    ['Counters and tables are wiped', 'Encimeras y mesas limpias'],
-    ['Sink and appliances are clean', 'Fregadero y aparatos limpios'],
-    ['Trash is emptied', 'Basura vaciada'],
+    ['Wipe counters and tables', 'Limpiar encimeras y mesas'],
+    ['Clean the sink and appliances', 'Limpiar el fregadero y los aparatos'],
+    ['Empty trash', 'Vaciar la basura'],
   ],
   [
     ['Halls and stairs', 'Pasillos y escaleras'],
-    ['Floors and edges are clean', 'Pisos y orillas limpios'],
-    ['Rails and elevator doors are wiped', 'Pasamanos y elevadores limpios'],
+    ['Clean floors and edges', 'Limpiar pisos y orillas'],
+    ['Wipe rails and elevator doors', 'Limpiar pasamanos y elevadores'],
   ],
   [
     ['Supply closet', 'Cuarto de limpieza'],
-    ['Chemicals are labeled and closed', 'Químicos etiquetados y cerrados'],
-    ['Equipment is clean and put away', 'Equipo limpio y guardado'],
+    ['Label and close chemicals', 'Etiquetar y cerrar los químicos'],
+    ['Clean and put away equipment', 'Limpiar y guardar el equipo'],
   ],
 ];
 

@@ -178,6 +178,7 @@ test('client report: a quarter for twelve buildings takes 4 taps, and names only
     add(
       'workOrders',
       monthly((month) => ({
+        title: 'Nightly clean',
         scheduled_start: inMonth(month),
         ...(month === 1
           ? { status: 'cancelled', cancel_reason: 'missed' }

@@ -67,7 +67,7 @@ export const SCREENS = {
     'signature-form': '/edit/signature/gym',
     inspections: '/inspections',
     inspection: '/inspections/ironworks-gym',
-    'inspection-form': '/edit/inspection/juniper-lobby',
+    'inspection-form': '/edit/inspection/harbor-tower',
     'client-report': '/clients/harbor/report',
     rfps: '/rfps',
     rfp: '/rfps/hotel',

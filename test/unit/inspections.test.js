@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeChange, judgeChange } from '../../domain/changes/judging.js';
+import { nextChanceFor } from '../../domain/inspections/building.js';
 import { standingOf } from '../../domain/inspections/followUps.js';
 import { overallTrendOf, rankSites, tallyOf } from '../../domain/inspections/scores.js';
 import { areasFrom, withRestPassed } from '../../domain/inspections/sheet.js';
+import { scheduleOf } from '../../domain/schedule/schedule.js';
+import { HOUR } from '../../domain/time/durations.js';
 import { inspectionReport } from '../../src/reports/inspectionReport.js';
 import { anInspection, areaRated, times } from '../support/inspections.js';
 import { aTicket, anOrder, cleaner, clerk, supervisor } from '../support/records.js';
@@ -135,4 +138,22 @@ test('an inspector’s words stay text in the PDF', () => {
   );
   assert.match(page, /&lt;img src=x&gt;/);
   assert.doesNotMatch(page, /<img|<i>/);
+});
+
+test('a follow-up goes to the crew of the next visit as it ends, or else to the inspected crew', () => {
+  const now = Date.parse('2027-01-11T10:00-06:00');
+  const schedule = scheduleOf([cleaner], { zone: 'America/Chicago', now });
+  const inspection = anInspection(['fail'], { crew_ids: ['field', 'left'] });
+  const visit = anOrder({
+    assignee_ids: ['ben'],
+    scheduled_start: now + 8 * HOUR,
+    scheduled_end: now + 11 * HOUR,
+  });
+  assert.deepEqual(
+    [[visit], []].map((orders) => nextChanceFor(inspection, { schedule, orders, now })),
+    [
+      { assignee_ids: ['ben'], scheduled_start: now + 11 * HOUR },
+      { assignee_ids: ['field'], scheduled_start: now + 24 * HOUR },
+    ],
+  );
 });

@@ -17,7 +17,9 @@ import { useNow } from '#hooks/app/useNow';
 import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { useInspectionActions } from '#hooks/inspections/useInspections';
 import { useSchedule } from '#hooks/schedule/useSchedule';
+import { useNextOrders } from '#hooks/sites/usePlaceWork';
 import { detailRouteOf } from '#navigation/recordRoutes';
+import { FEW } from '#screens/App/Shared/ShortList';
 import { FindingCard } from './FindingCard.jsx';
 
 const FollowUpChoices = ({ inspection, lines }) => {
@@ -26,7 +28,9 @@ const FollowUpChoices = ({ inspection, lines }) => {
   const { site } = usePlace(inspection);
   const { followUp } = useInspectionActions();
   const [run] = useBusy();
-  const chance = nextChanceFor(inspection, useSchedule().schedule, useNow());
+  const orders = useNextOrders({ site_id: inspection.site_id }, FEW).records;
+  const [{ schedule }, now] = [useSchedule(), useNow()];
+  const chance = nextChanceFor(inspection, { schedule, orders, now });
   const assignee_ids = canAssign ? chance.assignee_ids : [];
   const count = lines.length;
   const names = (ids) => ids.map(nameOf).join(', ') || t('tickets:unassigned');

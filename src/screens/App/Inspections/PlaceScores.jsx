@@ -61,7 +61,9 @@ export const ClientScores = ({ client }) => {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
   const list = useResults({ client_id: client.id });
-  const scored = list.records.filter(({ score }) => score !== null);
+  // Some of its buildings' scores would make a wrong average.
+  const isWhole = !list.isLoading && !list.isPartial && !list.hasFailed;
+  const scored = list.records.filter(({ score }) => isWhole && score !== null);
   const trend = overallTrendOf(scored, useCompanyZone());
   return (
     <Stack gap="sm">
