@@ -5,6 +5,10 @@ import { updating } from '../../domain/changes/writes.js';
 import { loginAddressOf } from '../../domain/people/usernames.js';
 import { SECOND } from '../../domain/time/durations.js';
 import { followPasswordResets } from '../../functions/src/accounts/sessions.js';
+import { systemClock } from '../../src/services/clock.js';
+import { updateOperation } from '../../src/sync/outbox/operations.js';
+import { UNREACHABLE } from '../../src/sync/outbox/retryPolicy.js';
+import { createSender } from '../../src/sync/outbox/sender.js';
 import { backendOf } from '../support/calls.js';
 import { openCompany } from '../support/company.js';
 
@@ -17,9 +21,9 @@ const signedIn = async (role, facts) => {
   const login = { email: loginAddressOf(person) };
   return { ...person, login, api: await backendOf(login) };
 };
-const [admin, caller, mover, sleeper, mistyped, rosa] = await Promise.all([
+const [admin, caller, writer, mover, sleeper, mistyped, rosa] = await Promise.all([
   signedIn('admin'),
-  ...Array.from({ length: 4 }, () => signedIn('field')),
+  ...Array.from({ length: 5 }, () => signedIn('field')),
   signedIn('field', { email: null, username: 'rosa' }),
 ]);
 // Auth counts in whole seconds.
@@ -41,6 +45,15 @@ test('after a password reset, the old session’s first call is refused and shut
   await resetPassword(caller);
   await assert.rejects(caller.api.call('change', {}), { code: 'unauthenticated' });
   await assertShutOut(caller);
+});
+
+test('the old session’s first direct write does not land, and waits for its author', async () => {
+  await resetPassword(writer);
+  const send = createSender({ userId: writer.id, backend: writer.api, clock: systemClock });
+  const { verdicts } = await send([updateOperation(writer, { language: 'es' })]);
+  assert.deepEqual(verdicts, [UNREACHABLE]);
+  assert.equal((await company.read(writer.path)).language, writer.language);
+  await assertShutOut(writer);
 });
 
 test('signing in with the new password shuts out the old session, and not the new one', async () => {

@@ -66,6 +66,7 @@ export const createScriptedServer = () => {
     backend: {
       auth: {
         ready: async () => {},
+        checkSession: async () => {},
         userId: () => server.userId,
         refresh: () => receive([['refresh']]),
       },

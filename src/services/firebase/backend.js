@@ -12,6 +12,7 @@ import { createAuth } from './auth.js';
 import { withDeadline } from '../deadline.js';
 import { CALL_DEADLINE, abortLateRequests } from './lateRequests.js';
 import { createReader } from './reader.js';
+import { createSessionCheck } from './sessionCheck.js';
 import { createWriter } from './writer.js';
 
 export const connectFirebase = ({ config, persistence, name }) => {
@@ -31,20 +32,21 @@ export const connectFirebase = ({ config, persistence, name }) => {
 /** All that the app asks of Firebase, in plain records and plain error codes. */
 export const createBackend = (firebase) => {
   const auth = createAuth(firebase.auth);
+  const call = async (name, data) => {
+    const callable = httpsCallable(firebase.functions, `app-${name}`, { timeout: CALL_DEADLINE });
+    try {
+      return (await withDeadline(callable({ ...data, app_format: FORMAT }), CALL_DEADLINE)).data;
+    } catch (error) {
+      if (error.details?.problem) throw new Problem(error.details.problem, error.details);
+      throw Object.assign(new Error(error.message), {
+        code: error.code?.replace('functions/', ''),
+      });
+    }
+  };
   return {
-    auth,
+    auth: { ...auth, checkSession: createSessionCheck(() => call('noteSignIn')) },
     reader: createReader(firebase, auth),
     writer: createWriter(firebase.liteDb),
-    call: async (name, data) => {
-      const callable = httpsCallable(firebase.functions, `app-${name}`, { timeout: CALL_DEADLINE });
-      try {
-        return (await withDeadline(callable({ ...data, app_format: FORMAT }), CALL_DEADLINE)).data;
-      } catch (error) {
-        if (error.details?.problem) throw new Problem(error.details.problem, error.details);
-        throw Object.assign(new Error(error.message), {
-          code: error.code?.replace('functions/', ''),
-        });
-      }
-    },
+    call,
   };
 };

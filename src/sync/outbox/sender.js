@@ -112,10 +112,13 @@ export const createSender = ({ userId, backend, mediaStore, disk, clock }) => {
 
   const send = async (batch, controls) => {
     const silence = forAll(batch, UNREACHABLE);
+    const channel = channelOf(batch[0]);
     await auth.ready();
+    // The others begin with a call, which checks the session anyway.
+    if (channel === 'direct' && isOwnSession()) await auth.checkSession();
     if (!isOwnSession()) return silence;
     try {
-      return (await REQUESTS[channelOf(batch[0])](batch, controls)) ?? forAll(batch, APPLIED);
+      return (await REQUESTS[channel](batch, controls)) ?? forAll(batch, APPLIED);
     } catch (error) {
       const answer = await explain(batch, error)
         .then((explained) => reportRefusedUpload(batch, explained))
