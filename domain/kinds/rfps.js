@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { deleteAction, editAction } from '../changes/actions.js';
 import { mainContactFields } from '../directory/contacts.js';
+import { BUYER_FIELDS, makeClient } from '../directory/prospects.js';
 import * as field from '../input/fields.js';
 import { applied, refused } from '../changes/outcomes.js';
 import { writesOf } from '../changes/writes.js';
@@ -99,9 +100,10 @@ export const rfps = {
     edit: editAction({
       schema: rfpDetails,
       allowed: isDeskStaff,
-      linked: [['client_id', 'prospect_name']],
+      linked: [BUYER_FIELDS],
       planFor: planEdit,
     }),
+    makeClient,
     delete: deleteAction({
       allowed: canDeleteRfp,
       kept: ['created_by', 'owner_id', 'client_id'],

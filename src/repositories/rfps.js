@@ -1,10 +1,8 @@
 import { localMidnightOf, shiftCalendarDate } from '#domain/time/calendar';
-import { mainContactFields } from '#domain/directory/contacts';
+import { clientKeyOf } from '#domain/imports/clients/keys';
 import { OPEN_RFP_STAGES } from '#domain/kinds/rfps';
-import { idOf } from '#domain/records/paths';
-import { pick } from '#domain/shared/values';
+import { shortHash } from '#domain/shared/shortHash';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
-import { clientOperations } from './clients.js';
 import { equalTo } from './filters.js';
 
 const path = 'rfps';
@@ -31,17 +29,16 @@ export const stageTotals = (stage) => ({ ...rfpList({ stage }), sum: 'pipeline_v
 
 const edit = (context, rfp, values) => changeOperation(rfp, 'edit', values);
 
-const linkClient = (context, rfp, { path: clientPath }) =>
-  edit(context, rfp, { client_id: idOf(clientPath), prospect_name: null });
-
 export const rfpOperations = {
   create: ({ user, newId }, values) => createOperation(user, `${path}/${newId()}`, values),
   edit,
   remove: (context, rfp) => changeOperation(rfp, 'delete'),
-  linkClient,
-  makeClient: (context, rfp) => {
-    const contact = pick(rfp, Object.keys(mainContactFields));
-    const client = clientOperations.create(context, { name: rfp.prospect_name, ...contact });
-    return [client, linkClient(context, rfp, client)];
+  linkClient: (context, rfp, { id }) => edit(context, rfp, { client_id: id, prospect_name: null }),
+
+  /** Every phone gives a prospect the same id, unless one of `clients` has it and was renamed since. */
+  makeClient: ({ newId }, rfp, clients) => {
+    const usual = `prospect-${shortHash(clientKeyOf({ name: rfp.prospect_name }))}`;
+    const client_id = clients.some(({ id }) => id === usual) ? newId() : usual;
+    return changeOperation(rfp, 'makeClient', { client_id });
   },
 };

@@ -5,9 +5,10 @@ import { newRecordFields } from '../../domain/records/registry.js';
 import { wholeDayDue } from '../../domain/time/due.js';
 import { DAY, HOUR } from '../../domain/time/durations.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
-import { stageTotals } from '../../src/repositories/rfps.js';
+import { rfpOperations, stageTotals } from '../../src/repositories/rfps.js';
 import { openOffice } from '../support/office.js';
 import { openRules } from '../support/rules.js';
+import { shapeFaultsOf } from '../support/storedShapes.js';
 
 const PROJECT = 'demo-rfps';
 const { as } = await openRules(PROJECT);
@@ -97,4 +98,39 @@ test('a walk-through reminds the owner a day ahead, again if it moves, and not o
   assert.equal(await heardBy(at + 6 * DAY), 2);
   await act(staff.priya, record, 'edit', { walkthrough_at: at + 14 * DAY, stage: 'lost' });
   assert.equal(await heardBy(at + 13 * DAY), 2);
+});
+
+const makeClient = (person, rfp, clients = []) => {
+  const { action, values } = rfpOperations.makeClient({ newId: () => 'fresh' }, rfp, clients);
+  return act(person, rfp, action, values);
+};
+const wonFrom = (prospect_name) => company.rfp(staff.priya, { prospect_name, stage: 'won' });
+
+test('people who make one prospect a client at once make one client, from any of its RFPs', async () => {
+  const [lobby, garage] = [await wonFrom('The Marlowe'), await wonFrom('the marlowe.')];
+  assert.equal((await makeClient(staff.maria, lobby)).reason, 'forbidden');
+  const answers = await Promise.all([
+    makeClient(staff.priya, lobby),
+    makeClient(staff.dana, garage),
+  ]);
+  answers.push(await makeClient(staff.dana, lobby));
+  assert.deepEqual(
+    answers.map(({ outcome }) => outcome),
+    ['applied', 'applied', 'unchanged'],
+  );
+  const [client, ...twins] = await company.all('clients');
+  const linked = (await company.all('rfps')).map(({ client_id }) => client_id);
+  assert.deepEqual([twins, linked, shapeFaultsOf(client)], [[], [client.id, client.id], []]);
+});
+
+test('no client is made for an RFP that has another by now, nor is a renamed one taken for it', async () => {
+  const [first, second, third] = await Promise.all(Array(3).fill('The Marlowe').map(wonFrom));
+  await act(staff.dana, first, 'edit', { client_id: 'other', prospect_name: null });
+  assert.equal((await makeClient(staff.priya, first)).outcome, 'conflict');
+  assert.deepEqual(await company.all('clients'), []);
+
+  await makeClient(staff.priya, second);
+  const [made] = await company.all('clients');
+  const { record: renamed } = await act(staff.priya, made, 'edit', { name: 'Harbor Hotels' });
+  assert.equal((await makeClient(staff.priya, third, [renamed])).record.client_id, 'fresh');
 });

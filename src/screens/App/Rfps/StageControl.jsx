@@ -20,7 +20,7 @@ const ProspectOffer = ({ rfp }) => {
   if (!client && (rfp.stage !== 'won' || isLoading || isPartial)) return null;
 
   const offer = client ? 'linkClient' : 'makeClient';
-  const accept = () => run(() => (client ? linkClient(rfp, client) : makeClient(rfp)));
+  const accept = () => run(() => (client ? linkClient(rfp, client) : makeClient(rfp, records)));
   return (
     <Callout
       tone="green"
