@@ -134,3 +134,17 @@ test('a site’s page shows each person what they may see, and its client’s th
   for (const words of ['María', 'Windows', 'Windows · María', 'None yet']) await phone.sees(words);
   for (const words of othersWork) await phone.doesNotSee(words);
 });
+
+test('a supervisor who is demoted while editing a guide keeps none of it, even as a draft', async ({
+  company,
+  phoneOf,
+}) => {
+  const dana = await company.person('supervisor');
+  const site = await company.site(dana, await company.client(dana));
+  const phone = await phoneOf(dana);
+  await phone.launch(`/edit/guide/${site.id}`);
+  await phone.type('Notes for the crew, in English', 'Alarm 4471');
+  await phone.hasStored('Alarm 4471');
+  await company.update(dana, { role: 'field' });
+  await expect.poll(phone.stored).not.toContain('Alarm 4471');
+});

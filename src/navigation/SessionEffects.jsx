@@ -7,6 +7,7 @@ import { showToast, useAttempt } from '#hooks/app/useFeedback';
 import { useMediaIntake } from '#hooks/media/useMediaIntake';
 import { useNotificationActions, useUnreadCount } from '#hooks/notifications/useNotifications';
 import { detailRouteOf, linkedPathOf } from './recordRoutes.js';
+import { SIGNED_IN_ROUTES } from './routes.js';
 import { useReadOnOpening } from './useReadOnOpening.js';
 
 const usePushes = (navigation) => {
@@ -56,12 +57,19 @@ const useRecovery = () => {
   return recovery;
 };
 
+const isClosedTo = (user, { name }) =>
+  SIGNED_IN_ROUTES.some((route) => route.name === name && route.openTo && !route.openTo(user));
+
 const useDrafts = (navigation, crashes) => {
   const { t } = useTranslation();
   const { report } = useApp().services;
-  const { drafts } = useWorkspace();
+  const { drafts, user } = useWorkspace();
 
   const reopen = useEffectEvent(() => {
+    // After a demotion these can never be saved, and may hold a building's codes or a bid.
+    for (const route of drafts.routes().filter((each) => isClosedTo(user, each))) {
+      drafts.discard(route).catch(report);
+    }
     // A draft that crashes its screen again would leave no way back to Home.
     const routes = crashes > 1 ? [] : drafts.routes();
     routes.forEach(({ name, params }) => navigation.navigate(name, params));

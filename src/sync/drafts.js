@@ -33,15 +33,13 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
   const prefix = prefixOf(user.id);
   const keyOf = (route) => draftKeyOf(user.id, route);
   const inTurn = pLimit(1);
-  const stored = new Map();
+  const [stored, drafts] = [new Map(), new Map()];
   let isClosed = false;
 
   for (const key of (await storage.getAllKeys()).filter((each) => each.startsWith(prefix))) {
     const draft = await storage.getItem(key).then(JSON.parse).catch(report);
-    // What was read in one role is not shown in another.
-    if (draft) stored.set(key, draft.role === user.role ? draft : { ...draft, seen: {} });
+    if (draft) stored.set(key, draft);
   }
-  const drafts = new Map(stored);
 
   // On a full disk the form still works, and says so when it is saved.
   const store = (key) =>
@@ -51,6 +49,12 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
       await (draft ? storage.setItem(key, JSON.stringify(draft)) : storage.removeItem(key));
       stored.set(key, draft);
     }).catch(() => {});
+
+  // What was read in one role is not kept in another.
+  for (const [key, draft] of stored) {
+    drafts.set(key, draft.role === user.role ? draft : { ...draft, seen: {}, role: user.role });
+    await store(key);
+  }
 
   const discard = async ([key, { files }]) => {
     drafts.delete(key);
@@ -90,6 +94,8 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
       keep(route, { arrivals: [] });
       return arrivals;
     },
+
+    discard: (route) => discard([keyOf(route), of(route)]),
 
     /** Discards the drafts of screens that the user has left, with the files that were not queued. */
     keepOnly: async (openRoutes) => {

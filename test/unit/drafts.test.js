@@ -79,11 +79,12 @@ test('the screens that close with a session keep their drafts', async () => {
 });
 
 test('after a change of role a draft has what was typed, and not what was read', async () => {
-  const { launchAs } = aPhone();
+  const { launchAs, storage } = aPhone();
   const drafts = await launchAs(supervisor);
   await drafts.keep(NEW_TICKET, { seen: { 'tickets/one': aTicket() }, values: { title: 'Leak' } });
   const { seen, values } = (await launchAs({ ...supervisor, role: 'field' })).of(NEW_TICKET);
   assert.deepEqual([seen, values], [{}, { title: 'Leak' }]);
+  assert.doesNotMatch(await storage.getItem(draftKeyOf(supervisor.id, NEW_TICKET)), /tickets\/one/);
 });
 
 test('neither a full disk nor an unreadable draft stops the others', async () => {
