@@ -104,6 +104,9 @@ test('Settings leads to system settings, stores toggles and quiet hours, and sen
   const maria = await company.person('field');
   const phone = await phoneOf(maria);
   await phone.openFromMore('Settings');
+  await phone.tap('Send me a test notification');
+  await phone.sees('Turn notifications on first');
+  expect(await company.all('notifications')).toEqual([]);
   await phone.tap('Open system settings');
   await phone.launch();
   await phone.toggle('Assignments');
@@ -119,6 +122,15 @@ test('Settings leads to system settings, stores toggles and quiet hours, and sen
   await expect.poll(() => holdersOfTokens(company)).toEqual([maria.id]);
   await phone.tap('Send me a test notification');
   await expect(banner(phone)).toContainText('Notifications reach this phone');
+
+  await phone.page.route(/sendTestNotification/, (route) =>
+    route.fulfill({
+      json: { result: { outcome: 'noRelay' } },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
+  await phone.tap('Send me a test notification');
+  await phone.sees(/^Your company has not set up push notifications/);
 });
 
 test('while the token cannot be written, Settings says so and promises no test', async ({

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 import { DAY, HOUR } from '../../domain/time/durations.js';
+import { sendTestNotification } from '../../functions/src/notifications/announce.js';
 import { deliver } from '../../functions/src/notifications/delivery.js';
 import { releaseToken } from '../../functions/src/notifications/devices.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
@@ -178,4 +179,13 @@ test('"mark all read" reaches what came before it and nothing after', async () =
     [(await company.read(earlier.path)).read, (await company.read(later.path)).read],
     [true, false],
   );
+});
+
+test('a test notification is promised, and stored, only where there is a relay', async () => {
+  const tryWith = async (pushSender) => [
+    (await sendTestNotification({ ...server, pushSender }, {}, cleaner)).outcome,
+    (await company.notificationsOf(cleaner)).length,
+  ];
+  assert.deepEqual(await tryWith(null), ['noRelay', 0]);
+  assert.deepEqual(await tryWith(server.pushSender), ['sent', 1]);
 });
