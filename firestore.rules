@@ -276,13 +276,14 @@ service cloud.firestore {
     // A first version. Later ones are made by the server.
     function isNewFile(data, id) {
       return isNew(data, id, 'uploaded_by', ['name', 'category', 'client_id', 'person_id', 'expires_on',
-          'field_visible', 'reader_id', 'rfp_id', 'bid_id', 'mime', 'extension', 'size_bytes',
+          'person_left', 'field_visible', 'reader_id', 'rfp_id', 'bid_id', 'mime', 'extension', 'size_bytes',
           'storage_key', 'upload_state', 'original_id', 'replaces_id', 'successor_id', 'superseded'], [])
         && isPendingMedia(data, 'files/' + id) && isText(data.name, 255)
         && (data.extension == null || data.extension.matches('[a-z0-9]{1,10}'))
         && data.category in ['contract', 'certificate', 'document'] && maybeDay(data.expires_on)
         && (data.person_id == null ? isFiledInFolder(data) : isFiledAboutSomeone(data))
-        && [data.original_id, data.replaces_id, data.successor_id, data.superseded] == [id, null, null, false];
+        && [data.original_id, data.replaces_id, data.successor_id, data.superseded, data.person_left]
+          == [id, null, null, false, false];
     }
 
     // Owners' own updates

@@ -12,6 +12,7 @@ const staysVisible = ({ field_visible, from_field, category }) =>
 
 const convertFields = ({ from_field, ...file }, path) => ({
   person_id: null,
+  person_left: false,
   reader_id: from_field ? file.uploaded_by : null,
   original_id: idOf(path),
   extension: extensionOf(file),
@@ -37,9 +38,9 @@ const asRenewal = ({ path, values, ...operation }) => ({
 });
 
 /**
- * A file gains `person_id`, `reader_id`, `original_id` and `extension`. Its versions are linked past
- * deleted ones and hidden with the latest, and it takes its RFP's client. A renewal was a create and
- * a change, and is now one change.
+ * A file gains `person_id`, `person_left`, `reader_id`, `original_id` and `extension`. Its versions
+ * are linked past deleted ones and hidden with the latest, and it takes its RFP's client. A renewal
+ * was a create and a change, and is now one change.
  */
 export const files = {
   server: {

@@ -30,7 +30,7 @@ const filing = object({
   field_visible: field.flag(true),
 });
 const FILING_FIELDS = Object.keys(filing.fields);
-const INHERITED = [...FILING_FIELDS, 'rfp_id', 'bid_id', 'original_id'];
+const INHERITED = [...FILING_FIELDS, 'rfp_id', 'bid_id', 'original_id', 'person_left'];
 
 const versionDetails = { name: field.requiredText(255), expires_on: field.calendarDate() };
 const bytesFields = { ...mediaFields, extension: field.text(10).matches(EXTENSION_PATTERN) };
@@ -151,6 +151,7 @@ export const files = {
     ...latestVersionAt(path),
     original_id: idOf(path),
     replaces_id: null,
+    person_left: false,
     field_visible: values.field_visible && !isAlwaysHidden(values),
     reader_id: firstReaderOf(values, actor),
   }),

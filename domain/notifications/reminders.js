@@ -79,8 +79,8 @@ const walkthroughSteps = ({ walkthrough_at, stage, owner_id }) => {
   ];
 };
 
-const expirySteps = ({ expires_on, superseded, uploaded_by, person_id }, zone) => {
-  if (!expires_on || superseded) return [];
+const expirySteps = ({ expires_on, superseded, uploaded_by, person_id, person_left }, zone) => {
+  if (!expires_on || superseded || person_left) return [];
   const starts = [-EXPIRY_WARNING_DAYS, -7, 1].map((days) =>
     momentIn(zone, shiftCalendarDate(expires_on, days), '00:00'),
   );

@@ -7,6 +7,11 @@ import { readableBy } from '#domain/records/registry';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
+const needingAttentionOn = (day) => [
+  ['person_left', '==', false],
+  ['expires_on', '<=', shiftCalendarDate(day, EXPIRY_WARNING_DAYS)],
+];
+
 /** Current versions only. With `expiringAt` (a date), those that need attention then, soonest first. */
 export const fileList = (
   user,
@@ -20,9 +25,7 @@ export const fileList = (
       ...where,
       ...equalTo({ superseded: false, category, client_id: client, bid_id: bid }),
       ...(folder ? folderFiltersOf({ kind: folder, owner_id: owner }) : []),
-      ...(expiringAt
-        ? [['expires_on', '<=', shiftCalendarDate(expiringAt, EXPIRY_WARNING_DAYS)]]
-        : []),
+      ...(expiringAt ? needingAttentionOn(expiringAt) : []),
     ],
     orderBy: expiringAt ? ['expires_on', 'asc'] : ['created_at', 'desc'],
   };

@@ -4,8 +4,10 @@ import { test } from 'node:test';
 import { usualVisibilityOf } from '../../domain/files/access.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { calendarDateOf, shiftCalendarDate } from '../../domain/time/calendar.js';
+import { DAY } from '../../domain/time/durations.js';
 import { completeDeletion } from '../../functions/src/accounts/deletion.js';
 import { signMedia } from '../../functions/src/media/signMedia.js';
+import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { fileList } from '../../src/repositories/files.js';
 import { openOffice } from '../support/office.js';
 import { LEAST_INPUT } from '../support/records.js';
@@ -14,7 +16,8 @@ import { shapeFaultsOf } from '../support/storedShapes.js';
 
 const PROJECT = 'demo-files';
 const { as } = await openRules(PROJECT);
-const { company, server, staff, trigger, act, sendRenewal, renew, upload } = openOffice(PROJECT);
+const { company, server, staff, trigger, change, act, sendRenewal, renew, upload } =
+  openOffice(PROJECT);
 const DESK = ['dana', 'priya'];
 
 const signs = (person, { path }) =>
@@ -167,6 +170,43 @@ test('a file put under the wrong person leaves them with all its versions', asyn
   const first = await upload(staff.priya, aboutMaria);
   await act(staff.priya, await renew(staff.priya, first), 'edit', { person_id: 'jose' });
   assert.deepEqual(await readersOf(first), ['jose', ...DESK]);
+});
+
+test('a file put under the wrong person leaves their reminders too, and the right one hears', async () => {
+  const file = await upload(staff.priya, aboutMaria);
+  await act(staff.priya, file, 'edit', { person_id: 'jose' });
+  const told = await company.all('notifications');
+  assert.deepEqual(told.map(({ user_id }) => user_id).sort(), ['jose', 'priya']);
+});
+
+test('a deactivated person’s certificate neither reminds nor needs attention, until they return', async () => {
+  const expires_on = shiftCalendarDate(aboutMaria.expires_on, 20);
+  const file = await upload(staff.priya, { ...aboutMaria, expires_on });
+  const misfiled = await upload(staff.priya, { ...aboutMaria, expires_on });
+  const setActive = async (active) => {
+    const before = await company.all('files');
+    await change(staff.maria, { active });
+    for (const each of before) await trigger(each, each);
+  };
+  const raised = async () => {
+    const later = Date.now() + 15 * DAY;
+    await sweep(server, later);
+    const listed = await as('priya').page(
+      fileList(staff.priya, { expiringAt: calendarDateOf(later) }),
+    );
+    const told = (await company.notificationsOf(staff.priya)).map(({ entity_id }) => entity_id);
+    assert.deepEqual(told.sort(), listed.sort());
+    return listed;
+  };
+
+  await setActive(false);
+  assert.deepEqual(await raised(), []);
+  await act(staff.priya, misfiled, 'edit', { person_id: 'jose' });
+  const moved = await company.read(misfiled.path);
+  await trigger(moved, { ...moved, person_left: true });
+  assert.deepEqual(await raised(), [misfiled.id]);
+  await setActive(true);
+  assert.deepEqual(await raised(), [file.id, misfiled.id].sort());
 });
 
 test('an RFP’s file cannot be shown to field staff', async () => {

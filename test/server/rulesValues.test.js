@@ -178,6 +178,7 @@ const FORGERIES = {
     { rfp_id: 'r' },
     { bid_id: 'b' },
     { superseded: true },
+    { person_left: true },
   ],
 };
 
@@ -216,6 +217,7 @@ const OPTIONAL = {
     'walkthrough_at',
   ],
   'rfps/r/bids': ['notes'],
+  sites: ['supervisor_id'],
 };
 
 for (const collection of Object.keys(CASES)) {

@@ -2,6 +2,7 @@ import { kindNameOf } from '../../../domain/records/paths.js';
 import { kindOf } from '../../../domain/records/registry.js';
 import { announceDeletionRequest } from '../accounts/deletion.js';
 import { hintSmallerCount, recountFolders } from '../files/folders.js';
+import { followOwnPerson, markFilesOfLeaver } from '../files/personFiles.js';
 import { followRenewal } from '../files/renewal.js';
 import { followGrants, startGuide } from '../guides/grants.js';
 import { announceConcern } from '../hours/announceConcern.js';
@@ -21,7 +22,11 @@ import { deliverNew } from '../notifications/delivery.js';
 import { evictEarlierHolders } from '../notifications/devices.js';
 import { remindAtOnce, scheduleReminders } from '../notifications/reminders.js';
 import { markReadUpTo } from '../notifications/unread.js';
-import { dropDeskNotifications, dropNotificationsOfDeleted } from '../notifications/withdrawal.js';
+import {
+  dropDeskNotifications,
+  dropNotificationsOfDeleted,
+  dropNotificationsOfRefiled,
+} from '../notifications/withdrawal.js';
 import { linkToVisit, noteSuppliesAsked } from '../reporting/reactions.js';
 import { bringFilesAlong, followOwnRfp } from '../rfps/filing.js';
 import { revalueRfp } from '../rfps/worth.js';
@@ -70,11 +75,18 @@ const BY_KIND = {
   clients: [followArchiving],
   bids: [revalueRfp, bringFilesAlong],
   rfps: [bringFilesAlong, announceWrite],
-  files: [remindAtOnce, followRenewal, followOwnRfp, recountFolders],
+  files: [
+    remindAtOnce,
+    followRenewal,
+    followOwnRfp,
+    followOwnPerson,
+    dropNotificationsOfRefiled,
+    recountFolders,
+  ],
   folders: [hintSmallerCount],
   comments: [announceComment],
   photos: [copyPhotoOntoOrders, copyPhotoOntoFollowUps, announceLostProof],
-  profiles: [dropOldAvatar, followActivation, dropDeskNotifications],
+  profiles: [dropOldAvatar, followActivation, markFilesOfLeaver, dropDeskNotifications],
   notificationSettings: [markReadUpTo],
   deletionRequests: [announceDeletionRequest],
   notifications: [deliverNew],

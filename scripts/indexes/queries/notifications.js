@@ -7,4 +7,5 @@ export const server = [
   matching('notifications', 'user_id', 'read'),
   matching('notifications', 'user_id', 'entity_type'),
   matching('notifications', 'entity_id', 'entity_type'),
+  matching('notifications', 'entity_id', 'entity_type', 'user_id'),
 ];
