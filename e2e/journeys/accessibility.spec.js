@@ -5,7 +5,7 @@ import { SCREENS, SIGNED_OUT_SCREENS, demoLogin, untilLoaded } from '../support/
 
 // A translation key, a placeholder, an id or a missing value that has reached the screen.
 const RAW_TEXT =
-  /^[a-z]\w*[.:][a-z][\w.]*$|^[a-z]+[A-Z]\w*$|{{|undefined|NaN|\bnull\b|[\da-f]{8}-[\da-f]{4}/m;
+  /^[a-z]\w*[.:][a-z][\w.]*$|^[a-z]+[A-Z]\w*$|{{|undefined|NaN|\bnull\b|[\da-f]{8}-[\da-f]{4}/;
 
 const faultsOn = async ({ page }) => {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
@@ -20,6 +20,12 @@ test('no screen has a serious accessibility fault or raw text, in light or dark'
 }) => {
   test.slow();
   await seedDemoCompany(company);
+  // "rosa.delgado" is shaped like a key, so a line that is exactly someone's username is no fault.
+  const usernames = (await company.all('profiles')).map(({ username }) => username);
+  const rawTextOn = async ({ page }) =>
+    (await page.locator('#root').innerText())
+      .split('\n')
+      .filter((line) => RAW_TEXT.test(line) && !usernames.includes(line));
   const tours = [[null, SIGNED_OUT_SCREENS], ...Object.entries(SCREENS)];
 
   await Promise.all(
@@ -28,7 +34,7 @@ test('no screen has a serious accessibility fault or raw text, in light or dark'
       for (const path of Object.values(screens)) {
         await phone.launch(path);
         await untilLoaded(phone);
-        expect.soft(await phone.page.locator('#root').innerText(), path).not.toMatch(RAW_TEXT);
+        expect.soft(await rawTextOn(phone), path).toEqual([]);
         for (const colorScheme of ['light', 'dark']) {
           await phone.page.emulateMedia({ colorScheme });
           expect.soft(await faultsOn(phone), `${path} in ${colorScheme}`).toEqual([]);

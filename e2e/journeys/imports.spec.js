@@ -10,6 +10,12 @@ const CUSTOMERS = [
   ['', 'TOTAL'],
 ];
 
+const workbookFile = (sheets) => ({
+  name: 'Customers.xlsx',
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(workbookOf(sheets)),
+});
+
 test('columns: a workbook shows what was understood, a guess is changed, and doubts are asked about', async ({
   company,
   phoneOf,
@@ -17,11 +23,7 @@ test('columns: a workbook shows what was understood, a guess is changed, and dou
   const phone = await phoneOf(await company.person('office'));
   await phone.openFromMore('Clients');
   await phone.tap('Import clients');
-  await phone.giveFiles('Choose file', {
-    name: 'Customers.xlsx',
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(workbookOf({ Customers: CUSTOMERS })),
-  });
+  await phone.giveFiles('Choose file', workbookFile({ Customers: CUSTOMERS }));
 
   await expect(phone.button(/^Shipping Address/)).toHaveText(/2 Lake St, ChicagoAddress$/);
   await phone.sees('“Billing Address” looks like addresses');
@@ -49,4 +51,44 @@ test('columns: a workbook shows what was understood, a guess is changed, and dou
   const sites = await company.all('sites');
   expect(sites.map(({ address }) => address).sort()).toEqual(['2 Lake St, Chicago', '4 Bay Rd']);
   expect(sites[0].client_id).toBe(sites[1].client_id);
+});
+
+test('another sheet is picked, its buildings go to a new client, and twins are answered together', async ({
+  company,
+  phoneOf,
+}) => {
+  const listOf = (street) => [
+    ['Building', 'Address'],
+    ...['North', 'South'].map((name, at) => [name, `${at + 1} Oak ${street}`]),
+  ];
+  const office = await company.person('office');
+  const mill = await company.client(office, { name: 'Old Mill' });
+  for (const [name, address] of listOf('St').slice(1))
+    await company.site(office, mill, { name, address });
+  const phone = await phoneOf(office);
+  await phone.openFromMore('Clients');
+  await phone.tap('Import clients');
+
+  const giveToDistrict = async () => {
+    await phone.tap('A new client');
+    await phone.type('Client’s name', 'District 9');
+    await phone.confirm('Use this name');
+    await phone.sees('2 rows may be there already');
+  };
+  await phone.giveFiles(
+    'Choose file',
+    workbookFile({ Customers: CUSTOMERS, Schools: listOf('Street') }),
+  );
+  await phone.pick('Sheet', 'Schools');
+  await giveToDistrict();
+  await phone.tap('All are the same');
+  await phone.sees('Already there: 2');
+
+  await phone.tap(/^Client.*District 9/);
+  await giveToDistrict();
+  await phone.tap('Add all as new');
+  await phone.tap('Import 2');
+  await phone.sees('Added: 2');
+  const [district] = await company.all('clients', ['name', '==', 'District 9']);
+  expect(await company.all('sites', ['client_id', '==', district.id])).toHaveLength(2);
 });
