@@ -1,9 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/launcher/browser.js';
+import { addresses } from './test/support/addresses.js';
 
 export default defineConfig({
   // The tests share one set of emulators, and each starts by emptying it.
   workers: 1,
+  // Lets shards share out tests, not whole files.
+  fullyParallel: true,
+  outputDir: `test-results/${addresses.ports.app}`,
   retries: 0,
   forbidOnly: true,
   timeout: 120_000,

@@ -1,10 +1,15 @@
 import { readFileSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { startBackend } from '../dev/launcher/backend.js';
 import { SetupError, findChromium } from '../dev/launcher/prerequisites.js';
 import { ROOT, launch, launchTool, runMain } from '../dev/launcher/processes.js';
 import { addresses } from '../test/support/addresses.js';
 import { unlistedQueriesIn } from './indexes/unlistedQueries.js';
 import { exportWebApp, serveWebApp } from './webApp.js';
+
+// Tests on the emulators spend much of their time waiting, so even two cores keep two sets busy.
+const SHARDS = availableParallelism() > 2 ? 3 : 2;
+const shardFlag = (name) => (process.env.TEST_SHARD ? [`${name}=${process.env.TEST_SHARD}`] : []);
 
 let backend;
 const needBackend = () => (backend ??= startBackend(addresses, { portSetting: 'TEST_PORT' }));
@@ -27,14 +32,23 @@ const nodeTests = (folder, filters, flags = []) => {
 const serverTests = async (filters) => {
   await needBackend();
   // The Firebase SDKs keep their connections open, so a finished file has to be told to exit.
-  return nodeTests('test/server', filters, ['--test-concurrency=1', '--test-force-exit']);
+  return nodeTests('test/server', filters, [
+    '--test-concurrency=1',
+    '--test-force-exit',
+    ...shardFlag('--test-shard'),
+  ]);
 };
 
 const browserTests = async (project, args) => {
   findChromium();
   await Promise.all([needBackend(), exportWebApp(addresses)]);
   await serveWebApp(addresses);
-  return launchTool('playwright', ['test', `--project=${project}`, ...args]).exited;
+  return launchTool('playwright', [
+    'test',
+    `--project=${project}`,
+    ...shardFlag('--shard'),
+    ...args,
+  ]).exited;
 };
 
 /** The emulator runs any query, so it is asked afterwards which of them would need an index. */
@@ -62,15 +76,38 @@ const PARTS = {
   release: (filters) => nodeTests('test/release', filters),
 };
 
-await runMain(async () => {
-  const [part, ...args] = process.argv.slice(2);
-  if (part && !PARTS[part])
-    throw new SetupError(`The parts are: ${Object.keys(PARTS).join(', ')}.`);
+/** Runs parts one after another, and gives the names of those that failed. */
+const failuresOf = async (names, args = []) => {
   const failed = [];
-  for (const name of part ? [part] : ['unit', 'release', 'server', 'e2e']) {
+  for (const name of names) {
     if ((await PARTS[name](args)) !== 0) failed.push(name);
   }
   if (backend && !(await areAllQueriesListed())) failed.push('indexes');
+  return failed;
+};
+
+/** Runs one share of the server and browser tests, on emulators of its own. */
+const failuresOfShard = async (index) => {
+  const { ports } = addresses;
+  const env = {
+    TEST_SHARD: `${index + 1}/${SHARDS}`,
+    TEST_PORT: ports.app + index * Object.keys(ports).length,
+  };
+  const { exited } = launch(process.execPath, [import.meta.filename, 'server,e2e'], { env });
+  return (await exited) === 0 ? [] : [`shard ${env.TEST_SHARD}`];
+};
+
+const failuresOfAll = async () => [
+  ...(await failuresOf(['unit', 'release'])),
+  ...(await Promise.all([...Array(SHARDS).keys()].map(failuresOfShard))).flat(),
+];
+
+await runMain(async () => {
+  const [parts, ...args] = process.argv.slice(2);
+  const names = parts?.split(',');
+  if (names?.some((name) => !PARTS[name]))
+    throw new SetupError(`The parts are: ${Object.keys(PARTS).join(', ')}.`);
+  const failed = await (names ? failuresOf(names, args) : failuresOfAll());
   if (failed.length > 0) console.error(`\nFailed: ${failed.join(', ')}`);
   return Math.min(failed.length, 1);
 });
