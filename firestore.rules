@@ -124,7 +124,7 @@ service cloud.firestore {
       return isNewJob(data, id, ['repeat', 'weekdays', 'month_day', 'first_on', 'ends_on', 'changes',
           'pauses', 'made_days'], []) && id.size() <= 50
         && data.repeat in ['daily', 'weekdays', 'fortnightly', 'monthly', 'quarterly', 'halfYearly', 'yearly']
-        && data.month_day in ['date', 'weekday', 'lastWeekday']
+        && data.month_day in ['date', 'eve', 'weekday', 'lastWeekday']
         && data.weekdays is list && data.weekdays.size() <= 7
         && data.weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6])
         && (data.repeat != 'weekdays' || data.weekdays.size() > 0)

@@ -2,7 +2,6 @@ import { idOf } from '../../domain/records/paths.js';
 import { recordOf } from '../../domain/records/stored.js';
 import { jobKeyOf } from '../../domain/schedule/cover.js';
 import { ownChangesAfter } from '../../domain/schedule/ownChanges.js';
-import { partsOf } from '../../domain/schedule/recurrence.js';
 import { ORDER_FIELDS } from '../../domain/schedule/rules.js';
 import { NEW_SERIES } from '../../domain/schedule/seriesActions.js';
 import { ruledFieldsOf } from '../../domain/schedule/wanted.js';
@@ -17,27 +16,21 @@ import { checklists } from './checklists.js';
 const PHONES_ZONE = undefined;
 const dayBefore = (day) => day && shiftCalendarDate(day, -1);
 
-const daysOf = ({ scheduled_start, weekdays, ends_on }, zone) =>
+const daysOf = ({ scheduled_start, repeat, weekdays, ends_on }, zone) =>
   isAfterMidnight(zone, scheduled_start)
-    ? { weekdays: weekdays.map((day) => (day + 6) % 7), ends_on: dayBefore(ends_on) }
+    ? {
+        weekdays: weekdays.map((day) => (day + 6) % 7),
+        ends_on: dayBefore(ends_on),
+        ...(repeat === 'monthly' && { month_day: 'eve' }),
+      }
     : {};
-
-const startOf = ({ scheduled_start, first_at, repeat }, zone) => {
-  const first = calendarDateIn(zone, first_at);
-  if (!isAfterMidnight(zone, scheduled_start)) return { first_on: first };
-  const eve = dayBefore(first);
-  const { date, lastDate } = partsOf(eve);
-  if (repeat !== 'monthly' || date < lastDate || date === 31) return { first_on: eve };
-  // The eve of every 1st is counted from a 31st, which is a month too early to run on.
-  const first_on = shiftCalendarDate(eve, -date);
-  return { first_on, pauses: [{ id: 'eve', first_day: first_on, last_day: first_on, at: 0 }] };
-};
 
 const seriesFrom = (stored, zone) => {
   const { first_at, made_through, announced, ...series } = stored;
   if (series.changes) return series;
-  const days = { ...daysOf(stored, zone), ...startOf(stored, zone) };
-  return { ...series, ...NEW_SERIES, month_day: 'date', ...days };
+  const first = calendarDateIn(zone, first_at);
+  const first_on = isAfterMidnight(zone, series.scheduled_start) ? dayBefore(first) : first;
+  return { ...series, ...NEW_SERIES, month_day: 'date', first_on, ...daysOf(series, zone) };
 };
 
 const ID_OF_DAY = /^(.+)-(\d{4}-\d\d-\d\d)$/;

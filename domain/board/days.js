@@ -1,5 +1,6 @@
 import { standInsOf } from '../schedule/cover.js';
 import { jobsIn } from '../schedule/jobs.js';
+import { hasOrderOn } from '../schedule/making.js';
 import { peopleOf, versionsOf } from '../schedule/rules.js';
 import { spanFrom } from '../schedule/spans.js';
 import { isAmong } from './areas.js';
@@ -31,7 +32,7 @@ export const jobsOfAreaOn = (day, { orders, siteIds, schedule }) => {
   // The area's today is read whole, so an order that was made for it and is not there has been moved.
   const matters = (series) =>
     own.has(series)
-      ? day > schedule.today || !series.made_days.includes(day)
+      ? day > schedule.today || !hasOrderOn(series, day, schedule)
       : withStandIns(peopleOf(series), schedule).some((id) => staff.has(id));
   return jobsIn(spanFrom(day, 1), orders, schedule, all.filter(matters)).filter(isHere);
 };

@@ -1,9 +1,12 @@
+import { isOnAnotherDay } from '../schedule/declining.js';
 import { without } from '../shared/values.js';
 import { assignmentNews, newlyAssigned, takenOff } from './assignees.js';
 
 const declinings = (before, after) => {
   const [was, now] = [before, after].map(({ declined_ids }) => declined_ids ?? []);
-  const isBack = without(was, now).some((id) => after.assignee_ids.includes(id));
+  const isBack =
+    !isOnAnotherDay(before, after) &&
+    without(was, now).some((id) => after.assignee_ids.includes(id));
   const event = (without(now, was).length > 0 && 'declined') || (isBack && 'undeclined');
   return event && assignmentNews(event, [], { toSupervisor: true });
 };

@@ -4,6 +4,11 @@ import * as field from '../input/fields.js';
 import { isFinal } from '../jobs/orderStatus.js';
 import { isOnCrew } from '../jobs/permissions.js';
 import { without } from '../shared/values.js';
+import { DAY } from '../time/durations.js';
+
+/** Actions are judged without the company's zone, so half a day counts as another one. */
+export const isOnAnotherDay = (before, after) =>
+  Math.abs(after.scheduled_start - before.scheduled_start) >= DAY / 2;
 
 export const hasDeclined = ({ id }, order) => Boolean(order.declined_ids?.includes(id));
 

@@ -1,6 +1,7 @@
 import { linesOf } from '../jobs/checklist.js';
 import { crewChangeBetween } from '../jobs/crew.js';
 import { differingFields, same, unique, without } from '../shared/values.js';
+import { isOnAnotherDay } from './declining.js';
 import { PLACE, TIMES } from './rules.js';
 
 /**
@@ -138,6 +139,9 @@ export const notingOwnChanges = (action, applies = () => true) => ({
       covers: covers.filter(isStillMissed),
       declined_ids: declined_ids.filter((id) => crew.includes(id)),
     };
-    return { ...plan, patch: { ...plan.patch, ...notes, own_changes, is_routine: false } };
+    const patch = { ...plan.patch, ...notes, own_changes, is_routine: false };
+    // "I can't come" was said of the day that the job has left.
+    if (isOnAnotherDay(record, { ...record, ...patch })) patch.declined_ids = [];
+    return { ...plan, patch };
   },
 });

@@ -83,9 +83,23 @@ const withAdditionsMerged = (change) => {
   return { ...change, record: { ...change.record, assignee_ids: seen } };
 };
 
+/** Whoever was to take over later from someone who is replaced is replaced too, or both would come. */
+const crewChangeFrom = (series, from, before, after) => {
+  const { added, removed } = crewChangeBetween(before, after);
+  const replacementOf = (id) => added[removed.indexOf(id)];
+  const successors = new Map(
+    series.changes
+      .filter((each) => each.from > from)
+      .map((each) => crewChangeBetween(before, ruleOn(series, each.from).assignee_ids))
+      .flatMap((since) => since.added.map((id, index) => [id, replacementOf(since.removed[index])]))
+      .filter(([id, replacement]) => replacement && !after.includes(id)),
+  );
+  return { added: [...successors.values(), ...added], removed: [...successors.keys(), ...removed] };
+};
+
 const withEntry = ({ id, record, seen, actor }, from, { assignee_ids, ...values }) => {
   const crew = assignee_ids
-    ? crewChangeBetween(seen.assignee_ids, assignee_ids)
+    ? crewChangeFrom(record, from, seen.assignee_ids, assignee_ids)
     : { added: [], removed: [] };
   return [...record.changes, { id, by: actor.id, from, values, ...crew }];
 };

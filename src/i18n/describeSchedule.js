@@ -1,4 +1,4 @@
-import { MONTHS_APART, monthDayOf, partsOf } from '#domain/schedule/recurrence';
+import { MONTHS_APART, monthDayOf, monthPartsOf, partsOf } from '#domain/schedule/recurrence';
 import { unique } from '#domain/shared/values';
 import { localMidnightOf } from '#domain/time/calendar';
 
@@ -14,9 +14,9 @@ export const describeSpan = (t, format, { first_day, last_day }) => {
 
 /** "day 14" or "the first Saturday". */
 export const describeMonthDay = (t, rule) => {
-  const { date, week, weekday } = partsOf(rule.first_on);
+  const { date, week, weekday } = monthPartsOf(rule, rule.first_on);
   const which = t(`schedule:which.${monthDayOf(rule) === 'lastWeekday' ? 'last' : week}`);
-  return t(`schedule:monthDay.${rule.month_day === 'date' ? 'date' : 'weekday'}`, {
+  return t(`schedule:monthDay.${rule.month_day === 'lastWeekday' ? 'weekday' : rule.month_day}`, {
     date,
     which,
     weekday: t(`schedule:weekday.${weekday}`),

@@ -7,6 +7,7 @@ import { startsForOthers } from '#domain/jobs/permissions';
 import { openVisitOf } from '#domain/jobs/visits';
 import { isField } from '#domain/people/roles';
 import { readableBy } from '#domain/records/registry';
+import { unique, without } from '#domain/shared/values';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo, mostValuesIn } from './filters.js';
 
@@ -89,7 +90,14 @@ export const orderOperations = {
     }),
     changeOperation(order, 'assign', values),
   ],
-  assign: (context, order, assignee_ids) => changeOperation(order, 'assign', { assignee_ids }),
+  cover: (context, job, missing, standInId) => {
+    const { day, isMade, presentIds, needsCover, clashes, ...order } = job;
+    const isForeseen = order.is_routine && order.number === null;
+    // They may still be on the server's version, if their absence has yet to be sent.
+    const seen = { ...order, assignee_ids: unique([...order.assignee_ids, ...missing]) };
+    const assignee_ids = [...without(order.assignee_ids, missing), standInId];
+    return changeOperation(seen, 'assign', { assignee_ids }, isForeseen && { basis: order });
+  },
   decline: (context, order, declines) => changeOperation(order, 'decline', { declines }),
   cancel: (context, order, cancel_reason) =>
     changeOperation(order, 'move', { status: 'cancelled', cancel_reason }),

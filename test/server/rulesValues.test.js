@@ -57,7 +57,7 @@ const CASES = {
   series: {
     repeat: { valid: ['monthly', 'quarterly', 'halfYearly', 'yearly'], invalid: ['hourly', null] },
     weekdays: { valid: [[0, 6]], invalid: [[], [7], ['1'], 1] },
-    month_day: { valid: ['weekday', 'lastWeekday'], invalid: ['first', null] },
+    month_day: { valid: ['eve', 'weekday', 'lastWeekday'], invalid: ['first', null] },
     first_on: { valid: ['2028-02-29'], invalid: [null, ...day.invalid] },
     ends_on: { ...day, invalid: ['2001-09-08', ...day.invalid] },
   },

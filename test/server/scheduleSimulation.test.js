@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { absenceFrom } from '../../domain/kinds/absences.js';
+import { workingDayOf } from '../../domain/time/workingDays.js';
 import { clockTimeIn } from '../../domain/time/zones.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { LAST_DAY, POOLS, SITES, createModel } from '../support/scheduleModel.js';
@@ -16,7 +18,8 @@ const model = createModel(day);
 const [rolls] = fc.sample(fc.infiniteStream(fc.noBias(fc.nat())), { seed: SEED, numRuns: 1 });
 const between = (least, most) => least + (rolls.next().value % (most - least + 1));
 const oneOf = (items) => items[between(0, items.length - 1)];
-let [dana, daysSwept, lastId] = [null, 0, 0];
+let [dana, daysSwept, lastTurn] = [null, 0, 0];
+const nextTurn = () => ({ turn: (lastTurn += 1), id: `r${lastTurn}` });
 
 const someDays = () => {
   const first = between(1, 24);
@@ -35,13 +38,27 @@ const otherThan = (value, options) =>
 
 const adding = (collection, factsFor) => () => {
   const { stored, ...days } = someDays();
-  const facts = { id: `r${(lastId += 1)}`, ...factsFor() };
+  const facts = { ...nextTurn(), ...factsFor() };
   model[collection].push({ ...days, ...facts });
   return company.add(collection, dana, { ...stored, ...facts });
 };
+const takeOneOf = (entries) => {
+  const gone = oneOf(entries.filter(({ is_for_good }) => !is_for_good));
+  return gone && entries.splice(entries.indexOf(gone), 1)[0];
+};
 const removing = (collection) => () => {
-  const [gone] = model[collection].splice(between(0, model[collection].length - 1), 1);
+  const gone = takeOneOf(model[collection]);
   return gone && change(dana, `${collection}/${gone.id}`, 'delete');
+};
+
+const pause = () => {
+  const [{ stored, ...days }, site, { id, turn }] = [someDays(), oneOf(SITES), nextTurn()];
+  model.pauses.push({ ...days, id, turn, site_ids: [site] });
+  return change(dana, `series/${site}`, 'pause', stored, { id });
+};
+const resume = () => {
+  const gone = takeOneOf(model.pauses);
+  return gone && change(dana, `series/${gone.site_ids[0]}`, 'undo', { entry_id: gone.id });
 };
 
 const STEPS = [
@@ -61,16 +78,12 @@ const STEPS = [
     const mate = old ? null : POOLS.mates[0];
     return [{ assignee_ids: [lead, mate].filter(Boolean) }, (night) => (night.mate = mate)];
   }),
-  () => {
-    const site = oneOf(SITES);
-    const [{ lead: old, mate }] = model.nights[site];
+  revise(({ lead: old, mate }) => {
     const lead = otherThan(old, POOLS.leads);
-    model.nights[site].forEach((night) => (night.lead = lead));
-    return change(dana, `series/${site}`, 'edit', {
-      from: day(0),
-      assignee_ids: [lead, mate].filter(Boolean),
-    });
-  },
+    return [{ assignee_ids: [lead, mate].filter(Boolean) }, (night) => (night.lead = lead)];
+  }),
+  pause,
+  resume,
   adding('absences', () => ({
     user_id: oneOf([...POOLS.leads, ...POOLS.mates, ...POOLS.standIns]),
     stand_in_id: oneOf([null, ...POOLS.standIns]),
@@ -81,47 +94,71 @@ const STEPS = [
   () => sweep(server, at((daysSwept = Math.min(daysSwept + 1, 8)), '12:00')),
 ];
 
+const handOver = () => {
+  const [first, user_id] = [between(1, 24), oneOf(POOLS.leads)];
+  const stand_in_id = otherThan(user_id, POOLS.leads);
+  const facts = { ...nextTurn(), user_id, stand_in_id, is_for_good: true };
+  model.absences.push({ ...facts, first, last: LAST_DAY });
+  SITES.flatMap((site) => model.nights[site].slice(first))
+    .filter(({ lead }) => lead === user_id)
+    .forEach((night) => (night.lead = stand_in_id));
+  return company.add('absences', dana, absenceFrom({ ...facts, first_day: day(first) }));
+};
+
+const addOneOff = () => {
+  const { id, turn } = nextTurn();
+  const [site, ahead, worker] = [oneOf(SITES), between(1, 24), oneOf(POOLS.leads)];
+  model.cards.push({ id, site, ahead, worker, turn, madeIn: turn, time: '09:00' });
+  const place = { client_id: 'harbor', site_id: site };
+  return company.order(dana, {
+    id,
+    ...place,
+    assignee_ids: [worker],
+    scheduled_start: at(ahead, '09:00'),
+  });
+};
+
+const mustBeMade = ({ turn, ahead }) => Boolean(turn) || ahead <= 14;
+
 /** A change to one order, made as its user sees it. */
 const changeOne = async () => {
-  const [site, ahead] = [oneOf(SITES), between(1, 14)];
-  const [night, path] = [model.nights[site][ahead], `workOrders/${site}-${day(ahead)}`];
-  const { crew, time } = model.wanted(site, ahead);
-  if (!crew) return;
-  const kind = oneOf(['cover', 'cover', 'time', 'cancel']);
-  if (kind === 'cover' && crew.includes(night.lead)) {
-    night.cover = oneOf(POOLS.extras);
-    const assignee_ids = crew.map((id) => (id === night.lead ? night.cover : id));
-    await change(dana, path, 'assign', { assignee_ids });
-  } else if (kind === 'time') {
-    night.ownTime = otherThan(time, ['19:30', '20:30']);
-    await change(dana, path, 'edit', { scheduled_start: at(ahead, night.ownTime) });
-  } else if (kind === 'cancel') {
-    night.isCancelled = true;
+  const card = oneOf(model.cards.filter((each) => mustBeMade(each) && model.wanted(each).crew));
+  if (!card) return;
+  const [{ crew, time }, { lead }] = [model.wanted(card), model.nights[card.site][card.ahead]];
+  const path = `workOrders/${card.id}`;
+  const kind = oneOf(['cover', 'cover', 'time', 'day', 'day', 'cancel']);
+  if (kind === 'cancel') {
+    card.isCancelled = true;
     await change(dana, path, 'move', { status: 'cancelled', cancel_reason: 'client' });
+  } else if (kind !== 'cover') {
+    const ahead = kind === 'day' ? between(1, 20) : card.ahead;
+    const isHome = card.id.endsWith(day(ahead));
+    Object.assign(card, { ahead, turn: isHome ? 0 : nextTurn().turn });
+    card.time = otherThan(time, ['19:30', '20:30']);
+    await change(dana, path, 'edit', { scheduled_start: at(ahead, card.time) });
+  } else if (!card.worker && !card.cover && crew.includes(lead)) {
+    card.cover = oneOf(POOLS.extras);
+    const assignee_ids = crew.map((id) => (id === lead ? card.cover : id));
+    await change(dana, path, 'assign', { assignee_ids });
   }
 };
 
 const checkOrders = async (label) => {
+  const { zone } = server.company;
   const orders = new Map((await company.all('workOrders')).map((order) => [order.id, order]));
-  for (const site of SITES) {
-    for (let ahead = 1; ahead <= LAST_DAY; ahead += 1) {
-      const id = `${site}-${day(ahead)}`;
-      const order = orders.get(id);
-      orders.delete(id);
-      if (!order && ahead > 14) continue;
-      const found =
-        order?.status === 'scheduled'
-          ? {
-              time: clockTimeIn(server.company.zone, order.scheduled_start),
-              crew: [...order.assignee_ids].sort(),
-            }
-          : { reason: order?.cancel_reason ?? 'other' };
-      assert.deepEqual(
-        found,
-        model.wanted(site, ahead),
-        `${label}: ${id} is ${JSON.stringify(found)}`,
-      );
-    }
+  for (const card of model.cards) {
+    const order = orders.get(card.id);
+    orders.delete(card.id);
+    if (!order && !mustBeMade(card)) continue;
+    const found =
+      order?.status === 'scheduled'
+        ? {
+            day: workingDayOf(zone, order.scheduled_start),
+            time: clockTimeIn(zone, order.scheduled_start),
+            crew: [...order.assignee_ids].sort(),
+          }
+        : { reason: order?.cancel_reason ?? 'other' };
+    assert.deepEqual([label, card.id, found], [label, card.id, model.wanted(card)]);
   }
   assert.deepEqual([...orders.keys()], [], label);
 };
@@ -145,7 +182,10 @@ test(`random changes in any order leave exactly the wanted orders, and tell each
     const before = people.map(model.workOf);
     // Several changes may be made before the server hears of any, and it hears of them in any order.
     const more = Array.from({ length: oneOf([0, 0, 1, 2]) }, () => oneOf(STEPS));
-    const steps = [between(1, 3) === 1 ? changeOne : oneOf(STEPS), ...more];
+    const byHand = oneOf([changeOne, changeOne, changeOne, addOneOff]);
+    const steps = [oneOf([byHand, oneOf(STEPS)]), ...more];
+    // A hand-over reaches a series only with its event, so no edit of that round could see it.
+    if (between(1, 6) === 1) steps.splice(-1, 1, handOver);
     const events = [];
     for (const step of steps) {
       await step();
@@ -158,12 +198,13 @@ test(`random changes in any order leave exactly the wanted orders, and tell each
     }
     const news = await rig.deliverAll();
 
-    await checkOrders(`round ${round}`);
+    const label = `round ${round} (${steps.map((step) => step.name || STEPS.indexOf(step))})`;
+    await checkOrders(label);
     people.forEach((id, index) => {
       const heard = news.filter(({ user_id }) => user_id === id).length;
       const least = model.workOf(id) === before[index] ? 0 : 1;
       const most = steps.length === 1 ? least : steps.length;
-      assert.ok(heard >= least && heard <= most, `round ${round}: ${id} heard ${heard} times`);
+      assert.ok(heard >= least && heard <= most, `${label}: ${id} heard ${heard} times`);
     });
   }
 });

@@ -20,36 +20,54 @@ export const createModel = (day) => {
       weekdays: [1, 2, 3, 4, 5],
     }));
   const nights = Object.fromEntries(SITES.map((site, at) => [site, chartFor(POOLS.leads[at])]));
-  const [absences, closures] = [[], []];
+  const [absences, closures, pauses] = [[], [], []];
 
-  const wanted = (site, ahead) => {
+  /*
+   * The cards on the chart. Each is on the night `ahead`. One that was put there by hand has the
+   * `turn` at which that was done, as absences, closures and pauses have. A one-off has its own
+   * `worker`, whom it was given at the turn `madeIn`.
+   */
+  const cards = SITES.flatMap((site) =>
+    nights[site]
+      .slice(1)
+      .map((night, at) => ({ id: `${site}-${day(at + 1)}`, site, ahead: at + 1 })),
+  );
+
+  const wanted = (card) => {
+    const { site, ahead, worker, turn = 0 } = card;
     const night = nights[site][ahead];
     const isOn = ({ first, last }) => ahead >= first && ahead <= last;
-    const isHere = ({ extent, site_ids }) => extent === 'all' || site_ids.includes(site);
-    if (night.isCancelled) return { reason: 'client' };
-    if (!night.weekdays.includes(new Date(day(ahead)).getUTCDay())) return { reason: 'other' };
-    if (closures.filter(isOn).some(isHere)) return { reason: 'closed' };
+    const stops = (each) =>
+      isOn(each) && each.turn > turn && (each.extent === 'all' || each.site_ids.includes(site));
+    const isOffDay = !turn && !night.weekdays.includes(new Date(day(ahead)).getUTCDay());
+    if (card.isCancelled) return { reason: 'client' };
+    if (isOffDay || (!worker && pauses.some(stops))) return { reason: 'other' };
+    if (closures.some(stops)) return { reason: 'closed' };
 
-    const workerFor = (id, tried = []) => {
-      const theirs = absences.filter(isOn).filter(({ user_id }) => user_id === id);
+    const workerFor = (id, counts, tried = []) => {
+      const theirs = absences.filter((each) => isOn(each) && each.user_id === id && counts(each));
       if (!id || tried.includes(id)) return [];
-      if (theirs.length === 0) return id;
-      return workerFor(theirs.findLast(({ stand_in_id }) => stand_in_id)?.stand_in_id, [
-        ...tried,
-        id,
-      ]);
+      if (theirs.length === 0) return [id];
+      const last = theirs.findLast(({ stand_in_id }) => stand_in_id);
+      const countsNext = (each) => !each.is_for_good || each.turn > last.turn;
+      return workerFor(last?.stand_in_id, countsNext, [...tried, id]);
     };
-    const crew = [night.cover ?? night.lead, night.mate].flatMap((id) => workerFor(id));
-    return { time: night.ownTime ?? night.time, crew: [...new Set(crew)].sort() };
+    // The chart itself shows who has taken over for good.
+    const crew = worker
+      ? workerFor(worker, (each) => each.turn > card.madeIn)
+      : [card.cover ?? night.lead, night.mate].flatMap((id) =>
+          workerFor(id, (each) => !each.is_for_good),
+        );
+    return { day: day(ahead), time: card.time ?? night.time, crew: [...new Set(crew)].sort() };
   };
 
   const workOf = (id) =>
-    SITES.flatMap((site) =>
-      nights[site].slice(1).map((night, at) => {
-        const { crew, time } = wanted(site, at + 1);
-        return crew?.includes(id) ? time : '';
-      }),
-    ).join();
+    cards
+      .flatMap((card) => {
+        const job = wanted(card);
+        return job.crew?.includes(id) ? `${card.id} ${job.day} ${job.time}` : [];
+      })
+      .join();
 
-  return { nights, absences, closures, wanted, workOf };
+  return { nights, cards, absences, closures, pauses, wanted, workOf };
 };

@@ -67,7 +67,7 @@ export const openScheduleRig = (projectId) => {
     },
 
     /** Changes the record at `path` as it is now. */
-    change: async (actor, path, action, input) =>
-      changeOn(server, actor, await company.read(path), action, input),
+    change: async (actor, path, ...change) =>
+      changeOn(server, actor, await company.read(path), ...change),
   };
 };

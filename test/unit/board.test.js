@@ -145,6 +145,9 @@ test('a day ahead counts its gaps, and its clashes with jobs in others’ buildi
 test('tonight shows a job whose order is not made yet, but not one that was moved away', () => {
   assert.equal(areaOn(today, [nightly('mine', ['ana'])]).length, 1);
   assert.equal(areaOn(today, [nightly('mine', ['ana'], [today])]).length, 0);
+  // Phones are not told of the days that the sweep has made since a series last changed.
+  const unchanged = { ...nightly('mine', ['ana']), next_at: at('04:00', '2026-12-01') };
+  assert.equal(areaOn(today, [unchanged]).length, 0);
 });
 
 test('one’s own buildings include those whose supervisor is missing, away or gone', () => {

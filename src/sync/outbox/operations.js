@@ -16,6 +16,7 @@ import { newRecordFields, referencesOf, subjectOf } from '#domain/records/regist
  * @property {object} [seen] What the user saw when they made a change.
  * @property {{ related: object, writes: object[] }} [foreseen] What a change read and wrote on the
  *   phone besides its own record. It is only shown: the server works it out afresh.
+ * @property {object} [basis] Its record as the phone worked it out, to show while it holds none.
  * @property {string} [media] The name on the disk of its record's bytes.
  * @property {string} [mediaPath] Whose bytes they are instead, when a change makes that record.
  * @property {boolean} [withdraws] A deletion that destroys, at once, all that its record still had

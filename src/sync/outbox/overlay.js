@@ -33,11 +33,16 @@ const WRITES = {
   write: (step) => step,
 };
 
+const basisOf = (steps) => {
+  const step = steps.find(({ basis }) => basis);
+  return step ? afterWrite(null, creating(step.path, step.basis), step.tapped_at) : null;
+};
+
 /** A record as it will be once its pending steps are sent. */
 export const overlay = (record, steps, actor) =>
   steps.reduce(
     (current, step) => afterWrite(current, WRITES[step.type](step, current, actor), step.tapped_at),
-    record ?? null,
+    record ?? basisOf(steps),
   );
 
 /** The activity entries that a record's pending steps will make. */

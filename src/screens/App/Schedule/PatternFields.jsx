@@ -39,11 +39,12 @@ const WeekdaysField = () => {
 };
 
 /** Offers the ways in which the first day can be read: the 26th, the fourth Friday, the last Friday. */
-const MonthDayField = ({ month_day, first_on }) => {
+const MonthDayField = ({ month_day, first_on, startsAfterMidnight }) => {
   const { t } = useTranslation('schedule');
   const { date, lastDate } = partsOf(first_on);
   const labelOf = (way) => t('on', { day: describeMonthDay(t, { month_day: way, first_on }) });
   const isOffered = (way, index) =>
+    (way !== 'eve' || startsAfterMidnight) &&
     (way !== 'lastWeekday' || date + 7 > lastDate) &&
     ![month_day, ...MONTH_DAYS.slice(0, index)].map(labelOf).includes(labelOf(way));
   return (
@@ -62,12 +63,13 @@ export const PatternFields = ({ repeats, onChange, children }) => {
   const { t } = useTranslation('workOrders');
   const zone = useCompanyZone();
   const { repeat, month_day, first_on, scheduled_start } = useFormikContext().values;
+  const startsAfterMidnight = isAfterMidnight(zone, scheduled_start);
   return (
     <>
       <ChoiceField
         name="repeat"
         label={t('repeats')}
-        hint={repeat && isAfterMidnight(zone, scheduled_start) && t('schedule:afterMidnightHint')}
+        hint={repeat && startsAfterMidnight && t('schedule:afterMidnightHint')}
         values={repeats}
         labelOf={(value) => t(`repeat.${value ?? 'never'}`)}
         onChange={onChange}
@@ -75,7 +77,7 @@ export const PatternFields = ({ repeats, onChange, children }) => {
       {children}
       {repeat === 'weekdays' && <WeekdaysField />}
       {repeat in MONTHS_APART && first_on && (
-        <MonthDayField month_day={month_day} first_on={first_on} />
+        <MonthDayField {...{ month_day, first_on, startsAfterMidnight }} />
       )}
     </>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSheet } from '#context/SheetContext';
 import { absenceOn } from '#domain/schedule/cover';
 import { missingFrom } from '#domain/schedule/jobs';
-import { unique, without } from '#domain/shared/values';
 import { useAttempt } from '#hooks/app/useFeedback';
 import { useSchedule } from '#hooks/schedule/useSchedule';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
@@ -19,13 +18,7 @@ export const useFindCover = () => {
   const assign = async (job, missing) => {
     const except = [...job.assignee_ids, ...missing];
     const picked = await ask(CrewPicker, { title: t('findCover'), jobs: [job], except });
-    if (!picked) return;
-    // They may still be on the server's version, if their absence has yet to be sent.
-    const assignee_ids = unique([...job.assignee_ids, ...missing]);
-    await orders.assign({ ...job, assignee_ids }, [
-      ...without(assignee_ids, missing),
-      picked.value,
-    ]);
+    if (picked) await orders.cover(job, missing, picked.value);
   };
 
   return (job) => {
