@@ -400,6 +400,10 @@ service cloud.firestore {
       allow read: if isDeskStaff();
     }
 
+    match /workedDays/{id} {
+      allow read: if isDeskStaff();
+    }
+
     match /concerns/{id} {
       allow read: if isDeskStaff() || (isStaff() && isMe(resource.data.user_id));
       allow create: if isStaff() && isNewConcern(request.resource.data, id);

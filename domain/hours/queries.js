@@ -58,3 +58,8 @@ export const approvalQueriesFor = ({ first_day, last_day }) => ({
     orderBy: ['first_day', 'asc'],
   },
 });
+
+export const workedDaysIn = ({ first_day, last_day }) => ({
+  path: 'workedDays',
+  ...within('day', first_day, last_day),
+});

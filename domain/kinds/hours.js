@@ -20,6 +20,12 @@ export const approvals = { readers: [deskStaff] };
  */
 export const carryovers = { readers: [deskStaff] };
 
+/**
+ * A `day`'s time that counts, as `time_by` each person, so that a crew picker reads no past work.
+ * It follows visits for a week only, and no pay comes from it.
+ */
+export const workedDays = { readers: [deskStaff] };
+
 export const answerSchema = object({ answer: field.requiredText(field.NOTE_LENGTH) });
 
 /** Someone's word that their hours are wrong in the workweek that begins on the day `week`. */

@@ -35,7 +35,7 @@ export { comments } from './comments.js';
 export { files } from './files.js';
 export { guides } from './guides.js';
 export { hints } from './hints.js';
-export { approvals, carryovers, companySettings, concerns } from './hours.js';
+export { approvals, carryovers, companySettings, concerns, workedDays } from './hours.js';
 export { inspections, scorecards } from './inspections.js';
 export { ticks, visits } from './jobFacts.js';
 export { notifications } from './notifications.js';

@@ -32,12 +32,18 @@ test('field staff find their own hours, and nobody else’s by any query', async
     await assert.rejects(phone.find(spec), { code: 'permission-denied' });
   }
   assert.equal(await phone.get(others.path), false);
-  for (const name of ['approvals', 'carryovers', 'personnel'])
+  for (const name of ['approvals', 'carryovers', 'workedDays', 'personnel'])
     assert.deepEqual([await phone.list(name), await phone.get(`${name}/maria`)], [false, false]);
 });
 
 test('not even an admin’s phone writes hours, approvals or settings', async () => {
-  for (const path of ['visits/v', 'approvals/2026-02-01', 'carryovers/c', 'companySettings/hours'])
+  for (const path of [
+    'visits/v',
+    'approvals/2026-02-01',
+    'carryovers/c',
+    'workedDays/d',
+    'companySettings/hours',
+  ])
     assert.equal(await as('alex').create(path, { user_id: 'alex' }), false);
 });
 

@@ -1,4 +1,5 @@
 import { readableBy } from '#domain/records/registry';
+import { mapValues } from '#domain/shared/values';
 import { MINUTE } from '#domain/time/durations';
 
 /** `updated_at` is the time of a request, not of its commit, which may come this much later. */
@@ -39,3 +40,10 @@ export const changesOf = (user, path, { upTo } = START) => {
     orderBy: ['updated_at', 'desc'],
   };
 };
+
+/** Named specs, less what `changesOf` finds past a cursor. Between them, they read each record once. */
+export const unchangedOf = (specs, { upTo }) =>
+  mapValues(specs, (spec) => ({ ...spec, where: [...spec.where, ['updated_at', '<=', upTo]] }));
+
+/** A cursor behind which no change can still be committed. */
+export const settledCursorOf = (reader) => ({ upTo: reader.pastServerTime() - LONGEST_COMMIT });
