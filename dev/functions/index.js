@@ -1,4 +1,5 @@
 import './noMetadataServer.js';
+import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onRequest } from 'firebase-functions/v2/https';
 import { createMailer } from '../../functions/src/accounts/mailer.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
@@ -19,7 +20,7 @@ const askStandIns = async (method, path, body) => {
   if (!response.ok) throw new Error(`The stand-ins answered ${response.status}.`);
 };
 
-export const app = createFunctions({
+const functions = createFunctions({
   services: {
     company: () => DEMO_COMPANY,
     // The emulators start empty.
@@ -46,6 +47,21 @@ export const app = createFunctions({
     }),
   },
 });
+
+const isEmptied = async ({ ref }) =>
+  (await ref.firestore.collection('profiles').limit(1).get()).empty;
+
+export const app = {
+  ...functions,
+  afterRecord: onDocumentWritten('{collection}/{id}', async (event) => {
+    const { after } = event.data;
+    // Events are taken in turn, so a test knows that those before a marker are done once it is gone.
+    if (event.params.collection === 'queueMarkers') return after.exists && after.ref.delete();
+    // Emptying the emulator deletes every record, and each would leave a hint in the next test.
+    if (!after.exists && (await isEmptied(after))) return null;
+    return functions.afterRecord.run(event);
+  }),
+};
 
 // The emulator has no scheduler, so the launcher calls this instead. It holds no old records.
 export const runSweep = onRequest(async (request, response) => {

@@ -14,9 +14,11 @@ export const test = base.extend({
     async ({}, provide) => {
       const company = openCompany();
       await company.reset();
+      await company.caughtUp();
       await provide(company);
     },
-    { auto: true },
+    // What the test before left to do takes none of this one's time.
+    { auto: true, timeout: 120_000 },
   ],
 
   /** `phoneOf(person, options)` gives a phone, signed in if there is a person. None may log an error. */

@@ -55,6 +55,15 @@ export const openCompany = (projectId = addresses.projectId) => {
         ),
       ),
 
+    /** Waits until the triggers have worked through all that has been written so far. */
+    caughtUp: async () => {
+      if (projectId !== addresses.projectId) return;
+      const marker = await db.collection('queueMarkers').add({});
+      await eventually(async () => {
+        if ((await marker.get()).exists) throw new Error('The triggers are still behind.');
+      });
+    },
+
     /** Many records in one write, which sets off no reaction. */
     addUnannounced: async (collection, actor, allFacts) => {
       const records = allFacts.map((facts) => buildRecord(collection, actor, facts));

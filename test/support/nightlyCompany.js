@@ -78,5 +78,6 @@ export const seedNightlyCompany = async (company, { jobs = 60, nights = 1 } = {}
     batch.set(company.db.doc(path), asConversion(fields));
   }
   await batch.set(company.db.doc(counterPathOf('workOrders')), { last: orders.length }).commit();
+  await company.caughtUp();
   return { today, supervisor, spare, cleaners, clients, sites, series, orders };
 };

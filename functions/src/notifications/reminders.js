@@ -41,8 +41,11 @@ export const sendDueReminders = (server, path, now) =>
     },
   );
 
+/** Who hears a step that is still to come is looked up when it comes, so a new crew costs nothing. */
 const stepsChanged = ({ company }, { before, after }) => {
-  const outlineOf = (record) => reminderStepsOf(record, company.zone).map(({ at, to }) => [at, to]);
+  const now = Date.now();
+  const outlineOf = (record) =>
+    reminderStepsOf(record, company.zone).map(({ at, to }) => [at, at <= now && to]);
   return !same(outlineOf(before), outlineOf(after));
 };
 
