@@ -98,6 +98,8 @@ test('the days ahead show a gap and a clash, and so does each person’s week', 
   await expect(sam.all('week-job')).toHaveText([/Building 02.*Carpets/]);
   await sam.sees('No jobs');
   for (let weeks = 0; weeks < 3; weeks += 1) await sam.tap('Next week');
-  await sam.sees('Repeating jobs show here two weeks before their day.');
+  await sam.sees('Connect to see all your jobs more than two weeks ahead.');
   await sam.doesNotSee('No jobs');
+  await sam.regainSignal();
+  await sam.sees('No jobs');
 });

@@ -55,6 +55,10 @@ test('holiday: ten nights next month are covered in 12 taps', async ({ company, 
   await expect
     .poll(heardBy(company, spare))
     .toEqual([expect.stringMatching(/^You have 30 more jobs/)]);
+
+  const sam = await phoneOf(spare);
+  await sam.tapText(/^You have 30 more jobs/);
+  await expect(sam.all('week-job').filter({ hasText: 'In place of Cleaner 01' })).toHaveCount(21);
 });
 
 test('closure: three clients’ 40 buildings close for a day in 12 taps', async ({

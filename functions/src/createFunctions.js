@@ -16,6 +16,7 @@ import { releaseToken } from './notifications/devices.js';
 import { SWEEP_SECONDS, sweepIfMigrated } from './sweeps/sweep.js';
 import { giveNumber } from './records/numbering.js';
 import { reactToWrite } from './records/reactions.js';
+import { foreseeOwnJobs } from './series/foreseeOwnJobs.js';
 import { fromServedApp } from './shared/appVersions.js';
 import { answer } from './shared/calls.js';
 import { droppingPermanentFailure, finishAll } from './shared/failures.js';
@@ -72,6 +73,7 @@ export const createFunctions = ({
     administer: forStaff(administer, [...mail, ...media, ...push]),
     importRows: forStaff(importRows, mail),
     manageHours: forStaff(manageHours),
+    foreseeOwnJobs: forStaff(foreseeOwnJobs),
     sendTestNotification: forStaff(sendTestNotification),
     // Admitting its caller is all that it is for: that ends the sessions of an earlier password.
     noteSignIn: forStaff(() => {}),

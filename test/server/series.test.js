@@ -3,6 +3,7 @@ import { beforeEach, test } from 'node:test';
 import { reviseChecklist } from '../../domain/jobs/checklist.js';
 import { onwardRevisionsOf } from '../../domain/schedule/revising.js';
 import { ruleOn } from '../../domain/schedule/rules.js';
+import { foreseeOwnJobs } from '../../functions/src/series/foreseeOwnJobs.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
 import { changeOn } from '../support/calls.js';
 import { openScheduleRig } from '../support/scheduleRig.js';
@@ -217,6 +218,34 @@ test('a holiday months ahead is told today, and its orders are later made with t
   assert.deepEqual([await deliverAll(), await nights(89, 90, 99, 100)], [[], ['a', 'b', 'b', 'a']]);
 });
 
+test('each cleaner foresees their own jobs that are not made yet, and nobody else’s', async () => {
+  await addSeries();
+  await add('absences', { user_id: 'a', ...span(90, 92), stand_in_id: 'b' });
+  await add('closures', { ...span(91, 91), extent: 'all' });
+  const weekOf = async (id, first) => {
+    const request = { first_day: day(first), user_id: 'a' };
+    const { orders } = await foreseeOwnJobs(server, request, { id, role: 'field' });
+    return orders.map((order) => order.cancel_reason ?? order.series_day);
+  };
+  assert.deepEqual(await weekOf('b', 88), [day(90), 'closed', day(92)]);
+  assert.deepEqual(await weekOf('a', 88), [88, 89, 93, 94].map(day));
+  assert.deepEqual(await weekOf('a', 10), [15, 16].map(day));
+  assert.deepEqual(await weekOf('c', 88), []);
+  await assert.rejects(foreseeOwnJobs(server, { first_day: 'soon' }, dana), {
+    name: 'ValidationError',
+  });
+});
+
+test('a new crew on a night to come does not rewrite its reminder', async () => {
+  await addSeries({ ends_on: day(2) });
+  const before = await trigger({ path: night(2) });
+  await add('absences', { user_id: 'a', ...span(2, 2), stand_in_id: 'b' });
+  await trigger(before, before);
+  assert.equal((await company.read(`${night(2)}/reminders/next`)).revision, 1);
+  await sweep(server, at(2, '22:30'));
+  assert.deepEqual(hearers(await deliverAll()), ['b', 'dana', 'ruben']);
+});
+
 test('a stand-in hears when a holiday months ahead is called off', async () => {
   await addSeries();
   await add('absences', { user_id: 'a', ...span(90, 99), stand_in_id: 'b' });
@@ -311,6 +340,17 @@ test('“I can’t come” is for the crew, and tells the supervisors', async ()
   assert.match(news[0].body, /^a can’t come/);
   await apply(night(1), 'assign', { assignee_ids: ['b'] });
   assert.deepEqual((await company.read(night(1))).declined_ids, []);
+});
+
+test('“I can’t come” holds for that day, and not for another that the job is moved to', async () => {
+  await addSeries({ ends_on: day(1) });
+  await apply(night(1), 'decline', { declines: true }, { id: 'a', role: 'field' });
+  const movedTo = async (scheduled_start) => [
+    hearers(await apply(night(1), 'edit', { scheduled_start })),
+    (await company.read(night(1))).declined_ids,
+  ];
+  assert.deepEqual(await movedTo(at(1, '19:00')), [['a'], ['a']]);
+  assert.deepEqual(await movedTo(at(2, '19:00')), [['a'], []]);
 });
 
 test('a missed start is told once after 30 minutes, and a Start clears the mark', async () => {

@@ -44,21 +44,29 @@ export const wholeSeries =
     return { series, orders: await findAll(whereAmong(recent, 'series_id', ids)), isWhole: true };
   };
 
+/** The series that some people may work on from a day, also as stand-ins. */
+export const seriesOf = async (db, userIds, day) => {
+  const [all, absences] = await Promise.all([
+    seriesLastingTo(db, day),
+    readAll(lastingTo(db, 'absences', day)),
+  ]);
+  const theirs = userIds
+    .flatMap((id) => seriesInvolving(id, all.map(recordOf), absences))
+    .map(({ id }) => id);
+  return all.filter(({ id }) => theirs.includes(id));
+};
+
 export const workOf = (userIds) => async (server, today) => {
   const coming = ordersIn(server, { first_day: today });
-  const [all, absences, orders] = await Promise.all([
-    seriesLastingTo(server.db, today),
-    readAll(lastingTo(server.db, 'absences', today)),
+  const [series, orders] = await Promise.all([
+    seriesOf(server.db, userIds, today),
     findAll(
       ['assignee_ids', 'absent_ids'].flatMap((field) =>
         userIds.map((id) => coming.where(field, 'array-contains', id)),
       ),
     ),
   ]);
-  const theirs = userIds
-    .flatMap((id) => seriesInvolving(id, all.map(recordOf), absences))
-    .map(({ id }) => id);
-  return { series: all.filter(({ id }) => theirs.includes(id)), orders };
+  return { series, orders };
 };
 
 /** `places` are days and buildings, as a closure names them. */

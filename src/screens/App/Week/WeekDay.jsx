@@ -4,8 +4,10 @@ import { Fact } from '#components/atoms/Fact';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { clashesOf } from '#domain/board/board';
+import { isDeskStaff } from '#domain/people/roles';
 import { hasDeclined } from '#domain/schedule/declining';
 import { without } from '#domain/shared/values';
+import { useUser } from '#hooks/account/useAccount';
 import { useWorkingDay } from '#hooks/app/useCompany';
 import { useCompanyFormat } from '#hooks/app/useCompanyFormat';
 import { useFormat } from '#hooks/app/useFormat';
@@ -21,6 +23,7 @@ const JobCard = ({ entry: { job, isNoShow }, person }) => {
   const { styles } = useStyles(stylesFor);
   const [format, nameOf, open] = [useFormat(), useNames(), useOpenJob()];
   const { building, client } = useBuilding(job);
+  const canOpen = isDeskStaff(useUser()) || job.isMade;
   const crewmates = without(job.assignee_ids, [person]).map(nameOf);
   const cover = job.covers.find(({ stand_in_id }) => stand_in_id === person);
   const details = [
@@ -34,7 +37,12 @@ const JobCard = ({ entry: { job, isNoShow }, person }) => {
     clashesOf(job).some(({ user_id }) => user_id === person) && t('week.clash'),
   ];
   return (
-    <Card testID="week-job" stripe={job.status} style={styles.job} onPress={() => open(job)}>
+    <Card
+      testID="week-job"
+      stripe={job.status}
+      style={styles.job}
+      onPress={canOpen ? () => open(job) : undefined}
+    >
       <Text strong>{building}</Text>
       <Row wrap style={{ rowGap: 0 }}>
         <Text variant="small">{format.hours(job)}</Text>

@@ -28,7 +28,7 @@ const SEVEN_COLUMNS = 960;
 const Days = ({ person, span }) => {
   const { t } = useTranslation('board');
   const [format, isTable] = [useFormat(), useHasRoomForTable(SEVEN_COLUMNS)];
-  const { days, isLoading, isPartial, hasFailed, refresh } = useWeek(person, span);
+  const { days, isLoading, isPartial, hasFailed, refresh, lookAhead } = useWeek(person, span);
   if (isLoading) return <Skeleton />;
   if (hasFailed) {
     const retry = { label: t('retry'), onPress: refresh };
@@ -47,7 +47,7 @@ const Days = ({ person, span }) => {
   return (
     <>
       {days.some(({ isTooFar }) => isTooFar) ? (
-        <Callout body={t('week.tooFar')} />
+        <Callout body={t('week.tooFar')} actions={[{ label: t('retry'), onPress: lookAhead }]} />
       ) : (
         <SectionTitle
           title={isPartial ? t('onlyWhatIsSaved') : totals.filter(Boolean).join(' · ')}
