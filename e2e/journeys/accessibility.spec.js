@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { seedDemoCompany } from '../../dev/demo/seed.js';
+import { MINUTE } from '../../domain/time/durations.js';
 import { expect, test } from '../support/fixtures.js';
 import { SCREENS, SIGNED_OUT_SCREENS, demoLogin, untilLoaded } from '../support/screens.js';
 
@@ -8,7 +9,11 @@ const RAW_TEXT =
   /^[a-z]\w*[.:][a-z][\w.]*$|^[a-z]+[A-Z]\w*$|{{|undefined|NaN|\bnull\b|[\da-f]{8}-[\da-f]{4}/;
 
 const faultsOn = async ({ page }) => {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('iframe').analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .exclude('iframe')
+    .analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
@@ -18,7 +23,8 @@ test('no screen has a serious accessibility fault or raw text, in light or dark'
   company,
   phoneOf,
 }) => {
-  test.slow();
+  // One test walks every screen, so that the demo company is seeded once.
+  test.setTimeout(15 * MINUTE);
   await seedDemoCompany(company);
   // "rosa.delgado" is shaped like a key, so a line that is exactly someone's username is no fault.
   const usernames = (await company.all('profiles')).map(({ username }) => username);
