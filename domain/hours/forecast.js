@@ -7,11 +7,11 @@ import { unique } from '../shared/values.js';
 import { shiftCalendarDate } from '../time/calendar.js';
 import { weekOf } from '../time/periods.js';
 import { calendarDateIn } from '../time/zones.js';
-import { hoursOf, linesOf, totalOf } from './hours.js';
+import { FULL_WEEK, hoursOf, linesOf, netLines, totalOf } from './hours.js';
 
-/** The working days whose jobs can fall in the same workweeks as those of a span. */
+/** The workweeks into which the jobs of a span can run. */
 export const workweeksAround = ({ first_day, last_day }, week_starts_on) => ({
-  first_day: shiftCalendarDate(weekOf(first_day, week_starts_on).first_day, -1),
+  first_day: weekOf(first_day, week_starts_on).first_day,
   last_day: weekOf(dayAfter(last_day), week_starts_on).last_day,
 });
 
@@ -28,10 +28,10 @@ const foreseenVisitsOf = (job, userIds) => {
 };
 
 /**
- * Who would pass 40 hours by taking on the `wanted` jobs, given what they have worked and are down
- * for among `jobs`. It maps their ids to the length of their longest such week.
+ * Who would pass 40 hours by taking on the `wanted` jobs, given their `workedDays` and what they are
+ * down for among `jobs`. It maps their ids to the length of their longest such week.
  */
-export const longWeeksWith = (wanted, people, { jobs, zone, week_starts_on, now }) => {
+export const longWeeksWith = (wanted, people, { jobs, workedDays, zone, week_starts_on, now }) => {
   if (wanted.length === 0) return new Map();
   const [wantedIds, everyone] = [wanted, people].map((each) => each.map(({ id }) => id));
   const isAhead = (job) => !isFinal(job) && (job.status === 'in_progress' || endOf(job) > now);
@@ -50,10 +50,27 @@ export const longWeeksWith = (wanted, people, { jobs, zone, week_starts_on, now 
       .map((time) => weekOf(calendarDateIn(zone, time), week_starts_on).first_day),
   ).sort();
   const period = { first_day: weeks[0], last_day: shiftCalendarDate(weeks.at(-1), 6) };
+  const daysFrom = (some) => hoursOf(some, { ...period, zone, week_starts_on });
+  const worked = workedDays.flatMap(({ day, time_by }) => {
+    const week = weekOf(day, week_starts_on).first_day;
+    return Object.entries(time_by).map(([user_id, on_site]) => ({
+      user_id,
+      week,
+      on_site,
+      between: 0,
+      overtime: 0,
+    }));
+  });
+  // What these jobs hold already is among what was worked.
+  const lines = netLines(
+    linesOf([...daysFrom(visits), ...worked], period),
+    linesOf(daysFrom(jobs.flatMap(visitsOf)), period),
+  );
   return new Map(
-    linesOf(hoursOf(visits, { ...period, zone, week_starts_on }), period)
-      .filter(({ week, overtime }) => overtime > 0 && weeks.includes(week))
+    lines
+      .filter(({ week }) => weeks.includes(week))
       .map((line) => [line.user_id, totalOf([line]).total])
+      .filter(([, total]) => total > FULL_WEEK)
       .sort(([, a], [, b]) => a - b),
   );
 };

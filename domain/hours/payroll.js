@@ -54,12 +54,12 @@ export const outstandingIn = ({ lines, carried }) => netLines(lines, carried);
 const marked = (lines, marks) => lines.map((line) => ({ ...line, ...marks }));
 
 /** Why a period cannot be approved, as the code of a Problem, or undefined if it can. */
-const obstacleTo = ({ period, zone, parts, visits, flagged }, now) =>
+const obstacleTo = ({ period, zone, parts, visits, flagged, unchecked }, now) =>
   [
     ['periodPartlyApproved', parts.some(({ approval }) => approval)],
     ['approvalTooLong', daysBetween(period.first_day, period.last_day) >= LONGEST_APPROVAL],
     ['periodNotOver', boundsOf(zone, period).to > now],
-    ['flagsOpen', flagged.length > 0],
+    ['flagsOpen', flagged.length + unchecked.length > 0],
     ['visitsOpen', visits.some(isOpen)],
   ].find(([, holds]) => holds)?.[0];
 
@@ -98,11 +98,14 @@ export const payrollOf = (period, found, { zone, now }) => {
     : openCarryovers.flatMap((each) =>
         marked(outstandingIn(each), { carried_from: each.first_day }),
       );
-  const lines = parts.flatMap(({ approval, ...part }) =>
-    part.isApproved
-      ? marked([...approval.lines, ...approval.carried], { isApproved: true })
-      : part.lines,
-  );
+  // Days cut from an approval are counted afresh, so they already hold what was carried from it.
+  const isRecounted = ({ carried_from }) =>
+    parts.some((part) => !part.isApproved && part.approval?.first_day === carried_from);
+  const lines = parts.flatMap(({ approval, ...part }) => {
+    if (!part.isApproved) return part.lines;
+    const carried = approval.carried.filter((line) => !isRecounted(line));
+    return marked([...approval.lines, ...carried], { isApproved: true });
+  });
 
   const visits = visitsIn(period, zone, found.visits);
   const payroll = {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { DAY } from '../../domain/time/durations.js';
 import { backendOf } from '../../test/support/calls.js';
-import { at, rowsIn } from '../../test/support/hours.js';
+import { aVisit, at, rowsIn } from '../../test/support/hours.js';
 import { expect, inDays, test } from '../support/fixtures.js';
 
 const ago = (days, time) => at(`${inDays(-days)} ${time}`);
@@ -120,6 +120,40 @@ test('hours: two cleaners’ week, with a forgotten Leave and late work, becomes
     ['J-2', 'José', '9.25', '0', '9.25', '0', 'Approved'],
     ['M-1', 'María', '43', '0.5', '40', '3.5', 'Approved'],
   ]);
+});
+
+test('hours: work that comes after approval shows as a difference, until approval is taken back', async ({
+  company,
+  phoneOf,
+}) => {
+  const [alex, maria] = await Promise.all(['admin', 'field'].map((role) => company.person(role)));
+  const work = (from, to) => {
+    const { id, path, ...visit } = aVisit(maria.id, ago(7, from), ago(7, to));
+    return company.set(path, visit);
+  };
+  await work('08:00', '12:00');
+  const admin = await phoneOf(alex);
+  await admin.openFromMore('Hours');
+  await admin.tap('Earlier');
+  await admin.tap('Approve period');
+  await admin.confirm('Approve');
+  await admin.sees('Approved');
+  await admin.tap('Later');
+  await admin.sees('No hours in this period');
+  await work('15:00', '16:30');
+  await expect(admin.all('difference')).toContainText(/Included in this period.*\+1\.50 h/);
+
+  const cleaner = await phoneOf(maria);
+  await cleaner.openFromMore('My hours');
+  await cleaner.tap('Earlier');
+  await cleaner.sees('Approved for payroll');
+  await cleaner.sees('+1 h 30 min');
+
+  await admin.tap('Earlier');
+  await expect(admin.all('summary')).toContainText(/^4\.00 hApproved/);
+  await admin.tap('Take back approval');
+  await admin.confirm('Take back approval');
+  await expect(admin.all('summary')).toContainText(/^5\.50 hNot approved/);
 });
 
 test('export: every file comes out whole and as text, and the directories import again unchanged', async ({

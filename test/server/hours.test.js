@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { totalOf } from '../../domain/hours/hours.js';
 import { digestOf, payrollOf } from '../../domain/hours/payroll.js';
+import { workedDaysIn } from '../../domain/hours/queries.js';
 import { inHours } from '../../domain/hours/stretches.js';
-import { calendarDateOf } from '../../domain/time/calendar.js';
+import { calendarDateOf, shiftCalendarDate } from '../../domain/time/calendar.js';
 import { spanFrom } from '../../domain/schedule/spans.js';
 import { manageHours } from '../../functions/src/hours/manageHours.js';
 import { readEach } from '../../functions/src/hours/reading.js';
@@ -28,12 +29,9 @@ const approve = async (period, actor = clerk) =>
 const figuresOf = (lines) => ['total', 'overtime'].map((name) => inHours(totalOf(lines)[name]));
 const paidIn = async (period) => figuresOf((await shown(period)).lines);
 
-const work = async (date, from, to) => {
-  const { id, path, ...visit } = aVisit(
-    'maria',
-    `2026-02-${date} ${from}`,
-    `2026-02-${date} ${to}`,
-  );
+const work = async (date, from, to, { user_id = 'maria', ...facts } = {}) => {
+  const [arrival, departure] = [from, to].map((time) => time && `2026-02-${date} ${time}`);
+  const { id, path, ...visit } = aVisit(user_id, arrival, departure, facts);
   return trigger(await company.set(path, visit));
 };
 const workFortyHours = () =>
@@ -86,6 +84,87 @@ test('late work in one half of a week moves overtime in its other, approved half
   );
 });
 
+test('a visit corrected across the edges of periods that split a week is paid once', async () => {
+  const [, , wednesday] = await workFortyHours();
+  await work('06', '08:00', '14:00');
+  const periods = [spanFrom('2026-02-01', 4), spanFrom('2026-02-05', 7), spanFrom('2026-02-12', 7)];
+  const paid = async () => (await Promise.all(periods.map(paidIn))).join(' | ');
+  const moveTo = (date) => {
+    const [arrived_at, left_at] = ['08:00', '18:00'].map((time) => at(`2026-02-${date} ${time}`));
+    return change(wednesday, { arrived_at, left_at, dated_at: arrived_at });
+  };
+  assert.equal(await paid(), '30,0 | 16,6 | 0,0');
+
+  await approve(periods[0]);
+  await moveTo('10');
+  await approve(periods[1]);
+  assert.equal(await paid(), '30,0 | 16,0 | 0,0');
+
+  await moveTo('04');
+  assert.equal(await paid(), '30,0 | 16,0 | 0,6');
+});
+
+test('a period that cuts through an approval counts its late work once', async () => {
+  await workFortyHours();
+  await approve(first);
+  await work('06', '08:00', '11:00');
+  await approve(second);
+  assert.deepEqual(await paidIn(spanFrom('2026-02-04', 11)), [23, 3]);
+});
+
+test('an open visit stops an approval, and counts on both sides of the edge once it ends', async () => {
+  const night = await work('07', '22:00', null, { accepted: ['long'] });
+  await assert.rejects(approve(first), { code: 'visitsOpen' });
+  await change(night, { left_at: at('2026-02-08 03:00'), is_open: false });
+  await approve(first);
+  assert.deepEqual([(await paidIn(first))[0], (await paidIn(second))[0]], [2, 3]);
+});
+
+test('two approvers at once approve no day twice, and carry no difference twice', async () => {
+  await approve(first);
+  await work('02', '08:00', '10:00');
+  const periods = [second, spanFrom('2026-02-11', 3), third];
+  const digests = (await Promise.all(periods.map(shown))).map(digestOf);
+  await Promise.allSettled(
+    periods.map((period, n) => manage(clerk, 'approve', { ...period, digest: digests[n] })),
+  );
+  const approvals = await company.all('approvals');
+  assert.equal(approvals.length, 2);
+  assert.deepEqual(figuresOf(approvals.flatMap(({ carried }) => carried)), [2, 0]);
+});
+
+test('field staff are told what was approved of their own hours, and of nobody else’s', async () => {
+  const own = { user_id: cleaner.id };
+  await Promise.all([work('02', '08:00', '10:00', own), workFortyHours()]);
+  await approve(first);
+  await Promise.all([work('03', '08:00', '09:00', own), work('06', '08:00', '12:00')]);
+
+  const { approved, differences } = await manage(cleaner, 'statement', { ...first, ...own });
+  assert.deepEqual(
+    [approved, differences].map((lines) => figuresOf(lines)[0]),
+    [2, 1],
+  );
+  assert.deepEqual((await manage(cleaner, 'statement', { ...second, ...own })).approved, []);
+  const others = { ...first, user_id: 'maria' };
+  await assert.rejects(manage(cleaner, 'statement', others), { code: 'forbidden' });
+  assert.deepEqual(figuresOf((await manage(clerk, 'statement', others)).approved), [40, 0]);
+});
+
+test('the time worked on a recent day follows its visits', async () => {
+  const [earlier, later] = [-3, -2].map((days) =>
+    shiftCalendarDate(calendarDateOf(Date.now()), days),
+  );
+  const worked = async () =>
+    (await read({ days: workedDaysIn(spanFrom(earlier, 2)) })).days.map(({ time_by }) =>
+      inHours(time_by.maria),
+    );
+  const { id, path, ...night } = aVisit('maria', `${earlier} 22:00`, `${later} 00:30`);
+  const visit = await trigger(await company.set(path, night));
+  assert.deepEqual(await worked(), [2, 0.5]);
+  await change(visit, { left_at: at(`${earlier} 23:00`) });
+  assert.deepEqual(await worked(), [1, 0]);
+});
+
 test('another first day of the workweek changes no approved total', async () => {
   await Promise.all([workFortyHours(), work('06', '08:00', '13:00')]);
   await approve(first);
@@ -114,16 +193,20 @@ test('taking back an approval frees what it carried, and never strands a differe
   assert.deepEqual(await paidIn(third), [2, 0]);
 });
 
-test('a flagged visit stops an approval, and one that comes afterwards is pointed out', async () => {
+test('a flagged visit stops an approval, and one that comes afterwards stops the next', async () => {
   const visit = await work('02', '01:00', '23:00');
   await assert.rejects(approve(first), { code: 'flagsOpen' });
   await change(visit, { accepted: ['long'] });
   await approve(first);
-  await work('04', '01:00', '23:00');
+  const late = await work('04', '08:00', '12:00', { clock_wrong: true });
   assert.deepEqual(
     (await shown(second)).unchecked.map(({ first_day }) => first_day),
     [first.first_day],
   );
+  await assert.rejects(approve(second), { code: 'flagsOpen' });
+  await change(late, { accepted: ['clock'] });
+  await approve(second);
+  assert.deepEqual(await paidIn(second), [4, 0]);
 });
 
 test('only finished days are approved, once, as they were seen, by desk staff', async () => {

@@ -21,13 +21,21 @@ const jobs = [
   }),
   ...[13, 14, 17].map((date) => job(date, 12, ['ana', 'bo'])),
 ];
-const longWeeksFor = (wanted, week_starts_on = 0) =>
-  longWeeksWith([wanted], people, { jobs, zone, week_starts_on, now: at('2027-01-12 12:00') });
+const known = {
+  ...{ jobs, zone, week_starts_on: 0, now: at('2027-01-12 12:00') },
+  workedDays: [{ day: '2027-01-11', time_by: { ana: 12 * HOUR } }],
+};
+const longWeeksFor = (wanted, facts) => longWeeksWith([wanted], people, { ...known, ...facts });
+
+test('what was worked counts without the orders that it was worked on', () => {
+  const longWeeks = longWeeksFor(job(15, 5, []), { jobs: jobs.slice(1) });
+  assert.deepEqual([...longWeeks], [['ana', 41 * HOUR]]);
+});
 
 test('someone would pass 40 hours by what they worked and are down for in that workweek', () => {
   assert.deepEqual([...longWeeksFor(job(15, 4, []))], []);
   assert.deepEqual([...longWeeksFor(job(15, 5, []))], [['ana', 41 * HOUR]]);
-  assert.deepEqual([...longWeeksFor(job(15, 4, []), 1)], [['ana', 52 * HOUR]]);
+  assert.deepEqual([...longWeeksFor(job(15, 4, []), { week_starts_on: 1 })], [['ana', 52 * HOUR]]);
   assert.deepEqual([...longWeeksFor(jobs[1])], []);
 });
 

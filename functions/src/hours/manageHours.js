@@ -4,6 +4,7 @@ import { Problem } from '../../../domain/shared/Problem.js';
 import { pick } from '../../../domain/shared/values.js';
 import { stamped } from '../shared/firestore.js';
 import { approve, withdraw } from './approvals.js';
+import { statement } from './statement.js';
 
 /** Changes only the settings that are given. */
 const configure = ({ db }, values) =>
@@ -13,14 +14,18 @@ const configure = ({ db }, values) =>
     transaction.set(snapshot.ref, stamped(pick(settings, Object.keys(settingsSchema.fields))));
   });
 
+const seesHoursOf = (actor, { user_id }) => isDeskStaff(actor) || actor.id === user_id;
+
 const ACTIONS = new Map([
   ['approve', { allowed: isDeskStaff, run: approve }],
   ['withdraw', { allowed: isAdmin, run: withdraw }],
   ['configure', { allowed: isAdmin, run: configure }],
+  ['statement', { allowed: seesHoursOf, run: statement }],
 ]);
 
 export const manageHours = async (server, request, actor) => {
   const action = ACTIONS.get(request?.action);
-  if (!action?.allowed(actor)) throw new Problem('forbidden');
-  await action.run(server, request.values ?? {}, actor);
+  const values = request?.values ?? {};
+  if (!action?.allowed(actor, values)) throw new Problem('forbidden');
+  return action.run(server, values, actor);
 };

@@ -7,6 +7,7 @@ import { followRenewal } from '../files/renewal.js';
 import { followGrants, startGuide } from '../guides/grants.js';
 import { announceConcern } from '../hours/announceConcern.js';
 import { keepCarryovers } from '../hours/carryovers.js';
+import { keepWorkedDays } from '../hours/workedDays.js';
 import {
   copyPhotoOntoFollowUps,
   reportLateTick,
@@ -67,7 +68,7 @@ const BY_KIND = {
   ],
   ticks: [reportLateTick],
   inspections: [keepScorecard, announceScore],
-  visits: [reconcileVisits, keepCarryovers],
+  visits: [reconcileVisits, keepCarryovers, keepWorkedDays],
   concerns: [announceConcern],
   series: [followSeries],
   absences: [followAbsence],

@@ -1,5 +1,5 @@
 import { useEffect, useMemo } from 'react';
-import { useWorkspace } from '#context/WorkspaceContext';
+import useLatestCallback from 'use-latest-callback';
 import { hoursOf, totalOf } from '#domain/hours/hours';
 import { partsOf, payrollOf, visitsIn } from '#domain/hours/payroll';
 import { approvalQueriesFor, visitQueriesFor } from '#domain/hours/queries';
@@ -9,14 +9,17 @@ import { MINUTE } from '#domain/time/durations';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { useAsTimePasses } from '#hooks/app/useNow';
 import { useActions } from '#hooks/data/useActions';
+import { useChanges } from '#hooks/data/useChanges';
 import { useHeldRecords, useLiveList } from '#hooks/data/useList';
-import { useInUse, useIsOnline, useStable } from '#hooks/data/useSources';
+import { useIsOnline, useStable } from '#hooks/data/useSources';
 import { useWholeRead } from '#hooks/data/useWholeRead';
 import { concernOperations, concernsOf, openConcerns } from '#repositories/hours';
-import { LONGEST_COMMIT, changesOf } from '#sync/reads/changes';
 import { newestOf } from './readHours.js';
 
-const everyHeld = (path) => ({ path, orderBy: ['updated_at', 'asc'] });
+const orderBy = ['updated_at', 'asc'];
+const HELD_ORDERS = { path: 'workOrders', orderBy };
+// A record that the server has yet to make is at version 0.
+const UNSENT_VISITS = { path: 'visits', where: [['updated_at', '==', 0]], orderBy };
 
 /**
  * Some visits as the orders on this phone have them, unsent taps and corrections included. Where
@@ -30,39 +33,41 @@ const withOrders = (visits, orders, { isPartial = false } = {}) => {
   return newestOf([...visits, ...inOrders.filter(({ id }) => isPartial || ids.has(id))]);
 };
 
+/** What `approvalQueriesFor` finds, read again whenever a difference is noted or carried. */
+const useApprovals = (period) => {
+  const approvals = useWholeRead(period && approvalQueriesFor(period));
+  const newest = useChanges('carryovers', approvals.cursor).records?.[0]?.updated_at;
+  const [readAgain, isOnline] = [useLatestCallback(approvals.retry), useIsOnline()];
+  useEffect(() => void (newest && isOnline && readAgain()), [newest, isOnline, readAgain]);
+  return approvals;
+};
+
 /**
  * Everyone's hours in a period, with the state of their reading. The visits are read once, and
  * after that only their changes. `shown` lets an export do the same.
  */
 export const usePayroll = ({ period, isKnown }) => {
-  const { reads, user } = useWorkspace();
   const zone = useCompanyZone();
   const now = useAsTimePasses((time) => time - (time % MINUTE));
-  const approvals = useWholeRead(isKnown ? approvalQueriesFor(period) : null);
+  const approvals = useApprovals(isKnown ? period : null);
   const found = approvals.records;
   const queries = found && visitQueriesFor(partsOf(period, found, zone));
-  const { records, begunAfter, ...reading } = useWholeRead(queries);
-
-  const upTo = begunAfter - LONGEST_COMMIT;
-  const changes = useStable(records && changesOf(user, 'visits', { upTo }));
-  useInUse(changes);
-  useEffect(() => (changes ? reads.watch(changes) : undefined), [reads, changes]);
-  const held = useHeldRecords(everyHeld('visits'));
-  const orders = useHeldRecords(everyHeld('workOrders'));
+  const { records, cursor, ...reading } = useWholeRead(queries, { hearsChanges: true });
+  const changes = useChanges('visits', cursor);
+  const news = changes.records;
+  const [unsent, orders] = [useHeldRecords(UNSENT_VISITS), useHeldRecords(HELD_ORDERS)];
 
   const payroll = useMemo(() => {
-    if (!found || !records) return null;
-    // One that is still unsent is at version 0.
-    const news = held.filter(({ updated_at }) => updated_at > upTo || updated_at === 0);
-    const visits = withOrders([...Object.values(records).flat(), ...news], orders);
+    if (!found || !news) return null;
+    const visits = withOrders([...Object.values(records).flat(), ...news, ...unsent], orders);
     return payrollOf(period, { ...found, visits }, { zone, now });
-  }, [found, records, held, orders, upTo, period, zone, now]);
+  }, [found, records, news, unsent, orders, period, zone, now]);
 
   return {
     payroll,
-    reading: found ? reading : approvals,
+    reading: [approvals, changes].find(({ error }) => error) ?? reading,
     refresh: approvals.retry,
-    shown: { queries, records, changes },
+    shown: { queries, records, changes: changes.spec },
   };
 };
 
@@ -72,7 +77,7 @@ export const useWeekOf = (userId, week, week_starts_on) => {
   const part = useStable({ ...week, zone, week_starts_on });
   const queries = visitQueriesFor([part], userId);
   const [dated, earlier] = [useLiveList(queries.dated), useLiveList(queries.earlier)];
-  const orders = useHeldRecords(everyHeld('workOrders'));
+  const orders = useHeldRecords(HELD_ORDERS);
   const isPartial = !useIsOnline();
 
   const sheet = useMemo(() => {

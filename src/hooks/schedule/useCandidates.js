@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { longWeeksWith, workweeksAround } from '#domain/hours/forecast';
+import { workedDaysIn } from '#domain/hours/queries';
 import { candidatesFor } from '#domain/schedule/availability';
 import { DAYS_AHEAD } from '#domain/schedule/making';
-import { earliestOf, latestOf, spanFrom } from '#domain/schedule/spans';
+import { dayBefore, earliestOf, latestOf, spanFrom } from '#domain/schedule/spans';
 import { unique } from '#domain/shared/values';
 import { useWorkingDay } from '#hooks/app/useCompany';
 import { useLiveList } from '#hooks/data/useList';
@@ -21,16 +22,30 @@ export const useCandidates = (wanted) => {
   const { first_day, last_day } = spanFrom(earliestOf(days) ?? today, DAYS_AHEAD);
   const span = { first_day, last_day: earliestOf([last_day, latestOf(days) ?? today]) };
   const { week_starts_on } = useHoursSettings().settings;
-  const { jobs, schedule, isLoading } = useJobs(workweeksAround(span, week_starts_on));
+  const weeks = workweeksAround(span, week_starts_on);
+  const worked = useLiveList(workedDaysIn(weeks));
+  const { jobs, schedule, isLoading } = useJobs({
+    ...weeks,
+    first_day: earliestOf([first_day, latestOf([today, dayBefore(weeks.first_day)])]),
+  });
 
   const sites = unique(wanted.flatMap(({ site_id }) => site_id ?? []));
   const done = useLiveList(lastDoneAt(sites), { isWanted: sites.length > 0 });
-  const [history, staff] = [done.records, useStaff().records];
+  const [history, workedDays, staff] = [done.records, worked.records, useStaff().records];
   const candidates = useMemo(() => {
     const people = staff.filter(({ active }) => active);
     const soon = wanted.filter(({ day }) => day <= last_day);
-    const longWeeks = longWeeksWith(soon, people, { ...schedule, jobs, week_starts_on });
+    const longWeeks = longWeeksWith(soon, people, {
+      ...schedule,
+      jobs,
+      workedDays,
+      week_starts_on,
+    });
     return candidatesFor(wanted, people, { jobs, history, schedule, longWeeks });
-  }, [wanted, staff, jobs, history, schedule, last_day, week_starts_on]);
-  return { candidates, schedule, isLoading: isLoading || (sites.length > 0 && done.isLoading) };
+  }, [wanted, staff, jobs, workedDays, history, schedule, last_day, week_starts_on]);
+  return {
+    candidates,
+    schedule,
+    isLoading: isLoading || worked.isLoading || (sites.length > 0 && done.isLoading),
+  };
 };

@@ -17,32 +17,36 @@ export const differencesIn = ({ period, lines, differences }) => [
   ...differences,
 ];
 
-/** How one person's approved week has changed, and where that is paid. */
-export const DifferenceRow = ({ line, onPress }) => {
+/** A difference's `amount`, and a `note` of where it is paid. `lengthOf` writes a length of time. */
+export const useDifferenceWords = (line, lengthOf) => {
   const { t } = useTranslation('hours');
-  const [format, nameOf] = [useCompanyFormat(), useNames()];
-  const signed = (time) => `${time < 0 ? '−' : '+'}${format.hours(Math.abs(time))} h`;
+  const format = useCompanyFormat();
+  const signed = (time) => `${time < 0 ? '−' : '+'}${lengthOf(Math.abs(time))}`;
   const { total, overtime } = totalOf([line]);
   const { carried_in, isIncluded } = line;
   const state = (isIncluded && 'included') || (carried_in ? 'carried' : 'outstanding');
+  const notes = [
+    overtime !== 0 && t('overtime', { length: signed(overtime) }),
+    t(`difference.${state}`, { day: carried_in && format.period(spanFrom(carried_in, 1)) }),
+  ];
+  return { state, amount: signed(total), note: notes.filter(Boolean).join(' · ') };
+};
+
+/** How one person's approved week has changed, and where that is paid. */
+export const DifferenceRow = ({ line, onPress }) => {
+  const [format, nameOf] = [useCompanyFormat(), useNames()];
+  const { state, amount, note } = useDifferenceWords(line, (time) => `${format.hours(time)} h`);
   return (
     <Card stripe={state === 'outstanding' ? 'pending' : 'open'} testID="difference">
       <ListRow
         leading={<Avatar id={line.user_id} size={32} />}
         title={nameOf(line.user_id)}
         detail={format.period(line)}
-        trailing={<Figure>{signed(total)}</Figure>}
+        trailing={<Figure>{amount}</Figure>}
         onPress={onPress}
       >
         <Text variant="caption" color="quiet">
-          {[
-            overtime !== 0 && t('overtime', { length: signed(overtime) }),
-            t(`difference.${state}`, {
-              day: carried_in && format.period(spanFrom(carried_in, 1)),
-            }),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          {note}
         </Text>
       </ListRow>
     </Card>

@@ -18,24 +18,24 @@ const Value = ({ cell: { value, text, tone = 'text' }, style }) => (
   </Figure>
 );
 
-// Thousands of hours fit only two abreast. Otherwise a long label takes a larger share.
-const shareOf = ({ label }, cells) =>
-  cells.some(({ text }) => text.length > 7)
-    ? { width: '48%' }
-    : { flex: label.length > 10 ? 1.3 : 1 };
-
-export const Cells = ({ cells }) => (
-  <Row top wrap gap="xs">
-    {cells.map((cell) => (
-      <Stack key={cell.label} style={shareOf(cell, cells)}>
-        <Value cell={cell} />
-        <Text variant="caption" color="quiet">
-          {cell.label}
-        </Text>
-      </Stack>
-    ))}
-  </Row>
-);
+export const Cells = ({ cells }) => {
+  // On a phone, thousands of hours fit only two abreast. Otherwise a long label takes a larger share.
+  const isTight = !useHasRoomForTable() && cells.some(({ text }) => text.length > 7);
+  const shareOf = ({ label }) =>
+    isTight ? { width: '48%' } : { flex: label.length > 10 ? 1.3 : 1 };
+  return (
+    <Row top wrap gap="xs">
+      {cells.map((cell) => (
+        <Stack key={cell.label} style={shareOf(cell)}>
+          <Value cell={cell} />
+          <Text variant="caption" color="quiet">
+            {cell.label}
+          </Text>
+        </Stack>
+      ))}
+    </Row>
+  );
+};
 
 export const TableHeadings = ({ cells }) => {
   const { styles } = useStyles(stylesFor);

@@ -16,6 +16,7 @@ import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { ConcernCard } from './ConcernCard.jsx';
 import { ByBuilding, DayCard } from './DayCard.jsx';
 import { PeriodScreen } from './PeriodScreen.jsx';
+import { WeekApproval } from './WeekApproval.jsx';
 import { WeekSummary } from './WeekSummary.jsx';
 
 const bodySchema = concerns.schema.pick(['body']);
@@ -73,6 +74,7 @@ const WeekScreen = ({ personId, firstShown }) => {
               <ConcernCard key={concern.id} concern={concern} />
             ))}
             {days.length > 0 && <WeekSummary week={week} sheet={sheet} />}
+            {state !== 'loading' && <WeekApproval personId={personId} week={week} />}
           </>
         }
         footer={days.length > 0 && <ByBuilding buildings={sheet.buildings} />}
