@@ -6,7 +6,7 @@ export const CLOCK_TOLERANCE = 5 * MINUTE;
 const USUAL_WAIT = 14 * DAY;
 
 // No work waits this long for a signal, so a tap that claims to have has a wrong date.
-const LONGEST_WAIT = 180 * DAY;
+export const LONGEST_WAIT = 180 * DAY;
 
 /** How far behind a phone's clock is, from what it read as it sent a request. Nought if near enough. */
 export const clockErrorOf = (sentAt, now) =>

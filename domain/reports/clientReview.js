@@ -38,8 +38,19 @@ const outcomeOfInspection = (inspection) => {
 /** A request for supplies is the company's own business. */
 export const concernsClient = (ticket) => !isSupplyRequest(ticket);
 
-const figuresOf = ({ orders, tickets: all, inspections }, { namedIds, now }) => {
-  const tickets = all.filter(concernsClient);
+// A follow-up is extra to what the client was promised, and shows as failures put right.
+const wasOwed = (order, now) =>
+  !order.inspection_id && (order.scheduled_start <= now || order.status === 'completed');
+
+const EVER = { from: -Infinity, to: Infinity };
+
+const countedOf = ({ orders, tickets, inspections }, { from, to }, now) => ({
+  orders: orders.filter((order) => wasOwed(order, now)),
+  tickets: tickets.filter(concernsClient),
+  inspections: inspections.filter((each) => madeAt(each) >= from && madeAt(each) < to),
+});
+
+const figuresOf = ({ orders, tickets, inspections }, { namedIds, now }) => {
   const times = tickets.map(timeToResolve).filter((time) => time !== null);
   const results = inOrder(inspections.map(outcomeOfInspection));
   return {
@@ -58,7 +69,8 @@ const figuresOf = ({ orders, tickets: all, inspections }, { namedIds, now }) => 
  * The Figures `overall`, and those of its `buildings`, each with its `site`. Work that is at none of
  * the client's `sites` comes last, with no site, so that the buildings add up.
  */
-export const reviewOf = (records, { sites, namedIds = [], now }) => {
+export const reviewOf = (read, { sites, bounds = EVER, namedIds = [], now }) => {
+  const records = countedOf(read, bounds, now);
   const siteIds = new Set(sites.map(({ id }) => id));
   const bySite = mapValues(records, (all) =>
     groupBy(all, ({ site_id }) => (siteIds.has(site_id) ? site_id : undefined)),

@@ -1,3 +1,4 @@
+import { LONGEST_WAIT } from '#domain/changes/tapTimes';
 import { TALLIED_FROM } from '#domain/hours/buildings';
 import { boundsOf, checkedPeriod } from '#domain/time/periods';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
@@ -23,21 +24,22 @@ export const scorecardsAt = (place) => ({
 
 /** All that a client's report is made from. Of a ticket, it holds only what may be printed. */
 export const reviewSources = (zone, period, client_id) => {
-  const bounds = boundsOf(zone, checkedPeriod(period));
-  const theirsBy = (field) => ({
-    where: [...equalTo({ client_id }), ...between(field, bounds).where],
-    orderBy: [field, 'desc'],
+  const { from, to } = boundsOf(zone, checkedPeriod(period));
+  const arrivedBy = (end) => ({
+    where: [...equalTo({ client_id }), ...between('created_at', { from, to: end }).where],
+    orderBy: ['created_at', 'desc'],
   });
   return {
-    orders: { ...ordersIn(zone, period, client_id), only: TALLIED_FROM },
+    orders: { ...ordersIn(zone, period, client_id), only: [...TALLIED_FROM, 'inspection_id'] },
     tickets: {
       path: 'tickets',
-      ...theirsBy('created_at'),
+      ...arrivedBy(to),
       only: ['number', 'title', 'category', 'site_id', 'status', ...WHEN_MADE, 'resolved_at'],
     },
     inspections: {
       path,
-      ...theirsBy('tapped_at'),
+      // One made in the period may have waited for a signal.
+      ...arrivedBy(to + LONGEST_WAIT),
       only: ['site_id', 'areas', 'follow_ups', ...WHEN_MADE],
     },
   };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { requestFor } from '../../dev/demo/supplies.js';
 import { reviewOf } from '../../domain/reports/clientReview.js';
-import { HOUR } from '../../domain/time/durations.js';
+import { DAY, HOUR } from '../../domain/time/durations.js';
 import { quarterOf } from '../../domain/time/periods.js';
 import { clientReport } from '../../src/reports/clientReport.js';
 import { anInspection } from '../support/inspections.js';
@@ -28,7 +28,7 @@ const records = {
     { status: 'completed', visits: [visitOf('Ana', 3 * HOUR)], start_lat: 41.8812 },
     { status: 'scheduled' },
     { status: 'cancelled', cancel_reason: 'closed' },
-  ].map((facts) => anOrder({ site_id: 's', ...facts })),
+  ].map((facts) => anOrder({ site_id: 's', scheduled_start: now - 3 * DAY, ...facts })),
   tickets: [
     ticket('a', 1, { description: 'Rude tenant', resolution_note: 'Code 4412' }),
     ticket('b', 5),
@@ -52,6 +52,34 @@ test('a review counts visits, tickets and scores, and its buildings add up', () 
       ['Annex', 0],
       [undefined, 1],
     ],
+  );
+});
+
+test('visits that are still to come, and an inspection’s follow-ups, are not scheduled visits', () => {
+  const orders = [
+    { scheduled_start: now + DAY },
+    { scheduled_start: now + DAY, status: 'cancelled', cancel_reason: 'closed' },
+    { scheduled_start: now + HOUR, status: 'completed' },
+    { scheduled_start: now - 3 * DAY, inspection_id: 'one' },
+  ].map((facts) => anOrder(facts));
+  const { visits } = reviewOf({ ...records, orders }, { sites, now }).overall;
+  assert.deepEqual(visits, { scheduled: 1, done: 1, missed: 0, closed: 0, cancelled: 0, open: 0 });
+});
+
+test('an inspection belongs to the period in which it was made, whatever its phone’s clock read', () => {
+  const bounds = { from: now - 30 * DAY, to: now };
+  const inspections = Object.entries({
+    'sent late': [now - HOUR, now + DAY, now + DAY],
+    'fast clock': [now + 9 * DAY, now + 9 * DAY, now - DAY],
+    'slow clock': [now - DAY, now - DAY, now + DAY],
+  }).map(([id, [tapped_at, sent_at, created_at]]) => ({
+    ...anInspection(['pass']),
+    ...{ id, tapped_at, sent_at, created_at },
+  }));
+  const { results } = reviewOf({ ...records, inspections }, { sites, bounds, now }).overall;
+  assert.deepEqual(
+    results.map(({ id }) => id),
+    ['fast clock', 'sent late'],
   );
 });
 
