@@ -1,15 +1,26 @@
 import { tasksOf } from '../jobs/checklist.js';
+import { titleIn } from '../reporting/categories.js';
+import { suppliesOf } from '../reporting/supplies.js';
+import { languageSpokenBy, wordingOf } from '../scope/wording.js';
 import { tableOf } from './tables.js';
+
+const wordsIn = (language, ticket) => ({
+  title: titleIn(language, ticket),
+  supplies: suppliesOf(ticket)
+    .map((supply) => `${wordingOf(supply, language, 'name')} × ${supply.quantity}`)
+    .join('; '),
+});
 
 export const ticketTableOf = (tickets, { t, nameOf, placeOf, momentOf, zone }) =>
   tableOf(
     [
       ...['number', 'title', 'description', 'client', 'site', 'status', 'priority', 'assignee'],
-      ...['reportedBy', 'reported', 'due', 'resolved', 'resolution_note', 'zone'],
+      ...['reportedBy', 'reported', 'due', 'resolved', 'resolution_note', 'supplies', 'zone'],
     ],
     tickets.map((ticket) => ({
       ...ticket,
       ...placeOf(ticket),
+      ...wordsIn(languageSpokenBy(t), ticket),
       status: t(`common:status.${ticket.status}`),
       priority: t(`common:priorities.${ticket.priority}`),
       assignee: nameOf(ticket.assignee_id),

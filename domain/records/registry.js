@@ -1,4 +1,5 @@
 import * as kinds from '../kinds/index.js';
+import { titleIn } from '../reporting/categories.js';
 import { ID_PATTERN, kindNameOf, rootOf } from './paths.js';
 import { isReaderOf, readFiltersOf } from './readers.js';
 
@@ -47,10 +48,14 @@ export const referencesOf = (path, values) =>
   );
 
 /** How to name a record to a user once the record itself is out of sight. */
-export const subjectOf = (record) => ({
-  title: record[kindOf(record.path).titleField] ?? null,
-  number: record.number ?? null,
-});
+export const subjectOf = (record) => {
+  const title_es = titleIn('es', record);
+  return {
+    title: record[kindOf(record.path).titleField] ?? null,
+    number: record.number ?? null,
+    ...(title_es !== record.title && { title_es }),
+  };
+};
 
 /** The stored fields of a new record, from what its creator entered. Throws if that is invalid. */
 export const newRecordFields = (path, input, actor) => {

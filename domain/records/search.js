@@ -1,3 +1,5 @@
+import { titleIn } from '../reporting/categories.js';
+import { suppliesOf } from '../reporting/supplies.js';
 import { unique } from '../shared/values.js';
 
 const LONGEST_PREFIX = 12;
@@ -29,8 +31,14 @@ const prefixesOf = (word) => {
   return letters.map((_, index) => letters.slice(0, index + 1).join(''));
 };
 
-/** What a search looks through in a ticket or a file. */
-export const searchTextOf = ({ title, name, number }) => `${title ?? name ?? ''} ${number ?? ''}`;
+/** What a search looks through in a ticket or a file: what its card shows, in either language. */
+export const searchTextOf = (record) =>
+  unique([
+    record.title ?? record.name,
+    record.number,
+    titleIn('es', record),
+    ...suppliesOf(record).flatMap(({ name, name_es }) => [name, name_es]),
+  ]).join(' ');
 
 export const searchWordsOf = (text) => unique(findableWordsOf(text).flatMap(prefixesOf));
 

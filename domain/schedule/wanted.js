@@ -48,7 +48,7 @@ export const ruledFieldsOf = (series, day, { zone, today }, ownDay = day) => {
   return {
     ...pick(rule, ['title', 'repeat', ...PLACE]),
     ...shiftOn(day, rule, zone),
-    checklist: scopeOn(series, rule, { day: ownDay, today }),
+    checklist: scopeOn(series, rule, { day: ownDay, today, zone }),
     usual_ids: rule.assignee_ids,
   };
 };

@@ -14,6 +14,12 @@ import { latestOf } from '../schedule/spans.js';
 export const debtOf = ({ line_outcomes }, { id }) =>
   line_outcomes?.[id]?.done_on === null ? line_outcomes[id] : null;
 
+/** A line as a scope has it, without an order's mark that it came back. */
+export const withoutDebt = (line) => {
+  const { owed_since, ...rest } = line ?? {};
+  return rest;
+};
+
 const outcomeAfter = (known, { owed_since, ticks }, day) => {
   const due_on = owed_since ?? day;
   if (known?.due_on > due_on) return known;

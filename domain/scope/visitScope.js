@@ -1,13 +1,19 @@
 import { linesOf } from '../jobs/checklist.js';
-import { firstDayOf, runsOn } from '../schedule/rules.js';
+import { orderDueAt } from '../jobs/orderTimes.js';
+import { shiftOn } from '../schedule/recurrence.js';
+import { firstDayOf, ruleOn, runsOn } from '../schedule/rules.js';
 import { dayBefore } from '../schedule/spans.js';
 import { isDueAt, isPeriodic } from './frequency.js';
-import { debtOf } from './outcomes.js';
+import { debtOf, withoutDebt } from './outcomes.js';
 
 // After a longer gap, every line is due.
 const DAYS_IN_A_QUARTER = 92;
 
-const visitOn = (series, day) => {
+// No order is made for such a shift.
+const wasOverAtSetUp = (series, day, zone) =>
+  orderDueAt(shiftOn(day, ruleOn(series, day), zone)) < series.created_at;
+
+const visitOn = (series, day, zone) => {
   const firstDay = firstDayOf(series);
   const days = [day];
   let previous = dayBefore(day);
@@ -15,7 +21,7 @@ const visitOn = (series, day) => {
     days.push(previous);
     previous = dayBefore(previous);
   }
-  return { days, previous, isFirst: previous < firstDay };
+  return { days, previous, isFirst: previous < firstDay || wasOverAtSetUp(series, previous, zone) };
 };
 
 /** The tasks that lie under the heading at `index`. */
@@ -28,10 +34,10 @@ export const tasksUnder = (lines, index) => {
  * The part of a rule's checklist that a series' visit on `day` has: the lines that are due, and,
  * if it is the next visit, those that were left undone. A heading goes with its lines.
  */
-export const scopeOn = (series, rule, { day, today }) => {
+export const scopeOn = (series, rule, { day, today, zone }) => {
   const lines = linesOf(rule);
   if (!lines.some(isPeriodic)) return rule.checklist;
-  const visit = visitOn(series, day);
+  const visit = visitOn(series, day, zone);
   const isNextAfter = ({ offered_on }) =>
     offered_on < day && (visit.previous <= offered_on || visit.previous < today);
 
@@ -59,7 +65,7 @@ export const wholeScopeOf = (checklist, order, rule) => {
     ...(order.own_changes?.lines?.removed_ids ?? []),
   ];
   const wasNotDue = (line) => isPeriodic(line) && !knownIds.includes(line.id);
-  const lines = linesOf({ checklist }).map(({ owed_since, ...line }) => line);
+  const lines = linesOf({ checklist }).map(withoutDebt);
 
   let place = lines.length;
   for (const [index, line] of [...scope.entries()].reverse()) {

@@ -1,6 +1,7 @@
 import { typedChecklistOf } from '#domain/jobs/checklist';
 import { hasTime } from '#domain/jobs/visits';
 import { kindNameOf, rootOf } from '#domain/records/paths';
+import { languageSpokenBy, wordingOf } from '#domain/scope/wording';
 import { unique } from '#domain/shared/values';
 import { describeTimes } from './describeVisits.js';
 
@@ -55,8 +56,11 @@ export const describeActivity = (t, entry, { nameOf, format }) => {
 };
 
 /** "Ticket #12 · Leaking tap" for the record that an operation belongs to. */
-export const describeSubject = (t, { path, subject: { number, title } }) =>
-  [t(`sync:kind.${kindNameOf(rootOf(path))}`) + (number ? ` #${number}` : ''), title]
+export const describeSubject = (t, { path, subject }) =>
+  [
+    t(`sync:kind.${kindNameOf(rootOf(path))}`) + (subject.number ? ` #${subject.number}` : ''),
+    wordingOf(subject, languageSpokenBy(t), 'title'),
+  ]
     .filter(Boolean)
     .join(' · ');
 

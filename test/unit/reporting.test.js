@@ -1,12 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeChange, judgeChange } from '../../domain/changes/judging.js';
+import { ticketTableOf } from '../../domain/exports/jobs.js';
+import { sheetFor } from '../../domain/exports/tables.js';
 import { STARTER_ITEMS, supplyListOf } from '../../domain/kinds/supplyItems.js';
+import { searchFor, searchTextOf } from '../../domain/records/search.js';
 import { titleIn } from '../../domain/reporting/categories.js';
 import { askedIn, sumByBuilding, sumByItem } from '../../domain/reporting/supplies.js';
 import { wordNews } from '../../functions/src/notifications/sentences.js';
+import { describeSubject } from '../../src/i18n/describeChanges.js';
 import { supplyItemOperations } from '../../src/repositories/supplies.js';
 import { ticketOperations } from '../../src/repositories/tickets.js';
+import { appWordsIn } from '../support/hours.js';
 import { personWith } from '../support/records.js';
 
 const [cleaner, supervisor] = ['field', 'supervisor'].map((role) => personWith(role));
@@ -37,6 +42,32 @@ test('a report is a ticket at its job’s building, which waits for that job to 
     /Fuga de agua$/,
   );
   assert.equal(titleIn('es', { name: 'Insurance.pdf', category: 'certificate' }), undefined);
+});
+
+test('a report is found by the words that either language shows, and a request by its items', () => {
+  const isFound = (ticket, typed) => searchFor(typed)(searchTextOf(ticket));
+  const leak = reported({ category: 'leak' });
+  assert.ok(isFound(leak, 'fuga') && isFound(leak, 'leak'));
+  assert.equal(isFound({ ...leak, title: 'Burst pipe' }, 'fuga'), false);
+  const soap = request([{ ...supply('soap', 1), name_es: 'Jabón' }]);
+  assert.ok(isFound(soap, 'soap') && isFound(soap, 'jabon'));
+  assert.equal(isFound({ ...soap, supplies: [null, supply('mops', 1)] }, 'null'), false);
+});
+
+test('a report that waits to be sent is named in its sender’s language', () => {
+  const [operation] = ticketOperations.report(context, order, { category: 'leak' });
+  assert.match(describeSubject(appWordsIn('es'), operation), /Fuga de agua$/);
+  assert.match(describeSubject(appWordsIn('en'), operation), /Water leak$/);
+});
+
+test('an exported request says what it asks for', () => {
+  const directories = { staff: [], personnel: [], clients: [], sites: [] };
+  const ticket = request([{ ...supply('soap', 3), name_es: 'jabón' }, supply('liners', 1)]);
+  const rowIn = (language) =>
+    ticketTableOf([ticket], sheetFor(directories, { t: appWordsIn(language), zone: 'UTC' }))[1];
+  assert.ok(rowIn('en').includes('soap × 3; liners × 1'));
+  assert.ok(rowIn('es').includes('jabón × 3; liners × 1'));
+  assert.ok(rowIn('es').includes('Faltan suministros'));
 });
 
 test('only desk staff link a ticket to a visit, and moving it elsewhere unlinks it', () => {

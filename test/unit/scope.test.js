@@ -2,15 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checklistField, reviseChecklist, typingOf, withIds } from '../../domain/jobs/checklist.js';
 import { readLines, textOf } from '../../domain/jobs/checklistText.js';
+import { scopeTemplates } from '../../domain/kinds/scopeTemplates.js';
 import { effectsByPerson } from '../../domain/schedule/news.js';
 import { onwardRevisionsOf } from '../../domain/schedule/revising.js';
 import { scheduleOf } from '../../domain/schedule/schedule.js';
 import { NEW_SERIES } from '../../domain/schedule/seriesActions.js';
 import { wantedOn, wantedOrder } from '../../domain/schedule/wanted.js';
 import { scopeAt } from '../../domain/scope/building.js';
+import { glossaryOf } from '../../domain/scope/glossary.js';
 import { outcomesAfter } from '../../domain/scope/outcomes.js';
 import { SHIPPED_TEMPLATES } from '../../domain/scope/shippedTemplates.js';
-import { glossaryOf, wordingOf } from '../../domain/scope/wording.js';
+import { wordingOf } from '../../domain/scope/wording.js';
 import { DAY } from '../../domain/time/durations.js';
 
 const zone = 'UTC';
@@ -64,6 +66,18 @@ test('a line whose day has no visit falls on the next one', () => {
   assert.equal(linesOn(paused, '2027-02-04'), 'Trash');
   const yearly = aSeries({ repeat: 'yearly', month_day: 'date' });
   assert.equal(linesOn(yearly, '2028-01-11'), 'Trash Extra Dust Vents Windows');
+});
+
+test('a job that is set up once its first shift is over has its monthly work at its first real visit', () => {
+  const madeAt = (time) => aSeries({ created_at: Date.parse(time) });
+  const late = madeAt('2027-01-20T12:00Z');
+  assert.equal(linesOn(late, '2027-01-20', '2027-01-20'), 'Trash Extra Vents Windows');
+  assert.equal(linesOn(late, '2027-01-21', '2027-01-20'), 'Trash');
+  assert.equal(
+    linesOn(madeAt('2027-01-12T03:00Z'), '2027-01-12'),
+    'Trash Extra Dust Vents Windows',
+  );
+  assert.equal(linesOn(madeAt('2027-01-11T19:00Z'), '2027-01-12'), 'Trash Extra Dust');
 });
 
 test('an order that is moved to another day takes its lines along', () => {
@@ -159,6 +173,34 @@ test('typing keeps a line’s details, and a reworded line loses only its Spanis
   assert.deepEqual(reworded, { text: 'Dust the vents and lamps', ...details });
   const cleared = reviseChecklist({ checklist }, [task('Dust the vents')], 'x');
   assert.deepEqual(cleared, [{ ...task('Dust the vents'), id: checklist[0].id }]);
+});
+
+test('a line typed under a heading is due as often as all the others there, where the form shows that', () => {
+  const [office] = SHIPPED_TEMPLATES;
+  const addedUnder = (heading, repeats) => {
+    const typing = typingOf(office.checklist);
+    const text = typing.text.replace(`${heading}:`, `${heading}:\nPolish brass`);
+    const lines = reviseChecklist(office, { ...typing, text, repeats }, 'x');
+    const { every, weekdays } = lines.find((line) => line.text === 'Polish brass');
+    return [every, weekdays];
+  };
+  assert.deepEqual(addedUnder('Monthly', true), ['month', undefined]);
+  assert.deepEqual(addedUnder('Weekly', true), ['week', [5]]);
+  assert.deepEqual(addedUnder('Before you leave', true), [undefined, undefined]);
+  assert.deepEqual(addedUnder('Monthly', false), [undefined, undefined]);
+
+  const mixed = { ...typingOf(SCOPE), text: `${textOf(SCOPE)}\nMop`, repeats: true };
+  assert.equal(reviseChecklist({ checklist: SCOPE }, mixed, 'x').at(-1).every, undefined);
+});
+
+test('a template saved from a night’s checklist does not keep what that night owed', () => {
+  const { checklist } = orderOn(after(visit('2027-02-01', false)), '2027-02-03', '2027-02-03');
+  assert.equal(read(checklist), 'Trash Extra Vents!');
+  const saved = scopeTemplates.schema.validateSync({
+    name: 'Bank',
+    checklist: typingOf(checklist),
+  });
+  assert.equal(read(saved.checklist), 'Trash Extra Vents');
 });
 
 test('a line that is made a heading by mistake, and a task again, is due as before', () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RecordList } from '#components/organisms/RecordList';
+import { useTitle } from '#hooks/reporting/useReporting';
 import { usePhotos } from '#hooks/thread/useThread';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
@@ -25,7 +26,7 @@ const AllPhotos = ({ job }) => {
     photos,
   }));
   return (
-    <Screen title={t('photos')} subtitle={job.title}>
+    <Screen title={t('photos')} subtitle={useTitle(job)}>
       <RecordList
         list={{ ...list, records }}
         Item={PhotoRow}

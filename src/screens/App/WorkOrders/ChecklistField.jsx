@@ -21,7 +21,12 @@ export const ChecklistField = ({ name, isTemplate }) => {
   const isEmpty = typing.text.trim() === '';
 
   const type = (text) =>
-    setValue({ ...typing, text, spanish: readLines(text).map((line) => spanishFor(line.text)) });
+    setValue({
+      ...typing,
+      text,
+      repeats,
+      spanish: readLines(text).map((line) => spanishFor(line.text)),
+    });
   const add = (template) => {
     const lines = [...linesTyped(typing), ...linesOf(template)];
     setValue({ text: textOf(lines), lines });
