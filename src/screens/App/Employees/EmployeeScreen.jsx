@@ -15,7 +15,7 @@ import { AccountControls } from '#screens/App/Admin/AccountControls';
 import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
 import { LinkedJobs } from '#screens/App/Jobs/LinkedJobs';
 import { JoiningCallout } from '#screens/App/Joining/JoiningCallouts';
-import { RfpCard } from '#screens/App/Rfps/RfpsScreen';
+import { RfpCard } from '#screens/App/Rfps/RfpCard';
 import { LeftJobsCallout, PersonAbsences } from '#screens/App/Schedule/PersonCover';
 import { Avatar } from '#screens/App/Shared/Avatar';
 import { ContactRows } from '#screens/App/Shared/ContactRows';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useRfps } from '#hooks/rfps/useRfps';
 import { ShortList } from '#screens/App/Shared/ShortList';
-import { RfpCard } from './RfpsScreen.jsx';
+import { RfpCard } from './RfpCard.jsx';
 
 export const ClientRfps = ({ client }) => {
   const { t } = useTranslation('rfps');

@@ -3,28 +3,11 @@ import { ChipRow } from '#components/molecules/ChipRow';
 import { SectionTitle } from '#components/molecules/Section';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { useFilters } from '#hooks/app/useFilters';
-import { useFormat } from '#hooks/app/useFormat';
 import { useRfps } from '#hooks/rfps/useRfps';
 import { GivenFilter } from '#screens/App/Shared/FilterChip';
-import { DueFact } from '#screens/App/Shared/Marks';
 import { Screen } from '#screens/App/Shared/Screen';
-import { SummaryCard } from '#screens/App/Shared/SummaryCard';
 import { Pipeline } from './Pipeline.jsx';
-
-export const RfpCard = ({ record }) => {
-  const { t } = useTranslation('rfps');
-  const format = useFormat();
-  return (
-    <SummaryCard
-      record={record}
-      label={record.pipeline_value ? format.money(record.pipeline_value) : t('noEstimate')}
-      status={record.stage}
-      peopleIds={[record.owner_id]}
-    >
-      <DueFact record={record} />
-    </SummaryCard>
-  );
-};
+import { RfpCard } from './RfpCard.jsx';
 
 export const RfpsScreen = ({ navigation }) => {
   const { t } = useTranslation('rfps');

@@ -22,7 +22,7 @@ import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { NextDates } from './NextDates.jsx';
-import { SeriesPill } from './RepeatingJobsScreen.jsx';
+import { SeriesPill } from './SeriesCard.jsx';
 import { PlannedChanges, SeriesControls } from './SeriesControls.jsx';
 
 const Terms = ({ series, rule, zone }) => {

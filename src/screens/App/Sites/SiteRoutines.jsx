@@ -6,7 +6,7 @@ import { useFormat } from '#hooks/app/useFormat';
 import { useStaff } from '#hooks/directory/useDirectory';
 import { useRoutines } from '#hooks/sites/useRoutines';
 import { describePattern } from '#i18n/describeSchedule';
-import { SeriesPill } from '#screens/App/Schedule/RepeatingJobsScreen';
+import { SeriesPill } from '#screens/App/Schedule/SeriesCard';
 import { PersonRow } from '#screens/App/Shared/PersonRow';
 
 const RoutineRow = ({ routine: { id, outlook, order } }) => {
