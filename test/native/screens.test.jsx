@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { areasFrom, withRestPassed } from '#domain/inspections/sheet';
 import { blankVisitOf } from '#domain/jobs/visits';
+import { BLANK_GUIDE } from '#domain/kinds/guides';
 import { collectionOf } from '#domain/records/paths';
 import { Problem } from '#domain/shared/Problem';
 import { newRecordFields } from '#domain/records/registry';
@@ -21,6 +23,7 @@ const built = (path, facts) => {
 };
 
 const place = { client_id: 'x', site_id: 'x', number: 1 };
+const checklist = [{ id: 'x', text: 'Mop', is_heading: false }];
 const me = built('profiles/x', {
   full_name: 'Alex Brennan',
   email: 'alex@test.example',
@@ -33,7 +36,7 @@ const RECORDS = [
   built('workOrders/x', {
     ...place,
     assignee_ids: ['x'],
-    checklist: [{ id: 'x', text: 'Mop', is_heading: false }],
+    checklist,
     visits: [{ ...blankVisitOf('x', { id: 'x', visits: [] }), id: 'x', arrived_at: 1e12 }],
     status: 'in_progress',
     started_at: 1e12,
@@ -43,12 +46,16 @@ const RECORDS = [
   built('series/x', { client_id: 'x', site_id: 'x', assignee_ids: ['x'] }),
   built('absences/x', { user_id: 'x' }),
   built('closures/x'),
-  built('scopeTemplates/x', {
-    name: 'Bank',
-    checklist: [{ id: 'x', text: 'Mop', is_heading: false }],
-  }),
+  built('scopeTemplates/x', { name: 'Bank', checklist }),
   built('supplyItems/x', { name: 'Ice melt' }),
   built('sites/x', { client_id: 'x' }),
+  stored('guides/x', { ...BLANK_GUIDE, notes: 'Use the side door' }),
+  built('guides/x/photos/x', { upload_state: 'uploaded' }),
+  built('inspections/x', {
+    client_id: 'x',
+    site_id: 'x',
+    areas: areasFrom({ title: 'Lobby', checklist }).map(withRestPassed),
+  }),
   built('files/x', { expires_on: '2001-01-01', upload_state: 'uploaded' }),
   ...['tickets/x/comments/x', 'tasks/x', 'clients/x', 'rfps/x', 'rfps/x/bids/x'].map((path) =>
     built(path),
