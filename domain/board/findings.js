@@ -1,4 +1,5 @@
 import { tasksOf } from '../jobs/checklist.js';
+import { plannedLengthOf } from '../jobs/orderTimes.js';
 import { startDistanceOf, wasStartedFarAway } from '../jobs/startPosition.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
@@ -10,9 +11,9 @@ const ifCompleted = (find) => (order) => order.status === 'completed' && find(or
 
 // Each gives the facts for its words, or nothing.
 const FINDERS = {
-  short: ifCompleted(({ scheduled_start, scheduled_end, started_at, completed_at }) => {
-    const planned = (scheduled_end ?? scheduled_start) - scheduled_start;
-    const took = completed_at - started_at;
+  short: ifCompleted((order) => {
+    const planned = plannedLengthOf(order);
+    const took = order.completed_at - order.started_at;
     return took < planned * LEAST_SHARE_OF_PLAN && { took, planned };
   }),
   unticked: ifCompleted((order) => {

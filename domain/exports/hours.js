@@ -3,7 +3,7 @@ import { COLUMNS, clockChangeIn, totalOf } from '../hours/hours.js';
 import { inHours, stretchesOf, timeIn } from '../hours/stretches.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { isOpen } from '../jobs/visits.js';
-import { groupBy, mapValues } from '../shared/values.js';
+import { groupBy, mapValues, unique } from '../shared/values.js';
 import { boundsOf } from '../time/periods.js';
 import { tableOf } from './tables.js';
 
@@ -87,7 +87,7 @@ export const visitTableOf = ({ period, parts, visits }, everyVisit, sheet) => {
       ...['on_site', 'betweenBefore', 'approval', 'notes', 'checkedBy', 'reason', 'zone'],
     ],
     // Travel in the period's last minutes leads to a visit that lies outside it.
-    [...new Set([...visits, ...stretches.keys()])].map(rowOf),
+    unique([...visits, ...stretches.keys()]).map(rowOf),
     { t, sortedBy: ['person', 'personId'] },
   );
 };

@@ -1,11 +1,10 @@
+import { compareText } from '../shared/compareText.js';
 import { calendarDateIn, clockTimeIn } from '../time/zones.js';
-
-const collator = new Intl.Collator();
 
 /** A table for `csvOf`, from rows that are objects. Its headings are in the language of `t`. */
 export const tableOf = (columns, rows, { t, sortedBy = [] }) => {
   const compare = (a, b) =>
-    sortedBy.reduce((order, key) => order || collator.compare(a[key] ?? '', b[key] ?? ''), 0);
+    sortedBy.reduce((order, key) => order || compareText(a[key] ?? '', b[key] ?? ''), 0);
   return [
     columns.map((column) => t(`exports:column.${column}`)),
     ...[...rows].sort(compare).map((row) => columns.map((column) => row[column] ?? null)),

@@ -1,7 +1,9 @@
+import { plannedLengthOf } from '../jobs/orderTimes.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
 import { hasTime } from '../jobs/visits.js';
 import { placeIdOf } from '../schedule/jobs.js';
+import { sumOf } from '../shared/sums.js';
 import { groupBy } from '../shared/values.js';
 import { stretchesOf, timeIn } from './stretches.js';
 
@@ -31,10 +33,9 @@ export const outcomeOf = ({ status, cancel_reason, due_at, visits }, now) => {
 };
 
 // Someone who is away with no stand-in is off the crew, but was planned for.
-const plannedTimeOf = ({ scheduled_start, scheduled_end, assignee_ids, covers }) => {
-  const unfilled = (covers ?? []).filter(({ stand_in_id }) => !stand_in_id).length;
-  const length = (scheduled_end ?? scheduled_start) - scheduled_start;
-  return length * Math.max(1, assignee_ids.length + unfilled);
+const plannedTimeOf = (order) => {
+  const unfilled = (order.covers ?? []).filter(({ stand_in_id }) => !stand_in_id).length;
+  return plannedLengthOf(order) * Math.max(1, order.assignee_ids.length + unfilled);
 };
 
 /** A Tally for each building among some orders, with its `client_id` and `site_id`. */
@@ -52,7 +53,7 @@ export const tallyByBuilding = (orders, now) => {
       site_id: theirs[0].site_id,
       scheduled: theirs.length,
       ...Object.fromEntries(OUTCOMES.map((outcome) => [outcome, that(outcome).length])),
-      planned: planned.reduce((sum, order) => sum + plannedTimeOf(order), 0),
+      planned: sumOf(planned, plannedTimeOf),
       worked: timeIn(workedAt.get(id) ?? []),
       flagged: theirs.flatMap(visitsOf).filter((visit) => flagsOf(visit, now).length > 0).length,
     };

@@ -1,6 +1,7 @@
 import { flagsOf } from '../jobs/visitFlags.js';
 import { lengthOf } from '../jobs/visits.js';
 import { placeIdOf } from '../schedule/jobs.js';
+import { sumOf } from '../shared/sums.js';
 import { groupBy } from '../shared/values.js';
 import { HOUR, MINUTE } from '../time/durations.js';
 
@@ -49,7 +50,7 @@ export const stretchesOf = (visits) =>
     stretchesOfOne,
   );
 
-export const timeIn = (stretches) => stretches.reduce((sum, { from, to }) => sum + to - from, 0);
+export const timeIn = (stretches) => sumOf(stretches, ({ from, to }) => to - from);
 
 /** Rounded to hundredths, so call it last. */
 export const inHours = (time) => Math.round((time * 100) / HOUR) / 100 || 0;

@@ -1,5 +1,6 @@
 import { placeIdOf } from '../schedule/jobs.js';
-import { groupBy } from '../shared/values.js';
+import { sumOf } from '../shared/sums.js';
+import { groupBy, unique } from '../shared/values.js';
 import { calendarDateIn } from '../time/zones.js';
 import { totalOf } from './hours.js';
 
@@ -18,16 +19,18 @@ export const timesheetOf = ({ period, zone, days, visits }) => {
   const [entriesOn, figuresOn] = [entries, days].map((each) => groupBy(each, ({ day }) => day));
 
   return {
-    days: [...new Set([...entriesOn.keys(), ...figuresOn.keys()])].sort().map((day) => ({
-      id: day,
-      entries: entriesOn.get(day) ?? [],
-      ...totalOf(figuresOn.get(day) ?? []),
-    })),
+    days: unique([...entriesOn.keys(), ...figuresOn.keys()])
+      .sort()
+      .map((day) => ({
+        id: day,
+        entries: entriesOn.get(day) ?? [],
+        ...totalOf(figuresOn.get(day) ?? []),
+      })),
     buildings: [...groupBy(entries, ({ visit }) => placeIdOf(visit))]
       .map(([id, there]) => ({
         id,
         place: there[0].visit,
-        time: there.reduce((sum, { time }) => sum + time, 0),
+        time: sumOf(there, ({ time }) => time),
       }))
       .filter(({ time }) => time > 0)
       .sort((a, b) => b.time - a.time),

@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { Problem } from '../shared/Problem.js';
+import { sumOf } from '../shared/sums.js';
 
 const MOST_UNPACKED_BYTES = 20 * 1024 * 1024;
 const MOST_CELLS = 2_000_000;
@@ -45,7 +46,7 @@ const textOf = (value) =>
 export const readWorkbook = async (bytes) => {
   try {
     const parts = unpack(bytes);
-    const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpannedBy(part), 0);
+    const cells = sumOf(Object.values(parts), cellsSpannedBy);
     if (cells > MOST_CELLS) throw tooLarge();
     // The reader would inflate a large part in a web worker, which a phone does not have.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));

@@ -11,6 +11,10 @@ export const LONGEST_ORDER = LONGEST_ORDER_DAYS * DAY;
 export const orderDueAt = ({ scheduled_start, scheduled_end }) =>
   scheduled_end ?? scheduled_start + USUAL_SHIFT;
 
+/** Nought for an order that has no end. */
+export const plannedLengthOf = ({ scheduled_start, scheduled_end }) =>
+  (scheduled_end ?? scheduled_start) - scheduled_start;
+
 export const atClockTime = (day, { hours, minutes }) =>
   set(day, { hours, minutes, seconds: 0, milliseconds: 0 }).getTime();
 

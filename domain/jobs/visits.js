@@ -85,7 +85,7 @@ const retimed = (visit, times, { isClockWrong = false, isStale = false }) => ({
  * Ends may arrive in any order. A person's own Leave stands over what others' taps implied, and of
  * those the earliest stands. Only another correction changes a corrected end.
  */
-export const endVisit = (visit, ended_by, tap) => {
+const endVisit = (visit, ended_by, tap) => {
   if (!hasTime(visit) || ['leave', 'correction'].includes(visit.ended_by)) return visit;
   const stands = isOpen(visit) || ended_by === 'leave' || tap.at < visit.left_at;
   return stands ? retimed(visit, { left_at: tap.at, ended_by }, tap) : visit;

@@ -4,6 +4,7 @@ import * as field from '../input/fields.js';
 import { isDeskStaff } from '../people/roles.js';
 import { everyone } from '../records/readers.js';
 import { itemNames } from '../reporting/supplies.js';
+import { uniqueById } from '../shared/values.js';
 
 /** What every company can ask for from its first day. A record with the same id replaces one. */
 export const STARTER_ITEMS = [
@@ -22,9 +23,7 @@ export const STARTER_ITEMS = [
 ].map(([id, name, name_es]) => ({ id, path: `supplyItems/${id}`, name, name_es, archived: false }));
 
 /** The company's list: the starters as it has changed them, then its own items. */
-export const supplyListOf = (stored) => [
-  ...new Map([...STARTER_ITEMS, ...stored].map((item) => [item.id, item])).values(),
-];
+export const supplyListOf = (stored) => uniqueById([...STARTER_ITEMS, ...stored]);
 
 const schema = object({ ...itemNames, archived: field.flag() });
 

@@ -1,5 +1,6 @@
 import { array, number, object } from 'yup';
 import * as field from '../input/fields.js';
+import { sumOf } from '../shared/sums.js';
 import { groupBy } from '../shared/values.js';
 import { SUPPLIES } from './categories.js';
 
@@ -8,7 +9,7 @@ import { SUPPLIES } from './categories.js';
  * @typedef {{ item_id: string, name: string, name_es: ?string, quantity: number }} Supply
  */
 
-export const ITEM_NAME_LENGTH = 60;
+const ITEM_NAME_LENGTH = 60;
 export const LARGEST_QUANTITY = 99;
 const MOST_SUPPLIES = 50;
 const MOST_ASKED = 200;
@@ -54,7 +55,7 @@ export const sumByItem = (tickets) => {
   return [...groupBy(asked, ({ supply }) => supply.item_id).values()]
     .map((alike) => ({
       ...alike[0].supply,
-      quantity: alike.reduce((sum, { supply }) => sum + supply.quantity, 0),
+      quantity: sumOf(alike, ({ supply }) => supply.quantity),
       tickets: alike.map(({ ticket }) => ticket),
     }))
     .sort((a, b) => b.quantity - a.quantity || (a.item_id < b.item_id ? -1 : 1));

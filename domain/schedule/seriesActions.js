@@ -9,7 +9,7 @@ import { unique, without } from '../shared/values.js';
 import { canEverRun, ruleOn } from './rules.js';
 import { spanFields } from './spans.js';
 
-export const MOST_COPIES = 50;
+const MOST_COPIES = 50;
 const MOST_PAUSES = 50;
 
 /** Nights to come cannot have been missed. */

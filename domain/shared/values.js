@@ -6,6 +6,18 @@ export const mapValues = (object, convert) =>
 
 export const unique = (items) => [...new Set(items)];
 
+/** Of the items that share a key, the last takes the place of the first. */
+export const uniqueBy = (items, keyOf) => [
+  ...new Map(items.map((item) => [keyOf(item), item])).values(),
+];
+
+export const uniqueById = (items) => uniqueBy(items, ({ id }) => id);
+
+export const chunksOf = (size, items) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
 export const without = (items, others) => items.filter((item) => !others.includes(item));
 
 export const isObject = (value) => typeof value === 'object' && value !== null;

@@ -1,3 +1,4 @@
+import { sumOf } from '#domain/shared/sums';
 import { markup } from './markup.js';
 
 // A row's width is counted in its own height: three wide photos, or four upright ones, fill it.
@@ -6,7 +7,7 @@ const [FULL_ROW, LONE_ROW] = [2.9, 2.5];
 // A panorama or a long receipt is fitted into a photo's usual space.
 const widthOf = ({ picture: { width, height } }) => Math.min(Math.max(width / height, 0.7), 1.8);
 
-const widthOfRow = (photos) => photos.reduce((sum, photo) => sum + widthOf(photo), 0);
+const widthOfRow = (photos) => sumOf(photos, widthOf);
 
 const figure = (photo) => {
   const { picture, label, note, caption } = photo;

@@ -2,8 +2,8 @@ import { flagsOf, timeOnSiteOf, workedSpanOf } from '#domain/jobs/visitFlags';
 import { visitsOf } from '#domain/jobs/visitRecords';
 import { hasTime, lengthOf, visitsBy } from '#domain/jobs/visits';
 import { PHOTO_PHASES, takenAt } from '#domain/kinds/photos';
+import { chunksOf } from '#domain/shared/values';
 import { orderFingerprints } from '#domain/signatures/orders';
-import { inRowsOf } from '#utils/rows';
 import { markup } from './markup.js';
 import { facts, reportPage, row, section, subsection } from './page.js';
 import { photoRows } from './photoRows.js';
@@ -56,7 +56,7 @@ const checklistPart = ({ t, format, signing, checklist }) => {
   const progressOf = ({ done, total }) => total > 0 && t('workOrders:progress', { done, total });
   const cell = ({ id, text, ticks: [tick] }) =>
     markup`<span class="mark ${tick && 'done'}">${tick ? '✓' : '–'}</span><span>${text}${signing.markOf(id)}</span><small class="end">${tick ? format.time(tick.at) : t('reports:notDone')}</small>`;
-  const rowsOf = (tasks) => inRowsOf(2, tasks.map(cell)).map(([left, right]) => row([left, right]));
+  const rowsOf = (tasks) => chunksOf(2, tasks.map(cell)).map(([left, right]) => row([left, right]));
   // A heading such as "Floor 2" may have only other headings under it.
   const blocksOf = ({ heading, tasks, ...progress }) =>
     heading

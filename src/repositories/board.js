@@ -1,7 +1,7 @@
 import { UNFINISHED_ORDER_STATUSES } from '#domain/jobs/orderStatus';
 import { dayAfter, spanFrom } from '#domain/schedule/spans';
+import { chunksOf } from '#domain/shared/values';
 import { shiftCalendarDate } from '#domain/time/calendar';
-import { inRowsOf } from '#utils/rows';
 import { equalTo, mostValuesIn } from './filters.js';
 import { irregularOrders, ordersIn } from './schedule.js';
 
@@ -23,7 +23,7 @@ export const leftFromYesterday = ({ today, zone }) =>
 
 const atSites = (siteIds) => (spec) => {
   if (!siteIds || siteIds.length > MOST_SITES) return spec;
-  const groups = inRowsOf(mostValuesIn(spec), siteIds.filter(Boolean));
+  const groups = chunksOf(mostValuesIn(spec), siteIds.filter(Boolean));
   return [...groups, ...siteIds.filter((id) => id === null)].map((site_id) =>
     narrowed(spec, { site_id }),
   );

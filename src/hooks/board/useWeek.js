@@ -1,9 +1,11 @@
 import { entryOf } from '#domain/board/board';
+import { plannedLengthOf } from '#domain/jobs/orderTimes';
 import { isField } from '#domain/people/roles';
 import { jobKeyOf, keepsAway } from '#domain/schedule/cover';
 import { asJobs } from '#domain/schedule/jobs';
 import { DAYS_AHEAD } from '#domain/schedule/making';
 import { daysOf } from '#domain/schedule/spans';
+import { sumOf } from '#domain/shared/sums';
 import { shiftCalendarDate } from '#domain/time/calendar';
 import { useUser } from '#hooks/account/useAccount';
 import { useMinute } from '#hooks/app/useNow';
@@ -14,8 +16,7 @@ import { useOwnOrders } from '#hooks/workOrders/useWorkOrders';
 import { absencesOf } from '#repositories/board';
 import { useOwnJobsAhead } from './useOwnJobsAhead.js';
 
-const plannedTimeOf = ({ status, scheduled_start, scheduled_end }) =>
-  status === 'cancelled' ? 0 : (scheduled_end ?? scheduled_start) - scheduled_start;
+const plannedTimeOf = (job) => (job.status === 'cancelled' ? 0 : plannedLengthOf(job));
 
 // An order may have been made since the server was asked.
 const withUnmade = (jobs, orders) => {
@@ -38,7 +39,7 @@ export const useWeek = (person, week) => {
     return {
       day,
       entries: theirs.map((job) => entryOf(job, schedule, now)),
-      planned: theirs.reduce((sum, job) => sum + plannedTimeOf(job), 0),
+      planned: sumOf(theirs, plannedTimeOf),
       isAway: absences.some((absence) => keepsAway(absence, day)),
       isTooFar: !ahead && day > lastMade,
     };

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { isField } from '#domain/people/roles';
+import { compareText } from '#domain/shared/compareText';
 import { useActions } from '#hooks/data/useActions';
 import { useFollowedList, useKeptList } from '#hooks/data/useList';
 import { useKnown } from '#hooks/data/useRecord';
@@ -10,14 +11,12 @@ import { clientDirectory, clientOperations } from '#repositories/clients';
 import { allStaff, staffDirectory } from '#repositories/profiles';
 import { siteDirectory, siteOperations } from '#repositories/sites';
 
-const collator = new Intl.Collator();
-
 const isNotErased = ({ erased }) => !erased;
 const isErased = ({ erased }) => erased;
 
 const useAlphabetical = (list, name, isListed = isNotErased) => {
   const records = useMemo(
-    () => list.records.filter(isListed).sort((a, b) => collator.compare(a[name], b[name])),
+    () => list.records.filter(isListed).sort((a, b) => compareText(a[name], b[name])),
     [list.records, name, isListed],
   );
   return { ...list, records };

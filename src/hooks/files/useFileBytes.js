@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useApp, useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { PDF_TYPE, isPicture } from '#domain/files/media';
+import { sumOf } from '#domain/shared/sums';
 import { useUpload } from '#hooks/media/useMedia';
 
 export const useKeptFiles = () => {
@@ -10,7 +11,7 @@ export const useKeptFiles = () => {
   return {
     records,
     count: records.length,
-    size: records.reduce((sum, file) => sum + file.size_bytes, 0),
+    size: sumOf(records, (file) => file.size_bytes),
   };
 };
 

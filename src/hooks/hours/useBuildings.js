@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { TALLIED_FROM, tallyByBuilding } from '#domain/hours/buildings';
+import { compareText } from '#domain/shared/compareText';
 import { MINUTE } from '#domain/time/durations';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { useAsTimePasses } from '#hooks/app/useNow';
 import { useCopy } from '#hooks/data/useSources';
 import { useWholeRead } from '#hooks/data/useWholeRead';
 import { ordersIn } from '#repositories/periods';
-
-const { compare } = new Intl.Collator();
 
 /** Each building's Tally for a period, with the names of its `client` and `site`, in their order. */
 export const useBuildings = (period) => {
@@ -28,7 +27,7 @@ export const useBuildings = (period) => {
           client: clients.get(tally.client_id)?.name ?? '',
           site: sites.get(tally.site_id)?.name ?? '',
         }))
-        .sort((a, b) => compare(a.client, b.client) || compare(a.site, b.site)),
+        .sort((a, b) => compareText(a.client, b.client) || compareText(a.site, b.site)),
     [orders, period, now, clients, sites],
   );
   return { tallies, reading };

@@ -25,7 +25,7 @@ const useRoughTime = () => useAsTimePasses((now) => Math.floor(now / STEP) * STE
 
 export const useSeriesList = () => useKeptList(seriesDirectory);
 export const useAbsences = () => useKeptList(absenceDirectory(useRoughTime()));
-export const useClosures = () => useKeptList(closureDirectory(useRoughTime()));
+const useClosures = () => useKeptList(closureDirectory(useRoughTime()));
 
 export const useSeriesActions = () => useActions(seriesOperations);
 export const useAbsenceActions = () => useActions(absenceOperations);

@@ -1,5 +1,7 @@
 import { FORMAT } from '#domain/records/format';
 import { idOf } from '#domain/records/paths';
+import { sumOf } from '#domain/shared/sums';
+import { chunksOf } from '#domain/shared/values';
 
 const ROOT = 'copy/';
 const KEYS_AT_ONCE = 500;
@@ -14,8 +16,7 @@ export const sizeOf = (record) => {
 };
 
 const inBatches = async (items, run) => {
-  for (let at = 0; at < items.length; at += KEYS_AT_ONCE)
-    await run(items.slice(at, at + KEYS_AT_ONCE));
+  for (const batch of chunksOf(KEYS_AT_ONCE, items)) await run(batch);
 };
 
 const removeKeys = (storage, keys) => inBatches(keys, (batch) => storage.multiRemove(batch));
@@ -89,7 +90,7 @@ export const openCopyStorage = async ({ storage, user }) => {
 
     /** The bytes of those of some `[name, record]` pairs that are stored. */
     bytesOf: (entries) =>
-      entries.reduce((sum, [name, record]) => sum + (stored.get(name) ? sizeOf(record) : 0), 0),
+      sumOf(entries, ([name, record]) => (stored.get(name) ? sizeOf(record) : 0)),
 
     /** Makes storage hold just these `[name, record or text]` pairs, written in their order. */
     save: async (entries) => {

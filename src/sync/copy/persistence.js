@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { uniqueBy } from '#domain/shared/values';
 import { MINUTE } from '#domain/time/durations';
 import { createStore } from '#utils/observable';
 import { soon } from '#utils/pacing';
@@ -62,7 +63,7 @@ export const persistCopy = async ({ records, lists, doubts, retention, emit, ...
         .filter(isCut)
         .map(({ spec }) => spec),
     ];
-    cut = [...new Map(specs.map((spec) => [keyOf(spec), spec])).values()];
+    cut = uniqueBy(specs, keyOf);
     const doubted = doubts.open();
     return [
       ...shelved('first', own),

@@ -8,6 +8,7 @@ import { SectionTitle } from '#components/molecules/Section';
 import { Stepper } from '#components/molecules/Stepper';
 import { usePicker } from '#components/organisms/LivePicker';
 import { EVERYWHERE } from '#domain/board/areas';
+import { compareText } from '#domain/shared/compareText';
 import { without } from '#domain/shared/values';
 import { shiftCalendarDate } from '#domain/time/calendar';
 import { isAfterMidnight, workingDayStart } from '#domain/time/workingDays';
@@ -26,7 +27,7 @@ const AreaChip = ({ board: { areas, view, choose } }) => {
   const own = { value: id, label: t('area.mine'), detail: t('area.mineHint') };
   const others = without(areas, [id])
     .map((value) => ({ value, label: nameOf(value) }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareText(a.label, b.label));
   const options = [
     ...(areas.includes(id) ? [own] : []),
     { value: EVERYWHERE, label: t('area.all') },

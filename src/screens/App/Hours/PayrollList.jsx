@@ -7,6 +7,7 @@ import { RecordList } from '#components/organisms/RecordList';
 import { totalOf } from '#domain/hours/hours';
 import { isOpen } from '#domain/jobs/visits';
 import { searchFor } from '#domain/records/search';
+import { compareText } from '#domain/shared/compareText';
 import { groupBy, unique } from '#domain/shared/values';
 import { checkedPeriod } from '#domain/time/periods';
 import { useNames } from '#hooks/directory/useDirectory';
@@ -19,8 +20,6 @@ import { FigureRow, TableHeadings } from './Figures.jsx';
 import { PayrollSummary } from './PayrollSummary.jsx';
 import { useHourCells } from './useHourCells.js';
 import { VisitLine } from './VisitLine.jsx';
-
-const { compare } = new Intl.Collator();
 
 const Item = ({ record: { section, period, user_id: id, subject } }) => {
   const { t } = useTranslation('hours');
@@ -82,7 +81,7 @@ export const PayrollList = ({ payroll, concerns, refresh, onOpen }) => {
     groupBy(each, ({ user_id }) => user_id),
   );
   const people = unique([...linesOf.keys(), ...visitsOf.keys()])
-    .sort((a, b) => compare(nameOf(a), nameOf(b)))
+    .sort((a, b) => compareText(nameOf(a), nameOf(b)))
     .map((id) => ({
       id,
       user_id: id,
