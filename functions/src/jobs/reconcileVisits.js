@@ -3,22 +3,20 @@ import { TIMES, hasTime, reconciled, withTappedVisit } from '../../../domain/job
 import { recordOf } from '../../../domain/records/stored.js';
 import { differingFields, pick, same } from '../../../domain/shared/values.js';
 import { DAY } from '../../../domain/time/durations.js';
-import { retryOnContention, stamped, writeIfUnchanged } from '../shared/firestore.js';
+import { findAll, retryOnContention, stamped, writeIfUnchanged } from '../shared/firestore.js';
 
 const WATCHED = [...TIMES, 'overlaps'];
 
 const endOf = (visit) => visit.left_at ?? (hasTime(visit) ? Date.now() : visit.dated_at);
 
-const snapshotsAround = async (db, userId, from, to) => {
+const snapshotsAround = (db, userId, from, to) => {
   const theirs = db.collection('visits').where('user_id', '==', userId);
-  const answers = await Promise.all([
+  return findAll([
     theirs
       .where('dated_at', '>=', new Date(from - DAY))
-      .where('dated_at', '<=', new Date(to + DAY))
-      .get(),
-    theirs.where('is_open', '==', true).get(),
+      .where('dated_at', '<=', new Date(to + DAY)),
+    theirs.where('is_open', '==', true),
   ]);
-  return [...new Map(answers.flatMap(({ docs }) => docs).map((each) => [each.id, each])).values()];
 };
 
 /** Changes a visit's record and its order together, unless either has changed since it was read. */

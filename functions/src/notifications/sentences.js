@@ -2,13 +2,10 @@ import { kindNameOf } from '../../../domain/records/paths.js';
 import { titleIn } from '../../../domain/reporting/categories.js';
 import { isWholeDay } from '../../../domain/time/due.js';
 import { HOUR } from '../../../domain/time/durations.js';
-import { languageOf, wordingFor } from '../shared/wording.js';
+import { dateFormatFor, languageOf, wordingFor } from '../shared/wording.js';
 
 // With the longest title and names, this keeps a push well inside its 4,096 bytes.
 const QUOTE_LENGTH = 200;
-
-const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
-const MOMENT = { ...DAY, hour: 'numeric', minute: '2-digit' };
 
 const shorten = (text) => {
   const letters = [...text.replace(/\s+/g, ' ')];
@@ -18,12 +15,10 @@ const shorten = (text) => {
 /** A notification's title and body. They show on lock screens, so they never hold amounts. */
 export const wordNews = (event, { reader, record, actor, place, quote, zone }) => {
   const t = wordingFor(reader);
-  const format = (time, options) =>
-    new Intl.DateTimeFormat(languageOf(reader), options).format(time);
+  const format = dateFormatFor(reader);
   // A whole day ends at midnight on the phone that chose it. Its noon is that day in our zone too.
-  const dayOf = (end) => format(end - 12 * HOUR, { ...DAY, timeZone: zone });
-  const momentOf = (time) =>
-    time && (isWholeDay(time) ? dayOf(time) : format(time, { ...MOMENT, timeZone: zone }));
+  const dayOf = (end) => format.day(end - 12 * HOUR, zone);
+  const momentOf = (time) => time && (isWholeDay(time) ? dayOf(time) : format.moment(time, zone));
   const kind = kindNameOf(record.path);
 
   const sentence = t(`news.${event}`, {
@@ -32,9 +27,7 @@ export const wordNews = (event, { reader, record, actor, place, quote, zone }) =
     due: momentOf(record.due_at),
     start: momentOf(record.scheduled_start),
     walkthrough: momentOf(record.walkthrough_at),
-    day:
-      record.expires_on &&
-      format(new Date(record.expires_on), { dateStyle: 'long', timeZone: 'UTC' }),
+    day: record.expires_on && format.longDate(record.expires_on, 'UTC'),
   });
   const label = t([`label.${event}`, `label.${kind}`], {
     context: record.priority,

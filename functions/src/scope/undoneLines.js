@@ -10,13 +10,14 @@ import { same } from '../../../domain/shared/values.js';
 import { shiftCalendarDate } from '../../../domain/time/calendar.js';
 import { workingDayOf } from '../../../domain/time/workingDays.js';
 import { makeOrders } from '../series/bringIntoLine.js';
-import { findAll, whereAmong } from '../series/reading.js';
 import { ordersIn } from '../series/scopes.js';
 import {
+  findAll,
   readAll,
   readRecord,
   retryOnContention,
   stamped,
+  whereAmong,
   writeIfUnchanged,
 } from '../shared/firestore.js';
 

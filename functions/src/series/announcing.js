@@ -3,6 +3,7 @@ import { jobKeyOf } from '../../../domain/schedule/cover.js';
 import { foreseenOrders } from '../../../domain/schedule/jobs.js';
 import { effectsByPerson } from '../../../domain/schedule/news.js';
 import { scheduleOf } from '../../../domain/schedule/schedule.js';
+import { unique } from '../../../domain/shared/values.js';
 import { workingDayOf } from '../../../domain/time/workingDays.js';
 import { notificationOf } from '../notifications/compose.js';
 import { wordEffects } from './sentences.js';
@@ -31,7 +32,7 @@ export const foreseenPairs = (cause, { series, orders }, records, moment) => {
     return new Map(wanted.map((order) => [order.id, order]));
   };
   const [was, now] = [cause.before, records.filter(isCause)].map(wantedWith);
-  return [...new Set([...was.keys(), ...now.keys()])].map((key) => ({
+  return unique([...was.keys(), ...now.keys()]).map((key) => ({
     was: was.get(key),
     now: now.get(key),
   }));

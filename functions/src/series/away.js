@@ -1,7 +1,8 @@
 import { recordOf } from '../../../domain/records/stored.js';
 import { keepsAway } from '../../../domain/schedule/cover.js';
 import { workingDayOf } from '../../../domain/time/workingDays.js';
-import { findAll, lastingTo, whereAmong } from './reading.js';
+import { findAll, whereAmong } from '../shared/firestore.js';
+import { lastingTo } from './reading.js';
 
 /** Those of some people who are away at the time `now`. */
 export const awayAmong = async ({ db, company }, ids, now) => {

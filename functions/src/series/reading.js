@@ -4,21 +4,7 @@ import { standInsOf } from '../../../domain/schedule/cover.js';
 import { withScheduleFields } from '../../../domain/schedule/ownChanges.js';
 import { peopleOf, versionsOf } from '../../../domain/schedule/rules.js';
 import { unique, without } from '../../../domain/shared/values.js';
-import { readAll } from '../shared/firestore.js';
-
-const MOST_IN_A_QUERY = 30;
-
-/** Queries that together find the documents whose `field` is one of `values`. */
-export const whereAmong = (query, field, values) =>
-  Array.from({ length: Math.ceil(values.length / MOST_IN_A_QUERY) }, (_, index) =>
-    query.where(field, 'in', values.slice(index * MOST_IN_A_QUERY, (index + 1) * MOST_IN_A_QUERY)),
-  );
-
-/** The snapshots that any of some queries finds, each once. */
-export const findAll = async (queries) => {
-  const answers = await Promise.all(queries.map((query) => query.get()));
-  return [...new Map(answers.flatMap(({ docs }) => docs).map((doc) => [doc.id, doc])).values()];
-};
+import { findAll, readAll, whereAmong } from '../shared/firestore.js';
 
 // Rules cannot look at every value of an absence's covers.
 const idsAmong = (values) =>

@@ -5,8 +5,8 @@ import { versionsOf } from '../../../domain/schedule/rules.js';
 import { dayAfter } from '../../../domain/schedule/spans.js';
 import { shiftCalendarDate } from '../../../domain/time/calendar.js';
 import { workingDayStart } from '../../../domain/time/workingDays.js';
-import { readAll } from '../shared/firestore.js';
-import { findAll, lastingTo, whereAmong } from './reading.js';
+import { findAll, readAll, whereAmong } from '../shared/firestore.js';
+import { lastingTo } from './reading.js';
 
 /**
  * A part of the schedule to bring into line. Given the server and the working day, it resolves with

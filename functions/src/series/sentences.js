@@ -1,12 +1,10 @@
 import { EFFECTS } from '../../../domain/schedule/news.js';
 import { unique } from '../../../domain/shared/values.js';
 import { workingDayOf } from '../../../domain/time/workingDays.js';
-import { languageOf, wordingFor } from '../shared/wording.js';
+import { dateFormatFor, wordingFor } from '../shared/wording.js';
 
 const MOST_PLACES = 3;
 const MOST_DAYS = 3;
-const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
-const MOMENT = { ...DAY, hour: 'numeric', minute: '2-digit' };
 
 /**
  * The title and body that tell a person what happened to their jobs, with the span of each effect.
@@ -15,10 +13,9 @@ const MOMENT = { ...DAY, hour: 'numeric', minute: '2-digit' };
 export const wordEffects = (effects, { reader, schedule, settledOn, kept }) => {
   const t = wordingFor(reader);
   const { zone, sites, clients } = schedule;
-  const format = (time, options) =>
-    new Intl.DateTimeFormat(languageOf(reader), options).format(new Date(time));
+  const format = dateFormatFor(reader);
   const dayOf = (job) => workingDayOf(zone, job.scheduled_start);
-  const wordDay = (job) => format(dayOf(job), { ...DAY, timeZone: 'UTC' });
+  const wordDay = (job) => format.day(dayOf(job), 'UTC');
 
   const isLasting = (job) => Boolean(settledOn && job.series_id) && dayOf(job) > settledOn;
   const stillTheirs = new Set(kept.filter(isLasting).map(({ series_id }) => series_id));
@@ -32,7 +29,7 @@ export const wordEffects = (effects, { reader, schedule, settledOn, kept }) => {
     }
     return t(`schedule.${effect}${goesOn ? 'Onward' : ''}`, {
       count: jobs.length,
-      start: format(jobs[0].scheduled_start, { ...MOMENT, timeZone: zone }),
+      start: format.moment(jobs[0].scheduled_start, zone),
       first: wordDay(jobs[0]),
       span: unique([jobs[0], jobs.at(-1)].map(wordDay)).join(' – '),
     });

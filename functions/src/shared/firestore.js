@@ -2,9 +2,11 @@ import { createHash } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { recordOf, toStored } from '../../../domain/records/stored.js';
+import { chunksOf, uniqueById } from '../../../domain/shared/values.js';
 
 const LOST_RACE = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
 const MOST_RACES = 40;
+const MOST_IN_A_QUERY = 30;
 
 export const serverTime = () => FieldValue.serverTimestamp();
 
@@ -15,6 +17,16 @@ export const created = (fields) => ({ ...stamped(fields), created_at: serverTime
 export const readRecord = async (db, path) => recordOf(await db.doc(path).get());
 
 export const readAll = async (query) => (await query.get()).docs.map(recordOf);
+
+/** Queries that together find the documents whose `field` is one of `values`. */
+export const whereAmong = (query, field, values) =>
+  chunksOf(MOST_IN_A_QUERY, values).map((some) => query.where(field, 'in', some));
+
+/** The snapshots that any of some queries finds, each once. */
+export const findAll = async (queries) => {
+  const answers = await Promise.all(queries.map((query) => query.get()));
+  return uniqueById(answers.flatMap(({ docs }) => docs));
+};
 
 /** The snapshots that a query finds, a page at a time. */
 export async function* pagesOf(query, size) {

@@ -14,3 +14,16 @@ i18n.init({
 export const languageOf = ({ language }) => language ?? 'en';
 
 export const wordingFor = (person) => i18n.getFixedT(languageOf(person));
+
+const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
+
+/** Ways to write a time in a person's language. Each takes `(time, timeZone)`. */
+export const dateFormatFor = (person) => {
+  const writing = (parts) => (time, timeZone) =>
+    new Intl.DateTimeFormat(languageOf(person), { ...parts, timeZone }).format(new Date(time));
+  return {
+    day: writing(DAY),
+    moment: writing({ ...DAY, hour: 'numeric', minute: '2-digit' }),
+    longDate: writing({ dateStyle: 'long' }),
+  };
+};
