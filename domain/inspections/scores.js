@@ -8,15 +8,16 @@ import { calendarDateIn } from '../time/zones.js';
 const [GOOD, FAIR] = [90, 75];
 const REMEMBERED = 366 * DAY;
 
+// Rounding never hides a failure.
+const rounded = (score) => Math.min(Math.round(score), score < 100 ? 99 : 100);
+
 /** How some areas were rated. The `score` is passed over rated, in percent, or null if none was. */
 export const tallyOf = (areas) => {
   const ratings = areas.flatMap(({ lines }) => lines.map(({ rating }) => rating));
   const [pass, fail, na] = ['pass', 'fail', 'na'].map(
     (rating) => ratings.filter((each) => each === rating).length,
   );
-  // Rounding never hides a failure.
-  const score =
-    pass + fail === 0 ? null : Math.min(Math.round((100 * pass) / (pass + fail)), fail ? 99 : 100);
+  const score = pass + fail === 0 ? null : rounded((100 * pass) / (pass + fail));
   return { pass, fail, na, unrated: ratings.length - pass - fail - na, score };
 };
 
@@ -45,7 +46,7 @@ const scored = (results) => results.filter(({ score }) => score !== null);
 
 export const averageOf = (results) => {
   const scores = scored(results).map(({ score }) => score);
-  return scores.length > 0 ? Math.round(scores.reduce((a, b) => a + b) / scores.length) : null;
+  return scores.length > 0 ? rounded(scores.reduce((a, b) => a + b) / scores.length) : null;
 };
 
 const averagesBy = (results, keyOf) =>

@@ -92,10 +92,16 @@ export const withLineChanged = (areas, lineId, patchFor) =>
 
 const asStored = (note) => (note ? lineSchema.fields.note.cast(note) : null);
 
-/** What a signature on an inspection stands for. It is the same for a form's values and its record. */
-export const inspectionFingerprints = (inspection) => [
+const stillThere = (ids, photos) =>
+  photos ? ids.filter((id) => photos.some((photo) => photo.id === id)) : ids;
+
+/**
+ * What a signature on an inspection stands for. It is the same for a form's values and its record.
+ * A photo can be removed even from that, so `photos` are all that still count, if they are known.
+ */
+export const inspectionFingerprints = (inspection, photos) => [
   fingerprint('notes', asStored(inspection.notes)),
   ...ratedLinesOf(inspection).map(({ id, rating, note, photo_ids }) =>
-    fingerprint(id, rating, asStored(note), photo_ids),
+    fingerprint(id, rating, asStored(note), stillThere(photo_ids, photos)),
   ),
 ];

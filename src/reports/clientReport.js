@@ -5,10 +5,10 @@ import { sumsOf } from '#domain/shared/sums';
 import { describeFigures, describeUndone, describeWait } from '#i18n/describeResults';
 import { headlines, score, table, trendChart } from './figures.js';
 import { markup } from './markup.js';
-import { NEW_PAGE, facts, reportPage, section } from './page.js';
+import { NEW_PAGE, facts, reportPage, section, together } from './page.js';
 
 // A section this short is not split over two pages.
-const MOST_ROWS_UNSPLIT = 8;
+const MOST_ROWS_UNSPLIT = 20;
 // Fewer read as quickly from their rows.
 const LEAST_FOR_A_LINE = 5;
 
@@ -67,15 +67,15 @@ const buildingPart = (report, building) => {
     missedAt.length > 0 &&
     markup`<p class="words"><small>${t('review:missedOn', { days: missedAt.map(format.date).join(' · ') })}</small></p>`;
 
-  return markup`<div class="${results.length + named.length <= MOST_ROWS_UNSPLIT && 'block'}">${section(
-    { title: nameOf(t, building), note: site?.address },
-    [
+  return together(
+    MOST_ROWS_UNSPLIT,
+    section({ title: nameOf(t, building), note: site?.address }, [
       markup`${report.buildings.length > 1 && facts(figuresOf(report, building))}${missed}`,
       ...(trend.length >= LEAST_FOR_A_LINE ? trendChart(t, trend, 120) : []),
       ...table(columns('inspection', 'failed', 'fixed', 'score'), results.map(resultRow)),
       ...table(columns('ticket', 'reported', 'status', 'wait'), named.map(ticketRow)),
-    ],
-  )}</div>`;
+    ]),
+  );
 };
 
 /**
@@ -88,7 +88,6 @@ export const clientReport = (report) => {
     name: `${t('review:name')} · ${format.date(now)}`,
     title: client.name,
     status: periodName,
-    zone: format.zone(now),
   };
   return reportPage({ t, company, ...heading }, [
     headlines(figuresOf(report, overall)),

@@ -7,10 +7,11 @@ import { describeTally } from '#i18n/describeResults';
 import { inRowsOf } from '#utils/rows';
 import { headlines, score } from './figures.js';
 import { markup } from './markup.js';
-import { facts, reportPage, row, section, subsection } from './page.js';
+import { facts, reportPage, row, section, subsection, together } from './page.js';
 import { photoRows } from './photoRows.js';
 import { signingOf } from './signing.js';
 
+const MOST_ROWS_UNSPLIT = 6;
 const MARKS = { pass: ['✓', 'good'], fail: ['✕', 'poor'] };
 
 const ratingMark = ({ rating }) => {
@@ -104,9 +105,12 @@ const areasPart = ({ t, inspection, signing }) => {
   return section(
     { title: t('inspections:areas') },
     inspection.areas.flatMap((area) =>
-      subsection(
-        { title: area.text, note: score(tallyOf([area]).score) },
-        inRowsOf(2, area.lines.map(cell)).map(([left, right]) => row([left, right])),
+      together(
+        MOST_ROWS_UNSPLIT,
+        subsection(
+          { title: area.text, note: score(tallyOf([area]).score) },
+          inRowsOf(2, area.lines.map(cell)).map(([left, right]) => row([left, right])),
+        ),
       ),
     ),
   );
@@ -114,8 +118,12 @@ const areasPart = ({ t, inspection, signing }) => {
 
 /** An inspection as a page for its client. It names the inspector, and nobody of the crew. */
 export const inspectionReport = (given) => {
-  const { t, format, company, inspection, site } = given;
-  const signing = signingOf(given, inspection.signature, inspectionFingerprints(inspection));
+  const { t, format, company, inspection, site, photos } = given;
+  const signing = signingOf(
+    given,
+    inspection.signature,
+    inspectionFingerprints(inspection, photos),
+  );
   const report = { ...given, signing };
   const heading = {
     name: t('inspections:report'),

@@ -1,5 +1,5 @@
 import { markup } from './markup.js';
-import { styles } from './page.styles.js';
+import { stylesWith } from './page.styles.js';
 
 /*
  * A report is a run of short blocks, and a page may end after any of them. So no page is left half
@@ -16,6 +16,10 @@ export const section = ({ title, note }, blocks) =>
 /** The same, within a section. */
 export const subsection = ({ title, note }, blocks) =>
   headed(markup`<h3><strong>${title}</strong><small>${note}</small></h3>`, blocks);
+
+/** Blocks that stay on one page if there are at `most` so many, so that none loses its heading. */
+export const together = (most, blocks) =>
+  blocks.length <= most ? [markup`<div class="block">${blocks}</div>`] : blocks;
 
 export const NEW_PAGE = markup`<div class="new-page"></div>`;
 
@@ -35,9 +39,9 @@ export const facts = (all) =>
 /** The HTML of a report, on the company's letterhead. `name` says what kind it is. */
 export const reportPage = ({ t, company, name, title, status, zone }, blocks) =>
   markup`<!doctype html>
-    <html lang="${t('common:locale')}"><head><meta charset="utf-8"><title>${name}</title><style>${styles}</style></head><body>
+    <html lang="${t('common:locale')}"><head><meta charset="utf-8"><title>${name}</title><style>${stylesWith([title, name].filter(Boolean).join(' · '))}</style></head><body>
     <header><strong>${company.name}</strong><span>${name}</span></header>
     <h1>${title}</h1>
-    <p class="lead"><span class="done">${status}</span><small>${t('reports:timesIn', { zone })}</small></p>
+    <p class="lead"><span class="done">${status}</span><small>${zone && t('reports:timesIn', { zone })}</small></p>
     ${blocks}
     </body></html>`.text;

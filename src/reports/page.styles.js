@@ -3,9 +3,18 @@ import { markup } from './markup.js';
 
 const { colors, tones } = schemes.light;
 
+const asCssText = (text) =>
+  text.replace(/[^\p{L}\p{N} ]/gu, (mark) => `\\${mark.codePointAt(0).toString(16)} `);
+
+const MARGIN_TYPE = `font: 8.5pt -apple-system, Roboto, sans-serif; color: ${colors.quiet};`;
+
 // Colour is in text and rules, not fills, because printers and iOS may leave backgrounds out.
-export const styles = markup`
-  @page { margin: 0.6in; @bottom-right { content: counter(page) " / " counter(pages); font: 8.5pt -apple-system, Roboto, sans-serif; color: ${colors.quiet}; } }
+export const stylesWith = (footer) => markup`
+  @page {
+    margin: 0.6in;
+    @bottom-left { content: "${asCssText(footer)}"; ${MARGIN_TYPE} }
+    @bottom-right { content: counter(page) " / " counter(pages); white-space: nowrap; ${MARGIN_TYPE} }
+  }
   body { margin: 0; font: 10.5pt/1.35 -apple-system, Roboto, sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
   header, .lead, h2, h3 { display: flex; justify-content: space-between; align-items: baseline; column-gap: 16pt; }
   header { padding-bottom: 8pt; border-bottom: 3pt solid ${colors.gold}; }
@@ -20,6 +29,7 @@ export const styles = markup`
   .block { break-inside: avoid; }
 
   dl { display: grid; grid-template-columns: repeat(3, 1fr); gap: 8pt 16pt; margin: 12pt 0 0; padding: 10pt 12pt; border: 1pt solid ${colors.border}; border-radius: 8pt; }
+  h2 + dl { margin-top: 2pt; }
   dd { margin: 0; font-weight: 500; }
   dd small { display: block; }
 
@@ -60,5 +70,5 @@ export const styles = markup`
   figure { flex: 1 1 0; min-width: 0; margin: 0; }
   img { display: block; width: 100%; border-radius: 5pt; object-fit: contain; }
   figcaption { margin-top: 3pt; font-size: 9pt; }
-  figcaption small { margin-left: 4pt; }
+  figcaption strong:not(:empty) + small { margin-left: 4pt; }
 `;

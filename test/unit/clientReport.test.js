@@ -97,6 +97,14 @@ test('the PDF names only the chosen tickets, and holds nothing meant for staff',
   }
 });
 
+test('every page’s foot names the client, as text', () => {
+  const client = { name: 'Café "A" \\</style>' };
+  const page = clientReport({ ...reportContextIn('en'), ...review, client, now });
+  assert.ok(
+    page.includes(String.raw`content: "Café \22 A\22  \5c \3c \2f style\3e  \b7  Service review`),
+  );
+});
+
 test('a quarter runs over three whole months', () => {
   assert.deepEqual(quarterOf('2026-11-30'), { first_day: '2026-10-01', last_day: '2026-12-31' });
   assert.deepEqual(quarterOf('2027-01-01'), { first_day: '2027-01-01', last_day: '2027-03-31' });

@@ -3,18 +3,22 @@ import { test } from 'node:test';
 import { describeChange, judgeChange } from '../../domain/changes/judging.js';
 import { nextChanceFor } from '../../domain/inspections/building.js';
 import { standingOf } from '../../domain/inspections/followUps.js';
-import { overallTrendOf, rankSites, tallyOf } from '../../domain/inspections/scores.js';
-import { areasFrom, withRestPassed } from '../../domain/inspections/sheet.js';
+import { averageOf, overallTrendOf, rankSites, tallyOf } from '../../domain/inspections/scores.js';
+import {
+  areasFrom,
+  inspectionFingerprints,
+  withRestPassed,
+} from '../../domain/inspections/sheet.js';
 import { scheduleOf } from '../../domain/schedule/schedule.js';
 import { HOUR } from '../../domain/time/durations.js';
 import { inspectionReport } from '../../src/reports/inspectionReport.js';
-import { anInspection, areaRated, times } from '../support/inspections.js';
+import { anInspection, areaRated, signatureOver, times } from '../support/inspections.js';
 import { aTicket, anOrder, cleaner, clerk, supervisor } from '../support/records.js';
 import { reportContextIn } from '../support/reports.js';
 
 const scoreOf = (...ratings) => tallyOf([areaRated(ratings.flat())]).score;
-const reportOf = (inspection) =>
-  inspectionReport({ ...reportContextIn('en'), inspection, photos: [] });
+const reportOf = (inspection, photos = []) =>
+  inspectionReport({ ...reportContextIn('en'), inspection, photos });
 
 test('7 passed, 3 failed and 5 not applicable is 70%, and all not applicable is no score', () => {
   const mixed = [...times(7, 'pass'), ...times(3, 'fail'), ...times(5, 'na')];
@@ -30,6 +34,7 @@ test('a line that nobody rated is no pass, and rounding hides no failure', () =>
   assert.equal(scoreOf(times(3, null)), null);
   assert.equal(scoreOf('fail'), 0);
   assert.equal(scoreOf(times(299, 'pass'), 'fail'), 99);
+  assert.equal(averageOf([100, 100, 99].map((score) => ({ score }))), 99);
 });
 
 test('passing an area keeps what was rated in it', () => {
@@ -138,6 +143,13 @@ test('an inspector’s words stay text in the PDF', () => {
   );
   assert.match(page, /&lt;img src=x&gt;/);
   assert.doesNotMatch(page, /<img|<i>/);
+});
+
+test('a photo that was taken off a signed inspection is marked as a change', () => {
+  const unsigned = anInspection([{ rating: 'fail', photo_ids: ['stain'] }]);
+  const signed = { ...unsigned, signature: signatureOver(inspectionFingerprints(unsigned)) };
+  assert.doesNotMatch(reportOf(signed, [{ id: 'stain' }]), /after signing/);
+  assert.match(reportOf(signed, []), /Line 0 <span class="changed">Changed after signing/);
 });
 
 test('a follow-up goes to the crew of the next visit as it ends, or else to the inspected crew', () => {

@@ -12,6 +12,7 @@ import { Page } from '#components/molecules/Page';
 import { RowGroup, Section } from '#components/molecules/Section';
 import { madeAt } from '#domain/changes/tapTimes';
 import { inspectionFingerprints } from '#domain/inspections/sheet';
+import { isCounted } from '#domain/kinds/photos';
 import { isDeskStaff } from '#domain/people/roles';
 import { changesSince } from '#domain/signatures/signature';
 import { useUser } from '#hooks/account/useAccount';
@@ -106,8 +107,12 @@ const Inspection = ({ inspection }) => {
   const share = useInspectionReport(inspection, photos);
   const [run, isBusy] = useBusy();
   const { areas, notes, signature } = inspection;
-  const changes = changesSince(signature, inspectionFingerprints(inspection));
   const { records, more, loadMore } = photos;
+  const isWhole = !more && !photos.isLoading && !photos.isPartial && !photos.hasFailed;
+  const changes = changesSince(
+    signature,
+    inspectionFingerprints(inspection, isWhole && records.filter(isCounted)),
+  );
   const photosOf = ({ photo_ids }) => records.filter(({ id }) => photo_ids.includes(id));
   // Any line's photos may be on a later page.
   useEffect(() => void (more && loadMore()), [more, loadMore, records.length]);
