@@ -1,5 +1,5 @@
 import { hasMissedStart } from '../jobs/orderStatus.js';
-import { hasTime } from '../jobs/visits.js';
+import { isAwaited } from '../jobs/visits.js';
 import { groupBy } from '../shared/values.js';
 import { MINUTE } from '../time/durations.js';
 import { findingsOf } from './findings.js';
@@ -28,8 +28,6 @@ const GRACE = 10 * MINUTE;
 /** When it is due, or sooner if it began early. */
 const expectedEndOf = ({ scheduled_start, started_at, due_at }) =>
   due_at - Math.max(0, scheduled_start - (started_at ?? scheduled_start));
-
-const isAwaited = ({ status, visits }) => status === 'scheduled' && !visits.some(hasTime);
 
 const delayOf = (job, now) => {
   if (isAwaited(job)) return now - job.scheduled_start;

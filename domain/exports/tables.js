@@ -1,4 +1,5 @@
 import { compareText } from '../shared/compareText.js';
+import { indexById } from '../shared/values.js';
 import { calendarDateIn, clockTimeIn } from '../time/zones.js';
 
 /** A table for `csvOf`, from rows that are objects. Its headings are in the language of `t`. */
@@ -11,12 +12,10 @@ export const tableOf = (columns, rows, { t, sortedBy = [] }) => {
   ];
 };
 
-const byId = (records) => new Map(records.map((record) => [record.id, record]));
-
 /** How an export writes people, places and times. It also carries `t`, `zone` and `now`. */
 export const sheetFor = (directories, { t, zone, now }) => {
   const [staff, personnel, clients, sites] = ['staff', 'personnel', 'clients', 'sites'].map(
-    (name) => byId(directories[name]),
+    (name) => indexById(directories[name]),
   );
   const nameOf = (id) => {
     const person = staff.get(id);

@@ -1,7 +1,7 @@
 import { plannedLengthOf } from '../jobs/orderTimes.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
-import { hasTime } from '../jobs/visits.js';
+import { isAwaited } from '../jobs/visits.js';
 import { placeIdOf } from '../schedule/jobs.js';
 import { sumOf } from '../shared/sums.js';
 import { groupBy } from '../shared/values.js';
@@ -29,7 +29,7 @@ export const outcomeOf = ({ status, cancel_reason, due_at, visits }, now) => {
   if (status === 'completed') return 'done';
   if (status === 'cancelled')
     return ['missed', 'closed'].includes(cancel_reason) ? cancel_reason : 'cancelled';
-  return status === 'scheduled' && due_at < now && !visits.some(hasTime) ? 'missed' : 'open';
+  return due_at < now && isAwaited({ status, visits }) ? 'missed' : 'open';
 };
 
 // Someone who is away with no stand-in is off the crew, but was planned for.

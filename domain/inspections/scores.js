@@ -1,5 +1,5 @@
 import { madeAt } from '../changes/tapTimes.js';
-import { groupBy } from '../shared/values.js';
+import { groupBy, uniqueById } from '../shared/values.js';
 import { DAY } from '../time/durations.js';
 import { calendarDateIn } from '../time/zones.js';
 
@@ -35,8 +35,7 @@ export const resultOf = (inspection) => ({
 });
 
 /** Each result once, from the earliest. */
-export const inOrder = (results) =>
-  [...new Map(results.map((result) => [result.id, result])).values()].sort((a, b) => a.at - b.at);
+export const inOrder = (results) => uniqueById(results).sort((a, b) => a.at - b.at);
 
 /** What a building's scorecard keeps: the year up to its latest inspection. */
 export const keptResults = (results) =>

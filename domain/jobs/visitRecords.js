@@ -1,6 +1,6 @@
 import { refused } from '../changes/outcomes.js';
 import { creating, updating } from '../changes/writes.js';
-import { pick, same } from '../shared/values.js';
+import { indexById, pick, same } from '../shared/values.js';
 import { isOpen, visitsBy } from './visits.js';
 
 // A month's job with a break every day stays well inside this, and nobody can fill an order up.
@@ -24,7 +24,7 @@ export const visitsOf = (order) =>
 
 /** The writes that keep that collection in step with a patch to an order. */
 export const visitWritesFor = (order, patch) => {
-  const before = new Map(visitsOf(order).map((visit) => [visit.id, visit]));
+  const before = indexById(visitsOf(order));
   return visitsOf({ ...order, ...patch })
     .filter((visit) => !same(visit, before.get(visit.id)))
     .map(({ id, path, ...fields }) => (before.has(id) ? updating : creating)(path, fields));

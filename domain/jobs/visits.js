@@ -33,6 +33,9 @@ export const lengthOf = ({ arrived_at, left_at }) =>
 export const visitsBy = (userId, { visits }) => visits.filter(({ user_id }) => user_id === userId);
 export const openVisitOf = (userId, order) => visitsBy(userId, order).find(isOpen);
 
+/** Nobody has come to it yet. */
+export const isAwaited = ({ status, visits }) => status === 'scheduled' && !visits.some(hasTime);
+
 /** Someone worked on it, though its status does not say so. */
 export const wasWorkedAnyway = ({ status, visits }) =>
   ['scheduled', 'cancelled'].includes(status) && visits.some(hasTime);

@@ -1,6 +1,6 @@
 import { linesOf } from '../jobs/checklist.js';
 import { crewChangeBetween } from '../jobs/crew.js';
-import { differingFields, same, unique, without } from '../shared/values.js';
+import { differingFields, indexById, same, unique, without } from '../shared/values.js';
 import { isOnAnotherDay } from './declining.js';
 import { PLACE, TIMES } from './rules.js';
 
@@ -69,7 +69,7 @@ const crewAfter = ({ usual_ids, covers, assignee_ids, own_changes }, wanted, at)
 
 const linesAfter = (order, checklist) => {
   const { kept_ids = [], removed_ids = [] } = order.own_changes.lines ?? {};
-  const before = new Map(linesOf(order).map((line) => [line.id, line]));
+  const before = indexById(linesOf(order));
   const isOwn = (line) => kept_ids.includes(line.id) || !same(line, before.get(line.id));
   return {
     kept_ids: idsOf(checklist.filter(isOwn)),

@@ -1,5 +1,5 @@
 import { kindNameOf } from '../records/paths.js';
-import { groupBy } from '../shared/values.js';
+import { groupBy, indexById } from '../shared/values.js';
 import { workingDayOf } from '../time/workingDays.js';
 
 /**
@@ -23,7 +23,7 @@ export const scheduleOf = (records, { zone, now }) => {
     ({ path }) => kindNameOf(path),
   );
   const all = (kind) => byKind.get(kind) ?? [];
-  const byId = (kind) => new Map(all(kind).map((record) => [record.id, record]));
+  const byId = (kind) => indexById(all(kind));
   const absences = all('absences').sort(
     (a, b) => decidedAt(b) - decidedAt(a) || (a.id < b.id ? -1 : 1),
   );

@@ -13,6 +13,8 @@ export const uniqueBy = (items, keyOf) => [
 
 export const uniqueById = (items) => uniqueBy(items, ({ id }) => id);
 
+export const indexById = (items) => new Map(items.map((item) => [item.id, item]));
+
 export const chunksOf = (size, items) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),

@@ -1,13 +1,13 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { kindOf } from '../records/registry.js';
 
-const isAwaited = (record) => record.due_at != null && kindOf(record.path).isOpen(record);
+const hasDeadlineToMeet = (record) => record.due_at != null && kindOf(record.path).isOpen(record);
 
-export const isOverdue = (record, now) => isAwaited(record) && record.due_at < now;
+export const isOverdue = (record, now) => hasDeadlineToMeet(record) && record.due_at < now;
 
 /** A shift that starts today is today's, even when it ends after midnight. */
 export const isDueToday = (record, now) =>
-  isAwaited(record) &&
+  hasDeadlineToMeet(record) &&
   record.due_at >= now &&
   (record.scheduled_start ?? record.due_at) <= endOfDay(now).getTime();
 

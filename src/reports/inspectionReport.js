@@ -3,8 +3,8 @@ import { failuresOf, isFixed } from '#domain/inspections/followUps';
 import { tallyOf } from '#domain/inspections/scores';
 import { inspectionFingerprints, ratedLinesOf } from '#domain/inspections/sheet';
 import { takenAt } from '#domain/kinds/photos';
+import { chunksOf } from '#domain/shared/values';
 import { describeTally } from '#i18n/describeResults';
-import { inRowsOf } from '#utils/rows';
 import { headlines, score } from './figures.js';
 import { markup } from './markup.js';
 import { facts, reportPage, row, section, subsection, together } from './page.js';
@@ -109,7 +109,7 @@ const areasPart = ({ t, inspection, signing }) => {
         MOST_ROWS_UNSPLIT,
         subsection(
           { title: area.text, note: score(tallyOf([area]).score) },
-          inRowsOf(2, area.lines.map(cell)).map(([left, right]) => row([left, right])),
+          chunksOf(2, area.lines.map(cell)).map(([left, right]) => row([left, right])),
         ),
       ),
     ),

@@ -1,4 +1,5 @@
 import { TITLE_LENGTH } from '../../input/fields.js';
+import { indexById } from '../../shared/values.js';
 import { joined, optionalCells, orSpare } from '../cells.js';
 import { isDisplayHeading } from '../columns.js';
 import { addressOf } from './addresses.js';
@@ -80,7 +81,7 @@ export const rowMatcher = ({ clients = [], sites = [] }) => {
     for (const likeness of likenesses) lookalikes.set(likeness, name);
   };
 
-  const byId = new Map(clients.map((client) => [client.id, client]));
+  const byId = indexById(clients);
   for (const site of sites) {
     const client = byId.get(site.client_id);
     if (client) remember(client, site, likenessesOf(client, site));

@@ -2,7 +2,7 @@ import { afterWrite, isFoundBy } from '../../../domain/changes/writes.js';
 import { collectionOf } from '../../../domain/records/paths.js';
 import { recordOf } from '../../../domain/records/stored.js';
 import { mapValues, unique } from '../../../domain/shared/values.js';
-import { created, stamped } from '../shared/firestore.js';
+import { created, stamped, whereEqual } from '../shared/firestore.js';
 
 /**
  * A transaction's view of the database, with its own writes laid over it. Firestore wants every
@@ -36,10 +36,7 @@ export const createStaging = (db, transaction, actor) => {
     const enough = limit && limit + [...staged.keys()].filter(isInside).length;
     const key = JSON.stringify([path, where, enough]);
     if (!queries.has(key)) {
-      const query = Object.entries(where).reduce(
-        (narrowed, [field, value]) => narrowed.where(field, '==', value),
-        db.collection(path),
-      );
+      const query = whereEqual(db.collection(path), where);
       queries.set(key, transaction.get(enough ? query.limit(enough) : query));
     }
     (await queries.get(key)).docs.forEach(remember);

@@ -2,20 +2,15 @@ import { clientsIn } from '../../../domain/imports/clients/contacts.js';
 import { clientKeyOf, siteKeyOf } from '../../../domain/imports/clients/keys.js';
 import { BLANK_GUIDE, guidePathOf } from '../../../domain/kinds/guides.js';
 import { newRecordFields } from '../../../domain/records/registry.js';
-import { createIfAbsent, created, derivedId, readAll } from '../shared/firestore.js';
+import { createIfAbsent, created, derivedId, readAll, whereEqual } from '../shared/firestore.js';
 
 const LATEST_CHANGES = 25;
 
 const latestOf = (collection) =>
   readAll(collection.orderBy('updated_at', 'desc').limit(LATEST_CHANGES));
 
-const findExactly = async (collection, fields) => {
-  const query = Object.entries(fields).reduce(
-    (narrowed, [field, value]) => narrowed.where(field, '==', value),
-    collection,
-  );
-  return (await readAll(query.limit(1)))[0];
-};
+const findExactly = async (collection, fields) =>
+  (await readAll(whereEqual(collection, fields).limit(1)))[0];
 
 /**
  * The phone has compared its rows with the whole directory. So this reads only exact matches and

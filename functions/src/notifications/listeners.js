@@ -1,12 +1,12 @@
 import { listenersOf } from '../../../domain/notifications/audience.js';
-import { unique } from '../../../domain/shared/values.js';
+import { indexById, unique } from '../../../domain/shared/values.js';
 import { readRecord } from '../shared/firestore.js';
 import { activeStaffIn, supervisorsFor } from './supervisors.js';
 
 const peopleIn = async (db, news, known) => {
   const roles = unique(news.flatMap(({ toRoles = [] }) => toRoles));
   const byRole = roles.length > 0 ? await activeStaffIn(db, roles) : [];
-  const people = new Map([...known, ...byRole].map((person) => [person.id, person]));
+  const people = indexById([...known, ...byRole]);
   const ids = unique(news.flatMap(({ to = [] }) => to)).filter((id) => !people.has(id));
   const byId = await Promise.all(ids.map((id) => readRecord(db, `profiles/${id}`)));
   return [...people.values(), ...byId.filter(Boolean)];

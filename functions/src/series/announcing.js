@@ -3,7 +3,7 @@ import { jobKeyOf } from '../../../domain/schedule/cover.js';
 import { foreseenOrders } from '../../../domain/schedule/jobs.js';
 import { effectsByPerson } from '../../../domain/schedule/news.js';
 import { scheduleOf } from '../../../domain/schedule/schedule.js';
-import { unique } from '../../../domain/shared/values.js';
+import { indexById, unique } from '../../../domain/shared/values.js';
 import { workingDayOf } from '../../../domain/time/workingDays.js';
 import { notificationOf } from '../notifications/compose.js';
 import { wordEffects } from './sentences.js';
@@ -29,7 +29,7 @@ export const foreseenPairs = (cause, { series, orders }, records, moment) => {
     const schedule = scheduleOf([...others, ...versions], moment);
     const those = series.flatMap(({ id }) => schedule.series.get(id) ?? []);
     const wanted = foreseenOrders(those, cause.span, known, schedule);
-    return new Map(wanted.map((order) => [order.id, order]));
+    return indexById(wanted);
   };
   const [was, now] = [cause.before, records.filter(isCause)].map(wantedWith);
   return unique([...was.keys(), ...now.keys()]).map((key) => ({

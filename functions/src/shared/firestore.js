@@ -18,6 +18,12 @@ export const readRecord = async (db, path) => recordOf(await db.doc(path).get())
 
 export const readAll = async (query) => (await query.get()).docs.map(recordOf);
 
+export const whereEqual = (query, fields) =>
+  Object.entries(fields).reduce(
+    (narrowed, [field, value]) => narrowed.where(field, '==', value),
+    query,
+  );
+
 /** Queries that together find the documents whose `field` is one of `values`. */
 export const whereAmong = (query, field, values) =>
   chunksOf(MOST_IN_A_QUERY, values).map((some) => query.where(field, 'in', some));

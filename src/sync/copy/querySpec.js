@@ -55,6 +55,10 @@ export const sortFieldsOf = (spec) => unique([spec.orderBy[0], ...rangeFieldsOf(
 /** Where a record stands in a list. */
 export const positionOf = (spec, record) => pick(record, [...sortFieldsOf(spec), 'id']);
 
+/** Where a full page ends. Null for a short one, which ends its list. */
+export const edgeOf = (spec, rows, limit) =>
+  rows.length === limit ? positionOf(spec, rows.at(-1)) : null;
+
 export const matcherOf = ({ id, where = [], anyOf = [], search = '' }) => {
   if (id) return (record) => record.id === id;
   const isFound = searchFor(search);

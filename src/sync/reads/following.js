@@ -1,6 +1,6 @@
 import { shared } from '#utils/pacing';
 import { isRead } from '../copy/lists.js';
-import { keyOf, positionOf } from '../copy/querySpec.js';
+import { edgeOf, keyOf } from '../copy/querySpec.js';
 import { START, changesOf } from './changes.js';
 
 const BATCH_SIZE = 500;
@@ -20,7 +20,7 @@ export const createFollowing = ({ user, copy, listeners, advance }) => {
   const firstReading = (spec, { edge: after, cursor } = {}) => {
     const limit = spec.limit ?? BATCH_SIZE;
     const onRecords = (rows, askedAt) => {
-      const edge = rows.length === limit ? positionOf(spec, rows.at(-1)) : null;
+      const edge = edgeOf(spec, rows, limit);
       // What changes between one batch and the next is still to be heard.
       const isBehind = !spec.limit && Boolean(edge || after);
       const facts = { edge, isBehind, cursor: cursor ?? advance(START, rows) };

@@ -1,5 +1,5 @@
 import { same } from '#domain/shared/values';
-import { keyOf, positionOf } from '../copy/querySpec.js';
+import { edgeOf, keyOf } from '../copy/querySpec.js';
 
 export const PAGE_SIZE = 30;
 
@@ -14,7 +14,7 @@ export const createPages = ({ reader, copy, feeds, requests }) => {
     const askedAt = copy.mark();
     const rows = await reader.page(spec, { after, limit });
     if (after && !same(after, copy.listOf(spec)?.edge)) return;
-    const edge = rows.length === limit ? positionOf(spec, rows.at(-1)) : null;
+    const edge = edgeOf(spec, rows, limit);
     copy.answer(spec, { rows, after, edge }, askedAt);
   };
 

@@ -1,4 +1,4 @@
-import { keyOf, positionOf } from '../copy/querySpec.js';
+import { edgeOf, keyOf } from '../copy/querySpec.js';
 
 /** Gives `watch(spec)`, which keeps one record or a short list true by a listener of its own. */
 export const createWatching = ({ copy, listeners }) => {
@@ -12,7 +12,7 @@ export const createWatching = ({ copy, listeners }) => {
   return (spec, { onAnswer, onLive } = {}) => {
     const { path, id, limit } = spec;
     const onRecords = (rows, askedAt) => {
-      const edge = rows.length === limit ? positionOf(spec, rows.at(-1)) : null;
+      const edge = edgeOf(spec, rows, limit);
       copy.answer(spec, { rows, edge }, askedAt);
       if (id && rows.length === 0) ended.set(`${path}/${id}`, spec);
       onAnswer?.(rows);

@@ -1,7 +1,7 @@
 import { Problem } from '#domain/shared/Problem';
 import { sumsOf } from '#domain/shared/sums';
 import { pick } from '#domain/shared/values';
-import { positionOf } from '../copy/querySpec.js';
+import { edgeOf } from '../copy/querySpec.js';
 
 const PAGE = 400;
 
@@ -13,7 +13,7 @@ const readList = async (reader, { only, ...spec }, { signal, note }) => {
     const page = await reader.page(spec, { after, limit: PAGE });
     for (const record of page)
       found.set(record.id, only ? pick(record, ['id', 'path', 'deleted', ...only]) : record);
-    after = page.length === PAGE ? positionOf(spec, page.at(-1)) : null;
+    after = edgeOf(spec, page, PAGE);
     if (after) expected ??= (await reader.totals(spec)).count;
     note({ read: found.size, total: Math.max(found.size, expected) });
   } while (after);

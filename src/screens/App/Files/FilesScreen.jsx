@@ -5,6 +5,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { RecordList } from '#components/organisms/RecordList';
 import { isDeskStaff } from '#domain/people/roles';
+import { indexById } from '#domain/shared/values';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
 import { useToday } from '#hooks/app/useNow';
@@ -71,7 +72,7 @@ const Folders = ({ filters: { category }, ...list }) => {
   const expiring = useFiles({ ...attention, ...FEW });
   const kept = useKeptFiles();
   const folders = useTopFolders(category);
-  const byId = new Map(folders.records.map((folder) => [folder.id, folder]));
+  const byId = indexById(folders.records);
   const records = ['company', ...useClients().records.map(({ id }) => id)].flatMap(
     (id) => byId.get(id) ?? [],
   );

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { RecordList } from '#components/organisms/RecordList';
+import { chunksOf } from '#domain/shared/values';
 import { useTitle } from '#hooks/reporting/useReporting';
 import { usePhotos } from '#hooks/thread/useThread';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
-import { inRowsOf } from '#utils/rows';
 import { PhotoTile } from './PhotoTile.jsx';
 import { TileGrid } from './Tiles.jsx';
 import { COLUMNS } from './Tiles.styles.js';
@@ -20,7 +20,7 @@ const PhotoRow = ({ record: { job, photos } }) => (
 const AllPhotos = ({ job }) => {
   const { t } = useTranslation('thread');
   const list = usePhotos(job);
-  const records = inRowsOf(COLUMNS, [...list.records].reverse()).map((photos, index) => ({
+  const records = chunksOf(COLUMNS, [...list.records].reverse()).map((photos, index) => ({
     id: String(index),
     job,
     photos,

@@ -2,41 +2,15 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { CalendarDateField } from '#components/molecules/CalendarDateField';
 import { ChoiceField } from '#components/molecules/ChoiceField';
-import * as field from '#domain/input/fields';
 import { ruleOn } from '#domain/schedule/rules';
-import { ENDING_REASONS, endSchema, pauseSchema } from '#domain/schedule/seriesActions';
-import { dayAfter, earliestOf } from '#domain/schedule/spans';
-import { seriesAfter } from '#domain/schedule/impact';
-import { useUser } from '#hooks/account/useAccount';
+import { ENDING_REASONS } from '#domain/schedule/seriesActions';
 import { useWorkingDay } from '#hooks/app/useCompany';
 import { usePlace } from '#hooks/directory/useDirectory';
 import { useSeriesActions } from '#hooks/schedule/useSchedule';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
 import { FormGate } from '#screens/App/Shared/RecordGate';
-import { Impact, onwardFrom } from './Impact.jsx';
 import { SpanFields } from './SpanFields.jsx';
-
-const STOPS = {
-  pause: {
-    schema: pauseSchema,
-    spanOf: (series, pause) => (pause.last_day ? pause : onwardFrom(pause.first_day, [series])),
-  },
-  end: {
-    schema: endSchema.shape({ ends_on: field.calendarDate().required(field.REQUIRED) }),
-    spanOf: (series, { ends_on }) =>
-      onwardFrom(dayAfter(earliestOf([ends_on, series.ends_on])), [series]),
-  },
-};
-
-/** How many jobs a pause or an end would cancel. */
-export const StopImpact = ({ series, action, values }) => {
-  const user = useUser();
-  const { schema, spanOf } = STOPS[action];
-  if (!schema.isValidSync(values)) return null;
-  return (
-    <Impact record={seriesAfter(user, series, action, values)} span={spanOf(series, values)} />
-  );
-};
+import { STOPS, StopImpact } from './StopImpact.jsx';
 
 const EnteredImpact = (props) => <StopImpact {...props} values={useFormikContext().values} />;
 

@@ -13,7 +13,7 @@ import { useUser } from '#hooks/account/useAccount';
 import { useSchedule, useSeriesActions } from '#hooks/schedule/useSchedule';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
 import { fieldNames } from '#i18n/describeChanges';
-import { StopImpact } from './SeriesStopScreens.jsx';
+import { StopImpact } from './StopImpact.jsx';
 import { useChangeSeries } from './useChangeSeries.jsx';
 
 /** `seriesOf(order)` is its series if the user may change that, and `choose` asks how far to go. */

@@ -1,8 +1,9 @@
+import { indexById } from '#domain/shared/values';
 import { useClients, useSites } from '#hooks/directory/useDirectory';
 
 /** Every client's buildings, for a picker. */
 export const useSiteOptions = () => {
-  const clients = new Map(useClients().records.map((client) => [client.id, client]));
+  const clients = indexById(useClients().records);
   return useSites().records.map(({ id, name, client_id, archived }) => ({
     value: id,
     label: name,
