@@ -15,7 +15,9 @@ export default defineConfig({
   reporter: 'list',
   use: { launchOptions: launchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
   projects: [
-    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'journeys', testDir: 'e2e/journeys', testIgnore: 'accessibility.spec.js' },
+    // Last, because the emulator keeps the listeners of every page that it opens, and slows.
+    { name: 'accessibility', testDir: 'e2e/journeys', testMatch: 'accessibility.spec.js' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
 });

@@ -39,13 +39,13 @@ const serverTests = async (filters) => {
   ]);
 };
 
-const browserTests = async (project, args) => {
+const browserTests = async (projects, args) => {
   findChromium();
   await Promise.all([needBackend(), exportWebApp(addresses)]);
   await serveWebApp(addresses);
   return launchTool('playwright', [
     'test',
-    `--project=${project}`,
+    ...projects.map((project) => `--project=${project}`),
     ...shardFlag('--shard'),
     ...args,
   ]).exited;
@@ -71,8 +71,8 @@ const PARTS = {
     (filters.length > 0 ? 0 : launchTool('jest', []).exited),
   server: serverTests,
   faults: () => serverTests(['faults']),
-  e2e: (args) => browserTests('journeys', args),
-  screenshots: (args) => browserTests('screenshots', args),
+  e2e: (args) => browserTests(['journeys', 'accessibility'], args),
+  screenshots: (args) => browserTests(['screenshots'], args),
   release: (filters) => nodeTests('test/release', filters),
 };
 

@@ -67,7 +67,8 @@ test('a whole shift offline: 10 orders and 30 photos, through a restart, arrive 
   await phone.regainSignal();
   await expect(phone.text(/^Offline|waiting$/)).toBeHidden({ timeout: 120_000 });
 
-  expect(await company.mediaKeys()).toHaveLength(30);
+  // Each photo and its thumbnail.
+  expect(await company.mediaKeys()).toHaveLength(2 * 30);
   for (const { title, status, started_at, completed_at, path } of await company.all('workOrders')) {
     const ticks = await company.all(`${path}/ticks`);
     const times = [spans.get(title)[0], started_at, ticks[0].at, completed_at, spans.get(title)[1]];
