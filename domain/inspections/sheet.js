@@ -1,4 +1,5 @@
 import { array, object, string } from 'yup';
+import { madeAt } from '../changes/tapTimes.js';
 import * as field from '../input/fields.js';
 import { linesOf } from '../jobs/checklist.js';
 import { wordingOf } from '../scope/wording.js';
@@ -105,3 +106,10 @@ export const inspectionFingerprints = (inspection, photos) => [
     fingerprint(id, rating, asStored(note), stillThere(photo_ids, photos)),
   ),
 ];
+
+/** An inspection's signature, timed however wrong its phone's clock was. */
+export const signatureOn = ({ signature, sent_at, created_at }) =>
+  signature && {
+    ...signature,
+    signed_at: madeAt({ tapped_at: signature.signed_at, sent_at, created_at }),
+  };

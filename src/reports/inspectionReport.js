@@ -1,7 +1,7 @@
 import { madeAt } from '#domain/changes/tapTimes';
 import { failuresOf, isFixed } from '#domain/inspections/followUps';
 import { tallyOf } from '#domain/inspections/scores';
-import { inspectionFingerprints, ratedLinesOf } from '#domain/inspections/sheet';
+import { inspectionFingerprints, ratedLinesOf, signatureOn } from '#domain/inspections/sheet';
 import { takenAt } from '#domain/kinds/photos';
 import { chunksOf } from '#domain/shared/values';
 import { describeTally } from '#i18n/describeResults';
@@ -121,7 +121,7 @@ export const inspectionReport = (given) => {
   const { t, format, company, inspection, site, photos } = given;
   const signing = signingOf(
     given,
-    inspection.signature,
+    signatureOn(inspection),
     inspectionFingerprints(inspection, photos),
   );
   const report = { ...given, signing };

@@ -152,6 +152,14 @@ test('a photo that was taken off a signed inspection is marked as a change', () 
   assert.match(reportOf(signed, []), /Line 0 <span class="changed">Changed after signing/);
 });
 
+test('a signature’s time is corrected, as its inspection’s is, for a wrong clock', () => {
+  const signature = signatureOver([]);
+  const [tapped_at, created_at] = [signature.signed_at, signature.signed_at + 48 * HOUR];
+  const inspection = anInspection(['pass'], { signature });
+  const page = reportOf({ ...inspection, tapped_at, sent_at: tapped_at, created_at });
+  assert.match(page, /Inspected on Jan 13.*Signed Jan 13/s);
+});
+
 test('a follow-up goes to the crew of the next visit as it ends, or else to the inspected crew', () => {
   const now = Date.parse('2027-01-11T10:00-06:00');
   const schedule = scheduleOf([cleaner], { zone: 'America/Chicago', now });

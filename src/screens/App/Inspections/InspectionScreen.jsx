@@ -11,7 +11,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { Page } from '#components/molecules/Page';
 import { RowGroup, Section } from '#components/molecules/Section';
 import { madeAt } from '#domain/changes/tapTimes';
-import { inspectionFingerprints } from '#domain/inspections/sheet';
+import { inspectionFingerprints, signatureOn } from '#domain/inspections/sheet';
 import { isCounted } from '#domain/kinds/photos';
 import { isDeskStaff } from '#domain/people/roles';
 import { changesSince } from '#domain/signatures/signature';
@@ -106,7 +106,8 @@ const Inspection = ({ inspection }) => {
   const photos = usePhotos(inspection);
   const share = useInspectionReport(inspection, photos);
   const [run, isBusy] = useBusy();
-  const { areas, notes, signature } = inspection;
+  const { areas, notes } = inspection;
+  const signature = signatureOn(inspection);
   const { records, more, loadMore } = photos;
   const isWhole = !more && !photos.isLoading && !photos.isPartial && !photos.hasFailed;
   const changes = changesSince(
