@@ -1,6 +1,6 @@
 import { absenceFrom } from '#domain/kinds/absences';
 import { isField } from '#domain/people/roles';
-import { dayAfter } from '#domain/schedule/spans';
+import { dayAfter, spanFrom } from '#domain/schedule/spans';
 import { calendarDateOf, shiftCalendarDate } from '#domain/time/calendar';
 import { DAY } from '#domain/time/durations';
 import { workingDayStart } from '#domain/time/workingDays';
@@ -41,9 +41,21 @@ export const ordersIn = ({ first_day, last_day }, zone, person) =>
     ['scheduled_start', '<', workingDayStart(zone, dayAfter(last_day))],
   ]);
 
+/** A day's orders: everyone's, or those that a `person` is on or is away from. */
+export const ordersOn = (day, zone, person) => ({
+  ...ordersIn(spanFrom(day, 1), zone),
+  ...(person && {
+    anyOf: ['assignee_ids', 'absent_ids'].map((field) => [field, 'array-contains', person]),
+  }),
+});
+
+const recentOrders = (today, zone, values) =>
+  ordersFrom(shiftCalendarDate(today, -DAYS_BACK), zone, equalTo(values));
+
 /** The orders that cannot be foreseen from their series: one-offs, and those changed by hand. */
-export const irregularOrders = (today, zone) =>
-  ordersFrom(shiftCalendarDate(today, -DAYS_BACK), zone, equalTo({ is_routine: false }));
+export const irregularOrders = (today, zone) => recentOrders(today, zone, { is_routine: false });
+
+export const ordersOfSeries = (today, zone, series_id) => recentOrders(today, zone, { series_id });
 
 export const lastDoneAt = (siteIds) => ({
   path: 'workOrders',

@@ -1,6 +1,12 @@
 import { isField } from '#domain/people/roles';
 import { spanFrom } from '#domain/schedule/spans';
-import { irregularOrders, lastDoneAt, ordersIn } from '#repositories/schedule';
+import {
+  irregularOrders,
+  lastDoneAt,
+  ordersIn,
+  ordersOfSeries,
+  ordersOn,
+} from '#repositories/schedule';
 import { A_DAY } from '../samples.js';
 
 const ZONE = 'UTC';
@@ -9,7 +15,13 @@ export const app = (user) => [
   ordersIn(spanFrom(A_DAY, 1), ZONE, user.id),
   ...(isField(user)
     ? []
-    : [ordersIn(spanFrom(A_DAY, 1), ZONE), irregularOrders(A_DAY, ZONE), lastDoneAt(['s'])]),
+    : [
+        ordersOn(A_DAY, ZONE),
+        ordersOn(A_DAY, ZONE, 'p'),
+        ordersOfSeries(A_DAY, ZONE, 's'),
+        irregularOrders(A_DAY, ZONE),
+        lastDoneAt(['s']),
+      ]),
 ];
 
 const from =

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '#context/AppContext';
+import { useWorkspace } from '#context/WorkspaceContext';
 import { csvOf } from '#domain/exports/csv';
 import { sheetFor } from '#domain/exports/tables';
 import { useCompanyZone } from '#hooks/app/useCompany';
@@ -9,16 +10,25 @@ import { useWholeReader } from '#hooks/data/useWholeRead';
 import { useShareMade } from '#hooks/files/useFileBytes';
 import { personnelList } from '#repositories/administration';
 import { clientDirectory } from '#repositories/clients';
-import { allStaff } from '#repositories/profiles';
+import { staffDirectory } from '#repositories/profiles';
 import { siteDirectory } from '#repositories/sites';
+import { isRead } from '#sync/copy/lists';
 import { EXPORT_FILES } from './exportFiles.js';
 
-// Read afresh, because the phone's own may not have arrived in full.
-const DIRECTORIES = {
-  staff: allStaff,
-  personnel: personnelList,
-  clients: clientDirectory,
-  sites: siteDirectory,
+/** Gives `read(options)`. The phone's own directory serves only while it is whole and live. */
+const useDirectoryReader = () => {
+  const { user, copy, reads } = useWorkspace();
+  const readWhole = useWholeReader();
+  return async (options) => {
+    const kept = { staff: staffDirectory(user), clients: clientDirectory, sites: siteDirectory };
+    const [held, lacking] = [{}, { personnel: personnelList }];
+    for (const [name, spec] of Object.entries(kept)) {
+      const list = copy.listOf(spec);
+      if (reads.isLive(spec) && isRead(list)) held[name] = copy.rowsOf(list);
+      else lacking[name] = spec;
+    }
+    return { ...held, ...(await readWhole(lacking, options)) };
+  };
 };
 
 /**
@@ -29,13 +39,14 @@ export const useExport = () => {
   const { t } = useTranslation('exports');
   const { disk } = useApp().services;
   const [zone, readWhole, shareMade] = [useCompanyZone(), useWholeReader(), useShareMade()];
+  const readDirectories = useDirectoryReader();
   const [run, isBusy] = useBusy();
   const [progress, setProgress] = useState(null);
   const running = useRef(null);
   useEffect(() => () => running.current?.abort(), []);
 
   const make = async (file, scope, signal) => {
-    const directories = await readWhole(DIRECTORIES, { signal });
+    const directories = await readDirectories({ signal });
     const sheet = sheetFor(directories, { t, zone, now: Date.now() });
     const read = (specs) => readWhole(specs, { signal, onProgress: setProgress });
     const { table, isApproved } = await EXPORT_FILES[file]({ read, sheet, directories, ...scope });

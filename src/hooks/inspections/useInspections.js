@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { inOrder, resultOf } from '#domain/inspections/scores';
 import { wordingOf } from '#domain/scope/wording';
 import { useActions } from '#hooks/data/useActions';
-import { useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
+import { useFollowedList, useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
 import { inspectionOperations, inspectionsAt, scorecardsAt } from '#repositories/inspections';
 
 export const useInspections = (place, paging) =>
@@ -11,7 +11,11 @@ export const useInspections = (place, paging) =>
 
 /** A list of the Results at a place, each with its `site_id`. Unsent inspections are among them. */
 export const useResults = (place) => {
-  const scorecards = useLiveList(scorecardsAt(place));
+  // Every building's are too many to read again at each look.
+  const isEverywhere = !place.site_id && !place.client_id;
+  const followed = useFollowedList(scorecardsAt(place), { isWanted: isEverywhere });
+  const live = useLiveList(scorecardsAt(place), { isWanted: !isEverywhere });
+  const scorecards = isEverywhere ? followed : live;
   const held = useHeldRecords(inspectionsAt(place));
   const records = useMemo(
     () =>

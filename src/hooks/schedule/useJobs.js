@@ -3,12 +3,12 @@ import { useWorkspace } from '#context/WorkspaceContext';
 import { isDeskStaff } from '#domain/people/roles';
 import { asJobs, jobsIn } from '#domain/schedule/jobs';
 import { withScheduleFields } from '#domain/schedule/ownChanges';
-import { earliestOf, isInSpan, spanFrom } from '#domain/schedule/spans';
+import { earliestOf, isInSpan } from '#domain/schedule/spans';
 import { wantedOrder } from '#domain/schedule/wanted';
 import { differingFields } from '#domain/shared/values';
 import { shiftCalendarDate } from '#domain/time/calendar';
 import { useHeldRecords, useLiveList } from '#hooks/data/useList';
-import { irregularOrders, ordersIn } from '#repositories/schedule';
+import { irregularOrders, ordersIn, ordersOfSeries, ordersOn } from '#repositories/schedule';
 import { stateOfAll, useSchedule } from './useSchedule.js';
 
 const useListIf = (isWanted, spec) => {
@@ -18,9 +18,10 @@ const useListIf = (isWanted, spec) => {
 
 /**
  * What `useSchedule` gives, with the `orders` from which a span's jobs are worked out. For the days
- * to come, desk staff read only those that their series would not foresee.
+ * to come, desk staff read only those that their series would not foresee. A screen that is about
+ * one `person` or one `series` says so, and is spared the whole company's night.
  */
-export const useScheduledOrders = (span, person) => {
+export const useScheduledOrders = (span, { person, series } = {}) => {
   const { user } = useWorkspace();
   const isDesk = isDeskStaff(user);
   const known = useSchedule();
@@ -29,11 +30,17 @@ export const useScheduledOrders = (span, person) => {
   const isAhead = isDesk && span.last_day >= today;
 
   const plain = useListIf(
-    !isDesk || span.first_day < today,
+    !series && (!isDesk || span.first_day < today),
     isDesk ? ordersIn(before, zone, person) : ordersIn(span, zone, user.id),
   );
-  const todays = useListIf(isDesk && isInSpan(span, today), ordersIn(spanFrom(today, 1), zone));
-  const irregular = useListIf(isAhead, irregularOrders(today, zone));
+  const todays = useListIf(
+    isDesk && !series && isInSpan(span, today),
+    ordersOn(today, zone, person),
+  );
+  const irregular = useListIf(
+    isAhead || Boolean(series),
+    series ? ordersOfSeries(today, zone, series) : irregularOrders(today, zone),
+  );
   const held = useHeldRecords(ordersIn(span, zone));
   const orders = useMemo(
     () => [...new Map([...held, ...irregular.records].map((order) => [order.id, order])).values()],
@@ -47,7 +54,7 @@ export const useScheduledOrders = (span, person) => {
 export const useJobs = ({ first_day, last_day }, { person } = {}) => {
   const { orders, schedule, isKnown, ...state } = useScheduledOrders(
     { first_day, last_day },
-    person,
+    { person },
   );
   const jobs = useMemo(() => {
     const span = { first_day, last_day };

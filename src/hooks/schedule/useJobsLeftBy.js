@@ -9,7 +9,9 @@ const JUST_DECIDED = { decided_at: Number.MAX_SAFE_INTEGER };
 /** The jobs that an absence takes its person off, as they would be if it were saved now, unless it `isSaved`. */
 export const useJobsLeftBy = (input, isSaved = false) => {
   const entered = useStable(input);
-  const { orders, scheduleWith, ...state } = useScheduledOrders(entered, entered.user_id);
+  const { orders, scheduleWith, ...state } = useScheduledOrders(entered, {
+    person: entered.user_id,
+  });
   const jobs = useMemo(() => {
     const absence = { ...UNSAVED, ...entered, ...(!isSaved && JUST_DECIDED) };
     const schedule = scheduleWith(absence);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '#components/molecules/Callout';
+import { kindNameOf } from '#domain/records/paths';
 import { impactOf } from '#domain/schedule/impact';
 import { jobsIn } from '#domain/schedule/jobs';
 import { DAYS_AHEAD } from '#domain/schedule/making';
@@ -42,7 +43,8 @@ export const Impact = ({ record, others = [], span: asked }) => {
   const format = useFormat();
   const earliest = correctableFrom(useWorkingDay());
   const span = { ...asked, first_day: latestOf([asked.first_day, earliest]) };
-  const { orders, schedule, scheduleWith, ...state } = useScheduledOrders(span);
+  const series = kindNameOf(record.path) === 'series' && record.id;
+  const { orders, schedule, scheduleWith, ...state } = useScheduledOrders(span, { series });
   return (
     <Counts
       counts={impactOf(record, span, orders, [schedule, scheduleWith(record, ...others)])}

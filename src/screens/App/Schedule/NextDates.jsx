@@ -29,7 +29,7 @@ export const NextDates = ({ series }) => {
     first_day: today,
     last_day: nextDaysOf(series, today, MOST_DATES).at(-1) ?? today,
   };
-  const { orders, schedule } = useScheduledOrders(span);
+  const { orders, schedule } = useScheduledOrders(span, { series: series.id });
   const own = orders.filter(({ series_id }) => series_id === series.id);
   const jobs = jobsIn(span, own, schedule, [series])
     .filter(({ called_off, cancel_reason }) => !called_off || cancel_reason === 'closed')
