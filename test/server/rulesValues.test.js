@@ -203,7 +203,7 @@ for (const collection of Object.keys(CASES)) {
 }
 
 const OPTIONAL = {
-  tickets: ['description'],
+  tickets: ['category', 'description', 'order_id', 'supplies'],
   'tickets/t/photos': ['caption', 'thumbnail_bytes'],
   tasks: ['notes'],
   clients: ['contact_name', 'email', 'notes', 'phone'],
