@@ -71,11 +71,13 @@ const Contents = ({ guide, onEdit }) => {
   const opening = (route, photo) => () =>
     navigation.navigate(route, { id: guide.id, photo: photo.id });
   const isBlank = wordings.length + photos.records.length === 0;
+  const mayHaveMore = photos.isLoading || photos.hasFailed || photos.isPartial;
+  const retry = { label: t('common:retry'), icon: 'retry', onPress: photos.refresh };
 
   return (
     <>
       {wordings.length > 0 ? <Notes wordings={wordings} /> : <NoNotes onEdit={onEdit} />}
-      {(onEdit || photos.isPartial || photos.records.length > 0) && (
+      {(onEdit || mayHaveMore || photos.records.length > 0) && (
         <Section
           title={t('thread:photos')}
           action={photos.more && { label: t('showMore'), onPress: photos.loadMore }}
@@ -89,6 +91,10 @@ const Contents = ({ guide, onEdit }) => {
               onEdit={onEdit && opening('GuidePhotoForm', photo)}
             />
           ))}
+          {photos.isLoading && <Skeleton cards={1} />}
+          {photos.hasFailed && (
+            <Callout tone="red" body={t('common:loadFailed')} actions={[retry]} />
+          )}
           {onEdit && (
             <TileGrid group={t('guide')} onAdd={(source) => addPhotos(guide, null, source)} />
           )}

@@ -86,6 +86,8 @@ export const SuppliesScreen = ({ navigation }) => {
   const [view, setView] = useState('item');
   const list = useOpenSupplyRequests();
   const { Item, sum } = VIEWS[view];
+  // A sum of the few requests that the phone happens to hold would pass for the whole.
+  const sums = list.isLoading || list.hasFailed ? [] : sum(list.records);
   const editList = {
     icon: 'edit',
     label: t('editList'),
@@ -100,7 +102,7 @@ export const SuppliesScreen = ({ navigation }) => {
     >
       <RecordList
         key={view}
-        list={{ ...list, records: sum(list.records) }}
+        list={{ ...list, records: sums }}
         Item={Item}
         empty={{
           icon: 'supplies',
