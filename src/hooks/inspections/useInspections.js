@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { inOrder, resultOf } from '#domain/inspections/scores';
-import { wordingOf } from '#domain/scope/wording';
 import { useActions } from '#hooks/data/useActions';
 import { useFollowedList, useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
 import { inspectionOperations, inspectionsAt, scorecardsAt } from '#repositories/inspections';
@@ -31,9 +29,3 @@ export const useResults = (place) => {
 };
 
 export const useInspectionActions = () => useActions(inspectionOperations);
-
-/** Gives `textOf(areaOrLine)` in the reader's language. */
-export const useWording = () => {
-  const { language } = useTranslation().i18n;
-  return (worded) => wordingOf(worded, language);
-};

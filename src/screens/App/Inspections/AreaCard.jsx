@@ -5,7 +5,7 @@ import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { tallyOf } from '#domain/inspections/scores';
-import { useWording } from '#hooks/inspections/useInspections';
+import { useWording } from '#hooks/scope/useScope';
 import { describeTally } from '#i18n/describeResults';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Area.styles.js';
@@ -29,7 +29,9 @@ export const AreaCard = ({ area, isOpen, onToggle, button, renderLine }) => {
           <Stack grow>
             <Text variant="heading">{textOf(area)}</Text>
             <Text variant="small" color="quiet" numberOfLines={isPreview ? 2 : undefined}>
-              {isPreview ? area.lines.map(textOf).join(' · ') : describeTally(t, tally)}
+              {isPreview
+                ? area.lines.map((line) => textOf(line)).join(' · ')
+                : describeTally(t, tally)}
             </Text>
           </Stack>
         </Touchable>

@@ -1,7 +1,7 @@
 import { Card } from '#components/atoms/Card';
 import { Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
-import { useWording } from '#hooks/inspections/useInspections';
+import { useWording } from '#hooks/scope/useScope';
 import { Remarks } from './Remarks.jsx';
 
 /** A failed line, with what the inspector wrote and photographed. */

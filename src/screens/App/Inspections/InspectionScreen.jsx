@@ -20,7 +20,7 @@ import { useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { useInspectionReport } from '#hooks/inspections/useInspectionReport';
-import { useWording } from '#hooks/inspections/useInspections';
+import { useWording } from '#hooks/scope/useScope';
 import { usePhotos } from '#hooks/thread/useThread';
 import { Heading } from '#screens/App/Shared/Heading';
 import { PersonRow } from '#screens/App/Shared/PersonRow';

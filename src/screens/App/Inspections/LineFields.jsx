@@ -8,7 +8,7 @@ import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { LINE_NOTE_LENGTH, RATINGS } from '#domain/inspections/sheet';
 import { without } from '#domain/shared/values';
-import { useWording } from '#hooks/inspections/useInspections';
+import { useWording } from '#hooks/scope/useScope';
 import { DraftPhoto } from '#screens/App/Jobs/DraftPhoto';
 import { TileGrid } from '#screens/App/Jobs/Tiles';
 import { toneOf } from '#themes/tones';

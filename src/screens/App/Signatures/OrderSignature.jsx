@@ -6,7 +6,7 @@ import { isCounted } from '#domain/kinds/photos';
 import { canSignOrder, orderFingerprints } from '#domain/signatures/orders';
 import { changesSince } from '#domain/signatures/signature';
 import { useUser } from '#hooks/account/useAccount';
-import { useWording } from '#hooks/inspections/useInspections';
+import { useWording } from '#hooks/scope/useScope';
 import { SignatureCard } from './SignatureCard.jsx';
 
 const Signed = ({ order, photoList, checklist }) => {
@@ -22,7 +22,7 @@ const Signed = ({ order, photoList, checklist }) => {
   const isChanged = ({ id }) => ids.includes(id);
   const details = [
     ids.includes('details') && t('workOrders:details'),
-    ...[...checklist.tasks, ...checklist.removed].filter(isChanged).map(textOf),
+    ...[...checklist.tasks, ...checklist.removed].filter(isChanged).map((line) => textOf(line)),
     photos.some(isChanged) && t('thread:photos'),
     order.visits.some(isChanged) && t('reports:times'),
   ];
