@@ -5,7 +5,7 @@ import { asJobs, jobsIn } from '#domain/schedule/jobs';
 import { withScheduleFields } from '#domain/schedule/ownChanges';
 import { earliestOf, isInSpan } from '#domain/schedule/spans';
 import { wantedOrder } from '#domain/schedule/wanted';
-import { differingFields } from '#domain/shared/values';
+import { differingFields, uniqueById } from '#domain/shared/values';
 import { shiftCalendarDate } from '#domain/time/calendar';
 import { useHeldRecords, useLiveList } from '#hooks/data/useList';
 import { irregularOrders, ordersIn, ordersOfSeries, ordersOn } from '#repositories/schedule';
@@ -43,7 +43,7 @@ export const useScheduledOrders = (span, { person, series } = {}) => {
   );
   const held = useHeldRecords(ordersIn(span, zone));
   const orders = useMemo(
-    () => [...new Map([...held, ...irregular.records].map((order) => [order.id, order])).values()],
+    () => uniqueById([...held, ...irregular.records]),
     [held, irregular.records],
   );
   const state = stateOfAll([known, plain, todays, irregular]);
