@@ -30,6 +30,9 @@ export const Section = ({ title, action, children }) => (
   </Stack>
 );
 
+// One lasting element, so that a change to a row draws none of the lines again.
+const DIVIDER = <Divider />;
+
 /** A section whose rows share one card. */
 export const RowGroup = ({ children, ...section }) => {
   const rows = Children.toArray(children).filter(Boolean);
@@ -39,7 +42,7 @@ export const RowGroup = ({ children, ...section }) => {
       <Card>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Divider />}
+            {index > 0 && DIVIDER}
             {row}
           </Fragment>
         ))}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Card } from '#components/atoms/Card';
@@ -6,6 +6,7 @@ import { Row, Stack } from '#components/atoms/Layout';
 import { Spinner } from '#components/atoms/Spinner';
 import { Text } from '#components/atoms/Text';
 import { Section } from '#components/molecules/Section';
+import { same } from '#domain/shared/values';
 import { useFormat } from '#hooks/app/useFormat';
 import { useIsPendingCreate } from '#hooks/data/useRecord';
 import { useNames } from '#hooks/directory/useDirectory';
@@ -16,7 +17,8 @@ import { CommentBox } from './CommentBox.jsx';
 
 const SHOWN_AT_ONCE = 20;
 
-const Comment = ({ comment }) => {
+// The thread is worked out afresh for each new comment, which should draw only itself.
+const Comment = memo(function Comment({ comment }) {
   const { t } = useTranslation('sync');
   const format = useFormat();
   const nameOf = useNames();
@@ -38,7 +40,7 @@ const Comment = ({ comment }) => {
       </Stack>
     </Row>
   );
-};
+}, same);
 
 export const Comments = ({ job }) => {
   const { t } = useTranslation('thread');
