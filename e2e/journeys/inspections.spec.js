@@ -97,6 +97,36 @@ test('inspection: six areas, a photographed failure and its follow-up take 15 ta
   await phone.sees(/^Put right on/);
 });
 
+test('inspection: one that is left unfinished waits as a draft, until it is finished or discarded', async ({
+  company,
+  phoneOf,
+}) => {
+  const { dana, site } = await aBuilding(company);
+  const phone = await phoneOf(dana);
+  const begin = async () => {
+    await phone.launch(`/sites/${site.id}`);
+    await phone.tap('Inspect this building');
+    await phone.tap('Pass all');
+    await phone.back();
+  };
+  await begin();
+  await phone.hasStored('isSetAside');
+  await phone.launch('/inspections');
+  await phone.tapText(/^Started: /);
+  await phone.tap('Finish inspection');
+  await phone.confirm('Finish');
+  await expect(phone.button('Share PDF')).toBeVisible();
+  await expect(phone.all('score')).toContainText('2 passed');
+  await expect.poll(phone.stored).not.toContain('InspectionForm');
+
+  await begin();
+  await phone.tap('Continue the inspection');
+  await phone.tap('Discard this inspection');
+  await phone.confirm('Discard');
+  await expect(phone.button('Inspect this building')).toBeVisible();
+  await expect.poll(phone.stored).not.toContain('InspectionForm');
+});
+
 test('signature: a client signs an order and an inspection, and each PDF marks what changed afterwards', async ({
   company,
   phoneOf,

@@ -67,7 +67,8 @@ const useDrafts = (navigation, crashes) => {
 
   const reopen = useEffectEvent(() => {
     // After a demotion these can never be saved, and may hold a building's codes or a bid.
-    for (const route of drafts.routes().filter((each) => isClosedTo(user, each))) {
+    const held = [...drafts.routes(), ...drafts.setAside.get().list.map(({ route }) => route)];
+    for (const route of held.filter((each) => isClosedTo(user, each))) {
       drafts.discard(route).catch(report);
     }
     // A draft that crashes its screen again would leave no way back to Home.

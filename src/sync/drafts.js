@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { FORMAT } from '#domain/records/format';
 import { collectionOf } from '#domain/records/paths';
+import { createStore } from '#utils/observable';
 
 const BLANK = { values: null, texts: null, seen: {}, files: [], arrivals: [] };
 
@@ -28,12 +29,14 @@ const holdsWork = (draft) => Boolean(draft?.values || draft?.texts || draft?.fil
  *   seen       the records being edited, by path, as they were when the user began
  *   files      the names of what has been collected on the disk
  *   arrivals   those files, for as long as the form has not taken them into its values
+ *   isLasting  leaving its screen does not discard it: it `isSetAside` until that is opened again
  */
 export const openDrafts = async ({ user, outbox, storage, disk, clock, report }) => {
   const prefix = prefixOf(user.id);
   const keyOf = (route) => draftKeyOf(user.id, route);
   const inTurn = pLimit(1);
   const [stored, drafts] = [new Map(), new Map()];
+  const setAside = createStore({ list: [] });
   let isClosed = false;
 
   for (const key of (await storage.getAllKeys()).filter((each) => each.startsWith(prefix))) {
@@ -56,8 +59,15 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
     await store(key);
   }
 
-  const discard = async ([key, { files }]) => {
+  const inOrderOpened = () =>
+    [...drafts.values()].filter(holdsWork).sort((a, b) => a.openedAt - b.openedAt);
+  const listSetAside = () =>
+    setAside.set({ list: inOrderOpened().filter(({ isSetAside }) => isSetAside) });
+  listSetAside();
+
+  const discard = async ([key, { files, isSetAside }]) => {
     drafts.delete(key);
+    if (isSetAside) listSetAside();
     await store(key);
     const unqueued = files.filter((name) => !outbox.holdsFile(name));
     await Promise.all(unqueued.map((name) => disk.removeFolder(collectionOf(name))));
@@ -73,13 +83,23 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
     return store(key);
   };
 
+  const followScreen = async ([key, draft], isLeft) => {
+    if (isLeft && !draft.isLasting) return discard([key, draft]);
+    if (isLeft === Boolean(draft.isSetAside)) return undefined;
+    const storing = keep(draft.route, { isSetAside: isLeft });
+    listSetAside();
+    return storing;
+  };
+
   return {
-    /** The routes that hold unsaved work, in the order in which they were opened. */
+    /** The routes that were open with unsaved work, in the order in which they were opened. */
     routes: () =>
-      [...drafts.values()]
-        .filter(holdsWork)
-        .sort((a, b) => a.openedAt - b.openedAt)
+      inOrderOpened()
+        .filter(({ isSetAside }) => !isSetAside)
         .map(({ route }) => route),
+
+    /** A store of the `list` of drafts that are set aside. */
+    setAside,
 
     of,
     keep,
@@ -97,11 +117,13 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
 
     discard: (route) => discard([keyOf(route), of(route)]),
 
-    /** Discards the drafts of screens that the user has left, with the files that were not queued. */
+    /** Sets aside the drafts of screens that were left, or discards them with their unqueued files. */
     keepOnly: async (openRoutes) => {
       const open = openRoutes.map(keyOf);
       if (!isClosed)
-        await Promise.all([...drafts].filter(([key]) => !open.includes(key)).map(discard));
+        await Promise.all(
+          [...drafts].map((entry) => followScreen(entry, !open.includes(entry[0]))),
+        );
     },
 
     close: () => {

@@ -97,3 +97,23 @@ test('neither a full disk nor an unreadable draft stops the others', async () =>
   assert.equal(reported.length, 1);
   assert.deepEqual((await launchAs(cleaner)).routes(), [ORDER]);
 });
+
+test('a lasting draft is set aside with its files when its screen is left, until its form ends', async () => {
+  const { launchAs, disk } = aPhone();
+  const form = { name: 'InspectionForm', params: { site: 'one' } };
+  const drafts = await launchAs(supervisor);
+  await drafts.addFile(form, photoOn(disk));
+  await drafts.keep(form, { values: { notes: 'Dusty' }, isLasting: true });
+  await drafts.keepOnly([]);
+
+  const later = await launchAs(supervisor);
+  const routes = () => [later.routes(), later.setAside.get().list.map(({ route }) => route)];
+  assert.deepEqual(routes(), [[], [form]]);
+  assert.deepEqual([later.of(form).values, disk.files.size], [{ notes: 'Dusty' }, 1]);
+  await later.keepOnly([form]);
+  assert.deepEqual(routes(), [[form], []]);
+
+  await later.keep(form, { isLasting: false });
+  await later.keepOnly([]);
+  assert.deepEqual([...routes(), disk.files.size], [[], [], 0]);
+});

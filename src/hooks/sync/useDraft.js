@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useStore } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { useStable } from '#hooks/data/useSources';
 import { draftKeyOf } from '#sync/drafts';
@@ -15,11 +16,18 @@ export const useEarlierDraft = (route) => {
 };
 
 /** Keeps what has been entered on a route, or nothing while `values` is null. */
-export const useKeepDraft = ({ name, params }, values) => {
+export const useKeepDraft = ({ name, params }, values, isLasting) => {
   const { drafts } = useWorkspace();
   const route = useStable({ name, params });
-  useEffect(() => void drafts.keep(route, { values }), [drafts, route, values]);
+  useEffect(
+    () => void drafts.keep(route, { values, isLasting }),
+    [drafts, route, values, isLasting],
+  );
 };
+
+/** The lasting drafts that were left unfinished on a form, each with its `route` and `openedAt`. */
+export const useSetAsideDrafts = (form) =>
+  useStore(useWorkspace().drafts.setAside).list.filter(({ route }) => route.name === form);
 
 /** A record as it first appeared on this form, which may have been before a restart. */
 export const useFirstSeen = (path, record) => {

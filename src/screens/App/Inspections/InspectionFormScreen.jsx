@@ -45,6 +45,7 @@ const InspectionForm = ({ site, visit, ticketId }) => {
 
   return (
     <FormScreen
+      isLasting
       title={t('one')}
       subtitle={site.name}
       schema={schema}
@@ -52,6 +53,7 @@ const InspectionForm = ({ site, visit, ticketId }) => {
       saveLabel={t('finish')}
       onSave={finishIfSure}
       opens="Inspection"
+      removal={{ label: t('discard'), question: 'inspections:discardQuestion' }}
     >
       <AreaFields />
       <PickerField

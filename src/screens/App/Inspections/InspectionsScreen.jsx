@@ -6,15 +6,19 @@ import { Fact } from '#components/atoms/Fact';
 import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { optionsOf } from '#components/molecules/ChoiceField';
+import { ListRow } from '#components/molecules/ListRow';
+import { RowGroup } from '#components/molecules/Section';
 import { Segments } from '#components/molecules/Segments';
 import { RecordList, invitationTo } from '#components/organisms/RecordList';
 import { RANKINGS, gradeOf, rankSites } from '#domain/inspections/scores';
 import { groupBy } from '#domain/shared/values';
 import { calendarDateOf, daysBetween } from '#domain/time/calendar';
+import { useFormat } from '#hooks/app/useFormat';
 import { useToday } from '#hooks/app/useNow';
 import { useClients, usePlace, useSites } from '#hooks/directory/useDirectory';
 import { useResults } from '#hooks/inspections/useInspections';
 import { stateOfAll } from '#hooks/schedule/useSchedule';
+import { useSetAsideDrafts } from '#hooks/sync/useDraft';
 import { Screen } from '#screens/App/Shared/Screen';
 import { ScorePill } from './Score.jsx';
 
@@ -46,6 +50,19 @@ const BuildingCard = ({ record: site }) => {
   );
 };
 
+const DraftRow = ({ draft: { route, openedAt } }) => {
+  const { t } = useTranslation('inspections');
+  const [navigation, format] = [useNavigation(), useFormat()];
+  return (
+    <ListRow
+      icon="inspect"
+      title={usePlace({ site_id: route.params.site }).name}
+      detail={t('begun', { when: format.moment(openedAt) })}
+      onPress={() => navigation.navigate(route.name, route.params)}
+    />
+  );
+};
+
 /** Every building in use, those that most need an inspector first. */
 export const InspectionsScreen = ({ navigation }) => {
   const { t } = useTranslation('inspections');
@@ -59,6 +76,14 @@ export const InspectionsScreen = ({ navigation }) => {
   const bySite = groupBy(results.records, ({ site_id }) => site_id);
   const listed = inUse.filter(({ id }) => isKnown || bySite.has(id));
 
+  const drafts = useSetAsideDrafts('InspectionForm');
+  const unfinished = drafts.length > 0 && (
+    <RowGroup title={t('unfinished')}>
+      {drafts.map((draft) => (
+        <DraftRow key={draft.openedAt} draft={draft} />
+      ))}
+    </RowGroup>
+  );
   const segments = (
     <Segments
       label={t('ranking.label')}
@@ -72,6 +97,7 @@ export const InspectionsScreen = ({ navigation }) => {
       <RecordList
         list={{ ...state, records: rankSites(listed, bySite, ranking) }}
         Item={BuildingCard}
+        header={unfinished}
         filters={{ ranking }}
         empty={
           state.isPartial

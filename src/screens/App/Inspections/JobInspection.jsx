@@ -4,19 +4,25 @@ import { Button } from '#components/atoms/Button';
 import { Section } from '#components/molecules/Section';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
+import { useSetAsideDrafts } from '#hooks/sync/useDraft';
 import { FindingCard } from './FindingCard.jsx';
 
-/** Starts an inspection of a `site`, perhaps from an `order` or a `ticket`. Each is an id. */
+/**
+ * Starts an inspection of a `site`, perhaps from an `order` or a `ticket`, or else continues the one
+ * that was left unfinished there. Each is an id.
+ */
 export const InspectButton = ({ site, order, ticket }) => {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
+  const draft = useSetAsideDrafts('InspectionForm').find(({ route }) => route.params.site === site);
   if (!isDeskStaff(useUser()) || !site) return null;
+  const params = draft?.route.params ?? { site, order, ticket };
   return (
     <Button
       kind="outline"
       icon="inspect"
-      label={t(order ? 'inspectVisit' : 'inspect')}
-      onPress={() => navigation.navigate('InspectionForm', { site, order, ticket })}
+      label={t((draft && 'continue') || (order ? 'inspectVisit' : 'inspect'))}
+      onPress={() => navigation.navigate('InspectionForm', params)}
     />
   );
 };

@@ -10,30 +10,36 @@ import { Form, FormFailure, SubmitButton } from '#components/organisms/Form';
 import { idOf } from '#domain/records/paths';
 import { mapValues } from '#domain/shared/values';
 import { useConfirm } from '#hooks/app/useConfirm';
-import { useBusy } from '#hooks/app/useFeedback';
+import { showToast, useBusy } from '#hooks/app/useFeedback';
 import { useEarlierDraft, useKeepDraft } from '#hooks/sync/useDraft';
 import { useNoticeDraft } from '#hooks/sync/useNotices';
 import { Screen } from './Screen.jsx';
 
 // Entered over the form's initial values, so that leaving it still asks first.
-const useLastingValues = () => {
+const useDraftValues = (isLasting) => {
   const route = useRoute();
   const { values, dirty, setValues } = useFormikContext();
   const earlier = useEarlierDraft(route).values;
   useLayoutEffect(() => {
     if (earlier) setValues((initial) => ({ ...initial, ...earlier }));
   }, [earlier, setValues]);
-  useKeepDraft(route, dirty ? values : null);
+  useKeepDraft(route, dirty ? values : null, dirty && isLasting);
 };
 
-const Frame = ({ title, subtitle, saveLabel, ending, opens, children }) => {
+const Frame = ({ title, subtitle, saveLabel, ending, opens, isLasting, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { dirty, submitCount, isValid } = useFormikContext();
-  useLastingValues();
+  useDraftValues(isLasting && !ending);
+  const isUnsaved = dirty && !ending;
 
-  usePreventRemove(dirty && !ending, async ({ data }) => {
+  useEffect(() => {
+    if (!isUnsaved || !isLasting) return undefined;
+    return navigation.addListener('beforeRemove', () => showToast(t('draftIsKept')));
+  }, [navigation, isUnsaved, isLasting, t]);
+
+  usePreventRemove(isUnsaved && !isLasting, async ({ data }) => {
     if (await confirm('discardEdits', { danger: true })) navigation.dispatch(data.action);
   });
 
@@ -76,7 +82,7 @@ const RemovalButton = ({ removal, onRemoved }) => {
   const remove = async () => {
     const warning = dirty && t('editsWillBeLost');
     if (!(await confirm(removal.question, { danger: true, note: removal.note, warning }))) return;
-    await removal.run();
+    await removal.run?.();
     onRemoved();
   };
   return (
@@ -92,6 +98,7 @@ const RemovalButton = ({ removal, onRemoved }) => {
 /**
  * A form for `schema`'s fields, starting from `values`. When `onSave` has resolved with a path, it
  * `opens` that record's screen, or else goes back. `removal` is `{ label, question, note, run }`.
+ * Leaving asks before discarding what was entered, unless it `isLasting`, and keeps that as a draft.
  */
 export const FormScreen = ({ schema, values, onSave, removal, children, ...frame }) => {
   const draft = useNoticeDraft(useRoute().params?.notice);
