@@ -1,3 +1,4 @@
+import { thumbnailKeyOf } from '../../domain/files/thumbnails.js';
 import { expect, inDays, photoFile, test } from '../support/fixtures.js';
 
 test('acceptance 1: with no tickets, the list says so and offers to create one', async ({
@@ -139,7 +140,8 @@ test('Save tapped twice on a ticket whose photo fails twice makes one ticket, nu
 
   await phone.sees('Uploaded');
   await expect.poll(() => company.all('tickets')).toMatchObject([{ number: 1 }]);
-  expect(await company.mediaKeys()).toHaveLength(1);
+  const keys = (await company.mediaKeys()).sort();
+  expect(keys).toEqual([keys[0], thumbnailKeyOf(keys[0])]);
 });
 
 test('on a full disk the form stays, says why and offers Retry', async ({ company, phoneOf }) => {
