@@ -1,5 +1,4 @@
 import { PDFDocument } from 'pdf-lib';
-import sharp from 'sharp';
 import { withThumbnail } from '../../dev/demo/pictures.js';
 import { buildRecord } from '../../dev/demo/seeder.js';
 import { thumbnailKeyOf } from '../../domain/files/thumbnails.js';
@@ -8,6 +7,7 @@ import { many } from '../../test/support/copyRig.js';
 import { LEAST_INPUT } from '../../test/support/records.js';
 import { FINISH, reportOn } from '../../test/support/reports.js';
 import { expect, photoFile, test } from '../support/fixtures.js';
+import { downloadsOf, photograph, totalOf } from '../support/photographs.js';
 
 const crewOn = async (company, facts) => {
   const [dana, maria] = [await company.person('supervisor'), await company.person('field')];
@@ -18,30 +18,6 @@ const crewOn = async (company, facts) => {
   return { dana, maria, order };
 };
 
-// Grain makes a drawing as costly as a photograph.
-const photograph = async () => {
-  const [file, size] = [await photoFile(), { width: 1600, height: 1200 }];
-  const noise = { type: 'gaussian', mean: 128, sigma: 18 };
-  const grain = await sharp({ create: { ...size, channels: 3, noise } })
-    .png()
-    .toBuffer();
-  const picture = sharp(file.buffer)
-    .resize(size)
-    .composite([{ input: grain, blend: 'overlay' }]);
-  return { ...file, buffer: await picture.jpeg({ quality: 90 }).toBuffer() };
-};
-
-/** Collects the pictures that a phone fetches from now on, with their sizes by address. */
-const downloadsOf = ({ page }) => {
-  const sizes = new Map();
-  page.on('response', (response) => {
-    if (response.url().includes('/media/'))
-      sizes.set(response.url(), Number(response.headers()['content-length']));
-  });
-  return sizes;
-};
-
-const sumOf = (sizes) => [...sizes].reduce((sum, size) => sum + size, 0);
 const widthOf = (picture) => expect.poll(() => picture.evaluate((image) => image.naturalWidth));
 
 test('thumbnails: twelve tiles cost under a tenth of their photos, and an older photo still shows', async ({
@@ -54,12 +30,12 @@ test('thumbnails: twelve tiles cost under a tenth of their photos, and an older 
   await phone.giveFiles('From library, Before', ...Array(12).fill(await photograph()));
   const uploaded = () => company.all(`${order.path}/photos`, ['upload_state', '==', 'uploaded']);
   await expect.poll(uploaded).toHaveLength(12);
-  const fullSize = sumOf((await uploaded()).map(({ size_bytes }) => size_bytes));
+  const fullSize = totalOf((await uploaded()).map(({ size_bytes }) => size_bytes));
 
   const downloads = downloadsOf(office);
   await office.launch(`/work-orders/${order.id}/photos`);
   await expect.poll(() => downloads.size).toBe(12);
-  expect(sumOf(downloads.values())).toBeLessThan(fullSize / 10);
+  expect(totalOf(downloads.values())).toBeLessThan(fullSize / 10);
 
   const bytes = (await photoFile()).buffer;
   await company.photo(maria, order, { phase: 'before', caption: 'Older', bytes });
