@@ -36,7 +36,6 @@ service cloud.firestore {
       return value >= timestamp.value(0) && value <= timestamp.date(2100, 1, 1);
     }
     function maybeTime(value) { return value == null || isTime(value); }
-    function dayOf(value) { return timestamp.date(int(value[0:4]), int(value[5:7]), int(value[8:10])); }
     function dateOf(day) { return timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10])); }
     function isDay(value) {
       return value.matches('(19|20)\\d\\d-\\d\\d-\\d\\d') && dateOf(value).day() == int(value[8:10]);
@@ -242,7 +241,7 @@ service cloud.firestore {
         && isText(data.title, 120) && maybeId(data.client_id) && maybeText(data.prospect_name, 120)
         && (data.client_id != null || data.prospect_name != null)
         && maybeDay(data.issued_on) && isTime(data.due_at)
-        && (data.issued_on == null || dayOf(data.issued_on) <= data.due_at + duration.value(14, 'h'))
+        && (data.issued_on == null || dateOf(data.issued_on) <= data.due_at + duration.value(14, 'h'))
         && maybeMainContact(data) && maybeTime(data.get('walkthrough_at', null))
         && maybeText(data.get('notes', null), 4000)
         && (data.est_value == null || isAmount(data.est_value))
