@@ -6,14 +6,13 @@ import { RecordList } from '#components/organisms/RecordList';
 import { isManager } from '#domain/people/roles';
 import { searchFor } from '#domain/records/search';
 import { outlookOf } from '#domain/schedule/outlook';
+import { compareText } from '#domain/shared/compareText';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
 import { useSchedule } from '#hooks/schedule/useSchedule';
 import { buildingOf } from '#i18n/describeSchedule';
 import { Screen } from '#screens/App/Shared/Screen';
 import { SeriesCard } from './SeriesCard.jsx';
-
-const collator = new Intl.Collator(undefined, { numeric: true });
 
 const VIEWS = {
   current: ({ state }) => state !== 'ended',
@@ -32,7 +31,7 @@ export const RepeatingJobsScreen = ({ navigation }) => {
   const all = [...schedule.series.values()]
     .map((series) => outlookOf(series, schedule))
     .map((outlook) => ({ ...outlook, building: buildingOf(schedule, outlook.rule) }))
-    .sort((a, b) => collator.compare(a.building, b.building));
+    .sort((a, b) => compareText(a.building, b.building));
   const isFound = searchFor(searchBox.value);
   const wordsOf = ({ building, rule }) => [
     building,
