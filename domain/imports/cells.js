@@ -1,5 +1,6 @@
 import * as field from '../input/fields.js';
 import { comparableOf } from '../records/search.js';
+import { isStillToCome } from './dates.js';
 
 const NOTHING = /^(#?n\/?a|none|null|no|no e-?mail|unknown|ninguno|no tiene|sin correo|[-–—?.]*)$/i;
 const FAX = /fax:?[\d ().+-]+/gi;
@@ -71,11 +72,12 @@ export const tellsActivity = ({ samples }) =>
   samples.map(statusWordsOf).some((word) => ACTIVE.test(word) || INACTIVE.test(word));
 
 /** Which of a row's cells marks it inactive, if one does: "status" or "ended". */
-export const inactiveMarkOf = ({ status, ended }, headings) => {
+export const inactiveMarkOf = ({ status, ended }, headings, today) => {
   // "T" is "terminated" as a status, but "true" under a heading such as "Active".
   const initial = /activ/i.test(headings.status) ? 'f' : 't';
   const words = statusWordsOf(status);
   if (words === initial || INACTIVE.test(words)) return 'status';
+  if (isStillToCome(ended, headings.ended, today)) return null;
   // Someone who was hired again keeps their old leaving date.
   const isBack = ACTIVE.test(words) && /\d\D+\d/.test(ended);
   return unlessNothing(ended) && !NEGATIVE.test(comparableOf(ended)) && !isBack ? 'ended' : null;

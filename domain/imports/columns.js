@@ -15,6 +15,10 @@ export const nameOf = (things) =>
     `^(${things})s?$|\\b(${things})s? ?(full )?name\\b|^(name|nombre)( of| the| del?| la)* (${things})$`,
   );
 
+export const SECOND_SURNAME = anyOf(
+  '(second|2nd|maternal) (last ?name|surname)|(last ?name|surname|apellido) 2|segundo apellido|materno',
+);
+
 /** A heading as plain words: "BillingStreet2" is "billing street 2", and "Customer #" "customer number". */
 export const wordsOfHeading = (heading) =>
   comparableOf(

@@ -22,7 +22,7 @@ const faultOf = (error) => {
  * what the company already has. `owner` is the client of a list that names none: `{ name }`, where a
  * null name makes each building its own client.
  */
-export const markRows = ({ columns, rows }, layout, { meanings, existing, owner }) => {
+export const markRows = ({ columns, rows }, layout, { meanings, existing, owner, today }) => {
   const byMeaning = (texts) => {
     const named = Object.fromEntries(layout.meanings.map((meaning) => [meaning, '']));
     meanings.forEach((meaning, at) => {
@@ -36,20 +36,20 @@ export const markRows = ({ columns, rows }, layout, { meanings, existing, owner 
   const used = rows
     .filter(({ cells }) => cells.some((cell, at) => cell && meanings[at]))
     .map((row) => ({ ...row, named: byMeaning(row.cells) }));
-  const body = used.filter(({ isFooter }) => !isFooter).map(({ named }) => named);
+  const body = used.filter(({ isAside }) => !isAside).map(({ named }) => named);
   const read = layout.rowReader({ headings, owner, body });
   const match = layout.rowMatcher(existing);
 
-  return used.map(({ line, cells, named, isRagged, isFooter }) => {
-    if (isFooter) {
-      const note = { key: 'footer', value: cells.find(Boolean) };
+  return used.map(({ line, cells, named, isRagged, isAside }) => {
+    if (isAside) {
+      const note = { key: 'aside', value: cells.find(Boolean) };
       return { line, values: {}, state: 'skipped', notes: [note] };
     }
     const { values, notes, activity = named } = read(named, line);
     const wrong = (fault) => ({ line, values, state: 'wrong', notes: [], fault });
     if (isRagged) return wrong({ key: 'raggedRow' });
 
-    const mark = inactiveMarkOf(activity, headings);
+    const mark = inactiveMarkOf(activity, headings, today);
     if (mark) {
       const note = { key: 'inactive', heading: headings[mark], value: activity[mark] };
       return { line, values, state: 'skipped', notes: [note] };

@@ -3,13 +3,14 @@ import { withoutFormulaGuard } from '../exports/csv.js';
 import { Problem } from '../shared/Problem.js';
 import { unique } from '../shared/values.js';
 import { meaningOfHeading } from './columns.js';
+import { isSectionLabel } from './labels.js';
 import { readWorkbook } from './workbook.js';
 
 /**
  * @typedef {object} Table
  * @property {string} [sheet] its name in a workbook
  * @property {{ heading: string, place: number, samples: string[] }[]} columns those with any value
- * @property {{ line: number, cells: string[], isRagged: boolean, isFooter: boolean }[]} rows
+ * @property {{ line: number, cells: string[], isRagged: boolean, isAside: boolean }[]} rows
  *   `line` is the row's number in the spreadsheet, and `cells` has one text for each column
  */
 
@@ -40,9 +41,10 @@ const tidy = (cell) =>
       .trim(),
   );
 
-const isFooter = (cells) => {
-  const [first, ...rest] = cells.filter(Boolean);
-  if (rest.length === 0 && REMARK.test(first)) return true;
+/** A total, a remark or a section's label: a row that is nobody. */
+const isAside = (cells) => {
+  const [first = '', ...rest] = cells.filter(Boolean);
+  if (rest.length === 0 && (REMARK.test(first) || isSectionLabel(first))) return true;
   return TOTAL.test(first) && !rest.some((cell) => /[a-z]/i.test(cell));
 };
 
@@ -97,8 +99,8 @@ const tableOf = ({ name, rows, header }) => {
         : { cells: cells.map(tidy), line: index + 1 },
     )
     .filter(({ cells }) => cells.join() !== headings.join())
-    .map((row) => ({ ...row, isFooter: isFooter(row.cells) }));
-  const body = filled.filter((row) => !row.isFooter);
+    .map((row) => ({ ...row, isAside: isAside(row.cells) }));
+  const body = filled.filter((row) => !row.isAside);
   if (body.length > MOST_IMPORT_ROWS)
     throw new Problem('importTooLong', { rows: body.length, limit: MOST_IMPORT_ROWS });
   if (headings.slice(MOST_COLUMNS).some(Boolean))

@@ -50,6 +50,6 @@ export const previewOf = async (
   return {
     meanings,
     question: layout.questionOf?.(columns, { meanings, owner, decided }) ?? null,
-    rows: markRows(table, layout, { meanings, existing, owner }),
+    rows: markRows(table, layout, { meanings, existing, owner, today: '2027-01-08' }),
   };
 };

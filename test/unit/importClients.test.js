@@ -54,7 +54,7 @@ test('an accounting export gives a client, its contact and a site at the shippin
       '2 Lake St, Chicago IL 60601',
     ],
   );
-  assert.deepEqual(marksOf({ rows }), ['new', 'new', 'skipped footer']);
+  assert.deepEqual(marksOf({ rows }), ['new', 'new', 'skipped aside']);
   assert.deepEqual(question, { key: 'address', column: 4 });
 });
 

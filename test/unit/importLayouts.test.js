@@ -104,3 +104,48 @@ test('a hand-made list may abbreviate, use ditto marks and call an account lost'
   ]);
   assert.equal(preview.rows[0].values.client.contact_name, 'Bo');
 });
+
+test('a section label is nobody, but a name alone on its row is someone', async () => {
+  const labels = ['NIGHT CREW', '-- 2nd shift --', 'Supervisors:', 'Turno de noche', 'Team B'];
+  const lines = [
+    'Name,Position',
+    ...labels,
+    'Doris Day',
+    'TERRY CREWS',
+    'A Crews',
+    'Day Crew,Porter',
+  ];
+  assert.deepEqual(await staffIn(lines, 'full_name'), [
+    ...labels.map(() => 'skipped'),
+    ...['Doris Day', 'TERRY CREWS', 'A Crews', 'Day Crew'],
+  ]);
+  const { rows } = await previewOf('Client,Site,Address\nNORTH ROUTE\nJ Crew\n,Store,1 A St');
+  assert.deepEqual(
+    rows.map(({ state, values }) => values.client?.name ?? state),
+    ['skipped', 'J Crew', 'J Crew'],
+  );
+});
+
+test('someone whose end date is still to come has not left', async () => {
+  const statesOf = (heading, dates) =>
+    staffIn([`Name,${heading}`, ...dates.map((date, at) => `Bo Li${at},"${date}"`)], 'role');
+  const ahead = ['2027-01-09', '2/1/27', '31/01/2027', '12/31/9999', 'Mar 1, 2027', '1-Mar-27'];
+  const past = ['2027-01-08', '1/7/2027 0:00', '12/31/99', 'Dec 30, 2026', '30-Dec-26', 'Yes'];
+  assert.deepEqual(await statesOf('End date', ahead), Array(6).fill('field'));
+  assert.deepEqual(await statesOf('End date', past), Array(6).fill('skipped'));
+  assert.deepEqual(await statesOf('Fecha de baja', ['2/1/27', '2/3/27']), ['skipped', 'field']);
+});
+
+test('a second surname follows the first, once', async () => {
+  for (const lines of [
+    ['Nombre,Apellido materno,Apellido paterno', 'Ana,Soto,Ruiz'],
+    ['Nombres,Primer apellido,Segundo apellido', 'Ana,Ruiz,Soto'],
+    ['First name,Last name,Second last name,Preferred last name', 'Ana,Ruiz,Soto,Fox'],
+    ['Full name,Surname 1,Surname 2', 'Ana Ruiz Soto,Ruiz,Soto'],
+  ])
+    assert.deepEqual(await staffIn(lines, 'full_name'), ['Ana Ruiz Soto'], lines[0]);
+  const { rows } = await previewOf(
+    'Client,First name,Last name,Second last name\nAce,Ana,Ruiz,Soto',
+  );
+  assert.equal(rows[0].values.client.contact_name, 'Ana Ruiz Soto');
+});

@@ -1,5 +1,6 @@
 import { tellsActivity } from '../cells.js';
 import {
+  SECOND_SURNAME,
   anyOf,
   keepBest,
   meaningOfHeading,
@@ -52,7 +53,8 @@ export const HEADINGS = [
   ['ended', anyOf('inactive|archived|inactivo|archivado')],
   ['status', anyOf('status|active|estatus|activo')],
   ['first', anyOf('first ?name|given name|^first$')],
-  ['last', anyOf('last ?name|surname|apellidos?|^last$')],
+  ['secondLast', SECOND_SURNAME],
+  ['last', anyOf('last ?name|surname|apellidos?|paterno|^last$')],
   ['contact', anyOf('contact( name| person| 1)?$|contactname|contacto|attention|attn|poc')],
   ['site', nameOf(SITE)],
   ['client', nameOf(`${CLIENT}|${COMPANY}`)],

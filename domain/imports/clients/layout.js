@@ -25,7 +25,7 @@ export const clientLayout = {
   chunkSize: 100,
   meanings: [
     ...['client', 'site', 'street', 'house', 'unit', 'city', 'state', 'zip', 'spareAddress'],
-    ...['contact', 'first', 'last', 'phone', 'sparePhone', 'email', 'spareEmail'],
+    ...['contact', 'first', 'last', 'secondLast', 'phone', 'sparePhone', 'email', 'spareEmail'],
     ...['notes', 'clientNotes', 'status', 'ended'],
     ...['otherName', 'otherPosition', 'otherPhone', 'otherEmail', 'lat', 'lng'],
   ],

@@ -38,7 +38,7 @@ export const rowReader = ({ headings, owner, body }) => {
 
   return (cells, line) => {
     const { notes, phone, email } = optionalCells();
-    const contact_name = cells.contact || joined(' ', cells.first, cells.last);
+    const contact_name = cells.contact || joined(' ', cells.first, cells.last, cells.secondLast);
     const ownersName = owner && (owner.name ?? (cells.site || cells.street));
     const [clientName, siteName] = namesIn(cells);
     const ownName = clientName || ownersName || (listsPeople ? contact_name : '');

@@ -1,5 +1,12 @@
 import { tellsActivity } from '../cells.js';
-import { anyOf, keepBest, meaningOfHeading, nameOf, wordsOfHeading } from '../columns.js';
+import {
+  SECOND_SURNAME,
+  anyOf,
+  keepBest,
+  meaningOfHeading,
+  nameOf,
+  wordsOfHeading,
+} from '../columns.js';
 
 const PERSON =
   'employee|emp|ee|staff|worker|associate|person|(team |staff )?member|cleaner|empleado|trabajador';
@@ -39,7 +46,8 @@ export const HEADINGS = [
   ['position', anyOf('position|(job ?)?title|puesto|cargo')],
   ['name', /\b(first\b.*\blast|last\b.*\bfirst|nombres? y apellidos?)\b/],
   ['first', anyOf('first ?name|given name|^first$|^nombres$')],
-  ['last', anyOf('last ?name|surname|family name|^last$|apellidos?')],
+  ['secondLast', SECOND_SURNAME],
+  ['last', anyOf('last ?name|surname|family name|^last$|apellidos?|paterno')],
   ['name', nameOf(`${PERSON}|full|legal|payroll|display`)],
   ['name', /^(name|nombre( completo| visible)?)$/],
 ];

@@ -10,7 +10,7 @@ export const staffLayout = {
   // Each row may send an e-mail.
   chunkSize: 5,
   meanings: [
-    ...['name', 'first', 'last', 'email', 'spareEmail', 'username', 'payrollId'],
+    ...['name', 'first', 'last', 'secondLast', 'email', 'spareEmail', 'username', 'payrollId'],
     ...['role', 'position', 'phone', 'sparePhone', 'language', 'status', 'ended'],
   ],
   headings: HEADINGS,

@@ -32,11 +32,14 @@ const choiceOf = (typed, names) =>
   Object.keys(names).find((key) => names[key].test(comparableOf(typed))) ??
   (unlessNothing(typed) || undefined);
 
-const fullNameOf = ({ name, first, last }, isSurnameFirst) => {
-  if (first && (last || !name)) return joined(' ', first, last);
+const fullNameOf = ({ name, first, last, secondLast }, isSurnameFirst) => {
+  const surnames = joined(' ', last, unlessNothing(secondLast));
+  if (first && (last || !name)) return joined(' ', first, surnames);
   const whole = isSurnameFirst ? name.replace(SURNAME_FIRST, '$2 $1$3') : name;
+  const has = (part) => `${whole} `.includes(` ${part} `);
   // Beside "Apellido", "Nombre" may be the first name alone.
-  return `${whole} `.includes(` ${last} `) ? whole : joined(' ', whole, last);
+  if (has(surnames)) return whole;
+  return joined(' ', whole, has(last) ? secondLast : surnames);
 };
 
 const nameKeyOf = ({ full_name }) => comparableOf(full_name);

@@ -5,6 +5,7 @@ import { checkUploadSize } from '#domain/files/media';
 import { markRows } from '#domain/imports/preview';
 import { MOST_IMPORT_BYTES, readTables } from '#domain/imports/table';
 import { useOnlineCall } from '#hooks/account/useAccount';
+import { useWorkingDay } from '#hooks/app/useCompany';
 import { useShareMade } from '#hooks/files/useFileBytes';
 
 /**
@@ -15,6 +16,7 @@ export const useImport = (layout, existing) => {
   const { lock, services } = useApp();
   const call = useOnlineCall();
   const shareMade = useShareMade();
+  const today = useWorkingDay();
   const [preview, setPreview] = useState(null);
   const hasLeft = useRef(false);
   useEffect(() => () => void (hasLeft.current = true), []);
@@ -22,7 +24,7 @@ export const useImport = (layout, existing) => {
   // Choices arrive from a picker, and the directory may have changed while it was open.
   const revise = useLatestCallback((choices) => {
     const next = { ...preview, ...choices };
-    setPreview({ ...next, rows: markRows(next.table, layout, { ...next, existing }) });
+    setPreview({ ...next, rows: markRows(next.table, layout, { ...next, existing, today }) });
   });
   const guessesFor = (table) => ({
     table,
