@@ -3,36 +3,40 @@ import { COLUMNS, clockChangeIn, totalOf } from '../hours/hours.js';
 import { inHours, stretchesOf, timeIn } from '../hours/stretches.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { isOpen } from '../jobs/visits.js';
+import { isInSpan, latestOf } from '../schedule/spans.js';
 import { groupBy, mapValues, unique } from '../shared/values.js';
 import { boundsOf } from '../time/periods.js';
+import { calendarDateIn } from '../time/zones.js';
 import { tableOf } from './tables.js';
 
 // Each takes the `sheet` that tables.js describes.
 
 /** A row a person and week. Differences from approved weeks have rows of their own. */
-export const payrollTableOf = ({ lines, flagged }, sheet) => {
+export const payrollTableOf = ({ period, lines, flagged }, sheet) => {
   const { t } = sheet;
-  const flaggedBy = groupBy(flagged, ({ user_id }) => user_id);
-  const rowOf = ({ user_id, isApproved, carried_from, ...line }, figures) => ({
+  const flaggedOn = groupBy(flagged, ({ user_id, dated_at }) => {
+    const day = latestOf([period.first_day, calendarDateIn(sheet.zone, dated_at)]);
+    return lines.findLast((line) => line.user_id === user_id && isInSpan(line, day));
+  });
+  const rowOf = ({ user_id, isApproved, carried_from, ...line }, figures, visits = []) => ({
     ...line,
     ...sheet.personOf(user_id),
     ...mapValues(figures, inHours),
     entry: t(carried_from ? 'exports:carried' : 'exports:worked'),
     approval: t(isApproved ? 'hours:approved' : 'hours:notApproved'),
-    flagged: isApproved ? 0 : (flaggedBy.get(user_id)?.length ?? 0),
+    flagged: isApproved ? 0 : visits.length,
     zone: sheet.zone,
   });
-  // Someone whose every visit is flagged has no hours yet, but must not go missing.
-  const paid = new Set(lines.map(({ user_id }) => user_id));
-  const waiting = [...flaggedBy.keys()].filter((id) => !paid.has(id));
+  // A week whose every visit is flagged has no hours yet, but they must not go missing.
+  const waiting = [...groupBy(flaggedOn.get(undefined) ?? [], ({ user_id }) => user_id)];
   return tableOf(
     [
       ...['payrollId', 'person', 'week', 'first_day', 'last_day', ...COLUMNS],
       ...['entry', 'approval', 'flagged', 'zone'],
     ],
     [
-      ...lines.map((line) => rowOf(line, totalOf([line]))),
-      ...waiting.map((user_id) => rowOf({ user_id }, totalOf([]))),
+      ...lines.map((line) => rowOf(line, totalOf([line]), flaggedOn.get(line))),
+      ...waiting.map(([user_id, visits]) => rowOf({ user_id }, totalOf([]), visits)),
     ],
     { t, sortedBy: ['person', 'personId', 'first_day'] },
   );

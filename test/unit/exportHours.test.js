@@ -66,6 +66,19 @@ test('payroll has a row a person and week, says that it is not approved, and kee
   ]);
 });
 
+test('payroll counts each flagged visit once, in its own week', async () => {
+  const tooLong = [
+    aVisit('ana', '2026-03-10 18:00', '2026-03-13 18:00'),
+    aVisit('ana', '2026-03-17 18:00', '2026-03-20 18:00'),
+  ];
+  const text = await exported('payroll', [visits[0], ...tooLong]);
+  assert.deepEqual(cellsIn(text, 'Workweek of', 'Total', 'Flagged visits'), [
+    ' | 0 | 1',
+    '2026-03-01 | 2 | 0',
+    '2026-03-08 | 5 | 1',
+  ]);
+});
+
 test('the file of visits names a clock change, and gives no length that is in doubt', async () => {
   assert.deepEqual(cellsIn(await exported('visits', visits), 'Site', 'Left', 'On site', 'Notes'), [
     "'-Tower | 2026-03-16 18:05 | 0 | Much longer than the job should take.",
