@@ -23,6 +23,8 @@ export const createSession = (services) => {
   };
 
   const end = async (endedBy = null) => {
+    // To a phone that was off at the time, a deactivation looks like an expiry.
+    if (endedBy) await state.get().workspace.drafts.discardGuides().catch(report);
     await close();
     await storage.removeItem(PROFILE_KEY);
     // Not awaited: on a dead link Auth takes a minute to start, and signs out after that.

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { FORMAT } from '#domain/records/format';
-import { collectionOf } from '#domain/records/paths';
+import { collectionOf, kindNameOf } from '#domain/records/paths';
 import { createStore } from '#utils/observable';
 
 const BLANK = { values: null, texts: null, seen: {}, files: [], arrivals: [] };
@@ -21,6 +21,9 @@ export const draftKeyOf = (userId, route) => prefixOf(userId) + nameOf(route);
 
 const holdsWork = (draft) => Boolean(draft?.values || draft?.texts || draft?.files.length);
 
+const holdsGuide = ({ seen = {} }) =>
+  Object.keys(seen).some((path) => kindNameOf(path) === 'guides');
+
 /**
  * What a user has typed or photographed on an open screen and not yet saved, kept in case the system
  * ends the app. A draft belongs to a route, and holds:
@@ -37,6 +40,7 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
   const inTurn = pLimit(1);
   const [stored, drafts] = [new Map(), new Map()];
   const setAside = createStore({ list: [] });
+  const barred = new Set();
   let isClosed = false;
 
   for (const key of (await storage.getAllKeys()).filter((each) => each.startsWith(prefix))) {
@@ -47,7 +51,7 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
   // On a full disk the form still works, and says so when it is saved.
   const store = (key) =>
     inTurn(async () => {
-      const draft = holdsWork(drafts.get(key)) ? drafts.get(key) : undefined;
+      const draft = holdsWork(drafts.get(key)) && !barred.has(key) ? drafts.get(key) : undefined;
       if (draft === stored.get(key)) return;
       await (draft ? storage.setItem(key, JSON.stringify(draft)) : storage.removeItem(key));
       stored.set(key, draft);
@@ -116,6 +120,13 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
     },
 
     discard: (route) => discard([keyOf(route), of(route)]),
+
+    /** Discards those that show a building's codes. A form that is still open cannot store them again. */
+    discardGuides: () => {
+      const secret = [...drafts].filter(([, draft]) => holdsGuide(draft));
+      for (const [key] of secret) barred.add(key);
+      return Promise.all(secret.map(discard));
+    },
 
     /** Sets aside the drafts of screens that were left, or discards them with their unqueued files. */
     keepOnly: async (openRoutes) => {
