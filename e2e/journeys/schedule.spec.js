@@ -1,4 +1,6 @@
+import { DEMO_COMPANY } from '../../dev/company.js';
 import { shiftCalendarDate } from '../../domain/time/calendar.js';
+import { momentIn } from '../../domain/time/zones.js';
 import { seedNightlyCompany } from '../../test/support/nightlyCompany.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -116,4 +118,36 @@ test('schedule: a cleaner cannot come, a stand-in is found, and then takes the j
   await phone.sees('Changes the crew');
   const last = () => company.read(`workOrders/nightly-01-${day(14)}`);
   await expect.poll(last).toMatchObject({ assignee_ids: [spare.id] });
+});
+
+test('finding cover knows who is still on last night’s job, and a second stand-in is refused', async ({
+  company,
+  phoneOf,
+}) => {
+  const { phone, spare, cleaners, sites, orders, supervisor, day } = await openNightly(
+    company,
+    phoneOf,
+    { jobs: 4 },
+  );
+  const [order] = orders;
+  const timeOn = (ahead, time) => momentIn(DEMO_COMPANY.zone, day(ahead), time);
+  await company.order(supervisor, {
+    client_id: sites[2].client_id,
+    site_id: sites[2].id,
+    scheduled_start: timeOn(-1, '23:00'),
+    scheduled_end: timeOn(0, '19:00'),
+    assignee_ids: [spare.id],
+  });
+  await company.update(order, { declined_ids: [cleaners[0].id] });
+  const other = await phoneOf(await company.person('supervisor', { full_name: 'Omar Diaz' }));
+  for (const each of [phone, other]) await each.launch(`/work-orders/${order.id}/details`);
+
+  await phone.tap('Find cover');
+  await phone.sees(/Busy at Building 03/);
+  await other.pick('Find cover', 'Cleaner 02');
+  const covered = { assignee_ids: [cleaners[1].id] };
+  await expect.poll(() => company.read(order.path)).toMatchObject(covered);
+  await phone.choose(/^Sam Spare/);
+  await phone.sees('Omar Diaz changed the crew first, so their version stands.');
+  expect(await company.read(order.path)).toMatchObject(covered);
 });

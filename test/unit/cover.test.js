@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { judgeChange } from '../../domain/changes/judging.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { seriesAfter } from '../../domain/schedule/impact.js';
 import { jobsIn } from '../../domain/schedule/jobs.js';
@@ -9,8 +10,9 @@ import { spanFrom } from '../../domain/schedule/spans.js';
 import { momentIn } from '../../domain/time/zones.js';
 import { irregularOrders } from '../../src/repositories/schedule.js';
 import { orderOperations } from '../../src/repositories/workOrders.js';
+import { changeOperation } from '../../src/sync/outbox/operations.js';
 import { listView } from '../../src/sync/views.js';
-import { LEAST_INPUT, personWith, supervisor } from '../support/records.js';
+import { LEAST_INPUT, anOrder, personWith, supervisor } from '../support/records.js';
 
 const zone = 'America/Chicago';
 const january = (date) => `2027-01-${date}`;
@@ -68,4 +70,44 @@ test('cover shows before it is sent, on an order that the phone has never held',
       [false, ['ben']],
     ],
   );
+});
+
+/** The outcomes of changes that were all made on one version of an order, and then its crew. */
+const raceOn = (order, ...operations) => {
+  let record = order;
+  const outcomes = operations.map((operation) => {
+    const { outcome, patch } = judgeChange(operation, { record, actor: supervisor, at: now });
+    record = { ...record, ...patch };
+    return outcome;
+  });
+  return [...outcomes, record.assignee_ids.join(' ')];
+};
+const coverBy = (id, order, missing = 'ana') => orderOperations.cover({}, order, [missing], id);
+const awayFrom = (...ids) =>
+  anOrder({
+    assignee_ids: ['mate'],
+    usual_ids: [...ids, 'mate'],
+    covers: ids.map((user_id) => ({ user_id, stand_in_id: null })),
+  });
+const declined = anOrder({ assignee_ids: ['ana', 'mate'], declined_ids: ['ana'] });
+
+test('of two stand-ins found for one person at once, only the first comes', () => {
+  for (const order of [awayFrom('ana'), declined]) {
+    const [ben, cal] = ['ben', 'cal'].map((id) => coverBy(id, order));
+    assert.deepEqual(raceOn(order, ben, cal), ['applied', 'conflict', 'mate ben']);
+    assert.deepEqual(raceOn(order, ben, ben), ['applied', 'unchanged', 'mate ben']);
+  }
+});
+
+test('cover stands beside an addition to the crew, and beside cover for someone else', () => {
+  const addition = changeOperation(declined, 'assign', { assignee_ids: ['ana', 'mate', 'cal'] });
+  const cover = coverBy('ben', declined);
+  assert.deepEqual(raceOn(declined, addition, cover), ['applied', 'applied', 'mate cal ben']);
+  assert.deepEqual(raceOn(declined, cover, addition), ['applied', 'applied', 'mate ben cal']);
+  const short = awayFrom('ana', 'dot');
+  assert.deepEqual(raceOn(short, coverBy('ben', short), coverBy('cal', short, 'dot')), [
+    'applied',
+    'applied',
+    'mate ben cal',
+  ]);
 });

@@ -2,15 +2,30 @@ import { useMemo } from 'react';
 import { longWeeksWith, workweeksAround } from '#domain/hours/forecast';
 import { workedDaysIn } from '#domain/hours/queries';
 import { candidatesFor } from '#domain/schedule/availability';
+import { asJob } from '#domain/schedule/jobs';
 import { DAYS_AHEAD } from '#domain/schedule/making';
+import { withScheduleFields } from '#domain/schedule/ownChanges';
 import { dayBefore, earliestOf, latestOf, spanFrom } from '#domain/schedule/spans';
 import { unique } from '#domain/shared/values';
 import { useWorkingDay } from '#hooks/app/useCompany';
 import { useLiveList } from '#hooks/data/useList';
 import { useStaff } from '#hooks/directory/useDirectory';
 import { useHoursSettings } from '#hooks/hours/useHoursSettings';
+import { leftFromYesterday } from '#repositories/board';
 import { lastDoneAt } from '#repositories/schedule';
 import { useJobs } from './useJobs.js';
+
+/** The Jobs of a span. One that begins today also has last night's that are not finished. */
+const useJobsRunningIn = (span) => {
+  const { jobs, schedule, isLoading } = useJobs(span);
+  const isWanted = span.first_day === schedule.today;
+  const left = useLiveList(leftFromYesterday(schedule), { isWanted });
+  const all = useMemo(() => {
+    const running = left.records.map((order) => asJob(withScheduleFields(order), schedule));
+    return isWanted ? [...running, ...jobs] : jobs;
+  }, [isWanted, jobs, left.records, schedule]);
+  return { jobs: all, schedule, isLoading: isLoading || (isWanted && left.isLoading) };
+};
 
 /**
  * The active staff as Candidates for some jobs, the best first. Clashes and overtime are looked for
@@ -24,7 +39,7 @@ export const useCandidates = (wanted) => {
   const { week_starts_on } = useHoursSettings().settings;
   const weeks = workweeksAround(span, week_starts_on);
   const worked = useLiveList(workedDaysIn(weeks));
-  const { jobs, schedule, isLoading } = useJobs({
+  const { jobs, schedule, isLoading } = useJobsRunningIn({
     ...weeks,
     first_day: earliestOf([first_day, latestOf([today, dayBefore(weeks.first_day)])]),
   });
