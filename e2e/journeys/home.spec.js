@@ -110,7 +110,7 @@ test('in a company with no data, every list leads to the next step', async ({
     ['/files', 'Upload a file', 'Upload file'],
     ['/rfp-folders', 'Open RFPs', 'No open RFPs'],
     ['/notifications', 'Notification settings', 'Push notifications'],
-    ['/admin', 'Invite someone', 'Send invitation'],
+    ['/admin', 'Invite someone', 'They have no e-mail'],
   ];
   for (const [path, button, next] of steps) {
     await phone.launch(path);
