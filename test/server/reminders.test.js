@@ -106,7 +106,7 @@ test('admins are reminded of an RFP whose owner became field staff, but never of
 });
 
 test('a date with no time is reminded of without one, and is the same day from another zone', async () => {
-  const due_at = Date.parse('2031-03-04T23:59:59.999-08:00');
+  const due_at = Date.parse('2087-03-04T23:59:59.999-08:00');
   await trigger(await company.task(cleaner, { due_at }));
   await sweep(server, due_at - HOUR);
   assert.equal((await company.notificationsOf(cleaner))[0].body, 'Due Tue, Mar 4');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { checklistOf } from '../../domain/jobs/checklist.js';
+import { ruleOn } from '../../domain/schedule/rules.js';
 import { systemClock } from '../../src/services/clock.js';
 import { backendOf } from '../support/calls.js';
 import { eventually, openCompany } from '../support/company.js';
@@ -56,15 +57,18 @@ const sendAllOf = async (id, phone, uploaded) => {
   ).finally(sync.close);
 };
 
+const REVISED_ROUND = { title: 'Morning lobby round', assignee_ids: ['linh', 'samuel'] };
+
 const EFFECTS = {
   'workOrders/harbor-tonight': { status: 'completed', start_lat: 41.8889 },
   'workOrders/harbor-next': { assignee_ids: ['maria', 'samuel'] },
   'workOrders/oak': { status: 'cancelled' },
-  'workOrders/porter-2027-01-20': {
-    title: 'Morning lobby round',
-    assignee_ids: ['linh', 'samuel'],
-  },
-  'workOrders/porter-2027-01-22': { status: 'cancelled' },
+  'series/porter': { ends_on: '2027-01-21' },
+  // A series rewrites no order whose day is past, and the emulator's clock cannot be set back.
+  ...(Date.now() < Date.parse('2027-01-21') && {
+    'workOrders/porter-2027-01-20': REVISED_ROUND,
+    'workOrders/porter-2027-01-22': { status: 'cancelled' },
+  }),
   'tickets/leak': { status: 'resolved', resolution_note: 'The plumber replaced the trap.' },
   'tickets/stain': { priority: 'high' },
   'tickets/salt': { assignee_id: 'linh' },
@@ -102,6 +106,9 @@ test('work queued by version 1.1.0 all arrives after the upgrade', async () => {
       assert.deepEqual(record, { ...record, ...fields });
     });
   }
+
+  const { title, assignee_ids } = ruleOn(await company.read('series/porter'), '2027-01-20');
+  assert.deepEqual({ title, assignee_ids: [...assignee_ids].sort() }, REVISED_ROUND);
 
   const order = await company.read('workOrders/harbor-tonight');
   const { tasks, removed } = checklistOf(order, await company.all(`${order.path}/ticks`));
