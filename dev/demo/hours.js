@@ -13,7 +13,7 @@ const ROUNDS = [
 ];
 
 /** Day rounds already worked, so that there are hours to add up, and one query about them. */
-export const seedHours = ({ seeder, people, time }) => {
+export const seedHours = async ({ seeder, people, time }) => {
   const worked = DAYS.filter((day) => new Date(time.onDay(day, 12)).getDay() !== 0).flatMap((day) =>
     ROUNDS.map((round) => ({ ...round, day })),
   );
@@ -33,15 +33,14 @@ export const seedHours = ({ seeder, people, time }) => {
       created_at: time.onDay(-12, 9),
     });
     await addRecordOfWork(seeder, order);
+    return order;
   };
-  return Promise.all([
-    ...worked.map(seedRound),
-    seeder.add('concerns', people.jose, {
-      id: 'school',
-      body: 'I left the school at one in the morning, but tapped Leave when I woke up.',
-      week: weekOf(time.date(-3), 0).first_day,
-      site_id: 'northfield-campus',
-      created_at: time.hoursAgo(30),
-    }),
-  ]);
+  await seeder.add('concerns', people.jose, {
+    id: 'school',
+    body: 'I left the school at one in the morning, but tapped Leave when I woke up.',
+    week: weekOf(time.date(-3), 0).first_day,
+    site_id: 'northfield-campus',
+    created_at: time.hoursAgo(30),
+  });
+  return Promise.all(worked.map(seedRound));
 };

@@ -25,17 +25,17 @@ export const seedDemoCompany = async (seeder, now = Date.now()) => {
   };
   const company = { seeder, time, ...(await seedDirectory(seeder, time)) };
   const tickets = await seedTickets(company);
-  const [orders] = await Promise.all([
+  const [orders, rounds] = await Promise.all([
     seedWorkOrders(company),
+    seedHours(company),
     seedTonight(company),
     seedOffice(company),
-    seedHours(company),
     seedScopes(company),
     seedSupplyList(company),
     seedInspections(company),
   ]);
   await signOrder(seeder, 'workOrders/harbor-past', 'Luis Ferrer');
   await seedSchedule(company);
-  await seedNotifications(company, [...tickets, ...orders]);
+  await seedNotifications(company, [...tickets, ...orders, ...rounds]);
   return company;
 };

@@ -107,12 +107,13 @@ const showStates = async (phone, t, shoot, company) => {
   await shoot(phone, 'notice');
   await shoot(phone, 'longest-texts', '/tickets/longest');
 
+  const noneOnPhone = SCREENS.alex['tickets-no-match'];
   await phone.context.route(/:runQuery/, (route) => route.abort());
-  await shoot(phone, 'error', '/find/tickets?status=closed');
+  await shoot(phone, 'error', noneOnPhone);
 
   phone.page.once('dialog', (prompt) => prompt.accept());
   await phone.spoilLink(() => {});
-  await phone.launch('/find/tickets?status=closed');
+  await phone.launch(noneOnPhone);
   await phone.page.waitForTimeout(500);
   await shoot(phone, 'loading', null, { isLoaded: false });
 
@@ -135,6 +136,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
     await expect
       .poll(async () => (await company.all('folders')).length, { timeout: 90_000 })
       .toBeGreaterThan(8);
+    // A push about a seeded record would cover a screen's header.
+    await company.caughtUp();
     const t = wordsIn(options.locale ? 'es' : 'en');
     const open = (id) =>
       phoneOf(id && demoLogin(id), {

@@ -37,7 +37,7 @@ export const SiteFormScreen = ({ route: { params = {} } }) => {
             options={supervisors}
           />
           {/* A refused site is sent again with the notes that fell with it. */}
-          {(site || !params.notice) && <GuideFields lines={3} />}
+          {(site || !params.notice) && <GuideFields />}
           <TextField optional name="lat" label={t('latitude')} keypad="coordinate" />
           <TextField
             optional

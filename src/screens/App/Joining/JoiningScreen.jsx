@@ -27,7 +27,7 @@ const NewcomerCard = ({ record: person }) => {
       <Spinner />
     </Stack>
   ) : (
-    <IconButton kind="outline" label={`${label}, ${person.full_name}`} {...button} />
+    <IconButton kind="tinted" label={`${label}, ${person.full_name}`} {...button} />
   );
   return (
     <Card>

@@ -36,32 +36,38 @@ export const MoreScreen = ({ navigation }) => {
             onPress={() => navigation.navigate('Profile')}
           />
         </RowGroup>
-        {isDeskStaff(me) && (
-          <RowGroup>
-            {link('RepeatingJobs', 'renew', t('schedule:repeatingJobs'))}
-            {link('Inspections', 'inspect', t('inspections:title'))}
-            {link('Templates', 'template', t('scope:templates'))}
-            {link('Absences', 'away', t('schedule:absences.title'))}
-            {link('Closures', 'closed', t('schedule:closures.title'))}
-          </RowGroup>
-        )}
+        <RowGroup>
+          {link('Notifications', 'bell', t('notifications:title'), unread)}
+          {link('Waiting', 'unsent', t('sync:title'), waiting || troubled)}
+          {link('Week', 'calendar', t('board:week.mine'))}
+          {link('MyHours', 'clock', t('hours:mine'))}
+        </RowGroup>
         <RowGroup>
           {isDeskStaff(me) && link('Rfps', 'rfp', t('rfps:title'))}
           {link('Clients', 'client', t('directory:clients'))}
           {link('Employees', 'people', t('directory:employees'))}
           {link('Files', 'folder', t('files:title'))}
-          {isDeskStaff(me) && link('Supplies', 'supplies', t('reporting:requests'))}
         </RowGroup>
+        {isDeskStaff(me) && (
+          <>
+            <RowGroup title={t('menu.scheduling')}>
+              {link('RepeatingJobs', 'renew', t('schedule:repeatingJobs'))}
+              {link('Absences', 'away', t('schedule:absences.title'))}
+              {link('Closures', 'closed', t('schedule:closures.title'))}
+            </RowGroup>
+            <RowGroup title={t('menu.quality')}>
+              {link('Inspections', 'inspect', t('inspections:title'))}
+              {link('Templates', 'template', t('scope:templates'))}
+              {link('Supplies', 'supplies', t('reporting:requests'))}
+            </RowGroup>
+            <RowGroup title={t('menu.payroll')}>
+              {link('Hours', 'money', t('hours:title'))}
+              {link('Buildings', 'site', t('hours:buildings.title'))}
+              {link('Exports', 'sheet', t('exports:title'))}
+            </RowGroup>
+          </>
+        )}
         <RowGroup>
-          {link('Week', 'calendar', t('board:week.mine'))}
-          {link('MyHours', 'clock', t('hours:mine'))}
-          {isDeskStaff(me) && link('Hours', 'money', t('hours:title'))}
-          {isDeskStaff(me) && link('Buildings', 'site', t('hours:buildings.title'))}
-          {isDeskStaff(me) && link('Exports', 'sheet', t('exports:title'))}
-        </RowGroup>
-        <RowGroup>
-          {link('Notifications', 'bell', t('notifications:title'), unread)}
-          {link('Waiting', 'unsent', t('sync:title'), waiting || troubled)}
           {link('Settings', 'settings', t('account:settings'))}
           {isAdmin(me) && link('Admin', 'admin', t('admin:title'))}
         </RowGroup>

@@ -6,12 +6,12 @@ import { useRecord } from '#hooks/data/useRecord';
 import { useFirstSeen } from '#hooks/sync/useDraft';
 import { FormGate, UnavailableScreen } from '#screens/App/Shared/RecordGate';
 
-export const GuideFields = ({ lines }) => {
+export const GuideFields = () => {
   const { t } = useTranslation('sites');
   return (
     <>
-      <TextField optional name="notes" label={t('notes.en')} hint={t('notesHint')} lines={lines} />
-      <TextField optional name="notes_es" label={t('notes.es')} lines={lines} />
+      <TextField optional name="notes" label={t('notes.en')} hint={t('notesHint')} lines={7} />
+      <TextField optional name="notes_es" label={t('notes.es')} lines={7} />
       <Callout icon="lock" body={t('whoReads')} />
     </>
   );

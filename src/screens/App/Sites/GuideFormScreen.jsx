@@ -17,7 +17,7 @@ export const GuideFormScreen = ({ route: { params } }) => {
           values={guide}
           onSave={(values) => edit(site, guide, values)}
         >
-          <GuideFields lines={7} />
+          <GuideFields />
         </FormScreen>
       )}
     </GuideFormGate>
