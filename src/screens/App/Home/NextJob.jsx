@@ -14,7 +14,7 @@ import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
 import { useAsTimePasses, useNow } from '#hooks/app/useNow';
-import { usePlace } from '#hooks/directory/useDirectory';
+import { useBuilding } from '#hooks/directory/useDirectory';
 import { useOwnOrders } from '#hooks/workOrders/useWorkOrders';
 import { StatusPill, UnsentMark } from '#screens/App/Shared/Marks';
 import { BeginButton } from '#screens/App/WorkOrders/OrderButtons';
@@ -23,7 +23,7 @@ const JobCard = ({ order }) => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const format = useFormat();
-  const place = usePlace(order);
+  const { building, client } = useBuilding(order);
   const isFarOff = useAsTimePasses((now) => isTooEarly(order, now));
   const open = () => navigation.navigate('Order', { id: order.id });
   return (
@@ -40,8 +40,9 @@ const JobCard = ({ order }) => {
               </Row>
               <StatusPill status={order.status} />
             </Row>
-            <Text variant="title">{order.title}</Text>
-            {place.name && <Fact icon="site">{place.name}</Fact>}
+            <Text variant="title">{building}</Text>
+            {client && <Fact icon="client">{client}</Fact>}
+            {building !== order.title && <Fact icon="order">{order.title}</Fact>}
             <Fact icon="clock">{`${format.day(order.scheduled_start)}, ${format.hours(order)}`}</Fact>
           </Stack>
         </Touchable>
