@@ -30,6 +30,7 @@ export class Phone {
   errors = [];
   taps = 0;
   #tappedAt = -Infinity;
+  #hasSignal = true;
 
   static async open(browser, { switches, ...options } = {}) {
     const context = await browser.newContext({
@@ -216,14 +217,21 @@ export class Phone {
   /** Starts the app afresh at a link. A phone has its code with it, so this works with no signal. */
   async launch(path = new URL(this.page.url()).pathname) {
     const ownFiles = (url) => url.origin === APP_URL;
-    await this.context.route(ownFiles, async (route) =>
-      route.fulfill(await readWebFile(addresses, route.request().url())),
-    );
+    if (!this.#hasSignal) {
+      await this.context.route(ownFiles, async (route) =>
+        route.fulfill(await readWebFile(addresses, route.request().url())),
+      );
+    }
     await this.page.goto(path);
   }
 
-  loseSignal = () => this.context.setOffline(true);
-  regainSignal = () => this.context.setOffline(false);
+  #setSignal(hasSignal) {
+    this.#hasSignal = hasSignal;
+    return this.context.setOffline(!hasSignal);
+  }
+
+  loseSignal = () => this.#setSignal(false);
+  regainSignal = () => this.#setSignal(true);
 
   /** Keeps the bars, but hands every request for the server to `handle`. */
   spoilLink = (handle) => this.context.route(isServer, handle);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { buildRecord, openSeeder } from '../../dev/demo/seeder.js';
-import { HOUR } from '../../domain/time/durations.js';
+import { HOUR, MINUTE } from '../../domain/time/durations.js';
 import { PDF_TYPE, PHOTO_TYPE } from '../../domain/files/media.js';
 import { readAll, readRecord, stamped } from '../../functions/src/shared/firestore.js';
 import { asConversion } from '../../functions/src/shared/migration.js';
@@ -29,6 +29,33 @@ export const openCompany = (projectId = addresses.projectId) => {
   const bytes = Buffer.from('bytes');
   let lastNumber = 500;
 
+  const empty = () =>
+    Promise.all(
+      [
+        `${urlOf('firestore')}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
+        `${urlOf('auth')}/emulator/v1/projects/${projectId}/accounts`,
+        `${urlOf('standIns')}/everything`,
+      ].map((url) =>
+        // Firestore refuses while a trigger from the test before is still in a transaction.
+        eventually(async () => {
+          const { ok, status } = await fetch(url, { method: 'DELETE' });
+          if (!ok) throw new Error(`${url} answered ${status}.`);
+        }),
+      ),
+    );
+
+  /** Waits until the triggers have worked through all that has been written so far. */
+  const caughtUp = async () => {
+    if (projectId !== addresses.projectId) return;
+    const marker = await db.collection('queueMarkers').add({});
+    await eventually(
+      async () => {
+        if ((await marker.get()).exists) throw new Error('The triggers are still behind.');
+      },
+      Date.now() + 2 * MINUTE,
+    );
+  };
+
   return {
     ...seeder,
     read: (path) => readRecord(db, path),
@@ -40,28 +67,11 @@ export const openCompany = (projectId = addresses.projectId) => {
     mails: fromStandIns('mails'),
     mediaKeys: fromStandIns('media'),
 
-    reset: () =>
-      Promise.all(
-        [
-          `${urlOf('firestore')}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-          `${urlOf('auth')}/emulator/v1/projects/${projectId}/accounts`,
-          `${urlOf('standIns')}/everything`,
-        ].map((url) =>
-          // Firestore refuses while a trigger from the test before is still in a transaction.
-          eventually(async () => {
-            const { ok, status } = await fetch(url, { method: 'DELETE' });
-            if (!ok) throw new Error(`${url} answered ${status}.`);
-          }),
-        ),
-      ),
+    caughtUp,
 
-    /** Waits until the triggers have worked through all that has been written so far. */
-    caughtUp: async () => {
-      if (projectId !== addresses.projectId) return;
-      const marker = await db.collection('queueMarkers').add({});
-      await eventually(async () => {
-        if ((await marker.get()).exists) throw new Error('The triggers are still behind.');
-      });
+    reset: async () => {
+      // Twice, because the triggers of the test before go on writing after the first time.
+      for (const step of [empty, caughtUp, empty, caughtUp]) await step();
     },
 
     /** Many records in one write, which sets off no reaction. */
