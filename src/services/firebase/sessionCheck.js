@@ -1,12 +1,13 @@
 import { SECOND } from '#domain/time/durations';
 import { withDeadline } from '../deadline.js';
 
-const LONGEST_WAIT = 2 * SECOND;
+// Long enough for a function that has to start first.
+const LONGEST_WAIT = 10 * SECOND;
 const ANSWER_LIFE = 2 * SECOND;
 
 /**
  * Rules cannot ask Auth whether a password was reset, so `ask` has the server look, and tell them.
- * Work must not wait on that: the check never fails, and is given up if it is slow.
+ * Work still goes while the functions are down: the check never fails, and is given up if it hangs.
  */
 export const createSessionCheck = (ask) => {
   let check = null;
