@@ -86,15 +86,22 @@ const failuresOf = async (names, args = []) => {
   return failed;
 };
 
-/** Runs one share of the server and browser tests, on emulators of its own. */
+/**
+ * Runs one share of the server tests, then of the browser tests, each on emulators of its own: a
+ * write can fail on a listener that a finished server test has left in the emulator.
+ */
 const failuresOfShard = async (index) => {
   const { ports } = addresses;
-  const env = {
-    TEST_SHARD: `${index + 1}/${SHARDS}`,
-    TEST_PORT: ports.app + index * Object.keys(ports).length,
-  };
-  const { exited } = launch(process.execPath, [import.meta.filename, 'server,e2e'], { env });
-  return (await exited) === 0 ? [] : [`shard ${env.TEST_SHARD}`];
+  const failed = [];
+  for (const [round, part] of ['server', 'e2e'].entries()) {
+    const env = {
+      TEST_SHARD: `${index + 1}/${SHARDS}`,
+      TEST_PORT: ports.app + (round * SHARDS + index) * Object.keys(ports).length,
+    };
+    const { exited } = launch(process.execPath, [import.meta.filename, part], { env });
+    if ((await exited) !== 0) failed.push(`${part} ${env.TEST_SHARD}`);
+  }
+  return failed;
 };
 
 const failuresOfAll = async () => [
@@ -103,11 +110,10 @@ const failuresOfAll = async () => [
 ];
 
 await runMain(async () => {
-  const [parts, ...args] = process.argv.slice(2);
-  const names = parts?.split(',');
-  if (names?.some((name) => !PARTS[name]))
+  const [part, ...args] = process.argv.slice(2);
+  if (part && !PARTS[part])
     throw new SetupError(`The parts are: ${Object.keys(PARTS).join(', ')}.`);
-  const failed = await (names ? failuresOf(names, args) : failuresOfAll());
+  const failed = await (part ? failuresOf([part], args) : failuresOfAll());
   if (failed.length > 0) console.error(`\nFailed: ${failed.join(', ')}`);
   return Math.min(failed.length, 1);
 });
