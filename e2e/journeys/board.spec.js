@@ -50,7 +50,7 @@ test('board: with 60 jobs tonight, a supervisor sees who is late and phones them
     supervisor_id: sites.indexOf(site) < 40 ? supervisor.id : colleague.id,
   }));
   await other.sees('40 of 40 done');
-  await other.pick('My buildings', 'All buildings');
+  await other.pick('My sites', 'All sites');
   await other.tap('Show all 60 jobs');
   await other.choose('Cancelled 1');
   await expect(other.rows()).toHaveText([/Building 44.*Missed/]);

@@ -40,7 +40,7 @@ test('repeats: from an empty company, 60 imported sites and a weeknight series r
   await office.choose(/^Branch 60/);
   await office.pickDay('Starts, date', inDays(1));
   await office.pickTime('Starts, time', 10, 'PM');
-  await office.choose('On chosen weekdays');
+  await office.pick('Repeats', 'On chosen weekdays');
   await office.tap(/^Crew/);
   await office.tick('María');
   await office.tap('Done');

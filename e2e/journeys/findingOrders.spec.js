@@ -3,7 +3,7 @@ import { atClockTime } from '../../domain/jobs/orderTimes.js';
 import { DAY, HOUR } from '../../domain/time/durations.js';
 import { expect, test } from '../support/fixtures.js';
 
-const SEARCH = 'Search by building or number';
+const SEARCH = 'Search by site or number';
 const BRANCHES = 'Ash Beech Cedar Elm Fir Hazel Larch Maple Oak Pine Rowan Yew'.split(' ');
 
 test('find visit: last Tuesday’s proof for one of twelve buildings is shared in 7 taps, with no scrolling', async ({
@@ -61,9 +61,9 @@ test('find visit: last Tuesday’s proof for one of twelve buildings is shared i
   expect(phone.taps).toBeLessThanOrEqual(7);
   expect((await sharing).suggestedFilename()).toBe(`Proof-of-service-${wanted.number}.pdf`);
 
-  await phone.tapText('Use as the building’s position');
+  await phone.tapText('Use as the site’s position');
   await phone.confirm('Use this position');
-  await phone.sees('0 m from the building');
+  await phone.sees('0 ft from the site');
   await expect.poll(() => company.read(sites[9].path)).toMatchObject({ lat: 41.88, lng: -87.63 });
 
   await phone.back();

@@ -65,9 +65,9 @@ test('hours: two cleaners’ week, with a forgotten Leave and late work, becomes
   await cleaner.loseSignal();
   await setClock(cleaner, ago(2, '10:00'));
   await cleaner.tap('Start job');
-  await expect(cleaner.button('Leave')).toBeVisible();
+  await expect(cleaner.button('I’m leaving')).toBeVisible();
   await setClock(cleaner, ago(2, '12:15'));
-  await cleaner.tap('Leave');
+  await cleaner.tap('I’m leaving');
   await expect(cleaner.button('I’m here')).toBeVisible();
   await setClock(cleaner);
   await cleaner.back();
@@ -178,7 +178,7 @@ test('export: every file comes out whole and as text, and the directories import
   const where = { Client: "'=Harbor", Site: "'+Tower" };
   for (const [title, row] of Object.entries({
     'Every visit': { Name: 'Alex Peña', Approval: 'Not approved' },
-    'Visits by building': { Scheduled: '1', Done: '0', Approval: 'Not approved' },
+    'Visits by site': { Scheduled: '1', Done: '0', Approval: 'Not approved' },
     Tickets: { Title: "'@Leak", 'Reported by': 'Alex Peña' },
     'Work orders': { Title: "'-Floors", Status: 'In progress' },
   })) {

@@ -42,7 +42,7 @@ test('columns: a workbook shows what was understood, a guess is changed, and dou
     'Choose file',
     csvFile('Building,Address', 'Clinic,2 Lake Street', 'Lab,4 Bay Rd'),
   );
-  await phone.sees('Whose buildings are these?');
+  await phone.sees('Whose sites are these?');
   await phone.pick('Choose a client', 'Peña Dental');
   await phone.sees(/^Is this the same as Peña Dental · 2 Lake St/);
   await phone.tap('It’s the same');

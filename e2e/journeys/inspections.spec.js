@@ -51,7 +51,7 @@ test('inspection: six areas, a photographed failure and its follow-up take 15 ta
   await phone.launch(`/sites/${site.id}`);
 
   phone.taps = 0;
-  await phone.tap('Inspect this building');
+  await phone.tap('Inspect this site');
   for (let area = 0; area < 5; area += 1)
     await phone.press(phone.all('area').nth(area).getByRole('button', { name: 'Pass all' }));
   await phone.tapText('Restrooms');
@@ -105,7 +105,7 @@ test('inspection: one that is left unfinished waits as a draft, until it is fini
   const phone = await phoneOf(dana);
   const begin = async () => {
     await phone.launch(`/sites/${site.id}`);
-    await phone.tap('Inspect this building');
+    await phone.tap('Inspect this site');
     await phone.tap('Pass all');
     await phone.back();
   };
@@ -123,7 +123,7 @@ test('inspection: one that is left unfinished waits as a draft, until it is fini
   await phone.tap('Continue the inspection');
   await phone.tap('Discard this inspection');
   await phone.confirm('Discard');
-  await expect(phone.button('Inspect this building')).toBeVisible();
+  await expect(phone.button('Inspect this site')).toBeVisible();
   await expect.poll(phone.stored).not.toContain('InspectionForm');
 });
 

@@ -72,7 +72,7 @@ test('visits: each of a crew has their own time, and a supervisor adds what is m
   await expect(second.button('I’m here')).toBeVisible();
   await second.loseSignal();
   await second.tap('I’m here');
-  await second.tap('Leave');
+  await second.tap('I’m leaving');
   await expect(second.button('I’m here')).toBeVisible();
   await photographAndComplete(first);
   await expect.poll(() => company.all('visits')).toHaveLength(3);

@@ -84,7 +84,7 @@ test('supplies: liners and towels are asked for in 4 taps, with no signal, and t
   const office = await phoneOf(await company.person('office'));
   await office.openFromMore('Supply requests');
   await expect(office.rows()).toHaveText([/^Trash liners× 3North Tower/, /^Paper towels× 1/]);
-  await office.choose('By building');
+  await office.choose('By site');
   await expect(office.rows()).toHaveText([/^North Tower.*Trash liners× 3Paper towels× 1/]);
 
   await office.tap('Edit the supply list');

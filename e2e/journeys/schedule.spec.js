@@ -69,7 +69,7 @@ test('closure: three clients’ 40 buildings close for a day in 12 taps', async 
 }) => {
   const { phone, cleaners, clients, day } = await openNightly(company, phoneOf, { nights: 2 });
   const closed = () => company.all('workOrders', ['cancel_reason', '==', 'closed']);
-  await phone.tap('Close buildings');
+  await phone.tap('Close sites');
   await phone.pickDay('First day', day(1));
   await phone.tap(/^Clients/);
   for (const { name } of clients.slice(0, 3)) await phone.tick(name);

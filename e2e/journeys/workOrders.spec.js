@@ -108,7 +108,7 @@ test('a supervisor schedules an overnight job, edits it and cancels it', async (
   await phone.type('Checklist', 'Strip\nWax');
   await phone.tap('Save');
   await phone.tap('Cancel work order');
-  await phone.choose('Building closed');
+  await phone.choose('Site closed');
   await phone.confirm('Cancel work order');
   await expect
     .poll(() => company.all('workOrders'))

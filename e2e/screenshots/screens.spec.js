@@ -56,7 +56,7 @@ const showDialogs = async (phone, t, shoot) => {
     await shoot(phone, name);
   }
   await phone.launch('/edit/work-order');
-  await phone.choose(t('workOrders:repeat.weekdays'));
+  await phone.pick(t('workOrders:repeats'), t('workOrders:repeat.weekdays'));
   await phone.tick(t('workOrders:weekday.0'));
   await shoot(phone, 'repeat-form');
   await shoot(phone, 'resumed-form', '/');

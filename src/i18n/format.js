@@ -8,6 +8,9 @@ import { HOUR, MINUTE } from '#domain/time/durations';
 export const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 const KB = 1024;
 const MB = 1024 * KB;
+// In metres, which is how distances are stored.
+const FOOT = 0.3048;
+const MILE = 5280 * FOOT;
 
 // Rounded up, so that a file just over the limit never reads as the limit itself.
 export const formatSize = (bytes) =>
@@ -56,7 +59,9 @@ export const createFormat = ({ t, currency, timeZone }) => {
     money: (amount) => (Number.isInteger(amount) ? whole : exact).format(amount),
     size: formatSize,
     distance: (metres) =>
-      metres < 1000 ? `${Math.round(metres)} m` : `${tenths.format(metres / 1000)} km`,
+      metres < MILE / 10
+        ? t('common:feet', { distance: Math.round(metres / FOOT / 10) * 10 })
+        : t('common:miles', { distance: tenths.format(metres / MILE) }),
 
     hours: ({ scheduled_start: start, scheduled_end: end }) => {
       if (!end) return time(start);

@@ -53,8 +53,8 @@ test('the crew hears its score, a good one too, and the building’s scorecard k
   await eventually(async () => {
     const bodies = (await company.notificationsOf(maria)).map(({ body }) => body).sort();
     assert.deepEqual(bodies, [
-      'Test supervisor inspected the building. Score: 50%\nNorth Tower',
-      'Well done! Test supervisor inspected the building. Score: 100%\nNorth Tower',
+      'Test supervisor inspected the site. Score: 50%\nNorth Tower',
+      'Well done! Test supervisor inspected the site. Score: 100%\nNorth Tower',
     ]);
   });
 });

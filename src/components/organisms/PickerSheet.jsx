@@ -13,7 +13,7 @@ import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './PickerSheet.styles.js';
 import { Sheet } from './Sheet.jsx';
 
-const MOST_WITHOUT_SEARCH = 7;
+const MOST_WITHOUT_SEARCH = 8;
 
 /** An option that stands for those that have yet to arrive. */
 export const STILL_LOADING = { value: 'still loading', label: '' };

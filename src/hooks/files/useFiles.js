@@ -51,7 +51,7 @@ const useCounted = (list, kinds, category) => {
       uncounted.get(owner_id)?.length ?? 0,
     );
     const count = Math.max(onServer, local.get(owner_id)?.length ?? 0);
-    return { id: owner_id ?? kind, kind, owner_id, category, count };
+    return { id: owner_id ?? kind, kind, owner_id, category, count, isCounting: list.isLoading };
   };
   const folders = unique([...counted.keys(), ...local.keys()]).map(folderFor);
   return { ...list, records: folders.filter(({ count }) => count > 0) };

@@ -15,7 +15,7 @@ export const useFolderName = (kind, ownerId) => {
   );
 };
 
-export const FolderCard = ({ record: { kind, owner_id, count, category } }) => {
+export const FolderCard = ({ record: { kind, owner_id, count, isCounting, category } }) => {
   const { t } = useTranslation('files');
   const navigation = useNavigation();
   return (
@@ -23,7 +23,7 @@ export const FolderCard = ({ record: { kind, owner_id, count, category } }) => {
       <ListRow
         leading={<Medallion icon="folder" tone="amber" />}
         title={useFolderName(kind, owner_id)}
-        detail={t('count', { count })}
+        detail={isCounting ? t('counting') : t('count', { count })}
         onPress={() =>
           navigation.navigate('FoundFiles', {
             folder: kind,

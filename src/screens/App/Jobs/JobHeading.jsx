@@ -8,8 +8,8 @@ export const useNumberText = ({ number }) => {
   return number ? `#${number}` : t('numberPending');
 };
 
-export const JobHeading = ({ job, children }) => (
-  <Heading above={useNumberText(job)} title={useTitle(job)}>
+export const JobHeading = ({ job, above, children }) => (
+  <Heading above={above} title={useTitle(job)}>
     <StatusPill status={job.status} />
     <OverduePill record={job} />
     {children}

@@ -16,20 +16,24 @@ export const Photos = ({ job, list, title, phase = null, canAdd }) => {
   const navigation = useNavigation();
   const { addPhotos } = useMediaIntake();
   const photos = list.records.filter((photo) => photo.phase === phase);
-  const isEmpty = photos.length === 0 && !canAdd;
+  const isEmpty = photos.length === 0 && !canAdd && !list.isLoading;
   const seeAll = {
     label: t('seeAll'),
     onPress: () =>
       navigation.navigate('AllPhotos', { jobs: collectionOf(job.path), jobId: job.id }),
   };
-  const absence = (list.isLoading && 'loading') || (list.more ? 'noneAmongLatest' : 'noPhotos');
+  const absence = list.more ? 'noneAmongLatest' : 'noPhotos';
 
   return (
     <Section title={title} action={(list.more || photos.length > MOST_TILES) && seeAll}>
       {list.isPartial && <Text color="quiet">{t('notOnPhone')}</Text>}
       {isEmpty && !list.isPartial && <Text color="quiet">{t(absence)}</Text>}
       {!isEmpty && (
-        <TileGrid group={title} onAdd={canAdd && ((source) => addPhotos(job, phase, source))}>
+        <TileGrid
+          group={title}
+          isLoading={list.isLoading}
+          onAdd={canAdd && ((source) => addPhotos(job, phase, source))}
+        >
           {photos.slice(-MOST_TILES).map((photo) => (
             <PhotoTile key={photo.id} job={job} photo={photo} />
           ))}

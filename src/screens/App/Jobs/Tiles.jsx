@@ -29,7 +29,7 @@ export const PictureTile = ({ source, label, onPress, onError, children }) => {
 };
 
 /** Three columns of tiles. With `onAdd(source)`, they end with one for the camera and one for the library. */
-export const TileGrid = ({ group, onAdd, children }) => {
+export const TileGrid = ({ group, onAdd, isLoading, children }) => {
   const { t } = useTranslation('thread');
   const { styles, theme } = useStyles(stylesFor);
   const [run, isBusy] = useBusy();
@@ -49,9 +49,16 @@ export const TileGrid = ({ group, onAdd, children }) => {
     </Touchable>
   ));
 
+  // Last, so that the camera stays where it is if no photo comes.
+  const awaited = isLoading && (
+    <View key="awaited" style={styles.tile}>
+      <Spinner />
+    </View>
+  );
+
   return (
     <View style={styles.grid}>
-      {[...Children.toArray(children), ...adders].map((tile) => (
+      {Children.toArray([children, adders, awaited]).map((tile) => (
         <View key={tile.key} style={styles.cell}>
           {tile}
         </View>

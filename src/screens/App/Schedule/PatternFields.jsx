@@ -2,8 +2,9 @@ import { useField, useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '#components/atoms/Chip';
 import { Row } from '#components/atoms/Layout';
-import { ChoiceField } from '#components/molecules/ChoiceField';
+import { ChoiceField, optionsOf } from '#components/molecules/ChoiceField';
 import { FieldFrame } from '#components/molecules/FieldFrame';
+import { PickerField } from '#components/molecules/PickerField';
 import { MONTHS_APART, MONTH_DAYS, partsOf } from '#domain/schedule/recurrence';
 import { isAfterMidnight } from '#domain/time/workingDays';
 import { useCompanyZone } from '#hooks/app/useCompany';
@@ -66,12 +67,12 @@ export const PatternFields = ({ repeats, onChange, children }) => {
   const startsAfterMidnight = isAfterMidnight(zone, scheduled_start);
   return (
     <>
-      <ChoiceField
+      <PickerField
         name="repeat"
+        icon="renew"
         label={t('repeats')}
         hint={repeat && startsAfterMidnight && t('schedule:afterMidnightHint')}
-        values={repeats}
-        labelOf={(value) => t(`repeat.${value ?? 'never'}`)}
+        options={optionsOf(repeats, (value) => t(`repeat.${value ?? 'never'}`))}
         onChange={onChange}
       />
       {children}

@@ -14,7 +14,7 @@ import { usePhotos } from '#hooks/thread/useThread';
 import { FromInspection, InspectButton } from '#screens/App/Inspections/JobInspection';
 import { Activity } from '#screens/App/Jobs/Activity';
 import { Comments } from '#screens/App/Jobs/Comments';
-import { JobHeading } from '#screens/App/Jobs/JobHeading';
+import { JobHeading, useNumberText } from '#screens/App/Jobs/JobHeading';
 import { Photos } from '#screens/App/Jobs/Photos';
 import { PlaceGroup } from '#screens/App/Jobs/PlaceGroup';
 import { TicketVisit } from '#screens/App/Reporting/TicketVisit';
@@ -50,7 +50,7 @@ const Ticket = ({ ticket }) => {
     >
       <Page>
         <NoticesAbout path={ticket.path} />
-        <JobHeading job={ticket}>
+        <JobHeading job={ticket} above={useNumberText(ticket)}>
           <Pill icon="flag" state={ticket.priority} label={t(`priorities.${ticket.priority}`)} />
         </JobHeading>
         {ticket.description && <Text selectable>{ticket.description}</Text>}

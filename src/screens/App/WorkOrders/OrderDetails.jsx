@@ -74,7 +74,7 @@ export const OrderDetails = ({ order, signature }) => {
   return (
     <>
       <NoticesAbout path={order.path} />
-      <JobHeading job={order} />
+      <JobHeading job={order} above={!order.number && t('numberPending')} />
       {isDeskStaff(user) && order.status === 'scheduled' && <CoverCallout order={order} />}
       <DeclinedCallout order={order} />
       {hasMissedStart(order) && (
