@@ -4,6 +4,7 @@ import { startDistanceOf, wasStartedFarAway } from '../jobs/startPosition.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
 import { wasWorkedAnyway } from '../jobs/visits.js';
+import { without } from '../shared/values.js';
 
 const LEAST_SHARE_OF_PLAN = 0.5;
 
@@ -27,9 +28,16 @@ const FINDERS = {
   workedAnyway: wasWorkedAnyway,
 };
 
-/** What a supervisor should look at in an order, each as `{ name, ...facts }`. */
+/** A look is enough for these. Flagged times have to be accepted or corrected. */
+export const CHECKABLE = without(Object.keys(FINDERS), ['flagged']);
+
+export const wasChecked = ({ checked_findings }, { name, count = 1 }) =>
+  count <= (checked_findings?.[name] ?? 0);
+
+/** What a supervisor has yet to look at in an order, each as `{ name, ...facts }`. */
 export const findingsOf = (order, site, now) =>
   Object.entries(FINDERS).flatMap(([name, find]) => {
     const facts = find(order, { site, now });
-    return facts ? { name, ...facts } : [];
+    const finding = { name, ...facts };
+    return facts && !wasChecked(order, finding) ? finding : [];
   });

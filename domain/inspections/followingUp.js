@@ -76,6 +76,7 @@ export const followUp = {
     ...Object.fromEntries(values.assignee_ids.map((id) => [`person ${id}`, `profiles/${id}`])),
   }),
   plan: ({ id, record, related, values, actor }) => {
+    if (record.voided) return refused('voided', record.voided.by);
     const failures = failuresOf(record).filter(({ id }) => values.line_ids.includes(id));
     if (failures.length === 0) return refused('invalid');
     const wanted = failures.filter(needsFollowUp);

@@ -3,7 +3,10 @@ import { groupBy, uniqueById } from '../shared/values.js';
 import { DAY } from '../time/durations.js';
 import { calendarDateIn } from '../time/zones.js';
 
-/** @typedef {{ id: string, at: number, score: ?number }} Result All that a trend needs of an inspection. */
+/**
+ * All that a trend needs of an inspection.
+ * @typedef {{ id: string, at: number, score: ?number, is_void?: true }} Result
+ */
 
 const [GOOD, FAIR] = [90, 75];
 const REMEMBERED = 366 * DAY;
@@ -32,14 +35,40 @@ export const resultOf = (inspection) => ({
   id: inspection.id,
   at: Math.round(madeAt(inspection)),
   score: tallyOf(inspection.areas).score,
+  ...(inspection.voided && { is_void: true }),
 });
 
 /** Each result once, from the earliest. */
 export const inOrder = (results) => uniqueById(results).sort((a, b) => a.at - b.at);
 
-/** What a building's scorecard keeps: the year up to its latest inspection. */
-export const keptResults = (results) =>
-  inOrder(results).filter(({ at }, index, all) => at > all.at(-1).at - REMEMBERED);
+const standing = (results) => results.filter(({ is_void }) => !is_void);
+
+/**
+ * What a building's scorecard keeps: the year up to its latest inspection. A void one stays, marked,
+ * so that older news of it cannot bring it back.
+ */
+export const keptResults = (results) => {
+  const all = inOrder(
+    [...groupBy(results, ({ id }) => id).values()].map(
+      (versions) => versions.find(({ is_void }) => is_void) ?? versions[0],
+    ),
+  );
+  const latest = standing(all).at(-1) ?? all.at(-1);
+  return all.filter(({ at }) => at > latest.at - REMEMBERED);
+};
+
+/**
+ * The Results that count, each with its `site_id`. Some `inspections` add what their scorecards have
+ * yet to hear, and nothing else, so the answer does not depend on which of them a phone holds.
+ */
+export const countedResults = (scorecards, inspections) => {
+  const known = [
+    ...scorecards,
+    ...inspections.map((each) => ({ site_id: each.site_id, results: [resultOf(each)] })),
+  ].flatMap(({ site_id, results }) => results.map((result) => ({ ...result, site_id })));
+  const bySite = groupBy(known, ({ site_id }) => site_id);
+  return inOrder(standing([...bySite.values()].flatMap(keptResults)));
+};
 
 const scored = (results) => results.filter(({ score }) => score !== null);
 

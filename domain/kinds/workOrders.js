@@ -1,3 +1,4 @@
+import { markChecked } from '../board/checking.js';
 import { editAction, loggedEdit } from '../changes/actions.js';
 import { borrowedPhotosOf } from '../files/borrowedPhotos.js';
 import { withVouching } from '../guides/vouching.js';
@@ -77,5 +78,6 @@ export const workOrders = {
     assign: notingOwnChanges(assign),
     edit: notingOwnChanges(edit),
     decline,
+    markChecked,
   }),
 };

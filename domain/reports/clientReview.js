@@ -47,7 +47,9 @@ const EVER = { from: -Infinity, to: Infinity };
 const countedOf = ({ orders, tickets, inspections }, { from, to }, now) => ({
   orders: orders.filter((order) => wasOwed(order, now)),
   tickets: tickets.filter(concernsClient),
-  inspections: inspections.filter((each) => madeAt(each) >= from && madeAt(each) < to),
+  inspections: inspections.filter(
+    (each) => !each.voided && madeAt(each) >= from && madeAt(each) < to,
+  ),
 });
 
 const figuresOf = ({ orders, tickets, inspections }, { namedIds, now }) => {

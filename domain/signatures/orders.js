@@ -1,19 +1,41 @@
 import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
+import { madeAt } from '../changes/tapTimes.js';
 import { isOrWasWorker } from '../jobs/permissions.js';
 import { shortHash } from '../shared/shortHash.js';
-import { fingerprint, signatureSchema } from './signature.js';
+import { fingerprint, idIn, signatureSchema } from './signature.js';
+
+const linesIn = ({ tasks, removed }) => [...tasks, ...removed];
+const linePrint = ({ id, text, ticks }) => fingerprint(id, text, ticks.length > 0);
+const photoPrint = ({ id, caption }) => fingerprint(id, caption);
 
 /** What a signature on an order stands for. `photos` are those that count. */
 export const orderFingerprints = ({ order, checklist, photos }) => [
   fingerprint('details', order.title, order.client_id, order.site_id),
-  ...[...checklist.tasks, ...checklist.removed].map(({ id, text, ticks }) =>
-    fingerprint(id, text, ticks.length > 0),
-  ),
-  ...photos.map(({ id, caption }) => fingerprint(id, caption)),
+  ...linesIn(checklist).map(linePrint),
+  ...photos.map(photoPrint),
   ...order.visits
     .filter(({ corrections }) => corrections.length > 0)
     .map(({ id, corrections }) => fingerprint(id, corrections.length)),
 ];
+
+/** An order's signature, which also covers earlier ticks and photos that had yet to reach the signer's phone. */
+export const signatureOnOrder = ({ order: { signature }, checklist, photos }) => {
+  if (!signature) return null;
+  const { covers, signed_at } = signature;
+  const wasTickedUnseen = (line) =>
+    line.ticks.some(({ at }) => at < signed_at) &&
+    covers.includes(linePrint({ ...line, ticks: [] }));
+  const wasAddedUnseen = (photo) =>
+    madeAt(photo) < signed_at && !covers.some((print) => idIn(print) === photo.id);
+  return {
+    ...signature,
+    covers: [
+      ...covers,
+      ...linesIn(checklist).filter(wasTickedUnseen).map(linePrint),
+      ...photos.filter(wasAddedUnseen).map(photoPrint),
+    ],
+  };
+};
 
 /** Until the job is completed, a signature that went wrong can be made again. */
 export const canSignOrder = (person, order) =>

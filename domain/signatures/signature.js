@@ -7,8 +7,7 @@ import { shortHash } from '../shared/shortHash.js';
  * @property {string} name The signer's.
  * @property {string} drawing An SVG path of straight lines, within `PAD`.
  * @property {number} signed_at
- * @property {string[]} covers A fingerprint of each thing as the signer saw it. No clock is needed
- *   to tell what has changed since.
+ * @property {string[]} covers A fingerprint of each thing as the signer saw it.
  */
 
 export const PAD = { width: 600, height: 300 };
@@ -43,7 +42,7 @@ export const withPoint = (drawing, point, { begins = false } = {}) => {
 
 export const fingerprint = (id, ...facts) => `${id}:${shortHash(JSON.stringify(facts))}`;
 
-const idIn = (print) => print.slice(0, print.lastIndexOf(':'));
+export const idIn = (print) => print.slice(0, print.lastIndexOf(':'));
 
 /** The `ids` of what was added or changed since a signature, and how many things were `removed`. */
 export const changesSince = (signature, fingerprints) => {

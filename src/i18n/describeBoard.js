@@ -24,7 +24,7 @@ export const describeRealTimes = (t, format, { status, started_at, completed_at 
     : format.hours({ scheduled_start: started_at, scheduled_end: completed_at });
 };
 
-const describeFinding = (t, format, { name, count, took = 0, planned = 0, metres = 0 }) =>
+export const describeFinding = (t, format, { name, count, took = 0, planned = 0, metres = 0 }) =>
   t(`board:finding.${name}`, {
     count,
     took: format.length(took),
@@ -49,6 +49,7 @@ export const describeRemarks = (t, format, nameOf, { job, state, findings, isNoS
       clashesOf(job).map(({ user_id }) => user_id),
     ),
     ...findings.map((finding) => describeFinding(t, format, finding)),
+    job.checked_findings && findings.length === 0 && t('board:checked.mark'),
   ].filter(Boolean);
 };
 

@@ -3,7 +3,7 @@ import { visitsOf } from '#domain/jobs/visitRecords';
 import { hasTime, lengthOf, visitsBy } from '#domain/jobs/visits';
 import { PHOTO_PHASES, takenAt } from '#domain/kinds/photos';
 import { chunksOf } from '#domain/shared/values';
-import { orderFingerprints } from '#domain/signatures/orders';
+import { orderFingerprints, signatureOnOrder } from '#domain/signatures/orders';
 import { markup } from './markup.js';
 import { facts, reportPage, row, section, subsection } from './page.js';
 import { photoRows } from './photoRows.js';
@@ -101,7 +101,7 @@ export const serviceReport = (job) => {
     status: `✓ ${t('reports:completedOn', { day: format.date(order.completed_at) })}`,
     zone: format.zone(order.started_at, order.completed_at),
   };
-  const signing = signingOf(job, order.signature, orderFingerprints(job));
+  const signing = signingOf(job, signatureOnOrder(job), orderFingerprints(job));
   return reportPage({ t, company, ...heading }, [
     signing.markOf('details'),
     [summaryPart, timesPart, checklistPart, photosPart].map((part) =>

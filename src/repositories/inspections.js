@@ -40,7 +40,7 @@ export const reviewSources = (zone, period, client_id) => {
       path,
       // One made in the period may have waited for a signal.
       ...arrivedBy(to + LONGEST_WAIT),
-      only: ['site_id', 'areas', 'follow_ups', ...WHEN_MADE],
+      only: ['site_id', 'areas', 'follow_ups', 'voided', ...WHEN_MADE],
     },
   };
 };
@@ -60,4 +60,6 @@ export const inspectionOperations = {
   },
   followUp: (context, site, inspection, values) =>
     changeOperation(inspection, 'followUp', values, about(site)),
+  makeVoid: (context, site, inspection, values) =>
+    changeOperation(inspection, 'makeVoid', values, about(site)),
 };

@@ -122,6 +122,7 @@ export const orderOperations = {
   complete: (context, order, [photo]) =>
     changeOperation(order, 'move', { status: 'completed' }, { refs: [photo.path] }),
 
+  markChecked: (context, order, findings) => changeOperation(order, 'markChecked', findings),
   acceptVisit: (context, order, { id, user_id }) =>
     changeOperation(order, 'acceptVisit', { visit_id: id, user_id }),
   correctVisit: (context, order, values) => changeOperation(order, 'correctVisit', values),

@@ -105,3 +105,20 @@ test('one order takes every failure, and puts right those that its crew ticks', 
   await tick(2);
   await comesTo(inspection, statesOf, ['fixed', 'fixed']);
 });
+
+test('a void inspection is marked on its scorecard, and its crew is told', async () => {
+  const maria = await company.person('field');
+  const inspection = await inspect(['fail'], { crew_ids: [maria.id] });
+  const voidBy = ({ api }) => api.change(inspection, 'makeVoid', { reason: 'Wrong building' });
+  assert.equal((await voidBy(field)).outcome, 'refused');
+  assert.equal((await voidBy(supervisor)).outcome, 'applied');
+  await comesTo(
+    { path: `scorecards/${inspection.site_id}` },
+    ({ results }) => results.map(({ is_void }) => is_void),
+    [true],
+  );
+  await eventually(async () => {
+    const bodies = (await company.notificationsOf(maria)).map(({ body }) => body);
+    assert.match(bodies.join(), /Test supervisor voided an inspection/);
+  });
+});

@@ -31,6 +31,7 @@ test('desk staff create their own inspections, well formed, and nobody else does
     { site_id: null },
     { areas: [] },
     { score: 100 },
+    { voided: { by: 'admin', reason: 'Wrong building' } },
     { follow_ups: [{ line_id: '0-0', state: 'fixed' }] },
     { signature: signatureOver([], { name: '' }) },
     { signature: signatureOver([], { drawing: '<svg>' }) },
@@ -47,6 +48,7 @@ test('a finished inspection does not change, and takes only the photos that it n
   };
   for (const { id } of [office, admin]) {
     assert.equal(await as(id).update(path, { notes: 'Better' }), false);
+    assert.equal(await as(id).update(path, { voided: { by: id, reason: 'Too low' } }), false);
     assert.equal(await as(id).remove(path), false);
     assert.equal(await as(id).set(`scorecards/${site.id}`, { results: [] }), false);
   }

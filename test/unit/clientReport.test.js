@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { requestFor } from '../../dev/demo/supplies.js';
 import { reviewOf } from '../../domain/reports/clientReview.js';
+import { pick } from '../../domain/shared/values.js';
 import { DAY, HOUR } from '../../domain/time/durations.js';
 import { quarterOf } from '../../domain/time/periods.js';
 import { clientReport } from '../../src/reports/clientReport.js';
+import { reviewSources } from '../../src/repositories/inspections.js';
 import { anInspection } from '../support/inspections.js';
 import { aTicket, anOrder } from '../support/records.js';
 import { FINISH as now, reportContextIn, visitOf } from '../support/reports.js';
@@ -64,6 +66,16 @@ test('visits that are still to come, and an inspection’s follow-ups, are not s
   ].map((facts) => anOrder(facts));
   const { visits } = reviewOf({ ...records, orders }, { sites, now }).overall;
   assert.deepEqual(visits, { scheduled: 1, done: 1, missed: 0, closed: 0, cancelled: 0, open: 0 });
+});
+
+test('a void inspection is left out', () => {
+  const { only } = reviewSources('UTC', quarterOf('2027-01-11'), 'c').inspections;
+  const inspections = [
+    anInspection(['pass']),
+    anInspection(['fail'], { voided: { by: 'dana' } }),
+  ].map((each) => pick(each, ['id', ...only]));
+  const { score, results } = reviewOf({ ...records, inspections }, { sites, now }).overall;
+  assert.deepEqual([score, results.length], [100, 1]);
 });
 
 test('an inspection belongs to the period in which it was made, whatever its phone’s clock read', () => {

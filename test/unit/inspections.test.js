@@ -3,17 +3,25 @@ import { test } from 'node:test';
 import { describeChange, judgeChange } from '../../domain/changes/judging.js';
 import { nextChanceFor } from '../../domain/inspections/building.js';
 import { standingOf } from '../../domain/inspections/followUps.js';
-import { averageOf, overallTrendOf, rankSites, tallyOf } from '../../domain/inspections/scores.js';
+import {
+  averageOf,
+  countedResults,
+  keptResults,
+  overallTrendOf,
+  rankSites,
+  resultOf,
+  tallyOf,
+} from '../../domain/inspections/scores.js';
 import {
   areasFrom,
   inspectionFingerprints,
   withRestPassed,
 } from '../../domain/inspections/sheet.js';
 import { scheduleOf } from '../../domain/schedule/schedule.js';
-import { HOUR } from '../../domain/time/durations.js';
+import { DAY, HOUR } from '../../domain/time/durations.js';
 import { inspectionReport } from '../../src/reports/inspectionReport.js';
 import { anInspection, areaRated, signatureOver, times } from '../support/inspections.js';
-import { aTicket, anOrder, cleaner, clerk, supervisor } from '../support/records.js';
+import { aTicket, anOrder, cleaner, clerk, personWith, supervisor } from '../support/records.js';
 import { reportContextIn } from '../support/reports.js';
 
 const scoreOf = (...ratings) => tallyOf([areaRated(ratings.flat())]).score;
@@ -123,6 +131,39 @@ test('office staff follow up without assigning, and field staff not at all', () 
   assert.equal(followUp(cleaner, record).reason, 'forbidden');
   const { writes } = followUp(supervisor, record, { assignee_ids: ['left', 'field'] });
   assert.equal(writes[0].patch.assignee_id, 'field');
+});
+
+test('its inspector or an admin voids an inspection, once, and then nothing more is made from it', () => {
+  const record = anInspection(['fail'], { created_by: clerk.id });
+  const change = describeChange(record, 'makeVoid', { reason: ' Wrong building ' });
+  const planFor = (actor, stored = record) => judgeChange(change, { record: stored, actor, at: 2 });
+  assert.deepEqual(
+    [clerk, personWith('admin'), supervisor, { ...clerk, role: 'field' }].map(
+      (actor) => planFor(actor).outcome,
+    ),
+    ['applied', 'applied', 'refused', 'refused'],
+  );
+  const after = { ...record, ...planFor(clerk).patch };
+  assert.deepEqual(after.voided, { by: clerk.id, at: 2, reason: 'Wrong building' });
+  assert.equal(planFor(clerk, after).outcome, 'unchanged');
+  assert.equal(followUp(supervisor, after).reason, 'voided');
+});
+
+test('the same results count whichever inspections a phone holds, and a void one never does', () => {
+  const [old, kept, wrong] = Object.entries({ old: 1, kept: 400, wrong: 401 }).map(([id, day]) =>
+    anInspection(['pass'], { id, created_at: day * DAY }),
+  );
+  const voided = { ...wrong, voided: { by: supervisor.id } };
+  const counted = (onCard, held) =>
+    countedResults([{ site_id: 's', results: keptResults(onCard.map(resultOf)) }], held).map(
+      ({ id }) => id,
+    );
+  assert.deepEqual(counted([old, kept], []), ['kept']);
+  assert.deepEqual(counted([old, kept], [old, kept]), ['kept']);
+  assert.deepEqual(counted([kept], [wrong]), ['kept', 'wrong']);
+  assert.deepEqual(counted([kept, wrong], [voided]), ['kept']);
+  assert.deepEqual(counted([kept, voided, wrong], [wrong]), ['kept']);
+  assert.deepEqual(counted([voided], []), []);
 });
 
 test('a failure is put right by a resolved ticket, or by a tick on a completed order', () => {

@@ -4,8 +4,10 @@ import { same } from '../../../domain/shared/values.js';
 import { tell } from '../notifications/announce.js';
 import { created, retryOnContention, stamped, writeIfUnchanged } from '../shared/firestore.js';
 
+const isNewOrVoided = (before, after) => !before || Boolean(after.voided && !before.voided);
+
 export const keepScorecard = async ({ db }, { before, after: inspection }) => {
-  if (before) return;
+  if (!isNewOrVoided(before, inspection)) return;
   const { client_id, site_id } = inspection;
   await retryOnContention(async () => {
     const snapshot = await db.doc(`scorecards/${site_id}`).get();
@@ -18,20 +20,21 @@ export const keepScorecard = async ({ db }, { before, after: inspection }) => {
 };
 
 export const announceScore = async (server, { before, after: inspection }) => {
-  if (before) return;
+  if (!isNewOrVoided(before, inspection)) return;
   const { score } = resultOf(inspection);
   if (score === null) return;
-  await tell(server, {
-    record: inspection,
-    occasion: 'scored',
-    actorId: inspection.created_by,
-    quote: percent(score),
-    news: [
-      {
-        type: 'assignment',
+  const { voided, created_by, crew_ids } = inspection;
+  const { event, ...story } = voided
+    ? { event: 'voided', occasion: 'voided', actorId: voided.by }
+    : {
         event: gradeOf(score) === 'good' ? 'scoredWell' : 'scored',
-        to: inspection.crew_ids,
-      },
-    ],
+        occasion: 'scored',
+        actorId: created_by,
+        quote: percent(score),
+      };
+  await tell(server, {
+    ...story,
+    record: inspection,
+    news: [{ type: 'assignment', event, to: crew_ids }],
   });
 };

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { inOrder, resultOf } from '#domain/inspections/scores';
+import { countedResults } from '#domain/inspections/scores';
 import { useActions } from '#hooks/data/useActions';
 import { useFollowedList, useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
 import { inspectionOperations, inspectionsAt, scorecardsAt } from '#repositories/inspections';
@@ -16,13 +16,7 @@ export const useResults = (place) => {
   const scorecards = isEverywhere ? followed : live;
   const held = useHeldRecords(inspectionsAt(place));
   const records = useMemo(
-    () =>
-      inOrder([
-        ...held.map((inspection) => ({ ...resultOf(inspection), site_id: inspection.site_id })),
-        ...scorecards.records.flatMap(({ site_id, results }) =>
-          results.map((result) => ({ ...result, site_id })),
-        ),
-      ]),
+    () => countedResults(scorecards.records, held),
     [held, scorecards.records],
   );
   return { ...scorecards, records };

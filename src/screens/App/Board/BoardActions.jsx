@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
+import { canMarkChecked, checkable } from '#domain/board/checking';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { showToast, useAttempt } from '#hooks/app/useFeedback';
+import { useFormat } from '#hooks/app/useFormat';
 import { useOtherApps } from '#hooks/app/useOtherApps';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
-import { peopleOn } from '#i18n/describeBoard';
+import { describeFinding, peopleOn } from '#i18n/describeBoard';
 import { buildingOf } from '#i18n/describeSchedule';
 import { useFindCover } from '#screens/App/Schedule/useFindCover';
 
@@ -21,6 +23,7 @@ export const BoardActions = ({ schedule, children }) => {
   const { t } = useTranslation('board');
   const [user, ask, confirm, attempt] = [useUser(), useSheet(), useConfirm(), useAttempt()];
   const [orders, findCover, { call }] = [useOrderActions(), useFindCover(), useOtherApps()];
+  const format = useFormat();
 
   const callOneOf = async (people) => {
     const options = people.map(({ full_name, phone }, value) => ({
@@ -40,7 +43,16 @@ export const BoardActions = ({ schedule, children }) => {
     showToast(t('missed.done'));
   };
 
-  const buttonsFor = ({ job, state, isNoShow }) => {
+  const markChecked = async ({ job, findings }, building) => {
+    const remarks = checkable(findings)
+      .map((each) => describeFinding(t, format, each))
+      .join(' · ');
+    if (await confirm('board:checked', { building, remarks }))
+      await orders.markChecked(job, findings);
+  };
+
+  const buttonsFor = (entry) => {
+    const { job, state, isNoShow } = entry;
     const building = buildingOf(schedule, job);
     const reachable = peopleOn(job)
       .map((id) => schedule.profiles.get(id))
@@ -58,6 +70,11 @@ export const BoardActions = ({ schedule, children }) => {
           label: t('missed.button', { building }),
           onPress: () => attempt(() => closeAsMissed(job, building)),
         },
+      canMarkChecked(entry) && {
+        icon: 'check',
+        label: t('checked.button', { building }),
+        onPress: () => attempt(() => markChecked(entry, building)),
+      },
       reachable.length > 0 && {
         icon: 'phone',
         kind: 'tinted',

@@ -92,7 +92,10 @@ const Standing = ({ followUp, canOpen }) => {
 export const Failures = ({ inspection, photosOf }) => {
   const { t } = useTranslation('inspections');
   const isDesk = isDeskStaff(useUser());
-  const failures = failuresOf(inspection);
+  // Of a void inspection's failures, only those that were sent to someone still matter.
+  const failures = failuresOf(inspection).filter(
+    (line) => !inspection.voided || !needsFollowUp(line),
+  );
   const waiting = failures.filter(needsFollowUp).slice(0, MOST_AT_ONCE);
   if (failures.length === 0) return null;
   return (

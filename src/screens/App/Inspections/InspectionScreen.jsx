@@ -32,6 +32,7 @@ import { AreaCard } from './AreaCard.jsx';
 import { Failures } from './Failures.jsx';
 import { Remarks } from './Remarks.jsx';
 import { RATING_ICONS, ScoreSummary } from './Score.jsx';
+import { VoidButton, VoidCallout } from './Voiding.jsx';
 
 const ChangedMark = () => (
   <Fact icon="warning" tone="amber">
@@ -106,7 +107,7 @@ const Inspection = ({ inspection }) => {
   const photos = usePhotos(inspection);
   const share = useInspectionReport(inspection, photos);
   const [run, isBusy] = useBusy();
-  const { areas, notes } = inspection;
+  const { areas, notes, voided } = inspection;
   const signature = signatureOn(inspection);
   const { records, more, loadMore } = photos;
   const isWhole = !more && !photos.isLoading && !photos.isPartial && !photos.hasFailed;
@@ -118,7 +119,7 @@ const Inspection = ({ inspection }) => {
   // Any line's photos may be on a later page.
   useEffect(() => void (more && loadMore()), [more, loadMore, records.length]);
 
-  const footer = isDesk && (
+  const footer = isDesk && !voided && (
     <ActionBar>
       <Button
         large
@@ -139,7 +140,7 @@ const Inspection = ({ inspection }) => {
           title={site?.name ?? t('one')}
           below={client?.name}
         />
-        <ScoreSummary areas={areas} />
+        {voided ? <VoidCallout voided={voided} /> : <ScoreSummary areas={areas} />}
         {notes && <Text selectable>{notes}</Text>}
         {changes.ids.includes('notes') && <ChangedMark />}
         <Failures inspection={inspection} photosOf={photosOf} />
@@ -154,6 +155,7 @@ const Inspection = ({ inspection }) => {
           </Section>
         )}
         <Background inspection={inspection} />
+        <VoidButton inspection={inspection} site={site} />
       </Page>
     </Screen>
   );

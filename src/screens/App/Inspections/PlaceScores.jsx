@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Stack } from '#components/atoms/Layout';
+import { Pill } from '#components/atoms/Pill';
 import { ListRow } from '#components/molecules/ListRow';
 import { ScoreLine } from '#components/molecules/ScoreLine';
 import { RowGroup } from '#components/molecules/Section';
@@ -25,15 +26,24 @@ const trendIn = (t, points) =>
 const InspectionRow = ({ record: inspection }) => {
   const { t } = useTranslation('inspections');
   const [navigation, format] = [useNavigation(), useFormat()];
-  const { at, score } = resultOf(inspection);
+  const { at, score, is_void } = resultOf(inspection);
   const failures = failuresOf(inspection);
   const counts = { part: failures.filter(isFixed).length, whole: failures.length };
+  const outcome = failures.length > 0 ? t('review:failuresFixed', counts) : t('nothingFailed');
   return (
     <ListRow
       icon="inspect"
       title={format.day(at)}
-      detail={failures.length > 0 ? t('review:failuresFixed', counts) : t('nothingFailed')}
-      trailing={<ScorePill score={score} />}
+      detail={is_void ? undefined : outcome}
+      trailing={
+        is_void ? (
+          <Stack>
+            <Pill label={t('void.mark')} />
+          </Stack>
+        ) : (
+          <ScorePill score={score} />
+        )
+      }
       onPress={() => navigation.navigate('Inspection', { id: inspection.id })}
     />
   );

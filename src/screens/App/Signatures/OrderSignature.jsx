@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '#components/atoms/Button';
 import { Section } from '#components/molecules/Section';
 import { isCounted } from '#domain/kinds/photos';
-import { canSignOrder, orderFingerprints } from '#domain/signatures/orders';
+import { canSignOrder, orderFingerprints, signatureOnOrder } from '#domain/signatures/orders';
 import { changesSince } from '#domain/signatures/signature';
 import { useUser } from '#hooks/account/useAccount';
 import { useWording } from '#hooks/scope/useScope';
@@ -15,9 +15,10 @@ const Signed = ({ order, photoList, checklist }) => {
   const photos = photoList.records.filter(isCounted);
   // What the phone has yet to read would look as if it had been taken away.
   const isWhole = [photoList, checklist].every((list) => !list.isLoading && !list.isPartial);
+  const job = { order, checklist, photos };
   const { ids, removed } = changesSince(
-    isWhole ? order.signature : null,
-    orderFingerprints({ order, checklist, photos }),
+    isWhole ? signatureOnOrder(job) : null,
+    orderFingerprints(job),
   );
   const isChanged = ({ id }) => ids.includes(id);
   const details = [

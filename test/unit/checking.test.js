@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { entryOf } from '../../domain/board/board.js';
+import { canMarkChecked } from '../../domain/board/checking.js';
+import { HOUR, MINUTE } from '../../domain/time/durations.js';
+import { openJob } from '../support/job.js';
+import { cleaner, clerk, supervisor } from '../support/records.js';
+
+const START = Date.parse('2027-01-11T18:00-06:00');
+const NOW = START + HOUR;
+const entryFor = (order) => entryOf(order, { sites: new Map() }, NOW);
+const shown = (order) => [
+  entryFor(order).state,
+  ...entryFor(order).findings.map(({ name }) => name),
+];
+
+const hurriedJob = (assignee_ids) => {
+  const job = openJob({
+    ...{ scheduled_start: START, scheduled_end: START + 2 * HOUR },
+    ...{ assignee_ids, checklist: 'Mop\nDust', ticket_ids: ['leak'] },
+  });
+  job.tap(cleaner, START, 'start');
+  job.tap(cleaner, START + 10 * MINUTE, 'complete', [{ path: 'workOrders/one/photos/p' }]);
+  return job;
+};
+
+test('a job that is marked as checked is done, until there is more to look at', () => {
+  const job = hurriedJob([cleaner.id]);
+  const { findings } = entryFor(job.order());
+  assert.deepEqual(shown(job.order()), ['toCheck', 'short', 'unticked', 'ticket']);
+  assert.deepEqual(
+    [cleaner, clerk, supervisor, supervisor].map(
+      (who) => job.tap(who, NOW, 'markChecked', findings).outcome,
+    ),
+    ['refused', 'refused', 'applied', 'unchanged'],
+  );
+  assert.deepEqual(shown(job.order()), ['done']);
+
+  job.tap(cleaner, START, 'tick', job.checklist().tasks[0]);
+  assert.deepEqual(shown(job.order()), ['done']);
+  assert.deepEqual(shown({ ...job.order(), ticket_ids: ['leak', 'complaint'] }), [
+    'toCheck',
+    'ticket',
+  ]);
+});
+
+test('flagged times stay to check, because payroll waits for them', () => {
+  const job = hurriedJob([cleaner.id, 'absent']);
+  assert.equal(canMarkChecked(entryFor(job.order())), true);
+  job.tap(supervisor, NOW, 'markChecked', entryFor(job.order()).findings);
+  assert.deepEqual(shown(job.order()), ['toCheck', 'flagged']);
+  assert.equal(canMarkChecked(entryFor(job.order())), false);
+});
