@@ -15,3 +15,5 @@ import { staffLayout } from './staff/layout.js';
  *   schema         a row as the server takes it, `chunkSize` at a time
  */
 export const IMPORT_LAYOUTS = { clients: clientLayout, staff: staffLayout };
+
+export const MOST_IMPORT_BYTES = 2 * 1024 * 1024;

@@ -4,7 +4,6 @@ import { Problem } from '../shared/Problem.js';
 import { unique } from '../shared/values.js';
 import { meaningOfHeading } from './columns.js';
 import { isSectionLabel } from './labels.js';
-import { readWorkbook } from './workbook.js';
 
 /**
  * @typedef {object} Table
@@ -14,7 +13,6 @@ import { readWorkbook } from './workbook.js';
  *   `line` is the row's number in the spreadsheet, and `cells` has one text for each column
  */
 
-export const MOST_IMPORT_BYTES = 2 * 1024 * 1024;
 const MOST_IMPORT_ROWS = 5000;
 const MOST_COLUMNS = 200;
 
@@ -128,12 +126,17 @@ const tableOf = ({ name, rows, header }) => {
   };
 };
 
-/** The tables in a CSV or .xlsx file, the one that suits the layout best first. */
-export const readTables = async (bytes, layout) => {
+const base64Of = (bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+
+/**
+ * The tables in a CSV or .xlsx file, the one that suits the layout best first. `readWorkbook` calls
+ * the server's function of that name, so that phones need not carry the reader.
+ */
+export const readTables = async (bytes, layout, readWorkbook) => {
   const startsWith = (start) => start.every((byte, at) => bytes[at] === byte);
   if (startsWith(OLE_START)) throw new Problem('importFormat');
   const sheets = startsWith(ZIP_START)
-    ? bestFirst(await readWorkbook(bytes), layout)
+    ? bestFirst((await readWorkbook({ file: base64Of(bytes) })).sheets, layout)
     : [readCsv(decode(bytes), layout)];
   const tables = sheets.map(tableOf).filter(({ columns }) => columns.length > 0);
   if (tables.length === 0) throw new Problem('importEmpty');

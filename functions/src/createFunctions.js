@@ -10,6 +10,7 @@ import { applyChanges } from './changes/applyChanges.js';
 import { checkServices } from './deployment/checkServices.js';
 import { manageHours } from './hours/manageHours.js';
 import { importRows } from './imports/importRows.js';
+import { readWorkbook } from './imports/readWorkbook.js';
 import { signMedia } from './media/signMedia.js';
 import { sendTestNotification } from './notifications/announce.js';
 import { releaseToken } from './notifications/devices.js';
@@ -38,8 +39,8 @@ export const createFunctions = ({
   const forAnyone = (handle, secrets = []) =>
     onCall({ secrets }, ({ data }) => answer(() => handle(server, data)));
 
-  const forStaff = (handle, secrets = []) =>
-    onCall({ secrets }, ({ auth, data }) =>
+  const forStaff = (handle, secrets = [], options = {}) =>
+    onCall({ secrets, ...options }, ({ auth, data }) =>
       answer(async () =>
         onceMigrated(handle, fromServedApp(data), await admitCaller(server, auth)),
       ),
@@ -72,6 +73,7 @@ export const createFunctions = ({
     signMedia: forStaff(signMedia, media),
     administer: forStaff(administer, [...mail, ...media, ...push]),
     importRows: forStaff(importRows, mail),
+    readWorkbook: forStaff(readWorkbook, [], { memory: '1GiB' }),
     manageHours: forStaff(manageHours),
     foreseeOwnJobs: forStaff(foreseeOwnJobs),
     sendTestNotification: forStaff(sendTestNotification),

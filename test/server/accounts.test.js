@@ -17,6 +17,7 @@ const STAFF_CALLABLES = [
   'signMedia',
   'administer',
   'importRows',
+  'readWorkbook',
   'foreseeOwnJobs',
   'sendTestNotification',
   'noteSignIn',

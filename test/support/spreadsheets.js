@@ -3,6 +3,8 @@ import { IMPORT_LAYOUTS } from '../../domain/imports/layouts.js';
 import { markRows } from '../../domain/imports/preview.js';
 import { readTables } from '../../domain/imports/table.js';
 import { mapValues } from '../../domain/shared/values.js';
+import { readWorkbook } from '../../functions/src/imports/readWorkbook.js';
+import { clerk } from './records.js';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `${SCHEMAS}/spreadsheetml/2006/main`;
@@ -32,13 +34,16 @@ export const workbookOf = (sheets) => {
   return zipSync(mapValues(parts, (xml) => strToU8(xml)));
 };
 
+export const tablesIn = (saved, layout) =>
+  readTables(Buffer.from(saved), layout, (request) => readWorkbook(null, request, clerk));
+
 /** What the import screen shows for a file. `choose` maps a heading to the meaning that its user picks. */
 export const previewOf = async (
   saved,
   { kind = 'clients', existing = {}, owner, choose = {} } = {},
 ) => {
   const layout = IMPORT_LAYOUTS[kind];
-  const [table] = await readTables(Buffer.from(saved), layout);
+  const [table] = await tablesIn(saved, layout);
   const { columns } = table;
   const decided = Object.keys(choose).map((name) =>
     columns.findIndex(({ heading }) => heading === name),

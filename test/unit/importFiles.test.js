@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { zipSync } from 'fflate';
-import { IMPORT_LAYOUTS } from '../../domain/imports/layouts.js';
-import { readTables } from '../../domain/imports/table.js';
-import { previewOf, workbookOf } from '../support/spreadsheets.js';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { IMPORT_LAYOUTS, MOST_IMPORT_BYTES } from '../../domain/imports/layouts.js';
+import { readWorkbook } from '../../functions/src/imports/readWorkbook.js';
+import { cleaner, clerk } from '../support/records.js';
+import { previewOf, tablesIn, workbookOf } from '../support/spreadsheets.js';
 
 const valuesIn = async (saved) =>
   (await previewOf(saved)).rows
@@ -43,12 +44,28 @@ for (const [name, saved] of Object.entries(SAVINGS)) {
 
 test('every sheet that holds a table is offered, and rows keep their numbers', async () => {
   const saved = workbookOf({ North: GRID, Blank: [], South: [[], [], ...GRID] });
-  const tables = await readTables(saved, IMPORT_LAYOUTS.clients);
+  const tables = await tablesIn(saved, IMPORT_LAYOUTS.clients);
   assert.deepEqual(
     tables.map(({ sheet, rows }) => `${sheet} ${rows[0].line}`),
     ['North 2', 'South 4'],
   );
 });
+
+/** A small file whose 1,000 cells all show one long text. */
+const repetitiveWorkbook = () => {
+  const parts = unzipSync(workbookOf({ Sheet1: Array(1000).fill([0]) }));
+  const edited = (name, old, text) => ({
+    [name]: strToU8(strFromU8(parts[name]).replaceAll(old, text)),
+  });
+  const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/sharedStrings';
+  const relation = `<Relationship Id="texts" Type="${type}" Target="sharedStrings.xml"/>`;
+  return zipSync({
+    ...parts,
+    ...edited('xl/worksheets/sheet1.xml', '<c ', '<c t="s" '),
+    ...edited('xl/_rels/workbook.xml.rels', '</Relationships>', `${relation}$&`),
+    'xl/sharedStrings.xml': strToU8(`<sst><si><t>${'x'.repeat(30_000)}</t></si></sst>`),
+  });
+};
 
 const REFUSALS = [
   ['importEncoding', Buffer.from('Client\nPeña', 'latin1')],
@@ -66,10 +83,31 @@ const REFUSALS = [
     zipSync({ 'xl/workbook.xml': new Uint8Array(21 * 1024 * 1024) }, { level: 1 }),
   ],
   ['importWorkbookSize', workbookOf({ Sheet1: Object.assign([...GRID], { 999_999: ['far'] }) })],
+  ['importWorkbookSize', repetitiveWorkbook()],
 ];
 
 test('a file that cannot be read rightly is refused with its cause', async () => {
   for (const [code, saved] of REFUSALS) await assert.rejects(previewOf(saved), { code });
+});
+
+test('a workbook of 5,000 rows is read whole', async () => {
+  const rows = Array.from({ length: 5000 }, (_, at) => ['Peña', `Site ${at}`, `${at} Main St`]);
+  const saved = workbookOf({ Sheet1: [GRID[0], ...rows] });
+  const [table] = await tablesIn(saved, IMPORT_LAYOUTS.clients);
+  assert.deepEqual(
+    table.rows.map(({ cells }) => cells),
+    rows,
+  );
+});
+
+test('the server reads no workbook for field staff, and none over the limit', async () => {
+  const sending = (bytes) => ({ file: Buffer.from(bytes).toString('base64') });
+  await assert.rejects(readWorkbook(null, sending(workbookOf({ Sheet1: GRID })), cleaner), {
+    code: 'forbidden',
+  });
+  await assert.rejects(readWorkbook(null, sending(new Uint8Array(MOST_IMPORT_BYTES + 1)), clerk), {
+    code: 'fileTooLarge',
+  });
 });
 
 test('every template imports as it is', async () => {

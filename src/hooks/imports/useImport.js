@@ -2,8 +2,9 @@ import { useEffect, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useApp } from '#context/AppContext';
 import { checkUploadSize } from '#domain/files/media';
+import { MOST_IMPORT_BYTES } from '#domain/imports/layouts';
 import { markRows } from '#domain/imports/preview';
-import { MOST_IMPORT_BYTES, readTables } from '#domain/imports/table';
+import { readTables } from '#domain/imports/table';
 import { useOnlineCall } from '#hooks/account/useAccount';
 import { useWorkingDay } from '#hooks/app/useCompany';
 import { useShareMade } from '#hooks/files/useFileBytes';
@@ -44,7 +45,9 @@ export const useImport = (layout, existing) => {
     const document = await lock.withoutLocking(services.documents.choose);
     if (!document) return;
     checkUploadSize(await services.disk.sizeOf(document.uri), MOST_IMPORT_BYTES);
-    const tables = await readTables(await services.disk.bytesOf(document.uri), layout);
+    const tables = await readTables(await services.disk.bytesOf(document.uri), layout, (request) =>
+      call((backend) => backend.call('readWorkbook', request)),
+    );
     revise({ name: document.name, tables, ...guessesFor(tables[0]) });
   };
 

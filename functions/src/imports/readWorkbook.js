@@ -1,13 +1,18 @@
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
-import { Problem } from '../shared/Problem.js';
-import { sumOf } from '../shared/sums.js';
+import { object, string } from 'yup';
+import { checkUploadSize } from '../../../domain/files/media.js';
+import { IMPORT_LAYOUTS, MOST_IMPORT_BYTES } from '../../../domain/imports/layouts.js';
+import { Problem } from '../../../domain/shared/Problem.js';
+import { sumOf } from '../../../domain/shared/sums.js';
 
 const MOST_UNPACKED_BYTES = 20 * 1024 * 1024;
 const MOST_CELLS = 2_000_000;
 
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
 const ROW = /<(?:\w+:)?row\s[^<>]*?\br=["'](\d+)["']/g;
+
+const requestSchema = object({ file: string().required() }).required();
 
 const tooLarge = () => new Problem('importWorkbookSize', { limit: MOST_UNPACKED_BYTES });
 
@@ -42,19 +47,29 @@ const cellsSpannedBy = (part) => {
 const textOf = (value) =>
   value instanceof Date ? value.toISOString().slice(0, 10) : String(value ?? '');
 
-/** The sheets of an .xlsx file, as `{ name, rows }` with every cell a text. */
-export const readWorkbook = async (bytes) => {
-  try {
-    const parts = unpack(bytes);
-    const cells = sumOf(Object.values(parts), cellsSpannedBy);
-    if (cells > MOST_CELLS) throw tooLarge();
-    // The reader would inflate a large part in a web worker, which a phone does not have.
-    const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((row) => row.map(textOf)),
-    }));
-  } catch (error) {
+const sheetsIn = async (bytes) => {
+  const parts = unpack(bytes);
+  if (sumOf(Object.values(parts), cellsSpannedBy) > MOST_CELLS) throw tooLarge();
+  // The reader gets only the parts that were measured.
+  const sheets = await readXlsxFile(zipSync(parts, { level: 0 }));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.map((row) => row.map(textOf)),
+  }));
+};
+
+// A file holds a text once, however many cells show it.
+const lettersIn = ({ rows }) => sumOf(rows.flat(), ({ length }) => length);
+
+/** The sheets of an .xlsx `file` in base64, as `{ name, rows }` with every cell a text. */
+export const readWorkbook = async (server, request, actor) => {
+  if (!Object.values(IMPORT_LAYOUTS).some(({ isOpenTo }) => isOpenTo(actor)))
+    throw new Problem('forbidden');
+  const bytes = Buffer.from(requestSchema.validateSync(request).file, 'base64');
+  checkUploadSize(bytes.length, MOST_IMPORT_BYTES);
+  const sheets = await sheetsIn(bytes).catch((error) => {
     throw error instanceof Problem ? error : new Problem('importFormat');
-  }
+  });
+  if (sumOf(sheets, lettersIn) > MOST_UNPACKED_BYTES) throw tooLarge();
+  return { sheets };
 };
