@@ -15,6 +15,12 @@ const named = (name) => ({ name, exact: true });
 const noteTaps = () =>
   addEventListener('mouseup', ({ x, y }) => (globalThis.lastTap = { x, y }), { capture: true });
 
+// Chromium gives a page its network back for the moment in which it is replaced.
+const sendNothingMore = () => {
+  globalThis.fetch = () => new Promise(() => {});
+  XMLHttpRequest.prototype.send = () => {};
+};
+
 // A control that is still out of view could end up anywhere.
 const mayBeUnderFinger = (control, reach) => {
   const { lastTap } = globalThis;
@@ -222,6 +228,7 @@ export class Phone {
         route.fulfill(await readWebFile(addresses, route.request().url())),
       );
     }
+    await this.page.evaluate(sendNothingMore);
     await this.page.goto(path);
   }
 
