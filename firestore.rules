@@ -464,6 +464,10 @@ service cloud.firestore {
 
     // Everything else
 
+    match /formerStaff/{id} {
+      allow read: if isStaff();
+    }
+
     match /profiles/{id} {
       allow read: if isStaff();
       // So that a phone can learn that its account is not active.

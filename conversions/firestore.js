@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { recordOf } from '../domain/records/stored.js';
 import { unique } from '../domain/shared/values.js';
+import { listFormerStaff } from '../functions/src/accounts/formerStaff.js';
 import { pagesOf, retryOnContention, writeIfUnchanged } from '../functions/src/shared/firestore.js';
 import { asConversion, markMigrated } from '../functions/src/shared/migration.js';
 import { convertDocument } from './convert.js';
@@ -70,6 +71,7 @@ export const migrate = async (server, { steps = STEPS, pageSize = PAGE_SIZE, onP
       onPage?.({ collection, total, read, converted });
     }
   }
+  await listFormerStaff(server);
   if (failures.length === 0) await markMigrated(server.db);
   return failures;
 };

@@ -24,8 +24,9 @@ const addToBegunGuide = async (db, path, notes) => {
   const snapshot = await db.doc(path).get();
   const written = snapshot.get('notes');
   if (!snapshot.exists || written?.includes(notes)) return;
+  const now = new Date();
   await snapshot.ref.update(
-    { notes: [written, notes].filter(Boolean).join('\n\n'), updated_at: new Date() },
+    { notes: [written, notes].filter(Boolean).join('\n\n'), written_at: now, updated_at: now },
     { lastUpdateTime: snapshot.updateTime },
   );
 };
@@ -34,6 +35,7 @@ const guideOf = ({ id, notes, created_at }, jobs, now) => ({
   ...BLANK_GUIDE,
   ...accessFrom(jobs, id, now),
   notes,
+  written_at: now,
   created_at,
   path: guidePathOf(id),
 });

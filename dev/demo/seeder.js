@@ -10,6 +10,7 @@ import { idOf } from '../../domain/records/paths.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { toStored } from '../../domain/records/stored.js';
 import { workingDayOf } from '../../domain/time/workingDays.js';
+import { keepFormerStaff } from '../../functions/src/accounts/formerStaff.js';
 import { created, stamped } from '../../functions/src/shared/firestore.js';
 import accounts from '../accounts.json' with { type: 'json' };
 import { DEMO_COMPANY } from '../company.js';
@@ -66,6 +67,7 @@ export const openSeeder = (addresses, projectId = addresses.projectId) => {
     addPerson: async (facts) => {
       const person = await add('profiles', null, { invitation: 'accepted', ...facts });
       await db.doc(settingsPathOf(person)).set(created(usualSettingsOf(person)));
+      await keepFormerStaff({ db }, { after: person });
       await auth.createUser({
         uid: person.id,
         email: loginAddressOf(person),

@@ -7,6 +7,7 @@ import { deskStaff, peopleIn } from '../records/readers.js';
  * @typedef {object} Guide
  * @property {?string} notes
  * @property {?string} notes_es
+ * @property {number} [written_at] When either of them last changed.
  * @property {import('../guides/grants.js').Grant[]} grants One a person. It lasts at least until
  *   its end, when the site's work is looked at again.
  * @property {string[]} reader_ids The people in `grants`.

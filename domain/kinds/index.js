@@ -33,6 +33,7 @@ export { clients } from './clients.js';
 export { closures } from './closures.js';
 export { comments } from './comments.js';
 export { files } from './files.js';
+export { formerStaff } from './formerStaff.js';
 export { guides } from './guides.js';
 export { hints } from './hints.js';
 export { approvals, carryovers, companySettings, concerns, workedDays } from './hours.js';

@@ -27,7 +27,7 @@ export const decline = {
     if (!canDecline(actor, record) || hasDeclined(actor, record) === declines) return UNCHANGED;
     const others = without(record.declined_ids ?? [], [actor.id]);
     return applied(
-      { declined_ids: declines ? [...others, actor.id] : others },
+      { declined_ids: declines ? [...others, actor.id] : others, is_routine: false },
       { activity: { type: declines ? 'declined' : 'undeclined' } },
     );
   },

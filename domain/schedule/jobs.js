@@ -4,6 +4,7 @@ import { HOUR } from '../time/durations.js';
 import { workingDayOf } from '../time/workingDays.js';
 import { absenceOn, jobKeyOf } from './cover.js';
 import { hasOrderOn } from './making.js';
+import { hasLeft } from './schedule.js';
 import { daysOf, isInSpan, latestOf } from './spans.js';
 import { wantedOn, wantedOrder } from './wanted.js';
 
@@ -48,7 +49,7 @@ export const asJob = (order, schedule) => {
     (id) => order.declined_ids.includes(id) && !hasCome(id),
   );
   const presentIds = without(order.assignee_ids, declined).filter(
-    (id) => schedule.profiles.get(id)?.active !== false && !absenceOn(schedule, id, day),
+    (id) => !hasLeft(schedule, id) && !absenceOn(schedule, id, day),
   );
   const isShort = presentIds.length === 0 || declined.length > 0;
   const needsCover = order.status === 'scheduled' && isShort;

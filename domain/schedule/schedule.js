@@ -12,12 +12,17 @@ import { workingDayOf } from '../time/workingDays.js';
  * @property {Map<string, object>} series By id, as are `profiles`, `clients` and `sites`.
  * @property {Map<string, object[]>} absences By person, the latest decided first.
  * @property {object[]} closures
+ * @property {boolean} hasAllStaff Every active person is among its `profiles`.
  */
 
 export const decidedAt = (absence) => absence.decided_at ?? absence.created_at;
 
+/** Phones hold no profile of a former employee. */
+export const hasLeft = ({ profiles, hasAllStaff }, id) =>
+  profiles.has(id) ? !profiles.get(id).active : hasAllStaff;
+
 /** The Schedule that some records of those kinds make. */
-export const scheduleOf = (records, { zone, now }) => {
+export const scheduleOf = (records, { zone, now, hasAllStaff = false }) => {
   const byKind = groupBy(
     records.filter(({ deleted }) => !deleted),
     ({ path }) => kindNameOf(path),
@@ -30,6 +35,7 @@ export const scheduleOf = (records, { zone, now }) => {
   return {
     zone,
     now,
+    hasAllStaff,
     today: workingDayOf(zone, now),
     series: byId('series'),
     profiles: byId('profiles'),

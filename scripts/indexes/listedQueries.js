@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
-import { unique } from '#domain/shared/values';
-import { changesOf } from '#sync/reads/changes';
+import { uniqueBy } from '#domain/shared/values';
+import { keyOf } from '#sync/copy/querySpec';
+import { START, changesOf } from '#sync/reads/changes';
 
 /**
  * Each file in queries/ lists one module's queries, as specs with sample values, and may export:
@@ -16,8 +17,10 @@ const modules = await Promise.all(
 /** With the query for the changes of each collection that is listed, which keeps its lists live. */
 export const appQueriesOf = (user) => {
   const listed = modules.flatMap(({ app }) => app?.(user) ?? []);
-  const paths = unique(listed.filter(({ id }) => !id).map(({ path }) => path));
-  return [...listed, ...paths.map((path) => changesOf(user, path))];
+  const changes = listed
+    .filter(({ id }) => !id)
+    .map(({ path, followedBy }) => changesOf(user, path, START, followedBy));
+  return [...listed, ...uniqueBy(changes, keyOf)];
 };
 
 export const serverQueries = modules.flatMap(({ server = [] }) => server);

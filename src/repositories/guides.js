@@ -4,8 +4,8 @@ import { changeOperation, subjectOf } from '#sync/outbox/operations';
 
 const [path, orderBy] = ['guides', ['created_at', 'asc']];
 
-/** Every guide's words, for desk staff. */
-export const guideDirectory = { path, orderBy, keep: DIRECTORY };
+/** Every guide's words, for desk staff. A guide's other fields are current only while it is open. */
+export const guideDirectory = { path, orderBy, keep: DIRECTORY, followedBy: 'written_at' };
 
 /** The guides to where the user has work, which are kept with their photos. */
 export const ownGuides = ({ id }) => ({

@@ -1,19 +1,15 @@
 import { thumbnailKeyOf } from '#domain/files/thumbnails';
 import { ownProfileSchema } from '#domain/kinds/profiles';
-import { isField } from '#domain/people/roles';
 import { DIRECTORY } from '#sync/copy/querySpec';
 import { changeOperation, updateOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 import { photoOperations } from './photos.js';
 
-export const allStaff = { path: 'profiles', orderBy: ['full_name', 'asc'] };
+export const allProfiles = { path: 'profiles', orderBy: ['full_name', 'asc'] };
 
-/** Former staff come to outnumber the rest, so field staff's phones read them only when shown. */
-export const staffDirectory = (user) => ({
-  ...allStaff,
-  keep: DIRECTORY,
-  where: isField(user) ? equalTo({ active: true }) : [],
-});
+export const staffDirectory = { ...allProfiles, keep: DIRECTORY, where: equalTo({ active: true }) };
+
+export const formerStaffPages = { path: 'formerStaff', orderBy: ['number', 'asc'] };
 
 const update = ({ user }, values) =>
   updateOperation(user, ownProfileSchema.pick(Object.keys(values)).validateSync(values));

@@ -1,6 +1,8 @@
+import { ORDER_STATUSES } from '#domain/jobs/orderStatus';
 import { absenceFrom } from '#domain/kinds/absences';
 import { isField } from '#domain/people/roles';
 import { dayAfter, spanFrom } from '#domain/schedule/spans';
+import { without } from '#domain/shared/values';
 import { calendarDateOf, shiftCalendarDate } from '#domain/time/calendar';
 import { DAY } from '#domain/time/durations';
 import { workingDayStart } from '#domain/time/workingDays';
@@ -41,13 +43,18 @@ export const ordersIn = ({ first_day, last_day }, zone, person) =>
     ['scheduled_start', '<', workingDayStart(zone, dayAfter(last_day))],
   ]);
 
-/** A day's orders: everyone's, or those that a `person` is on or is away from. */
+/** A day's orders that a `person` is on or is away from. */
 export const ordersOn = (day, zone, person) => ({
   ...ordersIn(spanFrom(day, 1), zone),
-  ...(person && {
-    anyOf: ['assignee_ids', 'absent_ids'].map((field) => [field, 'array-contains', person]),
-  }),
+  anyOf: ['assignee_ids', 'absent_ids'].map((field) => [field, 'array-contains', person]),
 });
+
+/** Those of a day's orders that have been started or cancelled, which no series foresees. */
+export const ordersBegunOn = (day, zone) => {
+  const all = ordersIn(spanFrom(day, 1), zone);
+  const status = without(ORDER_STATUSES, ['scheduled']);
+  return { ...all, where: [...equalTo({ status }), ...all.where] };
+};
 
 const recentOrders = (today, zone, values) =>
   ordersFrom(shiftCalendarDate(today, -DAYS_BACK), zone, equalTo(values));

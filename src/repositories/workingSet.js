@@ -30,7 +30,7 @@ export const workingSetOf = (user) => ({
     directories: [
       clientDirectory,
       siteDirectory,
-      staffDirectory(user),
+      staffDirectory,
       supplyDirectory,
       ...scheduleDirectories(user, now),
       ...(isDeskStaff(user) ? [guideDirectory, templateDirectory] : []),

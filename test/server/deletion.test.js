@@ -105,3 +105,24 @@ test('an admin starts a deletion only for someone who has left, and it frees the
   for (const action of ['deactivate', 'startDeletion', 'completeDeletion']) await act(action);
   assert.ok(!(await everything()).includes('wilmer.pena'));
 });
+
+test('former staff are listed while they are away, and phones are told once one is erased', async () => {
+  const api = await backendOf(await company.person('admin'));
+  const leaver = await company.person('field', { full_name: 'Yusuf Demir' });
+  const act = (action) => api.call('administer', { action, user_id: leaver.id });
+  const listedName = async () =>
+    (await company.read('formerStaff/0'))?.people.find(({ id }) => id === leaver.id)?.full_name;
+  for (const [action, name] of [
+    ['deactivate', 'Yusuf Demir'],
+    ['reactivate', undefined],
+    ['deactivate', 'Yusuf Demir'],
+  ]) {
+    await act(action);
+    await eventually(async () => assert.equal(await listedName(), name));
+  }
+
+  await company.db.recursiveDelete(company.db.collection('hints'));
+  for (const action of ['startDeletion', 'completeDeletion']) await act(action);
+  assert.equal(await listedName(), 'Former employee');
+  assert.equal((await company.all('hints', ['about', '==', 'formerStaff/0'])).length, 1);
+});

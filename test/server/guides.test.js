@@ -201,6 +201,17 @@ test('an imported site’s notes go to its guide', async () => {
   );
 });
 
+test('a guide is dated when its words change, and not when its readers do', async () => {
+  const { path, guide, order, readers } = await openSite();
+  assert.equal((await trigger({ path }).then(guide)).written_at, undefined);
+  const written = await change({ path }, { notes_es: 'Puerta 4471' }).then(guide);
+  assert.equal(written.written_at, written.updated_at);
+
+  await trigger(await order());
+  await trigger({ path }, written);
+  assert.deepEqual([await readers(), (await guide()).written_at], [[maria.id], written.written_at]);
+});
+
 test('the migration moves every site’s notes, and opens them for today’s work only', async () => {
   await loadOldCompany(company);
   for (const order of await company.all('workOrders')) {
@@ -226,8 +237,8 @@ test('the migration moves every site’s notes, and opens them for today’s wor
   for (const site of await company.all('sites')) {
     const guide = await company.read(`guides/${site.id}`);
     assert.deepEqual(
-      ['notes' in site, guide.notes, guide.reader_ids],
-      [false, oldRecord(site.path).notes, readers[site.id] ?? []],
+      ['notes' in site, guide.notes, guide.written_at > 0, guide.reader_ids],
+      [false, oldRecord(site.path).notes, true, readers[site.id] ?? []],
     );
     await regrant(server, guide.path, Date.now());
     assert.deepEqual(await company.read(guide.path), guide);

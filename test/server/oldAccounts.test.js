@@ -22,6 +22,12 @@ test('an invitation that had failed shows as unsent', async () => {
   assert.deepEqual([await invitationOf('jose'), await invitationOf('tasha')], ['unsent', 'sent']);
 });
 
+test('those who had left are listed as former staff', async () => {
+  const { people } = await company.read('formerStaff/0');
+  assert.ok(people.some(({ full_name }) => full_name === oldRecord('profiles/carl').full_name));
+  assert.equal(people.length, (await company.all('profiles', ['active', '==', false])).length);
+});
+
 test('stored settings leave the profile whole, and those queued on a phone follow them', async () => {
   const settings = async () => pick(await company.read('notificationSettings/maria'), SETTINGS);
   assert.deepEqual(await settings(), pick(oldRecord('profiles/maria'), SETTINGS));

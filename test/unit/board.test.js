@@ -6,13 +6,17 @@ import { EVERYWHERE, areasOf, siteIdsIn } from '../../domain/board/areas.js';
 import { STATES, boardOf, troubleAmong } from '../../domain/board/board.js';
 import { jobsOfAreaOn } from '../../domain/board/days.js';
 import { newRecordFields } from '../../domain/records/registry.js';
-import { asJobs } from '../../domain/schedule/jobs.js';
+import { decline } from '../../domain/schedule/declining.js';
+import { asJob, asJobs, jobsIn } from '../../domain/schedule/jobs.js';
 import { withScheduleFields } from '../../domain/schedule/ownChanges.js';
 import { scheduleOf } from '../../domain/schedule/schedule.js';
 import { spanFrom } from '../../domain/schedule/spans.js';
+import { wantedOn } from '../../domain/schedule/wanted.js';
 import { HOUR } from '../../domain/time/durations.js';
 import { momentIn } from '../../domain/time/zones.js';
 import { boardLists } from '../../src/repositories/board.js';
+import { irregularOrders, ordersBegunOn } from '../../src/repositories/schedule.js';
+import { rowsAmong } from '../../src/sync/copy/querySpec.js';
 import { createCopyRig, many } from '../support/copyRig.js';
 import { openJob } from '../support/job.js';
 import { anOrder, cleaner, personWith, supervisor } from '../support/records.js';
@@ -72,6 +76,14 @@ test('a start or an end is late after ten minutes, and an early start brings the
 test('the jobs of someone who has left need cover', () => {
   const { counts } = boardAt(at('12:00'), [shift('a', '18:00')], [{ ...cleaner, active: false }]);
   assert.deepEqual(counts, { needsCover: 1 });
+});
+
+test('someone who is not among the staff has left, but only once the phone holds all of them', () => {
+  const needsCover = (hasAllStaff) => {
+    const schedule = scheduleOf([supervisor], { zone, now: at('12:00'), hasAllStaff });
+    return asJob(withScheduleFields(shift('a', '18:00')), schedule).needsCover;
+  };
+  assert.deepEqual([needsCover(false), needsCover(true)], [false, true]);
 });
 
 test('a finished job is to check for each thing that is worth a look', () => {
@@ -176,6 +188,22 @@ test('a change costs the Board one read, and none if it is in another’s buildi
   for (const id of ['o0', 'o39', 'nowhere', 'o40', 'o41'])
     costs.push(await rig.readsOf(() => rig.server.write(`workOrders/${id}`, begun('18:00'))));
   assert.deepEqual(costs, [1, 1, 1, 0, 0]);
+});
+
+test('tonight is worked out whole from the orders that no series foresees', () => {
+  const all = ['waiting', 'begun', 'done', 'declined'].map((id) =>
+    nightly(id, [cleaner.id], [today]),
+  );
+  const schedule = scheduleOf([cleaner, ...all], { zone, now: at('18:30') });
+  const [waiting, ...others] = all.map((series) => wantedOn(series, today, schedule));
+  const refusal = decline.plan({ record: others[2], values: { declines: true }, actor: cleaner });
+  const changes = [begun('18:00'), worked('18:00', '18:20'), refusal.patch];
+  const orders = [waiting, ...others.map((order, index) => ({ ...order, ...changes[index] }))];
+
+  const lists = [ordersBegunOn(today, zone), irregularOrders(today, zone)];
+  const read = lists.flatMap((spec) => rowsAmong(orders, spec));
+  assert.equal(read.length, 3);
+  assert.deepEqual(...[read, orders].map((some) => jobsIn(spanFrom(today, 1), some, schedule)));
 });
 
 test('the demo company has a job in every state at whatever time it is started', () => {

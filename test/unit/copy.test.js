@@ -186,15 +186,18 @@ test('a slow commit that lands behind a full feed still reaches its list', async
   assert.deepEqual(rig.idsIn(spec), ['t150']);
 });
 
-test('a cleaner’s first sign-in reads no former staff, and a name is read when it is shown', async () => {
+test('a first sign-in reads no former staff, and a name is read when it is shown', async () => {
   const former = many(1000, (at) => ({
     ...personWith('field', `p${at}`),
     full_name: `Former ${at}`,
     active: false,
   }));
-  const [usual, large] = [await createCopyRig(cleaner), await createCopyRig(cleaner, former)];
-  assert.equal(large.server.reads, usual.server.reads);
+  for (const user of [cleaner, supervisor]) {
+    const rigs = [await createCopyRig(user), await createCopyRig(user, former)];
+    assert.equal(rigs[1].server.reads, rigs[0].server.reads, user.role);
+  }
 
+  const large = await createCopyRig(supervisor, former);
   const showNames = () => ['profiles/p7', 'profiles/nobody'].forEach(large.reads.want);
   assert.deepEqual([await large.readsOf(showNames), await large.readsOf(showNames)], [2, 0]);
   assert.equal(large.copy.find('profiles/p7').full_name, 'Former 7');
@@ -203,7 +206,7 @@ test('a cleaner’s first sign-in reads no former staff, and a name is read when
   large.server.write('profiles/p8', { active: true });
   await large.settle();
   assert.equal(large.isStored('Former 7'), false);
-  assert.deepEqual(large.idsIn(staffDirectory(cleaner)), ['p8', cleaner.id]);
+  assert.deepEqual(large.idsIn(staffDirectory), ['p8', supervisor.id]);
 });
 
 test('a page that fails is tried again, and a missing index is reported', async () => {

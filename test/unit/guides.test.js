@@ -202,6 +202,24 @@ test('desk staff keep every guide with no signal, and no grant', async () => {
   assert.equal(rig.copy.find(guide.path).notes, 'Code 4471');
 });
 
+test('desk staff hear a guide’s new words, and not its readers coming and going', async () => {
+  const path = 'guides/g';
+  const times = { created_at: 1, written_at: 1, updated_at: 1 };
+  const rig = await createCopyRig(clerk, [
+    { ...BLANK_GUIDE, ...times, path, id: 'g', notes: '4471' },
+  ]);
+  const costOf = (fields) => rig.readsOf(() => rig.server.write(path, fields));
+  assert.equal(await costOf({ reader_ids: [cleaner.id] }), 0);
+  assert.equal(await costOf({ notes: '2280', written_at: rig.clock.now() }), 1);
+  assert.equal(rig.copy.find(path).notes, '2280');
+
+  await rig.close();
+  await rig.clock.pass(DAY);
+  rig.server.write(path, { notes: '9000', written_at: rig.clock.now() });
+  await rig.relaunch();
+  assert.equal(rig.copy.find(path).notes, '9000');
+});
+
 test('notes that version 1.1.0 queued or drafted go to the guide, and not to the directory', async () => {
   const phone = await openUpgradedPhone();
   const sent = phone

@@ -7,6 +7,7 @@ import { tell } from '../notifications/announce.js';
 import { devicesOf } from '../notifications/devices.js';
 import { deleteAll, readAll, serverTime, stamped } from '../shared/firestore.js';
 import { updateKeepingAnAdmin } from './access.js';
+import { relistErased } from './formerStaff.js';
 import { removeLogin } from './logins.js';
 
 const ERASED = {
@@ -25,6 +26,7 @@ const erase = async (server, person) => {
   const theirs = (collection, field) => db.collection(collection).where(field, '==', person.id);
 
   await updateKeepingAnAdmin(server, person, ERASED);
+  await relistErased(server, person);
   await removeLogin(server, person.id);
   await db.doc(`personnel/${person.id}`).delete();
   await db.doc(settingsPathOf(person)).delete();

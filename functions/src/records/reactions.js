@@ -1,10 +1,12 @@
 import { kindNameOf } from '../../../domain/records/paths.js';
 import { kindOf } from '../../../domain/records/registry.js';
 import { announceDeletionRequest } from '../accounts/deletion.js';
+import { keepFormerStaff } from '../accounts/formerStaff.js';
 import { hintSmallerCount, recountFolders } from '../files/folders.js';
 import { followOwnPerson, markFilesOfLeaver } from '../files/personFiles.js';
 import { followRenewal } from '../files/renewal.js';
 import { followGrants, startGuide } from '../guides/grants.js';
+import { dateWriting } from '../guides/writing.js';
 import { announceConcern } from '../hours/announceConcern.js';
 import { keepCarryovers } from '../hours/carryovers.js';
 import { keepWorkedDays } from '../hours/workedDays.js';
@@ -49,6 +51,7 @@ import { copyPhotoOntoOrders, copyTicketOntoOrders, linkToTicket } from './ticke
 // Events repeat and come out of order, so every reaction is safe to run again.
 const BY_KIND = {
   sites: [followArchiving, startGuide],
+  guides: [dateWriting],
   tickets: [
     followGrants,
     announceWrite,
@@ -87,7 +90,13 @@ const BY_KIND = {
   folders: [hintSmallerCount],
   comments: [announceComment],
   photos: [copyPhotoOntoOrders, copyPhotoOntoFollowUps, announceLostProof],
-  profiles: [dropOldAvatar, followActivation, markFilesOfLeaver, dropDeskNotifications],
+  profiles: [
+    dropOldAvatar,
+    followActivation,
+    keepFormerStaff,
+    markFilesOfLeaver,
+    dropDeskNotifications,
+  ],
   notificationSettings: [markReadUpTo],
   deletionRequests: [announceDeletionRequest],
   notifications: [deliverNew],

@@ -1,7 +1,9 @@
 import { adminLog, pendingDeletions, personnelList } from '#repositories/administration';
+import { formerStaffPages } from '#repositories/profiles';
 import { matching } from '../samples.js';
 
 export const app = (user) => [
+  formerStaffPages,
   ...(user.role === 'field' ? [] : [personnelList]),
   ...(user.role === 'admin' ? [adminLog, pendingDeletions] : []),
 ];

@@ -3,6 +3,7 @@ import { spanFrom } from '#domain/schedule/spans';
 import {
   irregularOrders,
   lastDoneAt,
+  ordersBegunOn,
   ordersIn,
   ordersOfSeries,
   ordersOn,
@@ -16,7 +17,7 @@ export const app = (user) => [
   ...(isField(user)
     ? []
     : [
-        ordersOn(A_DAY, ZONE),
+        ordersBegunOn(A_DAY, ZONE),
         ordersOn(A_DAY, ZONE, 'p'),
         ordersOfSeries(A_DAY, ZONE, 's'),
         irregularOrders(A_DAY, ZONE),

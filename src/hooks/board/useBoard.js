@@ -9,9 +9,10 @@ import { daysOf, spanFrom } from '#domain/schedule/spans';
 import { isCalendarDate } from '#domain/time/calendar';
 import { useUser } from '#hooks/account/useAccount';
 import { useMinute } from '#hooks/app/useNow';
+import { stateOfAll } from '#hooks/data/listState';
 import { useHeldRecords, useLiveLists } from '#hooks/data/useList';
 import { useSteadyRows } from '#hooks/data/useSources';
-import { stateOfAll, useSchedule } from '#hooks/schedule/useSchedule';
+import { useSchedule } from '#hooks/schedule/useSchedule';
 import { boardLists, daysAheadOf, irregularAhead, leftFromYesterday } from '#repositories/board';
 import { irregularOrders, ordersIn } from '#repositories/schedule';
 

@@ -1,43 +1,56 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { isField } from '#domain/people/roles';
+import { withFormerStaff } from '#domain/kinds/formerStaff';
 import { compareText } from '#domain/shared/compareText';
 import { useActions } from '#hooks/data/useActions';
-import { useFollowedList, useKeptList } from '#hooks/data/useList';
+import { stateOfAll } from '#hooks/data/listState';
+import { useFollowedList, useHeldRecords, useKeptList } from '#hooks/data/useList';
 import { useKnown } from '#hooks/data/useRecord';
 import { useCopy } from '#hooks/data/useSources';
 import { clientDirectory, clientOperations } from '#repositories/clients';
-import { allStaff, staffDirectory } from '#repositories/profiles';
+import { allProfiles, formerStaffPages, staffDirectory } from '#repositories/profiles';
 import { siteDirectory, siteOperations } from '#repositories/sites';
 
-const isNotErased = ({ erased }) => !erased;
-const isErased = ({ erased }) => erased;
-
-const useAlphabetical = (list, name, isListed = isNotErased) => {
+const useAlphabetical = (list, name) => {
   const records = useMemo(
-    () => list.records.filter(isListed).sort((a, b) => compareText(a[name], b[name])),
-    [list.records, name, isListed],
+    () => [...list.records].sort((a, b) => compareText(a[name], b[name])),
+    [list.records, name],
   );
   return { ...list, records };
 };
 
 export const useClients = () => useAlphabetical(useKeptList(clientDirectory), 'name');
 export const useSites = () => useAlphabetical(useKeptList(siteDirectory), 'name');
+export const useStaff = () => useAlphabetical(useKeptList(staffDirectory), 'full_name');
 
-/** Field staff's directory leaves out those who have left, unless `withFormer` asks for them. */
-export const useStaff = ({ withFormer = false } = {}) => {
-  const { user } = useWorkspace();
-  const isWanted = withFormer && isField(user);
-  const list = useFollowedList(isWanted ? allStaff : staffDirectory(user), { isWanted });
-  return useAlphabetical(list, 'full_name');
+/** The staff and some who have left: those that the phone has met or, `withAllFormer`, every one. */
+export const usePeople = ({ withAllFormer }) => {
+  const staff = useKeptList(staffDirectory);
+  const pages = useFollowedList(formerStaffPages, { isWanted: withAllFormer });
+  const held = useHeldRecords(allProfiles);
+  const records = useMemo(
+    () => withFormerStaff(held, withAllFormer ? pages.records : []),
+    [held, pages.records, withAllFormer],
+  );
+  return { ...stateOfAll(withAllFormer ? [staff, pages] : [staff]), records };
 };
 
-export const useErasedStaff = () =>
-  useAlphabetical(useKeptList(staffDirectory(useWorkspace().user)), 'full_name', isErased);
+/** Someone's profile, which for a former employee is read when it is first shown. */
+export const usePerson = (id) => {
+  const { reads } = useWorkspace();
+  const person = useKnown('profiles', id);
+  if (id && !person) reads.want(`profiles/${id}`);
+  return person;
+};
 
 export const useClientActions = () => useActions(clientOperations);
 export const useSiteActions = () => useActions(siteOperations);
+
+export const nameFrom = (t, person) => {
+  if (!person) return t('someone');
+  return person.erased ? t('formerEmployee') : person.full_name;
+};
 
 /** Gives `nameOf(id)`. Records name people by id, so a deletion reaches every one of them. */
 export const useNames = () => {
@@ -47,8 +60,25 @@ export const useNames = () => {
   return (id) => {
     const person = people.get(id);
     if (id && !person) reads.want(`profiles/${id}`);
-    if (!person) return t('someone');
-    return person.erased ? t('formerEmployee') : person.full_name;
+    return nameFrom(t, person);
+  };
+};
+
+/** Gives `withNames(write)`, which resolves with `write(nameOf)` once all whom it names are read. */
+export const useWithNames = () => {
+  const { t } = useTranslation();
+  const { reads, copy, link } = useWorkspace();
+  return async (write) => {
+    const lacking = new Set();
+    const nameOf = (id) => {
+      const person = copy.find(`profiles/${id}`);
+      if (id && !person) lacking.add(`profiles/${id}`);
+      return nameFrom(t, person);
+    };
+    const draft = write(nameOf);
+    if (lacking.size === 0 || !link.get().online) return draft;
+    await Promise.all([...lacking].map(reads.readRecord));
+    return write(nameOf);
   };
 };
 

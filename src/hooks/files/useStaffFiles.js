@@ -12,9 +12,7 @@ export const useStaffFiles = (role) => {
   const { records, isLoading, hasFailed, isPartial, refresh } = useLiveList(filesAboutPeople);
   // With only some of the files, people would seem to lack what they have.
   const isKnown = !isLoading && !hasFailed && !isPartial;
-  const people = useStaff().records.filter(
-    (person) => isKnown && person.active && (!role || person.role === role),
-  );
+  const people = useStaff().records.filter((person) => isKnown && (!role || person.role === role));
   const standingsFor = (name) => coverageOf(name, { people, files: records, today });
   const names = namesAmong(isKnown ? records : [])
     .slice(0, MOST_NAMES)

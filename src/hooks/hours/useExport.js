@@ -4,30 +4,34 @@ import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { csvOf } from '#domain/exports/csv';
 import { sheetFor } from '#domain/exports/tables';
+import { withFormerStaff } from '#domain/kinds/formerStaff';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useWholeReader } from '#hooks/data/useWholeRead';
 import { useShareMade } from '#hooks/files/useFileBytes';
 import { personnelList } from '#repositories/administration';
 import { clientDirectory } from '#repositories/clients';
-import { staffDirectory } from '#repositories/profiles';
+import { formerStaffPages, staffDirectory } from '#repositories/profiles';
 import { siteDirectory } from '#repositories/sites';
 import { isRead } from '#sync/copy/lists';
 import { EXPORT_FILES } from './exportFiles.js';
 
 /** Gives `read(options)`. The phone's own directory serves only while it is whole and live. */
 const useDirectoryReader = () => {
-  const { user, copy, reads } = useWorkspace();
+  const { copy, reads } = useWorkspace();
   const readWhole = useWholeReader();
   return async (options) => {
-    const kept = { staff: staffDirectory(user), clients: clientDirectory, sites: siteDirectory };
-    const [held, lacking] = [{}, { personnel: personnelList }];
+    const kept = { staff: staffDirectory, clients: clientDirectory, sites: siteDirectory };
+    const [held, lacking] = [{}, { personnel: personnelList, pages: formerStaffPages }];
     for (const [name, spec] of Object.entries(kept)) {
       const list = copy.listOf(spec);
       if (reads.isLive(spec) && isRead(list)) held[name] = copy.rowsOf(list);
       else lacking[name] = spec;
     }
-    return { ...held, ...(await readWhole(lacking, options)) };
+    const { staff, pages, ...others } = { ...held, ...(await readWhole(lacking, options)) };
+    // Someone who has only just left may not be listed yet.
+    const profiles = [...copy.known('profiles').values(), ...staff];
+    return { ...others, staff: withFormerStaff(profiles, pages) };
   };
 };
 

@@ -4,7 +4,7 @@ import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { PDF_TYPE } from '#domain/files/media';
 import { isCounted } from '#domain/kinds/photos';
-import { useNames } from '#hooks/directory/useDirectory';
+import { useWithNames } from '#hooks/directory/useDirectory';
 import { useShareMade } from '#hooks/files/useFileBytes';
 import { createReportFormat } from '../../reports/reportFormat.js';
 
@@ -45,12 +45,13 @@ export const usePrintedPhotos = () => {
 export const useShareReport = () => {
   const { t } = useTranslation();
   const { company, disk, printer } = useApp().services;
-  const nameOf = useNames();
+  const withNames = useWithNames();
   const shareMade = useShareMade();
 
   return async (name, report, facts) => {
     const format = createReportFormat({ t, company });
-    const pdf = await printer.toPdf(report({ t, format, company, nameOf, ...facts }));
+    const html = await withNames((nameOf) => report({ t, format, company, nameOf, ...facts }));
+    const pdf = await printer.toPdf(html);
     await shareMade({ name, mime: PDF_TYPE }, (target) => disk.keep(pdf, target));
   };
 };

@@ -7,9 +7,16 @@ import { earliestOf, isInSpan } from '#domain/schedule/spans';
 import { wantedOrder } from '#domain/schedule/wanted';
 import { differingFields, uniqueById } from '#domain/shared/values';
 import { shiftCalendarDate } from '#domain/time/calendar';
+import { stateOfAll } from '#hooks/data/listState';
 import { useHeldRecords, useLiveList } from '#hooks/data/useList';
-import { irregularOrders, ordersIn, ordersOfSeries, ordersOn } from '#repositories/schedule';
-import { stateOfAll, useSchedule } from './useSchedule.js';
+import {
+  irregularOrders,
+  ordersBegunOn,
+  ordersIn,
+  ordersOfSeries,
+  ordersOn,
+} from '#repositories/schedule';
+import { useSchedule } from './useSchedule.js';
 
 const useListIf = (isWanted, spec) => {
   const list = useLiveList(spec, { isWanted });
@@ -17,9 +24,9 @@ const useListIf = (isWanted, spec) => {
 };
 
 /**
- * What `useSchedule` gives, with the `orders` from which a span's jobs are worked out. For the days
- * to come, desk staff read only those that their series would not foresee. A screen that is about
- * one `person` or one `series` says so, and is spared the whole company's night.
+ * What `useSchedule` gives, with the `orders` from which a span's jobs are worked out. From today
+ * on, desk staff read only those that their series would not foresee. A screen that is about one
+ * `person` or one `series` says so, and is spared what everyone else has begun tonight.
  */
 export const useScheduledOrders = (span, { person, series } = {}) => {
   const { user } = useWorkspace();
@@ -35,7 +42,7 @@ export const useScheduledOrders = (span, { person, series } = {}) => {
   );
   const todays = useListIf(
     isDesk && !series && isInSpan(span, today),
-    ordersOn(today, zone, person),
+    person ? ordersOn(today, zone, person) : ordersBegunOn(today, zone),
   );
   const irregular = useListIf(
     isAhead || Boolean(series),

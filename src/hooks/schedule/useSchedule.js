@@ -5,6 +5,7 @@ import { scheduleOf } from '#domain/schedule/schedule';
 import { MINUTE } from '#domain/time/durations';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { useAsTimePasses } from '#hooks/app/useNow';
+import { stateOfAll } from '#hooks/data/listState';
 import { useActions } from '#hooks/data/useActions';
 import { useKeptList } from '#hooks/data/useList';
 import { clientDirectory } from '#repositories/clients';
@@ -31,27 +32,21 @@ export const useSeriesActions = () => useActions(seriesOperations);
 export const useAbsenceActions = () => useActions(absenceOperations);
 export const useClosureActions = () => useActions(closureOperations);
 
-/** The state of several lists as that of one. */
-export const stateOfAll = (lists) => ({
-  isLoading: lists.some(({ isLoading }) => isLoading),
-  isPartial: lists.some(({ isPartial }) => isPartial),
-  hasFailed: lists.some(({ hasFailed }) => hasFailed),
-  refresh: lists.find(({ refresh }) => refresh)?.refresh,
-});
+const isWhole = ({ isLoading, isPartial, hasFailed }) => !isLoading && !isPartial && !hasFailed;
 
-const useViews = ([series, absences, closures, staff, clients, sites]) => {
+const useViews = ([series, absences, closures, staff, clients, sites], hasAllStaff) => {
   const zone = useCompanyZone();
   const now = useRoughTime();
   return useMemo(() => {
     const records = [...series, ...absences, ...closures, ...staff, ...clients, ...sites];
     return {
-      schedule: scheduleOf(records, { zone, now }),
+      schedule: scheduleOf(records, { zone, now, hasAllStaff }),
       scheduleWith: (...versions) => {
         const byPath = new Map([...records, ...versions].map((record) => [record.path, record]));
-        return scheduleOf([...byPath.values()], { zone, now });
+        return scheduleOf([...byPath.values()], { zone, now, hasAllStaff });
       },
     };
-  }, [series, absences, closures, staff, clients, sites, zone, now]);
+  }, [series, absences, closures, staff, clients, sites, zone, now, hasAllStaff]);
 };
 
 /**
@@ -60,16 +55,19 @@ const useViews = ([series, absences, closures, staff, clients, sites]) => {
  */
 export const useSchedule = () => {
   const isDesk = isDeskStaff(useWorkspace().user);
+  const staff = useKeptList(staffDirectory);
   const lists = [
     useSeriesList(),
     useAbsences(),
     useClosures(),
-    useKeptList(staffDirectory(useWorkspace().user)),
+    staff,
     useKeptList(clientDirectory),
     useKeptList(siteDirectory),
   ];
-  const views = useViews(lists.map(({ records }) => records));
+  const views = useViews(
+    lists.map(({ records }) => records),
+    isWhole(staff),
+  );
   const state = stateOfAll(isDesk ? lists : []);
-  const isKnown = isDesk && !state.isLoading && !state.isPartial && !state.hasFailed;
-  return { ...views, ...state, isKnown };
+  return { ...views, ...state, isKnown: isDesk && isWhole(state) };
 };

@@ -5,9 +5,10 @@ import { isDeskStaff, isManager } from '#domain/people/roles';
 import { canRead, kindOf } from '#domain/records/registry';
 import { useUser } from '#hooks/account/useAccount';
 import { useActions } from '#hooks/data/useActions';
-import { useKnown } from '#hooks/data/useRecord';
+import { useKnown, useRecord } from '#hooks/data/useRecord';
 import { useCopy } from '#hooks/data/useSources';
-import { guideOperations } from '#repositories/guides';
+import { guideDirectory, guideOperations } from '#repositories/guides';
+import { isRead } from '#sync/copy/lists';
 
 export const useGuideActions = () => useActions(guideOperations);
 
@@ -15,14 +16,18 @@ export const useGuideActions = () => useActions(guideOperations);
 export const useWordings = (record, name) =>
   wordingsOf(record ?? {}, name, useTranslation().i18n.language);
 
+/** Whether the phone holds every guide that has notes. */
+export const useHasAllNotes = () => useCopy((copy) => isRead(copy.listOf(guideDirectory)));
+
 export const useIsGuideOpen = (site) =>
   [useKnown('guides', site.id), isDeskStaff(useUser())].some(Boolean);
 
 /** For a supervisor or admin: the people on an unfinished job who cannot read its site's guide. */
 export const useShutOut = (job) => {
   const user = useUser();
-  const guide = useKnown('guides', job.site_id);
+  const unvouched = isManager(user) && kindOf(job.path).isOpen(job) ? unvouchedOn(job) : [];
+  const guide = useRecord('guides', unvouched.length > 0 && job.site_id).record;
   const people = useCopy((copy) => copy.known('profiles'));
-  if (!guide || !isManager(user) || !kindOf(job.path).isOpen(job)) return [];
-  return unvouchedOn(job).filter((id) => people.get(id)?.active && !canRead(people.get(id), guide));
+  if (!guide) return [];
+  return unvouched.filter((id) => people.get(id)?.active && !canRead(people.get(id), guide));
 };

@@ -15,6 +15,7 @@ import { pick, unique } from '#domain/shared/values';
  * @property {[string, 'asc' | 'desc']} [orderBy]
  * @property {number} [limit] How many rows are read at a time.
  * @property {string} [keep] A name under which its records stay on the phone unasked.
+ * @property {string} [followedBy] The time that dates the changes worth hearing, if not `updated_at`.
  * @property {boolean} [isTotals] Only its count is wanted, with the total of the field `sum`.
  */
 

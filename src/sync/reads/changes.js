@@ -31,13 +31,13 @@ export const advance = (cursor, records, { now, serverTime }) => {
 };
 
 /** All that a user may read of a collection and that has changed past a cursor, latest first. */
-export const changesOf = (user, path, { upTo } = START) => {
+export const changesOf = (user, path, { upTo } = START, field = 'updated_at') => {
   const { where = [], anyOf } = path.includes('/') ? {} : readableBy(user, path);
   return {
     path,
     anyOf,
-    where: [...where, ['updated_at', '>', upTo]],
-    orderBy: ['updated_at', 'desc'],
+    where: [...where, [field, '>', upTo]],
+    orderBy: [field, 'desc'],
   };
 };
 

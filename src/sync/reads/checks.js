@@ -3,15 +3,16 @@ import { recordSpec } from '../copy/querySpec.js';
 
 const CHECKS_AT_ONCE = 6;
 
+export const readRecord = async ({ reader, copy }, path) => {
+  const askedAt = copy.mark();
+  const [record] = await reader.page(recordSpec(path));
+  copy.answerRecord(path, record, askedAt);
+};
+
 /** Reads each record that the copy has a doubt about, until it has none. */
 export const keepChecking = ({ reader, copy, requests }) => {
   const limit = pLimit(CHECKS_AT_ONCE);
-
-  const check = async (path) => {
-    const askedAt = copy.mark();
-    const [record] = await reader.page(recordSpec(path));
-    copy.answerRecord(path, record, askedAt);
-  };
+  const check = (path) => readRecord({ reader, copy }, path);
 
   return requests.stand('checks', {
     isDue: () => copy.pathsToCheck().length > 0,

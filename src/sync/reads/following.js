@@ -31,7 +31,7 @@ export const createFollowing = ({ user, copy, listeners, advance }) => {
   };
 
   const laterChanges = (spec, list) => ({
-    spec: changesOf(user, spec.path, list.cursor),
+    spec: changesOf(user, spec.path, list.cursor, spec.followedBy),
     onRecords: (records, askedAt) => {
       if (!copy.listOf(spec)) return true;
       const cursor = advance(copy.listOf(spec).cursor, records);

@@ -1,7 +1,7 @@
 import { stoppable } from '#utils/pacing';
 import { keyOf } from '../copy/querySpec.js';
 import { advance } from './changes.js';
-import { keepChecking } from './checks.js';
+import { keepChecking, readRecord } from './checks.js';
 import { createCounts } from './counts.js';
 import { createFeeds } from './feeds.js';
 import { createFollowing } from './following.js';
@@ -51,6 +51,9 @@ export const createReads = ({ user, reader, copy, report, ...services }) => {
       copy.want(path);
       requests.runSoon();
     },
+
+    /** Resolves once the copy has the server's answer. */
+    readRecord: (path) => readRecord(base, path),
 
     hasFailed: (spec) =>
       listeners.stateOf(keyOf(spec)) === 'failed' || requests.hasFailed(keyOf(spec)),

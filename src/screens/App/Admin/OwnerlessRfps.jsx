@@ -13,7 +13,10 @@ export const OwnerlessRfps = ({ person }) => {
   const { records } = useRfps({ stage: UNDECIDED_RFP_STAGES, owner: person.id });
   const { edit } = useRfpActions();
   const attempt = useAttempt();
-  const ask = usePicker({ title: t('ownerless.choose'), options: usePeopleOptions(isDeskStaff) });
+  const ask = usePicker({
+    title: t('ownerless.choose'),
+    options: usePeopleOptions({ isEligible: isDeskStaff }),
+  });
   const count = records.length;
   if (count === 0) return null;
 

@@ -5,13 +5,14 @@ import { SwitchRow } from '#components/molecules/SwitchRow';
 import { TextField } from '#components/molecules/TextField';
 import { isField } from '#domain/people/roles';
 import { suggestUsername } from '#domain/people/usernames';
-import { useStaff } from '#hooks/directory/useDirectory';
+import { usePeople } from '#hooks/directory/useDirectory';
 
 /** An e-mail or, for field staff who have none, a username. */
 export const SignInNameFields = ({ person }) => {
   const { t } = useTranslation('admin');
   const { values, setValues } = useFormikContext();
-  const staff = useStaff().records;
+  // A former employee keeps their username.
+  const staff = usePeople({ withAllFormer: true }).records;
   const hasNoEmail = values.username !== null;
 
   const setNoEmail = (on) => {

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { notesSchema } from '#domain/guides/writing';
 import { sites } from '#domain/kinds/sites';
 import { isManager } from '#domain/people/roles';
 import { useSiteActions } from '#hooks/directory/useDirectory';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { usePeopleOptions } from '#screens/App/Shared/options';
+import { PersonField } from '#screens/App/Shared/PersonField';
 import { GuideFields, GuideFormGate } from '#screens/App/Sites/GuideFields';
 import { archivingOf } from './archiving.jsx';
 
@@ -15,7 +14,6 @@ const schema = sites.schema.concat(notesSchema);
 export const SiteFormScreen = ({ route: { params = {} } }) => {
   const { t } = useTranslation('directory');
   const { create, edit, archive } = useSiteActions();
-  const supervisors = usePeopleOptions(isManager);
   return (
     <GuideFormGate id={params.id}>
       {(site, guide) => (
@@ -28,13 +26,12 @@ export const SiteFormScreen = ({ route: { params = {} } }) => {
         >
           <TextField name="name" label={t('siteName')} keypad="name" />
           <TextField name="address" label={t('address')} keypad="name" />
-          <PickerField
+          <PersonField
             optional
             name="supervisor_id"
-            icon="person"
             label={t('supervisor')}
             hint={t('supervisorHint')}
-            options={supervisors}
+            isEligible={isManager}
           />
           {/* A refused site is sent again with the notes that fell with it. */}
           {(site || !params.notice) && <GuideFields />}

@@ -7,41 +7,41 @@ import { RecordList } from '#components/organisms/RecordList';
 import { ROLES } from '#domain/people/roles';
 import { searchFor } from '#domain/records/search';
 import { useJoiningState, useNotJoined } from '#hooks/admin/useJoining';
-import { useErasedStaff, useStaff } from '#hooks/directory/useDirectory';
+import { usePeople } from '#hooks/directory/useDirectory';
 import { JoiningMark, NotJoinedCard } from '#screens/App/Joining/JoiningCallouts';
-import { PersonRow } from '#screens/App/Shared/PersonRow';
+import { KnownPersonRow } from '#screens/App/Shared/PersonRow';
 
 const StaffCard = ({ record: person }) => {
   const { t } = useTranslation();
   const joining = useJoiningState()(person);
   return (
     <Card>
-      <PersonRow
+      <KnownPersonRow
         id={person.id}
+        person={person}
         detail={person.position ?? t(`role.${person.role}`)}
         trailing={person.active ? undefined : <Pill label={t('inactive')} />}
       >
         {joining && <JoiningMark state={joining} />}
-      </PersonRow>
+      </KnownPersonRow>
     </Card>
   );
 };
 
 /** Those who have left show only under their own filter, or to a search. */
 const isInGroup = (person, group, isSearching) => {
+  // The page of someone who was deleted still lists the work that they left open.
   if (group === 'inactive') return !person.active;
-  return (person.active || isSearching) && (!group || person.role === group);
+  return (person.active || (isSearching && !person.erased)) && (!group || person.role === group);
 };
 
 export const StaffList = ({ filters: { group }, setFilter, searchBox, onClearFilters, header }) => {
   const { t } = useTranslation();
   const isSearching = searchBox.value !== '';
-  const staff = useStaff({ withFormer: group === 'inactive' || isSearching });
-  const erased = useErasedStaff().records;
+  const staff = usePeople({ withAllFormer: group === 'inactive' || isSearching });
   const notJoinedCount = useNotJoined().records.length;
   const isFound = searchFor(searchBox.value);
-  // The page of someone who was deleted still lists the work that they left open.
-  const records = [...staff.records, ...(group === 'inactive' ? erased : [])].filter(
+  const records = staff.records.filter(
     (person) =>
       isInGroup(person, group, isSearching) &&
       isFound([person.full_name, person.position, t(`role.${person.role}`)].join(' ')),

@@ -15,7 +15,8 @@ import { FILE_CATEGORIES } from '#domain/kinds/files';
 import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useCollectFiles } from '#hooks/media/useAttachments';
-import { useClientOptions, usePeopleOptions } from '#screens/App/Shared/options';
+import { useClientOptions } from '#screens/App/Shared/options';
+import { PersonField } from '#screens/App/Shared/PersonField';
 import { FileSources, PickedFile } from './FileSources.jsx';
 
 export const PickedField = () => {
@@ -76,7 +77,6 @@ export const DetailFields = ({ rfpId, renewing, isEarlierVersion }) => {
   const user = useUser();
   const { values, setValues } = useFormikContext();
   const clients = useClientOptions();
-  const people = usePeopleOptions(({ id }) => canFileAbout(user, id));
 
   // A choice may hide a file from field staff. Only the switch shows it to them.
   const refile = (patch) =>
@@ -128,13 +128,12 @@ export const DetailFields = ({ rfpId, renewing, isEarlierVersion }) => {
         />
       )}
       {!rfpId && (
-        <PickerField
+        <PersonField
           optional
           name="person_id"
-          icon="person"
           label={t('about')}
           hint={t('aboutHint')}
-          options={people}
+          isEligible={({ id }) => canFileAbout(user, id)}
           onChange={(person_id) => refile({ person_id, client_id: null })}
         />
       )}

@@ -11,7 +11,7 @@ import { Problem } from '#domain/shared/Problem';
 import { groupBy } from '#domain/shared/values';
 import { usePayrollIds } from '#hooks/admin/useAdmin';
 import { useAttempt, useBusy, useErrorText } from '#hooks/app/useFeedback';
-import { useClients, useSites, useStaff } from '#hooks/directory/useDirectory';
+import { useClients, usePeople, useSites } from '#hooks/directory/useDirectory';
 import { useImport } from '#hooks/imports/useImport';
 import { Screen } from '#screens/App/Shared/Screen';
 import { ImportContext } from './ImportContext.jsx';
@@ -125,11 +125,13 @@ export const ClientImportScreen = () => {
 };
 
 export const StaffImportScreen = () => {
-  const people = useStaff();
+  const people = usePeople({ withAllFormer: true });
   const payrollIds = usePayrollIds();
-  const staff = people.records.map((person) => ({
-    ...person,
-    payroll_id: payrollIds.get(person.id),
-  }));
+  const staff = people.records
+    .filter(({ erased }) => !erased)
+    .map((person) => ({
+      ...person,
+      payroll_id: payrollIds.get(person.id),
+    }));
   return <Import kind="staff" existing={{ staff }} lists={[people]} />;
 };

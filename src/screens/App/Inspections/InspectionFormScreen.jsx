@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { array, boolean, string } from 'yup';
-import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { percent, tallyOf } from '#domain/inspections/scores';
 import { inspections } from '#domain/kinds/inspections';
@@ -9,7 +8,7 @@ import { showToast } from '#hooks/app/useFeedback';
 import { useBlankInspection } from '#hooks/inspections/useBlankInspection';
 import { useInspectionActions } from '#hooks/inspections/useInspections';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { usePeopleOptions } from '#screens/App/Shared/options';
+import { PersonField } from '#screens/App/Shared/PersonField';
 import { FormGate, UnavailableScreen } from '#screens/App/Shared/RecordGate';
 import { AreaFields } from './AreaFields.jsx';
 import { SigningFields } from './SigningFields.jsx';
@@ -24,7 +23,7 @@ const schema = inspections.schema.shape({
 
 const InspectionForm = ({ site, visit, ticketId }) => {
   const { t } = useTranslation('inspections');
-  const [confirm, people] = [useConfirm(), usePeopleOptions()];
+  const confirm = useConfirm();
   const { finish } = useInspectionActions();
   const blank = useBlankInspection(site, visit);
   if (!blank) return <UnavailableScreen state="loading" />;
@@ -56,13 +55,12 @@ const InspectionForm = ({ site, visit, ticketId }) => {
       removal={{ label: t('discard'), question: 'inspections:discardQuestion' }}
     >
       <AreaFields />
-      <PickerField
+      <PersonField
         optional
         name="crew_ids"
         icon="people"
         label={t('workOrders:crew')}
         hint={t('crewHint')}
-        options={people}
       />
       <TextField optional name="notes" label={t('notes')} hint={t('notesHint')} lines={3} />
       <SigningFields />

@@ -10,7 +10,8 @@ import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useRfpActions } from '#hooks/rfps/useRfps';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { useClientOptions, usePeopleOptions } from '#screens/App/Shared/options';
+import { useClientOptions } from '#screens/App/Shared/options';
+import { PersonField } from '#screens/App/Shared/PersonField';
 import { FormGate } from '#screens/App/Shared/RecordGate';
 
 const Fields = () => {
@@ -45,12 +46,7 @@ const Fields = () => {
       />
       <CalendarDateField name="issued_on" label={t('issued')} />
       <TextField optional name="est_value" label={t('value')} keypad="amount" />
-      <PickerField
-        name="owner_id"
-        icon="person"
-        label={t('owner')}
-        options={usePeopleOptions(isDeskStaff)}
-      />
+      <PersonField name="owner_id" label={t('owner')} isEligible={isDeskStaff} />
       <ChoiceField
         name="stage"
         label={t('stage')}

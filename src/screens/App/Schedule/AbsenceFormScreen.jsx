@@ -1,14 +1,13 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '#components/molecules/ChoiceField';
-import { PickerField } from '#components/molecules/PickerField';
 import { absenceFrom, absences } from '#domain/kinds/absences';
 import { spanFrom } from '#domain/schedule/spans';
 import { showToast } from '#hooks/app/useFeedback';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useAbsenceActions } from '#hooks/schedule/useSchedule';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { usePeopleOptions } from '#screens/App/Shared/options';
+import { PersonField } from '#screens/App/Shared/PersonField';
 import { FormGate } from '#screens/App/Shared/RecordGate';
 import { CoverFields } from './CoverFields.jsx';
 import { Impact } from './Impact.jsx';
@@ -18,7 +17,6 @@ const NO_COVER = { stand_in_id: null, covers: {} };
 
 const AbsenceFields = ({ absence }) => {
   const { t } = useTranslation('schedule');
-  const people = usePeopleOptions();
   const { values, setValues } = useFormikContext();
   const entered = absenceFrom(values);
   const setLength = (is_for_good) =>
@@ -28,11 +26,9 @@ const AbsenceFields = ({ absence }) => {
     <>
       {!absence && (
         <>
-          <PickerField
+          <PersonField
             name="user_id"
-            icon="person"
             label={t('absence.who')}
-            options={people}
             onChange={(user_id) => setValues({ ...values, ...NO_COVER, user_id })}
           />
           <ChoiceField

@@ -6,6 +6,7 @@ import { isManager } from '#domain/people/roles';
 import { canDecline, hasDeclined } from '#domain/schedule/declining';
 import { asJob, missingFrom } from '#domain/schedule/jobs';
 import { withScheduleFields } from '#domain/schedule/ownChanges';
+import { hasLeft } from '#domain/schedule/schedule';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { showToast, useAttempt } from '#hooks/app/useFeedback';
@@ -22,8 +23,9 @@ export const CoverCallout = ({ order }) => {
   const { schedule } = useSchedule();
   const job = asJob(withScheduleFields(order), schedule);
   const missing = missingFrom(job);
-  const hasLeft = (id) => schedule.profiles.get(id)?.active === false;
-  const whyOf = (id) => (hasLeft(id) && 'left') || (hasDeclined({ id }, job) ? 'declined' : 'away');
+  const left = missing.filter((id) => hasLeft(schedule, id));
+  const whyOf = (id) =>
+    (left.includes(id) && 'left') || (hasDeclined({ id }, job) ? 'declined' : 'away');
 
   const lines = [
     ...missing.map((id) => t(`missing.${whyOf(id)}`, { name: nameOf(id) })),
@@ -35,7 +37,7 @@ export const CoverCallout = ({ order }) => {
   ];
   if (lines.length === 0) return null;
 
-  const person = missing.find(hasLeft);
+  const [person] = left;
   const actions = [
     missing.length > 0 && { label: t('findCover'), onPress: () => findCover(job) },
     person && {

@@ -9,6 +9,7 @@ import { outlookOf } from '#domain/schedule/outlook';
 import { compareText } from '#domain/shared/compareText';
 import { useUser } from '#hooks/account/useAccount';
 import { useFilters } from '#hooks/app/useFilters';
+import { useNames } from '#hooks/directory/useDirectory';
 import { useSchedule } from '#hooks/schedule/useSchedule';
 import { buildingOf } from '#i18n/describeSchedule';
 import { Screen } from '#screens/App/Shared/Screen';
@@ -25,6 +26,7 @@ export const RepeatingJobsScreen = ({ navigation }) => {
   const { t } = useTranslation('schedule');
   const { filters, setFilter, searchBox, onClearFilters } = useFilters({ view: 'current' });
   const { schedule, ...list } = useSchedule();
+  const nameOf = useNames();
   const create =
     isManager(useUser()) && (() => navigation.navigate('OrderForm', { repeats: true }));
 
@@ -37,7 +39,7 @@ export const RepeatingJobsScreen = ({ navigation }) => {
     building,
     rule.title,
     schedule.clients.get(rule.client_id)?.name,
-    ...rule.assignee_ids.map((id) => schedule.profiles.get(id)?.full_name),
+    ...rule.assignee_ids.map(nameOf),
   ];
   const records = all
     .filter(VIEWS[filters.view] ?? VIEWS.current)

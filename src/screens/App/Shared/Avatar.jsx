@@ -1,13 +1,12 @@
 import { Medallion } from '#components/atoms/Medallion';
-import { useKnown } from '#hooks/data/useRecord';
+import { usePerson } from '#hooks/directory/useDirectory';
 import { useMediaSource } from '#hooks/media/useMedia';
 
 const Portrait = ({ person, ...look }) => (
   <Medallion name={person.full_name} source={useMediaSource(person.avatar_path)} {...look} />
 );
 
-export const Avatar = ({ id, size }) => {
-  const person = useKnown('profiles', id);
+export const AvatarOf = ({ person, size }) => {
   if (!person || person.erased) return <Medallion icon="person" tone="grey" size={size} />;
   const look = { size, tone: person.active ? 'blue' : 'grey' };
   return person.avatar_path ? (
@@ -16,3 +15,5 @@ export const Avatar = ({ id, size }) => {
     <Medallion name={person.full_name} {...look} />
   );
 };
+
+export const Avatar = ({ id, size }) => <AvatarOf person={usePerson(id)} size={size} />;

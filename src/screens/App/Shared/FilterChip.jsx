@@ -2,9 +2,10 @@ import { Chip } from '#components/atoms/Chip';
 import { usePicker } from '#components/organisms/LivePicker';
 
 /** A filter that opens a picker. Its value is undefined while it filters nothing. */
-export const FilterChip = ({ label, anyLabel, options, value, onChange }) => {
+export const FilterChip = ({ label, anyLabel, options, value, onOpen, onChange }) => {
   const ask = usePicker({ title: label, value, options: [{ label: anyLabel }, ...options] });
   const pick = async () => {
+    onOpen?.();
     const picked = await ask();
     if (picked) onChange(picked.value);
   };

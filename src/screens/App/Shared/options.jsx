@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { STILL_LOADING } from '#components/organisms/PickerSheet';
-import { useClients, useErasedStaff, useStaff } from '#hooks/directory/useDirectory';
-import { Avatar } from './Avatar.jsx';
+import { useWorkspace } from '#context/WorkspaceContext';
+import { nameFrom, useClients, usePeople } from '#hooks/directory/useDirectory';
+import { AvatarOf } from './Avatar.jsx';
 
 const optionsFrom = ({ records, isLoading }, optionOf) => [
   ...records.map(optionOf),
@@ -15,16 +16,20 @@ export const useClientOptions = () =>
     retired: archived,
   }));
 
-export const usePeopleOptions = (isEligible = () => true) => {
+/** Those who have left are there to be taken off their work, so any who are `chosen` are read. */
+export const usePeopleOptions = ({
+  isEligible = () => true,
+  chosen,
+  withAllFormer = false,
+} = {}) => {
   const { t } = useTranslation();
-  const staff = useStaff();
-  // The erased are there only to be taken off the work that they left.
-  const records = [...staff.records, ...useErasedStaff().records];
-  return optionsFrom({ ...staff, records }, (person) => ({
+  const { reads } = useWorkspace();
+  for (const id of [chosen].flat().filter(Boolean)) reads.want(`profiles/${id}`);
+  return optionsFrom(usePeople({ withAllFormer }), (person) => ({
     value: person.id,
-    label: person.erased ? t('formerEmployee') : person.full_name,
+    label: nameFrom(t, person),
     detail: person.active ? (person.position ?? t(`role.${person.role}`)) : t('inactive'),
-    leading: <Avatar id={person.id} />,
+    leading: <AvatarOf person={person} />,
     retired: !person.active || !isEligible(person),
   }));
 };

@@ -13,7 +13,7 @@ import { useUser } from '#hooks/account/useAccount';
 import { useRecord } from '#hooks/data/useRecord';
 import { useStaff } from '#hooks/directory/useDirectory';
 import { useMediaIntake } from '#hooks/media/useMediaIntake';
-import { useWordings } from '#hooks/sites/useGuide';
+import { useHasAllNotes, useWordings } from '#hooks/sites/useGuide';
 import { usePhotos } from '#hooks/thread/useThread';
 import { TileGrid } from '#screens/App/Jobs/Tiles';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
@@ -56,7 +56,7 @@ const NoNotes = ({ onEdit }) => {
 const Readers = ({ guide }) => {
   const { t } = useTranslation('sites');
   const names = useStaff()
-    .records.filter(({ id, active }) => active && guide.reader_ids.includes(id))
+    .records.filter(({ id }) => guide.reader_ids.includes(id))
     .map(({ full_name }) => full_name)
     .join(', ');
   return <Callout tone="grey" icon="lock" body={t(names ? 'readers' : 'noReaders', { names })} />;
@@ -111,12 +111,13 @@ const Guide = ({ site }) => {
   const navigation = useNavigation();
   const { state, record: guide } = useRecord('guides', site.id);
   const supervisor = useSupervisor(site);
+  const hasAllNotes = useHasAllNotes();
   const onEdit =
     isDeskStaff(useUser()) && (() => navigation.navigate('GuideForm', { id: site.id }));
 
   const withoutGuide = () => {
     if (state === 'loading') return <Skeleton />;
-    if (onEdit && state === 'missing') return <NoNotes onEdit={onEdit} />;
+    if (onEdit && (state === 'missing' || hasAllNotes)) return <NoNotes onEdit={onEdit} />;
     const words = onEdit ? 'common:unavailable.offline' : `closed.${state}`;
     return (
       <EmptyState icon="lock" tone="grey" title={t(`${words}.title`)} body={t(`${words}.body`)} />

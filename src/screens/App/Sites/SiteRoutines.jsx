@@ -32,8 +32,8 @@ const RoutineRow = ({ routine: { id, outlook, order } }) => {
 export const SiteRoutines = ({ site }) => {
   const { t } = useTranslation('sites');
   const routines = useRoutines(site);
-  const crew = useStaff().records.filter(
-    ({ id, active }) => active && routines.some(({ crewIds }) => crewIds.includes(id)),
+  const crew = useStaff().records.filter(({ id }) =>
+    routines.some(({ crewIds }) => crewIds.includes(id)),
   );
   return (
     <>

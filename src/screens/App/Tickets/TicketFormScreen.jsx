@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { array } from 'yup';
 import { ChoiceField } from '#components/molecules/ChoiceField';
 import { MomentField } from '#components/molecules/MomentField';
-import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { TICKET_PRIORITIES, tickets } from '#domain/kinds/tickets';
 import { isManager } from '#domain/people/roles';
@@ -13,7 +12,7 @@ import { useTicketActions } from '#hooks/tickets/useTickets';
 import { PlaceFields } from '#screens/App/Jobs/PlaceFields';
 import { VisitField } from '#screens/App/Reporting/TicketVisit';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { usePeopleOptions } from '#screens/App/Shared/options';
+import { PersonField } from '#screens/App/Shared/PersonField';
 import { FormGate } from '#screens/App/Shared/RecordGate';
 import { SuppliesField } from '#screens/App/Supplies/SuppliesField';
 import { PhotosField } from './PhotosField.jsx';
@@ -23,20 +22,9 @@ const schema = tickets.schema.shape({ photos: array().default([]) });
 const AssigneeField = ({ isNew }) => {
   const { t } = useTranslation('tickets');
   const [{ value }] = useField('assignee_id');
-  const people = usePeopleOptions();
   // A refused draft may name an assignee whom its author, since demoted, has to be able to clear.
   const isShown = isManager(useUser()) || (isNew && value !== null);
-  return (
-    isShown && (
-      <PickerField
-        optional
-        name="assignee_id"
-        icon="person"
-        label={t('assignee')}
-        options={people}
-      />
-    )
-  );
+  return isShown && <PersonField optional name="assignee_id" label={t('assignee')} />;
 };
 
 export const TicketFormScreen = ({ route: { params = {} } }) => {

@@ -15,12 +15,13 @@ import { TicketCard } from './TicketCard.jsx';
 const Filters = ({ filters, setFilter }) => {
   const { t } = useTranslation('tickets');
   const { id } = useUser();
+  const people = usePeopleOptions({ chosen: filters.assignee !== 'nobody' && filters.assignee });
   const options = {
     status: optionsOf(['unfinished', ...TICKET_STATUSES], (status) => t(`status.${status}`)),
     assignee: [
       { value: id, label: t('assignedToMe') },
       { value: 'nobody', label: t('unassigned') },
-      ...usePeopleOptions().filter(({ value }) => value !== id),
+      ...people.filter(({ value }) => value !== id),
     ],
     client: useClientOptions(),
   };

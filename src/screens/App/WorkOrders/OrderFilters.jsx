@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '#components/atoms/Chip';
 import { ChipChoices, ChipRow } from '#components/molecules/ChipRow';
@@ -31,6 +32,7 @@ const DateChip = ({ filters: { from, before }, jumpTo }) => {
 export const OrderFilters = ({ filters, setFilters, jumpTo }) => {
   const { t } = useTranslation('board');
   const user = useUser();
+  const [opened, setOpened] = useState(null);
   const clients = useClientOptions();
   const clientNames = new Map(clients.map(({ value, label }) => [value, label]));
   const options = {
@@ -44,7 +46,7 @@ export const OrderFilters = ({ filters, setFilters, jumpTo }) => {
         detail: clientNames.get(site.client_id),
       })),
     // Someone who has left is still looked for in the past.
-    assignee: usePeopleOptions()
+    assignee: usePeopleOptions({ chosen: filters.assignee, withAllFormer: opened === 'assignee' })
       .filter(({ value }) => value !== user.id)
       .sort((a, b) => Boolean(a.retired) - Boolean(b.retired))
       .map((option) => (option.retired ? { ...option, retired: false } : option)),
@@ -56,6 +58,7 @@ export const OrderFilters = ({ filters, setFilters, jumpTo }) => {
       anyLabel={t(`find.any.${name}`)}
       options={options[name]}
       value={filters[name]}
+      onOpen={() => setOpened(name)}
       onChange={(value) =>
         setFilters({ ...(name === 'client' && { site: undefined }), [name]: value })
       }

@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { MomentField } from '#components/molecules/MomentField';
-import { PickerField } from '#components/molecules/PickerField';
 import { TextField } from '#components/molecules/TextField';
 import { REQUIRED } from '#domain/input/fields';
 import { correctionSchema } from '#domain/jobs/corrections';
@@ -15,7 +14,7 @@ import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
 import { FormScreen } from '#screens/App/Shared/FormScreen';
-import { usePeopleOptions } from '#screens/App/Shared/options';
+import { PersonField } from '#screens/App/Shared/PersonField';
 import { FormGate, UnavailableScreen } from '#screens/App/Shared/RecordGate';
 
 const inThePast = (time) => time.test('past', { key: 'future' }, (at) => !(at > Date.now()));
@@ -76,7 +75,6 @@ export const VisitFormScreen = ({ route: { params } }) => {
   const { t } = useTranslation('visits');
   const [user, nameOf] = [useUser(), useNames()];
   const { correctVisit } = useOrderActions();
-  const people = usePeopleOptions(({ id }) => canCorrectTimeOf(user, id));
 
   const formFor = (order) => {
     const visit = order.visits.find(({ id }) => id === params.visit);
@@ -91,7 +89,11 @@ export const VisitFormScreen = ({ route: { params } }) => {
         onSave={(values) => correctVisit(order, values)}
       >
         {!visit && (
-          <PickerField name="user_id" icon="person" label={t('person')} options={people} />
+          <PersonField
+            name="user_id"
+            label={t('person')}
+            isEligible={({ id }) => canCorrectTimeOf(user, id)}
+          />
         )}
         <TimeFields order={order} visit={visit} />
         <TextField name="reason" label={t('reason')} hint={t('reasonHint')} lines={2} />
