@@ -18,13 +18,13 @@ test('an old series’ orders stay as they were, and keep their single changes t
   await loadOldCompany(company);
   await migrateCompany(company);
   const migrated = await shown();
-  await makeOrders(server, PORTER, RECORDED_AT);
+  await makeOrders(server, [PORTER], RECORDED_AT);
   assert.deepEqual(await shown(), migrated);
 
   const [dana, series] = await Promise.all(['profiles/dana', PORTER].map(company.read));
   const input = { from: '2027-01-11', title: 'Lobby round', assignee_ids: ['samuel'] };
   await changeOn(server, dana, series, 'edit', input);
-  await makeOrders(server, PORTER, RECORDED_AT);
+  await makeOrders(server, [PORTER], RECORDED_AT);
   assert.deepEqual(
     (await rounds()).slice(0, 3).map(({ title, assignee_ids }) => `${title}: ${assignee_ids}`),
     [
@@ -48,7 +48,7 @@ test('an old series that starts after midnight goes on at the same moments', asy
   const monthly = { path: 'series/depot-floors' };
   await company.update(monthly, { first_at, scheduled_start: first_at, scheduled_end: null });
   await migrateCompany(company);
-  await makeOrders(server, PORTER, RECORDED_AT + 7 * DAY);
+  await makeOrders(server, [PORTER], RECORDED_AT + 7 * DAY);
 
   assert.deepEqual(
     (await rounds()).map(({ status, scheduled_start }) => `${scheduled_start} ${status}`).sort(),

@@ -55,6 +55,30 @@ test('while 780 pushes wait on a relay that hangs, orders and reminders go on, a
   assert.equal((await due.count().get()).data().count, 780 - 25);
 });
 
+test('repeating jobs that are due together get their orders, each number once, though one of them is broken', async () => {
+  const due = (count, next_at) =>
+    Promise.all(
+      Array.from({ length: count }, () =>
+        company.series(supervisor, { next_at, repeat: 'monthly' }),
+      ),
+    );
+  const [broken, ...sound] = [...(await due(25, 1)), ...(await due(2, 2))];
+  await company.db.doc(broken.path).update({ assignee_ids: null });
+
+  await sweep(server, Date.now());
+
+  const orders = await company.all('workOrders');
+  assert.deepEqual(
+    new Set(orders.map(({ series_id }) => series_id)),
+    new Set(sound.map(({ id }) => id)),
+  );
+  assert.deepEqual(
+    orders.map(({ number }) => number).sort((a, b) => a - b),
+    orders.map((order, at) => at + 1),
+  );
+  assert.equal((await company.read(broken.path)).next_at, 1);
+});
+
 test('a reaction is tried again only if that could help', async () => {
   const tombstone = await company.set('files/gone', { deleted: true });
   const isRetried = (mediaRemover) => {

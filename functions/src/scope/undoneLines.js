@@ -11,6 +11,7 @@ import { shiftCalendarDate } from '../../../domain/time/calendar.js';
 import { workingDayOf } from '../../../domain/time/workingDays.js';
 import { makeOrders } from '../series/bringIntoLine.js';
 import { ordersIn } from '../series/scopes.js';
+import { finishAll } from '../shared/failures.js';
 import {
   findAll,
   readAll,
@@ -52,24 +53,28 @@ export const carryUndoneLines = async (server, { before, after }) => {
   const isAsItWas = before?.status === 'completed' && before.lines_done === after.lines_done;
   if (isAsItWas || periodicLinesOf(after).length === 0) return;
   await noteOutcomes(server.db, after);
-  await makeOrders(server, `series/${after.series_id}`, Date.now());
+  await makeOrders(server, [`series/${after.series_id}`], Date.now());
 };
 
-/** The sweep's daily chore for a series. Missed, cancelled and unfinished visits hand on their lines first. */
-export const advanceSeries = async (server, path, now) => {
-  const series = await readRecord(server.db, path);
-  if (
-    series &&
-    versionsOf(series).some((each) => each.checklist && periodicLinesOf(each).length > 0)
-  ) {
-    const dayOf = (time) => workingDayOf(server.company.zone, time);
-    const past = ordersIn(server, {
-      first_day: shiftCalendarDate(dayOf(Math.min(series.next_at ?? now, now)), -DAYS_LOOKED_BACK),
-      last_day: dayBefore(dayOf(now)),
-    });
-    for (const order of await readAll(past.where('series_id', '==', series.id))) {
-      if (order.status !== 'completed') await noteOutcomes(server.db, order);
-    }
+const hasPeriodicLines = (series) =>
+  versionsOf(series).some((each) => each.checklist && periodicLinesOf(each).length > 0);
+
+const noteUnfinishedVisits = async (server, series, now) => {
+  const dayOf = (time) => workingDayOf(server.company.zone, time);
+  const past = ordersIn(server, {
+    first_day: shiftCalendarDate(dayOf(Math.min(series.next_at ?? now, now)), -DAYS_LOOKED_BACK),
+    last_day: dayBefore(dayOf(now)),
+  });
+  for (const order of await readAll(past.where('series_id', '==', series.id))) {
+    if (order.status !== 'completed') await noteOutcomes(server.db, order);
   }
-  await makeOrders(server, path, now);
+};
+
+/** The sweep's daily chore for some series. Missed, cancelled and unfinished visits hand on their lines first. */
+export const advanceSeries = async (server, paths, now) => {
+  const { db } = server;
+  const snapshots = await db.getAll(...paths.map((path) => db.doc(path)));
+  const periodic = snapshots.flatMap((each) => recordOf(each) ?? []).filter(hasPeriodicLines);
+  await finishAll(periodic.map((series) => noteUnfinishedVisits(server, series, now)));
+  await makeOrders(server, paths, now);
 };

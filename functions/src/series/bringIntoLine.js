@@ -109,6 +109,6 @@ export const bringIntoLine = async (server, request) => {
   throw new Error('The schedule kept changing while its orders were brought into line.');
 };
 
-/** Makes the orders that a series lacks, and brings the others into line. */
-export const makeOrders = (server, path, now) =>
-  bringIntoLine(server, { scope: wholeSeries([path]), now });
+/** Makes the orders that some series lack, and brings the others into line. */
+export const makeOrders = (server, paths, now) =>
+  bringIntoLine(server, { scope: wholeSeries(paths), now });

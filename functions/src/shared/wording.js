@@ -1,4 +1,6 @@
 import { createInstance } from 'i18next';
+import { remembering } from '../../../domain/shared/remembering.js';
+import { mapValues } from '../../../domain/shared/values.js';
 import en from '../locales/en.json' with { type: 'json' };
 import es from '../locales/es.json' with { type: 'json' };
 
@@ -16,14 +18,20 @@ export const languageOf = ({ language }) => language ?? 'en';
 export const wordingFor = (person) => i18n.getFixedT(languageOf(person));
 
 const DAY = { weekday: 'short', month: 'short', day: 'numeric' };
+const FORMS = {
+  day: DAY,
+  moment: { ...DAY, hour: 'numeric', minute: '2-digit' },
+  longDate: { dateStyle: 'long' },
+};
+
+const formatOf = remembering(
+  (language, form, timeZone) => new Intl.DateTimeFormat(language, { ...FORMS[form], timeZone }),
+);
 
 /** Ways to write a time in a person's language. Each takes `(time, timeZone)`. */
-export const dateFormatFor = (person) => {
-  const writing = (parts) => (time, timeZone) =>
-    new Intl.DateTimeFormat(languageOf(person), { ...parts, timeZone }).format(new Date(time));
-  return {
-    day: writing(DAY),
-    moment: writing({ ...DAY, hour: 'numeric', minute: '2-digit' }),
-    longDate: writing({ dateStyle: 'long' }),
-  };
-};
+export const dateFormatFor = (person) =>
+  mapValues(
+    FORMS,
+    (parts, form) => (time, timeZone) =>
+      formatOf(languageOf(person), form, timeZone).format(new Date(time)),
+  );

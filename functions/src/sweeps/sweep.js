@@ -1,6 +1,7 @@
 import { logger } from 'firebase-functions';
 import pLimit from 'p-limit';
 import { rootOf } from '../../../domain/records/paths.js';
+import { chunksOf } from '../../../domain/shared/values.js';
 import { SECOND } from '../../../domain/time/durations.js';
 import { regrant } from '../guides/grants.js';
 import { deliver } from '../notifications/delivery.js';
@@ -17,23 +18,32 @@ const TIME_TO_BEGIN = (SWEEP_SECONDS - 40) * SECOND;
 const AT_ONCE = 25;
 const PAGE_SIZE = 100;
 
-/** By collection group: what to do for a record once a document's `next_at` has come. */
+const singly = (chore) => ({ together: 1, run: (server, [path], now) => chore(server, path, now) });
+
+/** By collection group: what to do for some records once a document's `next_at` has come. */
 const CHORES = {
-  deliveries: deliver,
-  reminders: sendDueReminders,
-  series: advanceSeries,
-  guides: regrant,
+  deliveries: singly(deliver),
+  reminders: singly(sendDueReminders),
+  // All fall due at once each day. Together they share their queries, and one turn at the counter.
+  series: { together: AT_ONCE, run: advanceSeries },
+  guides: singly(regrant),
 };
 
 const workThrough = async (server, group, now, timeUp) => {
-  const attempt = ({ ref }) =>
+  const { together, run } = CHORES[group];
+  // One that fails stays due for the next sweep, and holds up no other.
+  const attempt = (paths) =>
     !timeUp.aborted &&
-    // One that fails stays due for the next sweep, and holds up no other.
-    CHORES[group](server, rootOf(ref.path), now).catch((error) => logger.error(ref.path, error));
+    run(server, paths, now).catch((error) =>
+      paths.length > 1
+        ? Promise.all(paths.map((path) => attempt([path])))
+        : logger.error(`${group}: ${paths[0]}`, error),
+    );
 
   const due = server.db.collectionGroup(group).where('next_at', '<=', new Date(now));
   for await (const page of pagesOf(due.orderBy('next_at').select('next_at'), PAGE_SIZE)) {
-    await pLimit(AT_ONCE).map(page, attempt);
+    const paths = page.map(({ ref }) => rootOf(ref.path));
+    await pLimit(AT_ONCE / together).map(chunksOf(together, paths), attempt);
     if (timeUp.aborted) {
       logger.warn(`Time ran out for ${group}. The next sweep goes on with them.`);
       return;
