@@ -1,4 +1,3 @@
-import { tasksOf } from '../jobs/checklist.js';
 import { titleIn } from '../reporting/categories.js';
 import { suppliesOf } from '../reporting/supplies.js';
 import { languageSpokenBy, wordingOf } from '../scope/wording.js';
@@ -33,6 +32,7 @@ export const ticketTableOf = (tickets, { t, nameOf, placeOf, momentOf, zone }) =
     { t },
   );
 
+/** From outlines that have their `lines`. */
 export const orderTableOf = (orders, { t, nameOf, placeOf, momentOf, zone }) =>
   tableOf(
     [
@@ -49,7 +49,6 @@ export const orderTableOf = (orders, { t, nameOf, placeOf, momentOf, zone }) =>
       end: momentOf(order.scheduled_end),
       started: momentOf(order.started_at),
       completed: momentOf(order.completed_at),
-      lines: tasksOf(order).length,
       zone,
     })),
     { t },

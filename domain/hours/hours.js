@@ -1,9 +1,9 @@
-import { tzOffset } from '@date-fns/tz';
 import { sumsOf } from '../shared/sums.js';
 import { groupBy, mapValues, pick } from '../shared/values.js';
 import { shiftCalendarDate } from '../time/calendar.js';
-import { HOUR, MINUTE } from '../time/durations.js';
+import { HOUR } from '../time/durations.js';
 import { midnightIn, weekOf } from '../time/periods.js';
+import { offsetIn } from '../time/zones.js';
 import { stretchesOf } from './stretches.js';
 
 export const FULL_WEEK = 40 * HOUR;
@@ -95,6 +95,4 @@ export const linesOf = (days, period) =>
 
 /** How far a zone's clocks went forward during a visit. Negative if they went back. */
 export const clockChangeIn = (zone, { arrived_at, left_at }) =>
-  left_at === null
-    ? 0
-    : (tzOffset(zone, new Date(left_at)) - tzOffset(zone, new Date(arrived_at))) * MINUTE;
+  left_at === null ? 0 : offsetIn(zone, left_at) - offsetIn(zone, arrived_at);

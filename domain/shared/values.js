@@ -1,8 +1,12 @@
 export const pick = (object, keys) =>
   Object.fromEntries(keys.map((key) => [key, object[key] ?? null]));
 
-export const mapValues = (object, convert) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
+// Every value of every record that is read passes through this, so it makes no pairs.
+export const mapValues = (object, convert) => {
+  const mapped = { ...object };
+  for (const key of Object.keys(object)) mapped[key] = convert(object[key], key);
+  return mapped;
+};
 
 export const unique = (items) => [...new Set(items)];
 

@@ -1,12 +1,24 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
-import { calendarDateOf } from './calendar.js';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { remembering } from '../shared/remembering.js';
+import { DAY, MINUTE } from './durations.js';
 
 export const isKnownZone = (zone) => !Number.isNaN(new TZDate(0, zone).getTime());
 
-export const calendarDateIn = (zone, time) => calendarDateOf(new TZDate(time, zone));
+const lookUpOffset = (zone, time) => tzOffset(zone, new Date(time)) * MINUTE;
+const offsetAsDayBegins = remembering((zone, day) => lookUpOffset(zone, day * DAY));
 
-export const clockTimeIn = (zone, time) => lightFormat(new TZDate(time, zone), 'HH:mm');
+/** How far a zone's clocks are ahead of UTC. Intl is slow to say, so a day with no change asks once. */
+export const offsetIn = (zone, time) => {
+  const day = Math.floor(time / DAY);
+  const offset = offsetAsDayBegins(zone, day);
+  return offset === offsetAsDayBegins(zone, day + 1) ? offset : lookUpOffset(zone, time);
+};
+
+const clockReadingIn = (zone, time) => new Date(Number(time) + offsetIn(zone, time)).toISOString();
+
+export const calendarDateIn = (zone, time) => clockReadingIn(zone, time).slice(0, 10);
+
+export const clockTimeIn = (zone, time) => clockReadingIn(zone, time).slice(11, 16);
 
 /** The moment at which a zone's clocks show `clockTime` on a calendar date. */
 export const momentIn = (zone, day, clockTime) => {

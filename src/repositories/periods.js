@@ -1,3 +1,4 @@
+import { OUTLINES_A_PAGE } from '#domain/hours/outlines';
 import { boundsOf, checkedPeriod, workingBoundsOf } from '#domain/time/periods';
 
 // Queries for all that a period holds, which only desk staff may make.
@@ -22,6 +23,17 @@ export const ordersIn = (zone, period, clientId) => {
     orderBy,
   };
 };
+
+/** The outlines of all those orders. */
+export const outlinesIn = (zone, period, { withLines = false } = {}) => ({
+  ...ordersIn(zone, period),
+  limit: OUTLINES_A_PAGE,
+  servedBy: {
+    name: 'manageHours',
+    action: 'outlineOrders',
+    values: { ...workingBoundsOf(zone, period), withLines },
+  },
+});
 
 export const ticketsReportedIn = (zone, period) => ({
   path: 'tickets',

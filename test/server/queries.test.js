@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { outlineOf } from '../../domain/hours/outlines.js';
+import { monthOf, workingBoundsOf } from '../../domain/time/periods.js';
 import { created } from '../../functions/src/shared/firestore.js';
 import { appQueriesOf } from '../../scripts/indexes/listedQueries.js';
 import { unlistedQueriesIn } from '../../scripts/indexes/unlistedQueries.js';
 import { adminLog } from '../../src/repositories/administration.js';
+import { ordersIn, outlinesIn } from '../../src/repositories/periods.js';
 import { ticketList } from '../../src/repositories/tickets.js';
+import { readWhole } from '../../src/sync/reads/whole.js';
 import { addresses } from '../support/addresses.js';
 import { staffOf } from '../support/calls.js';
 import { eventually, openCompany } from '../support/company.js';
@@ -25,6 +29,36 @@ for (const user of Object.values(staff)) {
     }
   });
 }
+
+test('a period’s outlines are those of its orders, over several pages, and for desk staff alone', async () => {
+  const month = monthOf('2024-03-01');
+  const { from, to } = workingBoundsOf('UTC', month);
+  const starts = [from - 1, from, from, from, from + 1, to - 1, to];
+  await company.addUnannounced(
+    'workOrders',
+    staff.supervisor,
+    starts.map((scheduled_start, at) => ({
+      ...{ title: 'Floors', client_id: 'client', checklist: 'Hall:\nSweep\nMop' },
+      ...{ scheduled_start, number: at + 1, assignee_ids: [staff.field.id] },
+    })),
+  );
+  const outlines = { ...outlinesIn('UTC', month, { withLines: true }), limit: 2 };
+
+  const found = await readWhole(staff.office.api.reader, {
+    outlines,
+    orders: ordersIn('UTC', month),
+  });
+
+  assert.deepEqual(
+    found.outlines.map(({ lines }) => lines),
+    [2, 2, 2, 2, 2],
+  );
+  assert.deepEqual(
+    found.outlines,
+    found.orders.map((order) => outlineOf(order, { withLines: true })),
+  );
+  await assert.rejects(readWhole(staff.field.api.reader, { outlines }), { code: 'forbidden' });
+});
 
 test('the server finds a title by a word’s start, and field staff find only their own', async () => {
   const found = async (user, search) =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { csvOf } from '../../domain/exports/csv.js';
 import { sheetFor } from '../../domain/exports/tables.js';
+import { outlineOf } from '../../domain/hours/outlines.js';
 import { collectionOf } from '../../domain/records/paths.js';
 import { pick } from '../../domain/shared/values.js';
 import { HOUR } from '../../domain/time/durations.js';
@@ -35,7 +36,8 @@ const readerOf = (records, beforePage = () => {}) => {
       beforePage(after);
       return all(spec)
         .filter((each) => !after || comparatorOf(spec)(each, after) > 0)
-        .slice(0, limit);
+        .slice(0, limit)
+        .map((each) => (spec.servedBy ? outlineOf(each, spec.servedBy.values) : each));
     },
   };
 };

@@ -4,6 +4,7 @@ import { Problem } from '../../../domain/shared/Problem.js';
 import { pick } from '../../../domain/shared/values.js';
 import { stamped } from '../shared/firestore.js';
 import { approve, withdraw } from './approvals.js';
+import { outlineOrders } from './outlineOrders.js';
 import { statement } from './statement.js';
 
 /** Changes only the settings that are given. */
@@ -21,6 +22,7 @@ const ACTIONS = new Map([
   ['withdraw', { allowed: isAdmin, run: withdraw }],
   ['configure', { allowed: isAdmin, run: configure }],
   ['statement', { allowed: seesHoursOf, run: statement }],
+  ['outlineOrders', { allowed: isDeskStaff, run: outlineOrders }],
 ]);
 
 export const manageHours = async (server, request, actor) => {

@@ -1,10 +1,10 @@
 import { clientTableOf, staffTableOf } from '#domain/exports/directories';
 import { buildingTableOf, payrollTableOf, visitTableOf } from '#domain/exports/hours';
 import { orderTableOf, ticketTableOf } from '#domain/exports/jobs';
-import { TALLIED_FROM, tallyByBuilding } from '#domain/hours/buildings';
+import { tallyByBuilding } from '#domain/hours/buildings';
 import { partsOf, payrollOf } from '#domain/hours/payroll';
 import { approvalQueriesFor } from '#domain/hours/queries';
-import { ordersIn, ticketsReportedIn } from '#repositories/periods';
+import { outlinesIn, ticketsReportedIn } from '#repositories/periods';
 import { readHours, readHoursOf } from './readHours.js';
 
 const ofHours =
@@ -27,7 +27,7 @@ export const EXPORT_FILES = {
 
   buildings: async ({ read, sheet, period }) => {
     const { orders, ...found } = await read({
-      orders: { ...ordersIn(sheet.zone, period), only: TALLIED_FROM },
+      orders: outlinesIn(sheet.zone, period),
       ...approvalQueriesFor(period),
     });
     const isApproved =
@@ -44,7 +44,7 @@ export const EXPORT_FILES = {
     return { table: ticketTableOf(tickets, sheet) };
   },
   orders: async ({ read, sheet, period }) => {
-    const { orders } = await read({ orders: ordersIn(sheet.zone, period) });
+    const { orders } = await read({ orders: outlinesIn(sheet.zone, period, { withLines: true }) });
     return { table: orderTableOf(orders, sheet) };
   },
 

@@ -1,17 +1,17 @@
 import { useMemo } from 'react';
-import { TALLIED_FROM, tallyByBuilding } from '#domain/hours/buildings';
+import { tallyByBuilding } from '#domain/hours/buildings';
 import { compareText } from '#domain/shared/compareText';
 import { MINUTE } from '#domain/time/durations';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { useAsTimePasses } from '#hooks/app/useNow';
 import { useCopy } from '#hooks/data/useSources';
 import { useWholeRead } from '#hooks/data/useWholeRead';
-import { ordersIn } from '#repositories/periods';
+import { outlinesIn } from '#repositories/periods';
 
 /** Each building's Tally for a period, with the names of its `client` and `site`, in their order. */
 export const useBuildings = (period) => {
   const zone = useCompanyZone();
-  const reading = useWholeRead({ orders: { ...ordersIn(zone, period), only: TALLIED_FROM } });
+  const reading = useWholeRead({ orders: outlinesIn(zone, period) });
   const orders = reading.records?.orders;
   const now = useAsTimePasses((time) => time - (time % (15 * MINUTE)));
   const clients = useCopy((copy) => copy.known('clients'));

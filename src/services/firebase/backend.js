@@ -45,7 +45,7 @@ export const createBackend = (firebase) => {
   };
   return {
     auth: { ...auth, checkSession: createSessionCheck(() => call('noteSignIn')) },
-    reader: createReader(firebase, auth),
+    reader: createReader(firebase, { auth, call }),
     writer: createWriter(firebase.liteDb),
     call,
   };

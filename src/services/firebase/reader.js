@@ -24,7 +24,7 @@ const createConverter = () => {
  * Answers query specs, and only ever from the server: offline, the full SDK's own cache says that
  * nothing exists. Listeners need that SDK. Everything else is a plain request through the lite one.
  */
-export const createReader = ({ db, liteDb, auth: firebaseAuth }, auth) => {
+export const createReader = ({ db, liteDb, auth: firebaseAuth }, { auth, call }) => {
   let tokenIssuedAt = 0;
   onIdTokenChanged(firebaseAuth, async (login) => {
     const token = await login?.getIdTokenResult().catch(() => null);
@@ -36,8 +36,12 @@ export const createReader = ({ db, liteDb, auth: firebaseAuth }, auth) => {
   const isOutOfSight = (spec, error) =>
     spec.id && error.code === 'permission-denied' && auth.userId();
 
+  const servedPage = async ({ name, action, values }, range) =>
+    (await call(name, { action, values: { ...values, ...range } })).records;
+
   return {
     page: async (spec, range) => {
+      if (spec.servedBy) return servedPage(spec.servedBy, range);
       try {
         return recordsIn(
           await withDeadline((spec.id ? lite.getDoc : lite.getDocs)(once.sourceOf(spec, range))),

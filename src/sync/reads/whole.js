@@ -5,15 +5,15 @@ import { edgeOf } from '../copy/querySpec.js';
 
 const PAGE = 400;
 
-const readList = async (reader, { only, ...spec }, { signal, note }) => {
+const readList = async (reader, { only, limit = PAGE, ...spec }, { signal, note }) => {
   const found = new Map();
   let [after, expected] = [null, null];
   do {
     if (signal?.aborted) throw new Problem('readIncomplete');
-    const page = await reader.page(spec, { after, limit: PAGE });
+    const page = await reader.page(spec, { after, limit });
     for (const record of page)
       found.set(record.id, only ? pick(record, ['id', 'path', 'deleted', ...only]) : record);
-    after = edgeOf(spec, page, PAGE);
+    after = edgeOf(spec, page, limit);
     if (after) expected ??= (await reader.totals(spec)).count;
     note({ read: found.size, total: Math.max(found.size, expected) });
   } while (after);
