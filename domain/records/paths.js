@@ -11,6 +11,9 @@ export const collectionOf = (path) => path.slice(0, path.lastIndexOf('/'));
 export const kindNameOf = (path) => idOf(collectionOf(path));
 
 /** The top-level record that a path belongs to, which may be itself. */
-export const rootOf = (path) => path.split('/', 2).join('/');
+export const rootOf = (path) => {
+  const end = path.indexOf('/', path.indexOf('/') + 1);
+  return end === -1 ? path : path.slice(0, end);
+};
 
 export const isWithin = (path, ancestor) => path === ancestor || path.startsWith(`${ancestor}/`);

@@ -12,3 +12,12 @@ export const remembering = (work) => {
     return answers.get(key);
   };
 };
+
+/** The same for work on one object that never changes. The answer lasts as long as the object. */
+export const oncePerObject = (work) => {
+  const answers = new WeakMap();
+  return (object) => {
+    if (!answers.has(object)) answers.set(object, work(object));
+    return answers.get(object);
+  };
+};

@@ -7,7 +7,9 @@ import { DAYS_AHEAD } from '#domain/schedule/making';
 import { withScheduleFields } from '#domain/schedule/ownChanges';
 import { dayBefore, earliestOf, latestOf, spanFrom } from '#domain/schedule/spans';
 import { unique } from '#domain/shared/values';
+import { SECOND } from '#domain/time/durations';
 import { useWorkingDay } from '#hooks/app/useCompany';
+import { useHasLasted } from '#hooks/app/useHasLasted';
 import { useLiveList } from '#hooks/data/useList';
 import { useStaff } from '#hooks/directory/useDirectory';
 import { useHoursSettings } from '#hooks/hours/useHoursSettings';
@@ -29,7 +31,8 @@ const useJobsRunningIn = (span) => {
 
 /**
  * The active staff as Candidates for some jobs, the best first. Clashes and overtime are looked for
- * over two weeks.
+ * over two weeks. Rows would move under the finger, so it is null while their sources load, though
+ * it does not wait for a weak signal.
  */
 export const useCandidates = (wanted) => {
   const today = useWorkingDay();
@@ -39,7 +42,7 @@ export const useCandidates = (wanted) => {
   const { week_starts_on } = useHoursSettings().settings;
   const weeks = workweeksAround(span, week_starts_on);
   const worked = useLiveList(workedDaysIn(weeks));
-  const { jobs, schedule, isLoading } = useJobsRunningIn({
+  const { jobs, schedule, ...running } = useJobsRunningIn({
     ...weeks,
     first_day: earliestOf([first_day, latestOf([today, dayBefore(weeks.first_day)])]),
   });
@@ -47,7 +50,10 @@ export const useCandidates = (wanted) => {
   const sites = unique(wanted.flatMap(({ site_id }) => site_id ?? []));
   const done = useLiveList(lastDoneAt(sites), { isWanted: sites.length > 0 });
   const [history, workedDays, staff] = [done.records, worked.records, useStaff().records];
+  const isLoading = running.isLoading || worked.isLoading || (sites.length > 0 && done.isLoading);
+  const isWaiting = !useHasLasted(isLoading, 2 * SECOND) && isLoading;
   const candidates = useMemo(() => {
+    if (isWaiting) return null;
     const people = staff.filter(({ active }) => active);
     const soon = wanted.filter(({ day }) => day <= last_day);
     const longWeeks = longWeeksWith(soon, people, {
@@ -57,10 +63,6 @@ export const useCandidates = (wanted) => {
       week_starts_on,
     });
     return candidatesFor(wanted, people, { jobs, history, schedule, longWeeks });
-  }, [wanted, staff, jobs, workedDays, history, schedule, last_day, week_starts_on]);
-  return {
-    candidates,
-    schedule,
-    isLoading: isLoading || worked.isLoading || (sites.length > 0 && done.isLoading),
-  };
+  }, [isWaiting, wanted, staff, jobs, workedDays, history, schedule, last_day, week_starts_on]);
+  return { candidates, schedule };
 };

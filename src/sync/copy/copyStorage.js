@@ -1,5 +1,6 @@
 import { FORMAT } from '#domain/records/format';
 import { idOf } from '#domain/records/paths';
+import { oncePerObject } from '#domain/shared/remembering';
 import { sumOf } from '#domain/shared/sums';
 import { chunksOf } from '#domain/shared/values';
 
@@ -7,13 +8,8 @@ const ROOT = 'copy/';
 const KEYS_AT_ONCE = 500;
 const KEY_BYTES = 100;
 
-const sizes = new WeakMap();
-
 /** About how many bytes a record takes in storage. */
-export const sizeOf = (record) => {
-  if (!sizes.has(record)) sizes.set(record, JSON.stringify(record).length + KEY_BYTES);
-  return sizes.get(record);
-};
+export const sizeOf = oncePerObject((record) => JSON.stringify(record).length + KEY_BYTES);
 
 const inBatches = async (items, run) => {
   for (const batch of chunksOf(KEYS_AT_ONCE, items)) await run(batch);

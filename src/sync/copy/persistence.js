@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { oncePerObject } from '#domain/shared/remembering';
 import { uniqueBy } from '#domain/shared/values';
 import { MINUTE } from '#domain/time/durations';
 import { createStore } from '#utils/observable';
@@ -15,7 +16,10 @@ const SAVE_DELAY = 200;
 const ROOM_TO_LEAVE = 1_000_000;
 const SHORTAGE_SPAN = 30 * MINUTE;
 
-const shelved = (shelf, records) => records.map((record) => [`${shelf}/${record.path}`, record]);
+// Every save goes over every record, and few of them have changed.
+const entryOn = (shelf) => oncePerObject((record) => [`${shelf}/${record.path}`, record]);
+const SHELVES = { first: entryOn('first'), later: entryOn('later') };
+const shelved = (shelf, records) => records.map(SHELVES[shelf]);
 
 /** Restores the copy and keeps it saved. It resolves with all but the directories in memory. */
 export const persistCopy = async ({ records, lists, doubts, retention, emit, ...services }) => {

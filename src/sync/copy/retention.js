@@ -1,10 +1,13 @@
 import { rootOf } from '#domain/records/paths';
 import { referencesOf } from '#domain/records/registry';
+import { oncePerObject } from '#domain/shared/remembering';
 import { sizeOf } from './copyStorage.js';
 import { DIRECTORY } from './querySpec.js';
 
 const BROWSED_BYTES = 2_000_000;
 const MOST_BROWSED_LISTS = 150;
+
+const pathsNamedBy = oncePerObject((record) => referencesOf(record.path, record));
 
 /** As many of the first records as fit. */
 export const firstWithin = (records, bytes) => {
@@ -28,7 +31,7 @@ export const createRetention = ({ records, lists, arrivals }) => {
   const ownWork = () => {
     const kept = keptRows((keep) => keep !== DIRECTORY).map(({ path }) => path);
     const work = [...new Set([...kept, ...pinnedPaths().map(rootOf)])].flatMap(records.within);
-    const named = work.flatMap((record) => referencesOf(record.path, record)).map(records.find);
+    const named = work.flatMap(pathsNamedBy).map(records.find);
     return new Set([...work, ...named.filter(Boolean)]);
   };
 

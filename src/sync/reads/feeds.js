@@ -3,7 +3,8 @@ import { LONGEST_COMMIT, START, changesOf } from './changes.js';
 
 const FEED_SIZE = 12;
 
-const nameOf = (path) => `feed ${path}`;
+const PREFIX = 'feed ';
+const nameOf = (path) => PREFIX + path;
 
 /**
  * A feed is a listener on a collection's latest changes, which keeps its pages and counts true at
@@ -48,6 +49,7 @@ export const createFeeds = ({ user, copy, listeners, clock, advance }) => {
   return {
     open: shared((path) => listeners.listen(nameOf(path), () => planFor(path))),
     isLive: (path) => listeners.stateOf(nameOf(path)) === 'live',
+    subscribe: (listener) => listeners.subscribe((name) => name.startsWith(PREFIX) && listener()),
     cursorOf: (path) => cursors.get(path),
   };
 };

@@ -1,6 +1,6 @@
 import { shared } from '#utils/pacing';
 import { isRead } from '../copy/lists.js';
-import { edgeOf, keyOf } from '../copy/querySpec.js';
+import { DIRECTORY, edgeOf, keyOf } from '../copy/querySpec.js';
 import { START, changesOf } from './changes.js';
 
 const BATCH_SIZE = 500;
@@ -27,7 +27,8 @@ export const createFollowing = ({ user, copy, listeners, advance }) => {
       copy.answer(spec, { rows, after, ...facts }, askedAt);
       return true;
     };
-    return { spec, range: { after, limit }, onRecords };
+    // Threads are many and short, so they share the listeners' one connection.
+    return { spec, range: { after, limit }, onRecords, isOnce: spec.keep === DIRECTORY };
   };
 
   const laterChanges = (spec, list) => ({

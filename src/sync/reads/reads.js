@@ -31,7 +31,7 @@ export const createReads = ({ user, reader, copy, report, ...services }) => {
   };
   const feeds = createFeeds(parts);
   // Counts wait for their feed.
-  const stops = [listeners.subscribe(requests.runDue), keepChecking(parts)];
+  const stops = [feeds.subscribe(requests.runDue), keepChecking(parts)];
 
   const retry = () => {
     listeners.retry();

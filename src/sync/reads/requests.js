@@ -29,7 +29,9 @@ export const createRequests = ({ copy, clock, report }) => {
   });
   const client = new QueryClient({
     queryCache,
-    defaultOptions: { queries: { gcTime: 0, networkMode: 'always', retry: false } },
+    defaultOptions: {
+      queries: { gcTime: 0, networkMode: 'always', retry: false, queryKeyHashFn: ([name]) => name },
+    },
   });
   copy.subscribe(runSoon);
 
@@ -38,7 +40,7 @@ export const createRequests = ({ copy, clock, report }) => {
     runSoon,
     retry,
     subscribe: (listener) => queryCache.subscribe(({ type }) => type === 'updated' && listener()),
-    hasFailed: (name) => client.getQueryState([name])?.status === 'error',
+    hasFailed: (name) => queryCache.get(name)?.state.status === 'error',
 
     /** Has `run()` called whenever `isDue()`, until the function that it returns is called. */
     stand: (name, { isDue, run }) => {

@@ -5,7 +5,8 @@ import { soon } from '#utils/pacing';
 import { isRead } from '../copy/lists.js';
 import { keyOf } from '../copy/querySpec.js';
 
-const PARTS_AT_ONCE = 24;
+// A first sign-in has hundreds to read, and a phone should keep to about a hundred listeners.
+const PARTS_AT_ONCE = 60;
 
 // News comes in runs, such as a crewmate's ticks. While a part is followed, each costs one read.
 const FOLLOW_SPAN = 2 * MINUTE;

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Medallion } from '#components/atoms/Medallion';
 import { PickerSheet, STILL_LOADING } from '#components/organisms/PickerSheet';
-import { SECOND } from '#domain/time/durations';
 import { useFormat } from '#hooks/app/useFormat';
-import { useHasLasted } from '#hooks/app/useHasLasted';
 import { useCandidates } from '#hooks/schedule/useCandidates';
 import { describeCandidate } from '#i18n/describeSchedule';
 import { usePeopleOptions } from '#screens/App/Shared/options';
@@ -16,9 +14,8 @@ export const CrewPicker = ({ jobs, except = [], offersNobody, ...picker }) => {
   const { t } = useTranslation('schedule');
   const format = useFormat();
   const people = usePeopleOptions();
-  const { candidates, schedule, isLoading } = useCandidates(jobs);
-  // Rows would move under the finger, so they wait for the ranking, though not for a weak signal.
-  const isSlow = useHasLasted(isLoading, 2 * SECOND);
+  const { candidates, schedule } = useCandidates(jobs);
+  if (!candidates) return <PickerSheet {...picker} options={[STILL_LOADING]} />;
 
   const byId = new Map(people.map((option) => [option.value, option]));
   const nobody = {
@@ -36,5 +33,5 @@ export const CrewPicker = ({ jobs, except = [], offersNobody, ...picker }) => {
     ...(offersNobody ? [nobody] : []),
   ].filter(({ value }) => !except.includes(value));
 
-  return <PickerSheet {...picker} options={isLoading && !isSlow ? [STILL_LOADING] : options} />;
+  return <PickerSheet {...picker} options={options} />;
 };
