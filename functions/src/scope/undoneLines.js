@@ -15,7 +15,6 @@ import { finishAll } from '../shared/failures.js';
 import {
   findAll,
   readAll,
-  readRecord,
   retryOnContention,
   stamped,
   whereAmong,
