@@ -45,9 +45,13 @@ const inputsOf = ({ id, values, seen, isClockWrong, isStale }) => ({
 
 /** What a change needs to read besides its record, by name. */
 export const lookupsOf = (change, { record, actor }) =>
-  exists(record) && actionOf(change)?.reads && isWellFormed(change)
+  exists(record) && actionOf(change)?.reads
     ? actionOf(change).reads({ ...inputsOf(change), record, actor })
     : {};
+
+/** The same for the server, which reads nothing for a change that is not well formed. */
+export const lookupsToJudge = (change, context) =>
+  actionOf(change)?.reads && isWellFormed(change) ? lookupsOf(change, context) : {};
 
 /** What a permitted change does to a version of its record, at the time `at`. */
 export const planChange = (change, { record, related, actor, at }) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { judgeChange, lookupsOf } from '../../domain/changes/judging.js';
+import { judgeChange, lookupsToJudge } from '../../domain/changes/judging.js';
 import { afterWrite, isFoundBy, writesOf } from '../../domain/changes/writes.js';
 import { checklistOf } from '../../domain/jobs/checklist.js';
 import { collectionOf } from '../../domain/records/paths.js';
@@ -22,7 +22,7 @@ const jobIn = (records, path) => {
     const context = { record: look(path), actor, at };
     const plan = judgeChange(change, {
       ...context,
-      related: mapValues(lookupsOf(change, context), look),
+      related: mapValues(lookupsToJudge(change, context), look),
     });
     for (const write of writesOf(path, plan))
       records.set(write.path, afterWrite(look(write.path), write, at));

@@ -1,4 +1,4 @@
-import { judgeChange, lookupsOf } from '../../domain/changes/judging.js';
+import { judgeChange, lookupsToJudge } from '../../domain/changes/judging.js';
 import { VERDICT_FIELDS } from '../../domain/changes/outcomes.js';
 import { afterWrite, writesOf } from '../../domain/changes/writes.js';
 import { idOf, rootOf } from '../../domain/records/paths.js';
@@ -41,7 +41,7 @@ export const createScriptedServer = () => {
   const apply = (change) => {
     const [record, parent] = [change.path, rootOf(change.path)].map(look);
     const context = { record, parent, actor: cleaner, at: change.tapped_at };
-    const related = mapValues(lookupsOf(change, context), look);
+    const related = mapValues(lookupsToJudge(change, context), look);
     const plan = judgeChange(change, { ...context, related });
     const writes = writesOf(change.path, plan);
     for (const each of writes) {

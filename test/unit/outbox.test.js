@@ -28,6 +28,19 @@ test('a change shows at once, survives a restart and is sent when the link retur
   assert.equal(rig.copy.find(order.path).status, 'in_progress');
 });
 
+test('a record with unsent changes is the very same one until it, or they, change', async () => {
+  const rig = await createRig(order);
+  rig.failWhen('unavailable');
+  await rig.orders.start(order);
+  const started = rig.view(order.path);
+  await rig.orders.tick(started, started.checklist[0]);
+  assert.equal(rig.view(order.path), started);
+
+  await rig.copy.confirm({ ...order, title: 'Renamed', updated_at: order.updated_at + 1 });
+  const { title, status } = rig.view(order.path);
+  assert.deepEqual([title, status], ['Renamed', 'in_progress']);
+});
+
 for (const code of ['unavailable', 'unknown', 'internal', 'deadline-exceeded']) {
   test(`a day of "${code}" with no server uses up no tries`, async () => {
     const rig = await createRig(ticket);

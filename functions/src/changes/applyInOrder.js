@@ -1,5 +1,5 @@
 import { restsOnLostFields } from '../../../domain/changes/conflicts.js';
-import { judgeChange, lookupsOf } from '../../../domain/changes/judging.js';
+import { judgeChange, lookupsToJudge } from '../../../domain/changes/judging.js';
 import { VERDICT_FIELDS, isLoss, refused } from '../../../domain/changes/outcomes.js';
 import { timeOfTap } from '../../../domain/changes/tapTimes.js';
 import { writesOf } from '../../../domain/changes/writes.js';
@@ -44,7 +44,7 @@ const stageChange = async (staging, sent, { actor, arrival }) => {
   const change = { ...sent, isClockWrong, isStale };
   const parent = path === rootOf(path) ? undefined : await staging.read(rootOf(path));
   const related = {};
-  for (const [name, lookup] of Object.entries(lookupsOf(change, { record, actor }))) {
+  for (const [name, lookup] of Object.entries(lookupsToJudge(change, { record, actor }))) {
     related[name] = await staging.read(lookup);
   }
 
@@ -76,7 +76,7 @@ export const applyInOrder = (server, changes, actor, arrival) =>
     );
     const lookups = await Promise.all(
       changes.map(async (each) =>
-        lookupsOf(each, { record: await staging.read(each.path), actor }),
+        lookupsToJudge(each, { record: await staging.read(each.path), actor }),
       ),
     );
     await staging.load(lookups.flatMap(Object.values).filter((each) => typeof each === 'string'));

@@ -39,19 +39,22 @@ export const useAttempt = () => {
   };
 };
 
-/** Like `useAttempt`, for a button that shows progress and ignores taps meanwhile. */
-export const useBusy = () => {
+/** Like `useAttempt`, for a button that ignores taps until its work is over. */
+export const useOneAtATime = (onBusy) => {
   const attempt = useAttempt();
-  const [isBusy, setBusy] = useState(false);
   const isRunning = useRef(false);
-
-  const run = async (work) => {
+  return async (work) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    setBusy(true);
+    onBusy?.(true);
     await attempt(work);
     isRunning.current = false;
-    setBusy(false);
+    onBusy?.(false);
   };
-  return [run, isBusy];
+};
+
+/** The same for a button that shows progress meanwhile. Gives `[run, isBusy]`. */
+export const useBusy = () => {
+  const [isBusy, setBusy] = useState(false);
+  return [useOneAtATime(setBusy), isBusy];
 };

@@ -1,6 +1,6 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useWorkspace } from '#context/WorkspaceContext';
-import { ID_PATTERN, collectionOf } from '#domain/records/paths';
+import { ID_PATTERN } from '#domain/records/paths';
 import { recordSpec } from '#sync/copy/querySpec';
 import { overlay } from '#sync/outbox/overlay';
 import { useCopy, useInUse, useIsOnline, useLedger, useStable } from './useSources.js';
@@ -10,9 +10,11 @@ const pathOf = (collection, id) => (id && ID_PATTERN.test(id) ? `${collection}/$
 const useVersion = (path) => {
   const { user } = useWorkspace();
   const held = useCopy((copy) => path && copy.find(path));
-  const pending = useLedger((ledger) => path && ledger.pendingIn(collectionOf(path)).get(path));
-  return useMemo(() => overlay(held, pending ?? [], user), [held, pending, user]);
+  return useLedger((ledger) => overlay(held, ledger.at(path), user));
 };
+
+/** A record as it is now, for the part of a lagging screen that must show a tap at once. */
+export const useLatest = (record) => useVersion(record.path) ?? record;
 
 /** Whether a record made on this phone has yet to reach the server. */
 export const useIsPendingCreate = (path) => useLedger((ledger) => ledger.isPendingCreate(path));

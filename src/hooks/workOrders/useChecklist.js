@@ -1,6 +1,10 @@
 import { checklistOf } from '#domain/jobs/checklist';
-import { useFollowedList } from '#hooks/data/useList';
+import { useFollowedList, useHeldRecords } from '#hooks/data/useList';
 import { threadPart } from '#repositories/threads';
+
+/** An order's checklist with the ticks that the phone holds. Nothing is fetched. */
+export const useHeldChecklist = (order) =>
+  checklistOf(order, useHeldRecords(threadPart(order, 'ticks')));
 
 /** An order's checklist with its ticks, kept live. `readAll()` gives it only once it is whole. */
 export const useChecklist = (order) => {

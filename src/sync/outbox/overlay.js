@@ -33,17 +33,32 @@ const WRITES = {
   write: (step) => step,
 };
 
-const basisOf = (steps) => {
-  const step = steps.find(({ basis }) => basis);
-  return step ? afterWrite(null, creating(step.path, step.basis), step.tapped_at) : null;
+/** Runs `work(step, record, actor)` again only when a step meets another version of its record. */
+const oncePerVersion = (work) => {
+  const latest = new WeakMap();
+  return (step, record, actor) => {
+    if (!latest.has(step) || latest.get(step).record !== record)
+      latest.set(step, { record, result: work(step, record, actor) });
+    return latest.get(step).result;
+  };
 };
 
-/** A record as it will be once its pending steps are sent. */
+const afterStep = oncePerVersion((step, record, actor) =>
+  afterWrite(record, WRITES[step.type](step, record, actor), step.tapped_at),
+);
+
+const recordFromBasis = oncePerVersion((step) =>
+  afterWrite(null, creating(step.path, step.basis), step.tapped_at),
+);
+
+const basisOf = (steps) => {
+  const step = steps.find(({ basis }) => basis);
+  return step ? recordFromBasis(step) : null;
+};
+
+/** A record as it will be once its pending steps are sent. The same inputs give the very same one. */
 export const overlay = (record, steps, actor) =>
-  steps.reduce(
-    (current, step) => afterWrite(current, WRITES[step.type](step, current, actor), step.tapped_at),
-    record ?? basisOf(steps),
-  );
+  steps.reduce((current, step) => afterStep(step, current, actor), record ?? basisOf(steps));
 
 /** The activity entries that a record's pending steps will make. */
 export const pendingActivity = (confirmed, steps, actor) => {

@@ -4,7 +4,7 @@ import { EmptyState } from '#components/molecules/EmptyState';
 import { Page } from '#components/molecules/Page';
 import { PictureViewer } from '#components/organisms/PictureViewer';
 import { isPicture } from '#domain/files/media';
-import { useBusy } from '#hooks/app/useFeedback';
+import { useOneAtATime } from '#hooks/app/useFeedback';
 import { useFileBytes, useLocalFile } from '#hooks/files/useFileBytes';
 import { describeError } from '#i18n/describeError';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
@@ -39,7 +39,7 @@ const Contents = ({ file, bytes }) => {
 const Preview = ({ file }) => {
   const { t } = useTranslation('files');
   const bytes = useFileBytes(file);
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const share = { icon: 'share', label: t('share'), onPress: () => run(bytes.share) };
   return (
     <Screen title={t('preview')} subtitle={file.name} actions={[share]}>

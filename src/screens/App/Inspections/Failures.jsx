@@ -11,7 +11,7 @@ import { failuresOf, isFixed, needsFollowUp } from '#domain/inspections/followUp
 import { isDeskStaff, isManager } from '#domain/people/roles';
 import { kindNameOf } from '#domain/records/paths';
 import { useUser } from '#hooks/account/useAccount';
-import { showToast, useBusy } from '#hooks/app/useFeedback';
+import { showToast, useOneAtATime } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNow } from '#hooks/app/useNow';
 import { useNames, usePlace } from '#hooks/directory/useDirectory';
@@ -27,7 +27,7 @@ const FollowUpChoices = ({ inspection, lines }) => {
   const [format, nameOf, canAssign] = [useFormat(), useNames(), isManager(useUser())];
   const { site } = usePlace(inspection);
   const { followUp } = useInspectionActions();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const orders = useNextOrders({ site_id: inspection.site_id }, FEW).records;
   const [{ schedule }, now] = [useSchedule(), useNow()];
   const chance = nextChanceFor(inspection, { schedule, orders, now });

@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useDeferredValue, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton';
 import { Input } from '#components/atoms/Input';
@@ -6,20 +6,24 @@ import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { FieldFrame } from '#components/molecules/FieldFrame';
 import { NOTE_LENGTH } from '#domain/input/fields';
-import { showToast, useBusy } from '#hooks/app/useFeedback';
+import { showToast, useOneAtATime } from '#hooks/app/useFeedback';
 import { useTypedText, useUnsentTexts } from '#hooks/sync/useTypedText';
 import { useCommentActions } from '#hooks/thread/useThread';
 
 export const CommentBox = ({ job, onSent }) => {
   const { t } = useTranslation('thread');
   const { add } = useCommentActions();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const typed = useTypedText('comment');
   const text = useSyncExternalStore(typed.subscribe, typed.get);
   const { length } = text.trim();
   const isTooLong = length > NOTE_LENGTH;
+  const canSend = length > 0 && !isTooLong;
+  // The button dims after its comment has been drawn.
+  const couldSend = useDeferredValue(canSend);
 
   const send = () =>
+    canSend &&
     run(async () => {
       await add(job, text);
       typed.set(typed.get().replace(text, ''));
@@ -43,7 +47,7 @@ export const CommentBox = ({ job, onSent }) => {
           kind="filled"
           icon="send"
           label={t('sendComment')}
-          disabled={length === 0 || isTooLong}
+          disabled={!canSend && !couldSend}
           onPress={send}
         />
       </Row>

@@ -5,7 +5,7 @@ import { optionsOf } from '#components/molecules/ChoiceField';
 import { Section } from '#components/molecules/Section';
 import { clientKeyOf } from '#domain/imports/clients/keys';
 import { RFP_STAGES, stageSuggestedBy } from '#domain/kinds/rfps';
-import { useBusy } from '#hooks/app/useFeedback';
+import { useOneAtATime } from '#hooks/app/useFeedback';
 import { useClients } from '#hooks/directory/useDirectory';
 import { useRfpActions } from '#hooks/rfps/useRfps';
 
@@ -13,7 +13,7 @@ import { useRfpActions } from '#hooks/rfps/useRfps';
 const ProspectOffer = ({ rfp }) => {
   const { t } = useTranslation('rfps');
   const { makeClient, linkClient } = useRfpActions();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const { records, isLoading, isPartial } = useClients();
   const key = clientKeyOf({ name: rfp.prospect_name });
   const client = records.find((each) => clientKeyOf(each) === key);
@@ -34,7 +34,7 @@ const ProspectOffer = ({ rfp }) => {
 export const StageControl = ({ rfp, bids }) => {
   const { t } = useTranslation('rfps');
   const { edit } = useRfpActions();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const suggested = stageSuggestedBy(bids, rfp);
   const moveTo = (stage) => run(() => edit(rfp, { stage }));
   return (

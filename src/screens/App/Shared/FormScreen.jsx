@@ -10,7 +10,7 @@ import { Form, FormFailure, SubmitButton } from '#components/organisms/Form';
 import { idOf } from '#domain/records/paths';
 import { mapValues } from '#domain/shared/values';
 import { useConfirm } from '#hooks/app/useConfirm';
-import { showToast, useBusy } from '#hooks/app/useFeedback';
+import { showToast, useOneAtATime } from '#hooks/app/useFeedback';
 import { useEarlierDraft, useKeepDraft } from '#hooks/sync/useDraft';
 import { useNoticeDraft } from '#hooks/sync/useNotices';
 import { Screen } from './Screen.jsx';
@@ -76,7 +76,7 @@ const Frame = ({ title, subtitle, saveLabel, ending, opens, isLasting, children 
 const RemovalButton = ({ removal, onRemoved }) => {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const { dirty } = useFormikContext();
 
   const remove = async () => {

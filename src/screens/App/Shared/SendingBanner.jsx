@@ -16,17 +16,12 @@ const lookOf = ({ isOnline, isOutdated, troubled }) => {
   return isOnline ? { tone: 'blue', icon: 'unsent' } : { tone: 'amber', icon: 'offline' };
 };
 
-export const SendingBanner = () => {
+const Banner = ({ summary }) => {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { styles, theme } = useStyles(stylesFor);
   const column = useColumn();
-  const summary = useSendingSummary();
   const { isOnline, isOutdated, waiting, troubled } = summary;
-  // On a good link a change is gone in a moment, and a banner would only make the screen jump.
-  const isSlow = useHasLasted(waiting > 0, isOnline ? 4 * SECOND : 0);
-  if (isOnline && !isSlow && !isOutdated && troubled === 0) return null;
-
   const { tone, icon } = lookOf(summary);
   const { tint, text } = theme.tones[tone];
   const count =
@@ -48,4 +43,12 @@ export const SendingBanner = () => {
       </Row>
     </Touchable>
   );
+};
+
+export const SendingBanner = () => {
+  const summary = useSendingSummary();
+  const { isOnline, isOutdated, waiting, troubled } = summary;
+  // On a good link a change is gone in a moment, and a banner would only make the screen jump.
+  const isSlow = useHasLasted(waiting > 0, isOnline ? 4 * SECOND : 0);
+  return (!isOnline || isSlow || isOutdated || troubled > 0) && <Banner summary={summary} />;
 };

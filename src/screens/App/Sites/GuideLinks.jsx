@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '#components/molecules/Callout';
 import { ListRow } from '#components/molecules/ListRow';
-import { useBusy } from '#hooks/app/useFeedback';
+import { useOneAtATime } from '#hooks/app/useFeedback';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useGuideActions, useIsGuideOpen, useShutOut } from '#hooks/sites/useGuide';
 
@@ -32,7 +32,7 @@ export const GuideRow = ({ site }) => {
 export const GuideOffer = ({ job }) => {
   const { t } = useTranslation('sites');
   const nameOf = useNames();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const { vouch } = useGuideActions();
   const ids = useShutOut(job);
   if (ids.length === 0) return null;

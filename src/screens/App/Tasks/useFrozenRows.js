@@ -1,4 +1,4 @@
-import { createContext, useDeferredValue, useRef, useState } from 'react';
+import { createContext, startTransition, useDeferredValue, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 const PAUSE = 600;
@@ -15,7 +15,7 @@ export const useFrozenRows = (list) => {
 
   const freeze = useLatestCallback(async () => {
     freezes.current += 1;
-    setFrozen(frozen ?? list);
+    startTransition(() => setFrozen((earlier) => earlier ?? list));
     await new Promise((resolve) => setTimeout(resolve, PAUSE));
     freezes.current -= 1;
     if (freezes.current === 0) setFrozen(null);

@@ -4,10 +4,12 @@ import { IconButton } from '#components/atoms/IconButton';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
-import { resolutionSchema } from '#domain/kinds/tickets';
+import { resolutionSchema, ticketMovesFor } from '#domain/kinds/tickets';
+import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
-import { useBusy } from '#hooks/app/useFeedback';
+import { useOneAtATime } from '#hooks/app/useFeedback';
 import { usePrompt } from '#hooks/app/usePrompt';
+import { useLatest } from '#hooks/data/useRecord';
 import { useTicketActions } from '#hooks/tickets/useTickets';
 
 const ICONS = {
@@ -19,12 +21,14 @@ const ICONS = {
 };
 
 /** The status control: the usual next step as a button, and the others behind it. */
-export const TicketActions = ({ ticket, moves }) => {
+export const TicketActions = ({ shown }) => {
+  const ticket = useLatest(shown);
+  const moves = ticketMovesFor(useUser(), ticket);
   const { t } = useTranslation('tickets');
   const ask = useSheet();
   const confirm = useConfirm();
   const { move } = useTicketActions();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const [next, ...others] = moves.map((value) => ({
     value,
     icon: ICONS[value],
@@ -53,6 +57,7 @@ export const TicketActions = ({ ticket, moves }) => {
     if (picked) await moveTo(picked.value);
   };
 
+  if (!next) return null;
   return (
     <ActionBar>
       <Button

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Deferred } from '#components/atoms/Deferred';
 import { Pill } from '#components/atoms/Pill';
@@ -10,6 +11,7 @@ import { RowGroup } from '#components/molecules/Section';
 import { canEditTicket, ticketMovesFor, tickets } from '#domain/kinds/tickets';
 import { useUser } from '#hooks/account/useAccount';
 import { useFormat } from '#hooks/app/useFormat';
+import { useLatest } from '#hooks/data/useRecord';
 import { usePhotos } from '#hooks/thread/useThread';
 import { FromInspection, InspectButton } from '#screens/App/Inspections/JobInspection';
 import { Activity } from '#screens/App/Jobs/Activity';
@@ -28,13 +30,21 @@ import { AssigneeRow } from './AssigneeRow.jsx';
 import { TicketActions } from './TicketActions.jsx';
 import { TicketOrders } from './TicketOrders.jsx';
 
+const TicketHeading = ({ ticket }) => {
+  const { t } = useTranslation('tickets');
+  return (
+    <JobHeading job={useLatest(ticket)} above={useNumberText(ticket)}>
+      <Pill icon="flag" state={ticket.priority} label={t(`priorities.${ticket.priority}`)} />
+    </JobHeading>
+  );
+};
+
 const Ticket = ({ ticket }) => {
   const { t } = useTranslation('tickets');
   const navigation = useNavigation();
   const user = useUser();
   const format = useFormat();
   const photos = usePhotos(ticket);
-  const moves = ticketMovesFor(user, ticket);
   const guide = useGuideButton(ticket);
   const edit = {
     icon: 'edit',
@@ -46,13 +56,11 @@ const Ticket = ({ ticket }) => {
     <Screen
       title={t('one')}
       actions={[guide, canEditTicket(user, ticket) && edit]}
-      footer={moves.length > 0 && <TicketActions ticket={ticket} moves={moves} />}
+      footer={ticketMovesFor(user, ticket).length > 0 && <TicketActions shown={ticket} />}
     >
       <Page>
         <NoticesAbout path={ticket.path} />
-        <JobHeading job={ticket} above={useNumberText(ticket)}>
-          <Pill icon="flag" state={ticket.priority} label={t(`priorities.${ticket.priority}`)} />
-        </JobHeading>
+        <TicketHeading ticket={ticket} />
         {ticket.description && <Text selectable>{ticket.description}</Text>}
         <TicketSupplies ticket={ticket} />
         {ticket.resolution_note && (
@@ -85,8 +93,11 @@ const Ticket = ({ ticket }) => {
   );
 };
 
+// The status and its buttons show a change at once, and the rest of the page follows.
+const LaggingTicket = ({ ticket }) => <Ticket ticket={useDeferredValue(ticket)} />;
+
 export const TicketScreen = ({ route }) => (
   <RecordGate collection="tickets" id={route.params.id}>
-    {(ticket) => <Ticket ticket={ticket} />}
+    {(ticket) => <LaggingTicket ticket={ticket} />}
   </RecordGate>
 );

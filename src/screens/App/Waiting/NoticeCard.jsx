@@ -6,7 +6,7 @@ import { Row, Stack } from '#components/atoms/Layout';
 import { Text } from '#components/atoms/Text';
 import { rootOf } from '#domain/records/paths';
 import { useConfirm } from '#hooks/app/useConfirm';
-import { useBusy } from '#hooks/app/useFeedback';
+import { useOneAtATime } from '#hooks/app/useFeedback';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useNoticeActions, useNotices } from '#hooks/sync/useNotices';
 import { describeLoss, describeSubject, typedTextOf } from '#i18n/describeChanges';
@@ -21,7 +21,7 @@ export const NoticeCard = ({ notice, isOnRecord }) => {
   const confirm = useConfirm();
   const { isVisible, reopened, sendAgain, sendAsComment, share, dismiss } =
     useNoticeActions(notice);
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const [first] = notice.operations;
   const form = reopened && formRouteOf({ ...notice, operations: [reopened] });
   const holdsInput = notice.parts.some((part) => keepsFile(part) || typedTextOf(part));

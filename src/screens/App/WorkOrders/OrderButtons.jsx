@@ -5,7 +5,7 @@ import { canArrive, doubtAboutStart, hasJustBegun } from '#domain/jobs/nextStep'
 import { isOpen } from '#domain/jobs/visits';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
-import { showToast, useBusy } from '#hooks/app/useFeedback';
+import { showToast, useOneAtATime } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useAsTimePasses } from '#hooks/app/useNow';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
@@ -21,7 +21,7 @@ export const BeginButton = ({ order, kind, grow }) => {
   const [user, format, confirm] = [useUser(), useFormat(), useConfirm()];
   const actions = useOrderActions();
   const openTab = useOpenTab(order);
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const step = order.status === 'scheduled' ? 'start' : canArrive(user, order) && 'arrive';
   const doubt = useAsTimePasses((now) => step === 'start' && doubtAboutStart(user, order, now));
 
@@ -49,7 +49,7 @@ export const CompleteButton = ({ order, photos, unticked, ...button }) => {
   const { complete } = useOrderActions();
   const openTab = useOpenTab(order);
   const confirm = useConfirm();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const isHasty = useAsTimePasses((now) => hasJustBegun(order, now));
   const hasCompany = order.visits.some((visit) => isOpen(visit) && visit.user_id !== user.id);
 
@@ -76,7 +76,7 @@ export const CompleteButton = ({ order, photos, unticked, ...button }) => {
 export const LeaveButton = ({ order, ...button }) => {
   const { t } = useTranslation('visits');
   const { leave } = useOrderActions();
-  const [run] = useBusy();
+  const run = useOneAtATime();
   const go = async () => {
     await leave(order);
     showToast(t('leftToast'));

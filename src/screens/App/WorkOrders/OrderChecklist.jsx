@@ -16,6 +16,7 @@ import { useAttempt } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useNames } from '#hooks/directory/useDirectory';
 import { useWording } from '#hooks/scope/useScope';
+import { useHeldChecklist } from '#hooks/workOrders/useChecklist';
 import { useOrderActions } from '#hooks/workOrders/useOrderActions';
 import { describeDay } from '#i18n/describeSchedule';
 
@@ -71,12 +72,12 @@ const Heading = ({ text, done, total }) => (
   </Row>
 );
 
-/** `checklist` is what `useChecklist` gives. */
-export const OrderChecklist = ({ order, checklist, canTick }) => {
+/** `isLoading` and `isPartial` are those of `useChecklist`. */
+export const OrderChecklist = ({ order, isLoading, isPartial, canTick }) => {
   const { t } = useTranslation('workOrders');
   const [attempt, format, wording] = [useAttempt(), useFormat(), useWording()];
   const { tick, untick } = useOrderActions();
-  const { tasks, sections, removed, done, total, isLoading, isPartial } = checklist;
+  const { tasks, sections, removed, done, total } = useHeldChecklist(order);
   const onToggle = useLatestCallback((id) => {
     const line = [...tasks, ...removed].find((each) => each.id === id);
     return attempt(() => (line.ticks.length > 0 ? untick : tick)(order, line));

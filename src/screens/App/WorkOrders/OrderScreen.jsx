@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canEditOrder, canWorkOrder } from '#domain/jobs/permissions';
 import { isCounted } from '#domain/kinds/photos';
@@ -20,14 +21,12 @@ import { OrderDetails } from './OrderDetails.jsx';
 import { NoPhotoLeft, OrderPhotos } from './OrderPhotos.jsx';
 import { OrderTabs } from './OrderTabs.jsx';
 
-const Order = ({ stored }) => {
-  const [order] = useAsScheduled([stored]);
+const Order = ({ order, checklist }) => {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const user = useUser();
   const photos = usePhotos(order);
   const canWork = canWorkOrder(user, order);
-  const checklist = useChecklist(order);
   const guide = useGuideButton(order);
   const edit = {
     icon: 'edit',
@@ -56,7 +55,13 @@ const Order = ({ stored }) => {
       label: t('checklistTab'),
       isDone: checklist.total > 0 && checklist.done === checklist.total,
       content: [
-        <OrderChecklist key="lines" order={order} checklist={checklist} canTick={canWork} />,
+        <OrderChecklist
+          key="lines"
+          order={order}
+          isLoading={checklist.isLoading}
+          isPartial={checklist.isPartial}
+          canTick={canWork}
+        />,
         reporting,
       ],
     },
@@ -90,8 +95,15 @@ const Order = ({ stored }) => {
   );
 };
 
+// A tick shows in the checklist at once, and the tabs and buttons round it follow.
+const OrderWithTicks = ({ order }) => (
+  <Order order={order} checklist={useDeferredValue(useChecklist(order))} />
+);
+
+const OrderAsScheduled = ({ stored }) => <OrderWithTicks order={useAsScheduled([stored])[0]} />;
+
 export const OrderScreen = ({ route }) => (
   <RecordGate collection="workOrders" id={route.params.id}>
-    {(order) => <Order stored={order} />}
+    {(order) => <OrderAsScheduled stored={order} />}
   </RecordGate>
 );
