@@ -37,7 +37,7 @@ test('scope: nightly, weekly and monthly work at four buildings, from a template
   await office.tap('Save');
   await office.tapText(BUILDINGS[0]);
   await office.tap('Copy to other sites');
-  await office.tap(/^Buildings/);
+  await office.tap(/^Sites/);
   for (const name of BUILDINGS.slice(1)) await office.tick(name);
   await office.tap('Done');
   await office.tap('Copy');

@@ -1,7 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 import { drawRoom } from '../../dev/demo/pictures.js';
 import { calendarDateOf, shiftCalendarDate } from '../../domain/time/calendar.js';
+import { MINUTE } from '../../domain/time/durations.js';
 import { openCompany } from '../../test/support/company.js';
+import { waitOutDayChange } from '../../test/support/dayChange.js';
 import { Phone } from './Phone.js';
 
 process.env.TZ = 'America/Chicago';
@@ -14,10 +16,11 @@ export const test = base.extend({
     async ({}, provide) => {
       const company = openCompany();
       await company.reset();
+      await waitOutDayChange(2 * MINUTE);
       await provide(company);
     },
-    // What the test before left to do takes none of this one's time.
-    { auto: true, timeout: 120_000 },
+    // Neither that wait nor what the test before left to do takes any of this one's time.
+    { auto: true, timeout: 4 * MINUTE },
   ],
 
   /** `phoneOf(person, options)` gives a phone, signed in if there is a person. None may log an error. */

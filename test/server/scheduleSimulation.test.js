@@ -5,7 +5,7 @@ import { absenceFrom } from '../../domain/kinds/absences.js';
 import { workingDayOf } from '../../domain/time/workingDays.js';
 import { clockTimeIn } from '../../domain/time/zones.js';
 import { sweep } from '../../functions/src/sweeps/sweep.js';
-import { LAST_DAY, POOLS, SITES, createModel } from '../support/scheduleModel.js';
+import { LAST_DAY, PATTERNS, POOLS, SITES, createModel } from '../support/scheduleModel.js';
 import { openScheduleRig } from '../support/scheduleRig.js';
 
 const SEED = Number(process.env.SEED ?? 1);
@@ -67,11 +67,7 @@ const STEPS = [
     return [{ scheduled_start: at(1, time) }, (night) => (night.time = time)];
   }),
   revise(({ weekdays: old }) => {
-    const weekdays = otherThan(old, [
-      [1, 2, 3, 4, 5],
-      [0, 2, 4, 6],
-      [0, 1, 2, 3, 4, 5, 6],
-    ]);
+    const weekdays = otherThan(old, PATTERNS.map(model.weekdaysOf));
     return [{ weekdays }, (night) => (night.weekdays = weekdays)];
   }),
   revise(({ lead, mate: old }) => {

@@ -1,5 +1,11 @@
 export const LAST_DAY = 45;
 export const SITES = ['tower', 'annex'];
+/** The nights of a week that a job may run on. */
+export const PATTERNS = [
+  [0, 3, 4, 5, 6],
+  [1, 2, 4, 6],
+  [0, 1, 2, 3, 4, 5, 6],
+];
 export const POOLS = {
   leads: ['lead-1', 'lead-2', 'lead-3'],
   mates: ['mate'],
@@ -12,12 +18,14 @@ export const POOLS = {
  * the product. `day(ahead)` names a night.
  */
 export const createModel = (day) => {
+  // Counted from today, so that a seed makes the same chart on any day of the week.
+  const weekdaysOf = (nights) => nights.map((ahead) => new Date(day(ahead)).getUTCDay()).sort();
   const chartFor = (lead) =>
     Array.from({ length: LAST_DAY + 1 }, () => ({
       lead,
       mate: null,
       time: '22:00',
-      weekdays: [1, 2, 3, 4, 5],
+      weekdays: weekdaysOf(PATTERNS[0]),
     }));
   const nights = Object.fromEntries(SITES.map((site, at) => [site, chartFor(POOLS.leads[at])]));
   const [absences, closures, pauses] = [[], [], []];
@@ -69,5 +77,5 @@ export const createModel = (day) => {
       })
       .join();
 
-  return { nights, cards, absences, closures, pauses, wanted, workOf };
+  return { nights, cards, absences, closures, pauses, wanted, weekdaysOf, workOf };
 };

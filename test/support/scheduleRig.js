@@ -1,11 +1,16 @@
 import { kindNameOf } from '../../domain/records/paths.js';
 import { shiftCalendarDate } from '../../domain/time/calendar.js';
+import { MINUTE } from '../../domain/time/durations.js';
 import { workingDayOf } from '../../domain/time/workingDays.js';
 import { momentIn } from '../../domain/time/zones.js';
 import { reactToWrite } from '../../functions/src/records/reactions.js';
 import { announceOrder } from '../../functions/src/series/reactions.js';
 import { changeOn } from './calls.js';
+import { waitOutDayChange } from './dayChange.js';
 import { openDirectServer } from './directServer.js';
+
+// A file's tests all count their days from the one on which it began.
+await waitOutDayChange(3 * MINUTE);
 
 const WATCHED = ['series', 'absences', 'closures', 'workOrders', 'profiles', 'clients', 'sites'];
 
