@@ -191,7 +191,7 @@ test('a user demoted to field loses RFPs and contracts from the phone', async ({
   await expect.poll(() => company.notificationsOf(priya)).toEqual([]);
   await phone.sees('This is no longer available');
   await expect.poll(phone.stored).not.toContain('Secret');
-  expect(await phone.filesOnDisk()).toEqual([]);
+  await expect.poll(phone.filesOnDisk).toEqual([]);
 });
 
 test('a file that was hidden stays hidden whatever category is tapped next', async ({

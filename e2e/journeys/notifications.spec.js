@@ -149,7 +149,7 @@ test('while the token cannot be written, Settings says so and promises no test',
 
   await phone.page.unrouteAll();
   await phone.doesNotSee('This phone is not getting notifications yet');
-  expect(await holdersOfTokens(company)).toEqual([maria.id]);
+  await expect.poll(() => holdersOfTokens(company)).toEqual([maria.id]);
 });
 
 test('after a sign-out with no signal, the token is given up and A’s push opens nothing', async ({

@@ -76,9 +76,9 @@ test('an RFP goes from a prospect through a bid with a file to a won client', as
   expect(await company.all('clients')).toMatchObject([
     { name: 'The Marlowe', contact_name: 'Grace Liu' },
   ]);
-  expect(await company.all('files')).toMatchObject([
-    { field_visible: false, bid_id: expect.any(String) },
-  ]);
+  await expect
+    .poll(() => company.all('files'))
+    .toMatchObject([{ field_visible: false, bid_id: expect.any(String) }]);
   await phone.back();
   await phone.choose('Won: 2, $20.06');
   await phone.sees('Win rate 67%: 2 of 3 decided');

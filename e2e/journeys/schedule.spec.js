@@ -40,8 +40,10 @@ test('cover: a sick cleaner’s three buildings go to a stand-in in 8 taps, with
   await phone.regainSignal();
   const covered = () => company.all('workOrders', ['assignee_ids', 'array-contains', spare.id]);
   await expect.poll(covered).toMatchObject(orders.slice(0, 3).map(({ id }) => ({ id })));
-  expect(await heardBy(company, spare)()).toEqual([expect.stringMatching(/^You have 3 more jobs/)]);
-  expect(await heardBy(company, cleaners[0])()).toHaveLength(1);
+  await expect
+    .poll(heardBy(company, spare))
+    .toEqual([expect.stringMatching(/^You have 3 more jobs/)]);
+  await expect.poll(heardBy(company, cleaners[0])).toHaveLength(1);
 });
 
 test('holiday: ten nights next month are covered in 12 taps', async ({ company, phoneOf }) => {
@@ -78,9 +80,9 @@ test('closure: three clients’ 40 buildings close for a day in 12 taps', async 
   await phone.tap('Save');
   expect(phone.taps).toBeLessThanOrEqual(12);
   await expect.poll(closed).toHaveLength(40);
-  expect(await heardBy(company, cleaners[0])()).toEqual([
-    expect.stringMatching(/^3 of your jobs are cancelled/),
-  ]);
+  await expect
+    .poll(heardBy(company, cleaners[0]))
+    .toEqual([expect.stringMatching(/^3 of your jobs are cancelled/)]);
 
   await phone.openFromMore('Closures');
   await phone.tap('Remove closure');
