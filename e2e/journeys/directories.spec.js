@@ -46,7 +46,7 @@ test('a client is added with a contact and a site, and work for it comes prefill
     .toMatchObject([{ archived: true, contacts: [{ name: 'Luis' }] }]);
 });
 
-test('"jose munoz" finds José Muñoz in the directory and in a picker', async ({
+test('"jose munoz" finds José Muñoz in the directory and in a picker, and a search finds who has left', async ({
   company,
   phoneOf,
 }) => {
@@ -59,10 +59,14 @@ test('"jose munoz" finds José Muñoz in the directory and in a picker', async (
     ['supervisor', ...Array(7).fill('office')].map((role) => company.person(role)),
   );
   await company.ticket(dana, { assignee_id: jose.id });
+  const { id, path, ...carl } = await company.person('field', { full_name: 'Carl', active: false });
+  await company.set(path, { ...carl, updated_at: 1 });
   const phone = await phoneOf(dana);
   await phone.openFromMore('Employees');
+  await phone.hasStored('José Muñoz');
+  expect(await phone.stored()).not.toContain(id);
   await phone.type('Search by name or role', 'field');
-  await expect(phone.rows()).toHaveText([/José Muñoz/]);
+  await expect(phone.rows()).toHaveText([/Carl.*Inactive/, /José Muñoz/]);
   await phone.type('Search by name or role', 'jose munoz');
   await phone.tapText('José Muñoz');
   for (const words of ['Floor technician', '312 555 0100', jose.email, 'Active'])

@@ -1,13 +1,17 @@
-import { SETTINGS_PATH } from '#domain/hours/payPeriods';
 import { stretchesOf, timeIn } from '#domain/hours/stretches';
 import { groupBy } from '#domain/shared/values';
 import { shiftCalendarDate } from '#domain/time/calendar';
-import { recordSpec } from '#sync/copy/querySpec';
+import { DIRECTORY } from '#sync/copy/querySpec';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
 // Kept, so that a week begins on the right day with no signal too.
-export const hoursSettings = { ...recordSpec(SETTINGS_PATH), keep: 'hoursSettings' };
+export const settingsDirectory = {
+  path: 'companySettings',
+  keep: DIRECTORY,
+  orderBy: ['updated_at', 'asc'],
+  seldomChanges: true,
+};
 
 export const openConcerns = {
   path: 'concerns',

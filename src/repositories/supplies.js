@@ -4,7 +4,12 @@ import { DIRECTORY } from '#sync/copy/querySpec';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
 
-export const supplyDirectory = { path: 'supplyItems', keep: DIRECTORY, orderBy: ['name', 'asc'] };
+export const supplyDirectory = {
+  path: 'supplyItems',
+  keep: DIRECTORY,
+  orderBy: ['name', 'asc'],
+  seldomChanges: true,
+};
 
 export const openSupplyRequests = {
   path: 'tickets',

@@ -1,7 +1,7 @@
 import { isDeskStaff } from '#domain/people/roles';
 import { clientDirectory } from './clients.js';
 import { guideDirectory, ownGuides } from './guides.js';
-import { hoursSettings } from './hours.js';
+import { settingsDirectory } from './hours.js';
 import { newestNotifications, ownSettings, unreadNotifications } from './notifications.js';
 import { staffDirectory } from './profiles.js';
 import { scheduleDirectories } from './schedule.js';
@@ -25,13 +25,13 @@ export const workingSetOf = (user) => ({
       newestNotifications(user),
       unreadNotifications(user),
       ownSettings(user),
-      hoursSettings,
     ],
     directories: [
       clientDirectory,
       siteDirectory,
       staffDirectory,
       supplyDirectory,
+      settingsDirectory,
       ...scheduleDirectories(user, now),
       ...(isDeskStaff(user) ? [guideDirectory, templateDirectory] : []),
     ],

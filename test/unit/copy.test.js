@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE, SECOND } from '../../domain/time/durations.js';
+import { HOUR, MINUTE, SECOND } from '../../domain/time/durations.js';
 import { clientDirectory } from '../../src/repositories/clients.js';
 import { staffDirectory } from '../../src/repositories/profiles.js';
+import { supplyDirectory } from '../../src/repositories/supplies.js';
 import { doneTasks, openTasks } from '../../src/repositories/tasks.js';
 import { ownTickets, ticketList } from '../../src/repositories/tickets.js';
 import { orderList } from '../../src/repositories/workOrders.js';
@@ -207,6 +208,23 @@ test('a first sign-in reads no former staff, and a name is read when it is shown
   await large.settle();
   assert.equal(large.isStored('Former 7'), false);
   assert.deepEqual(large.idsIn(staffDirectory), ['p8', supervisor.id]);
+});
+
+test('a directory that seldom changes rests between launches, until it is shown or half a day old', async () => {
+  const rig = await createCopyRig(cleaner);
+  const addWhileClosed = async (name) => {
+    await rig.close();
+    rig.server.write(`supplyItems/${name}`, { name });
+    await rig.relaunch();
+  };
+  await addWhileClosed('bags');
+  assert.deepEqual(rig.idsIn(supplyDirectory), []);
+  await rig.readsOf(() => rig.reads.follow(supplyDirectory));
+  assert.deepEqual(rig.idsIn(supplyDirectory), ['bags']);
+
+  await addWhileClosed('soap');
+  await rig.clock.pass(13 * HOUR);
+  assert.deepEqual(rig.idsIn(supplyDirectory), ['bags', 'soap']);
 });
 
 test('a page that fails is tried again, and a missing index is reported', async () => {

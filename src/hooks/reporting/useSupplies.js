@@ -2,13 +2,13 @@ import { supplyListOf } from '#domain/kinds/supplyItems';
 import { askedIn } from '#domain/reporting/supplies';
 import { useUser } from '#hooks/account/useAccount';
 import { useActions } from '#hooks/data/useActions';
-import { useHeldRecords, useKeptList, useLiveList } from '#hooks/data/useList';
+import { useFollowedList, useHeldRecords, useLiveList } from '#hooks/data/useList';
 import { useRecord } from '#hooks/data/useRecord';
 import { openTicketsAt } from '#repositories/places';
 import { openSupplyRequests, supplyDirectory, supplyItemOperations } from '#repositories/supplies';
 
 export const useSupplyItems = () => {
-  const list = useKeptList(supplyDirectory);
+  const list = useFollowedList(supplyDirectory);
   return { ...list, records: supplyListOf(list.records) };
 };
 

@@ -16,6 +16,7 @@ import { pick, unique } from '#domain/shared/values';
  * @property {number} [limit] How many rows are read at a time.
  * @property {string} [keep] A name under which its records stay on the phone unasked.
  * @property {string} [followedBy] The time that dates the changes worth hearing, if not `updated_at`.
+ * @property {boolean} [seldomChanges] This directory is not worth asking after at every launch.
  * @property {boolean} [isTotals] Only its count is wanted, with the total of the field `sum`.
  */
 

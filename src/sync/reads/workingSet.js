@@ -1,7 +1,10 @@
 import { same } from '#domain/shared/values';
 import { HOUR } from '#domain/time/durations';
 import { stoppable } from '#utils/pacing';
+import { isRead } from '../copy/lists.js';
 import { keepThreads } from './threads.js';
+
+const LONGEST_REST = 12 * HOUR;
 
 /**
  * Keeps a user's own work on the phone without their opening it. `planAt(now)` names the `lists`
@@ -24,13 +27,20 @@ export const keepWorkingSet = ({ planAt, threadsOf, reads, copy, ...services }) 
     clock.after(HOUR, replan);
   };
 
+  const followOnceDue = (spec) => {
+    const list = spec.seldomChanges && copy.listOf(spec);
+    const isResting = isRead(list) && Math.abs(clock.now() - list.cursor.upTo) < LONGEST_REST;
+    if (isResting) clock.after(HOUR, () => followOnceDue(spec));
+    else reads.follow(spec);
+  };
+
   const partsOf = (record) => {
     if (!partsByRecord.has(record)) partsByRecord.set(record, threadsOf(record));
     return partsByRecord.get(record);
   };
 
   replan();
-  copy.loaded.then(() => planAt(clock.now()).directories.forEach((spec) => reads.follow(spec)));
+  copy.loaded.then(() => planAt(clock.now()).directories.forEach(followOnceDue));
   const stopThreads = keepThreads({ reads, copy, clock }, () =>
     [...watching.values()].flatMap(({ spec }) => copy.rowsOf({ spec })).flatMap(partsOf),
   );

@@ -4,12 +4,13 @@ import { Card } from '#components/atoms/Card';
 import { Medallion } from '#components/atoms/Medallion';
 import { ListRow } from '#components/molecules/ListRow';
 import { useKnown, useRecord } from '#hooks/data/useRecord';
+import { usePerson } from '#hooks/directory/useDirectory';
 
 export const useFolderName = (kind, ownerId) => {
   const { t } = useTranslation('files');
   const client = useKnown('clients', kind === 'client' && ownerId);
   const { record: rfp } = useRecord('rfps', kind === 'rfp' && ownerId);
-  const person = useKnown('profiles', kind === 'person' && ownerId);
+  const person = usePerson(kind === 'person' && ownerId);
   return (
     client?.name ?? rfp?.title ?? person?.full_name ?? t(kind === 'company' ? 'company' : 'title')
   );
