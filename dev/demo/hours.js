@@ -37,7 +37,7 @@ export const seedHours = async ({ seeder, people, time }) => {
   };
   await seeder.add('concerns', people.jose, {
     id: 'school',
-    body: 'I left the school at one in the morning, but tapped Leave when I woke up.',
+    body: 'I left the school at one in the morning, but only tapped out when I woke up.',
     week: weekOf(time.date(-3), 0).first_day,
     site_id: 'northfield-campus',
     created_at: time.hoursAgo(30),

@@ -49,6 +49,14 @@ const untilPdfIsDrawn = ({ page }) =>
     })
     .toBe(true);
 
+// A screen's lower parts begin to load only once its top has, and sheets slide in.
+const untilStill = async (phone) => {
+  await untilLoaded(phone);
+  await phone.page.waitForTimeout(450);
+  await untilLoaded(phone);
+  await expect(phone.all('list').and(phone.page.locator('[aria-busy=true]'))).toHaveCount(0);
+};
+
 const showDialogs = async (phone, t, shoot) => {
   for (const [name, [path, ...buttons]] of Object.entries(DIALOGS)) {
     await phone.launch(path);
@@ -94,6 +102,9 @@ const showStates = async (phone, t, shoot, company) => {
   );
   await expect(phone.page.getByText(t('thread:upload.pending'))).toHaveCount(2);
   await shoot(phone, 'offline-photos');
+  await phone.tap(t('workOrders:start'));
+  await phone.sees(t('visits:leave'));
+  await shoot(phone, 'offline-at-work');
   await shoot(phone, 'offline-waiting', '/waiting');
   await shoot(phone, 'offline-unsaved', '/files/safety');
 
@@ -148,9 +159,8 @@ for (const [look, options] of Object.entries(LOOKS)) {
 
     const shoot = async (phone, name, path, { isLoaded = true } = {}) => {
       if (path) await phone.launch(path);
-      if (isLoaded) await untilLoaded(phone);
+      if (isLoaded) await untilStill(phone);
       if (name === 'file-preview') await untilPdfIsDrawn(phone);
-      await phone.page.waitForTimeout(450);
       await phone.page.screenshot({ path: `screenshots/${look}/${name}.png` });
     };
     const shootAll = async (phone, screens) => {

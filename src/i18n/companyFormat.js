@@ -1,5 +1,6 @@
 import { inHours } from '#domain/hours/stretches';
 import { isSamePeriod, monthOf } from '#domain/time/periods';
+import { compact } from './format.js';
 
 const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
@@ -17,7 +18,7 @@ export const createCompanyFormat = (locale, zone) => {
   const weekday = days({ weekday: 'long', month: 'short', day: 'numeric' });
   const nameOfDay = days({ weekday: 'long' });
   const clock = times({ hour: 'numeric', minute: '2-digit' });
-  const date = times({ weekday: 'short', month: 'short', day: 'numeric' });
+  const date = compact(times({ weekday: 'short', month: 'short', day: 'numeric' }));
   const time = (at) => clock(at).replace(/\s/g, '\u00a0');
   const decimals = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 });
   const wholes = new Intl.NumberFormat(locale);

@@ -16,6 +16,9 @@ const MILE = 5280 * FOOT;
 export const formatSize = (bytes) =>
   bytes < MB ? `${Math.ceil(bytes / KB)} KB` : `${Math.ceil((bytes / MB) * 10) / 10} MB`;
 
+/** Spanish has "mié, 6 de ene" beside "6 ene 2027". Without its "de", a span fits on one line. */
+export const compact = (formatDate) => (at) => formatDate(at).replace(' de ', '\u00a0');
+
 /** Dates, times and money in one language and zone, by default the phone's. Making one is slow. */
 export const createFormat = ({ t, currency, timeZone }) => {
   const locale = t('common:locale');
@@ -34,7 +37,7 @@ export const createFormat = ({ t, currency, timeZone }) => {
   const clock = dates({ hour: 'numeric', minute: '2-digit' });
   // A time is never split over two lines.
   const time = (at) => clock(at).replace(/\s/g, '\u00a0');
-  const weekday = dates({ weekday: 'short', month: 'short', day: 'numeric' });
+  const weekday = compact(dates({ weekday: 'short', month: 'short', day: 'numeric' }));
   const dayOfYear = dates({ month: 'short', day: 'numeric' });
   const date = dates({ year: 'numeric', month: 'short', day: 'numeric' });
   const [whole, exact] = [amounts(0), amounts(2)];

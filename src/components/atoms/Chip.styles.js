@@ -5,7 +5,7 @@ export const stylesFor = ({ colors, radius, space, touch }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md + 2,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.pill,
     borderWidth: 1,

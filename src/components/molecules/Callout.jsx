@@ -18,8 +18,8 @@ export const Callout = ({
   const { styles, theme } = useStyles(stylesFor);
   const buttons = actions.filter(Boolean);
   return (
-    <Stack gap="md" style={[styles.callout, { backgroundColor: theme.tones[tone].tint }]}>
-      <Row top gap="md">
+    <Row wrap gap="md" style={[styles.callout, { backgroundColor: theme.tones[tone].tint }]}>
+      <Row top gap="md" style={styles.message}>
         <Stack style={styles.icon}>
           <Icon name={icon} size={16} color={theme.tones[tone].text} />
         </Stack>
@@ -37,12 +37,12 @@ export const Callout = ({
         </Stack>
       </Row>
       {buttons.length > 0 && (
-        <Row wrap>
+        <Row wrap style={styles.buttons}>
           {buttons.map((action, index) => (
             <Button key={action.label} grow kind={index === 0 ? 'primary' : 'plain'} {...action} />
           ))}
         </Row>
       )}
-    </Stack>
+    </Row>
   );
 };

@@ -6,7 +6,8 @@ export const stylesFor = ({ colors, radius, space, touch }) => ({
     backgroundColor: colors.card,
   },
   invalid: { borderColor: colors.danger },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  // Two share a line evenly, unless their words need a line each.
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
   button: {
     flexGrow: 1,
     flexShrink: 1,

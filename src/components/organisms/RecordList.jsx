@@ -77,7 +77,15 @@ export const RecordList = ({
   const placeholder = () => {
     if (isLoading) return <Skeleton />;
     if (hasFailed)
-      return <EmptyState icon="warning" tone="red" title={t('loadFailed')} action={retry} />;
+      return (
+        <EmptyState
+          icon="warning"
+          tone="red"
+          title={t('loadFailed')}
+          body={t('loadFailedHint')}
+          action={retry}
+        />
+      );
     if (onClearFilters) {
       const action = { label: t('noMatch.clear'), kind: 'outline', onPress: onClearFilters };
       return (

@@ -44,7 +44,7 @@ export const Sheet = ({ title, action, list, onDone, children }) => {
             style={[styles.dialog, { paddingBottom: bottom }]}
           >
             <Row style={styles.heading}>
-              <Stack grow>
+              <Stack grow style={styles.title}>
                 <Text role="heading" aria-level={2} variant="heading">
                   {title}
                 </Text>

@@ -14,5 +14,6 @@ export const stylesFor = ({ colors, space }) => ({
     paddingRight: space.xs,
     paddingVertical: space.sm,
   },
+  title: { paddingVertical: space.sm },
   body: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

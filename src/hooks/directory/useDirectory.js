@@ -85,7 +85,8 @@ export const useWithNames = () => {
 export const usePlace = ({ client_id, site_id }) => {
   const client = useKnown('clients', client_id);
   const site = useKnown('sites', site_id);
-  const names = [client, site].filter(Boolean).map(({ name }) => name);
+  // The site leads, because the end is what a narrow screen cuts off.
+  const names = [site, client].filter(Boolean).map(({ name }) => name);
   return { client, site, name: names.join(' · ') || null };
 };
 

@@ -16,6 +16,7 @@ import { stylesFor } from './Board.styles.js';
 import { RowButtons } from './BoardActions.jsx';
 
 const COLUMNS = ['state', 'building', 'crew', 'times', 'remarks'];
+const ROOM_FOR_TITLES = 1100;
 const CALM_STATES = ['underWay', 'toCome'];
 
 const Quiet = (props) => <Text variant="small" color="quiet" {...props} />;
@@ -65,6 +66,7 @@ const Lines = ({ entry }) => {
 const Cells = ({ entry }) => {
   const { styles } = useStyles(stylesFor);
   const words = useWords(entry);
+  const title = useHasRoomForTable(ROOM_FOR_TITLES) && entry.job.title;
   return (
     <>
       <Stack style={styles.state}>
@@ -76,7 +78,7 @@ const Cells = ({ entry }) => {
           <UnsentMark path={entry.job.path} />
         </Row>
         <Quiet variant="caption" numberOfLines={1}>
-          {[words.client, entry.job.title].filter(Boolean).join(' · ')}
+          {[words.client, title].filter(Boolean).join(' · ')}
         </Quiet>
       </Stack>
       <Text variant="small" style={styles.crew}>

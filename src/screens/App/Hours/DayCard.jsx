@@ -23,7 +23,11 @@ export const DayCard = ({ record: { id: day, entries, between, total } }) => {
         <Stack grow>
           <SectionTitle title={format.day(day)} />
         </Stack>
-        {total > 0 && <Figure variant="small">{length(total)}</Figure>}
+        {total > 0 && (
+          <Figure variant="small" style={styles.dayTotal}>
+            {length(total)}
+          </Figure>
+        )}
       </Row>
       <RowGroup>
         {entries.map((entry) => (

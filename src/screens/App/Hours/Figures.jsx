@@ -19,12 +19,12 @@ const Value = ({ cell: { value, text, tone = 'text' }, style }) => (
 );
 
 export const Cells = ({ cells }) => {
-  // On a phone, thousands of hours fit only two abreast. Otherwise a long label takes a larger share.
+  // On a phone, thousands of hours fit only two abreast. Otherwise only a long label wraps.
   const isTight = !useHasRoomForTable() && cells.some(({ text }) => text.length > 7);
   const shareOf = ({ label }) =>
-    isTight ? { width: '48%' } : { flex: label.length > 10 ? 1.3 : 1 };
+    isTight ? { width: '48%' } : { flexGrow: 1, flexShrink: label.length > 10 ? 1 : 0 };
   return (
-    <Row top wrap gap="xs">
+    <Row top wrap={isTight}>
       {cells.map((cell) => (
         <Stack key={cell.label} style={shareOf(cell)}>
           <Value cell={cell} />

@@ -1,5 +1,7 @@
 export const stylesFor = ({ colors, space, tones }) => ({
   section: { paddingTop: space.sm },
+  // Level with its heading, and above the lengths that it sums.
+  dayTotal: { paddingTop: space.xs, paddingRight: space.lg + 1 },
   day: { alignItems: 'center' },
   track: {
     width: space.xl,

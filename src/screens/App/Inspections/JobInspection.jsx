@@ -11,7 +11,7 @@ import { FindingCard } from './FindingCard.jsx';
  * Starts an inspection of a `site`, perhaps from an `order` or a `ticket`, or else continues the one
  * that was left unfinished there. Each is an id.
  */
-export const InspectButton = ({ site, order, ticket }) => {
+export const InspectButton = ({ site, order, ticket, kind = 'outline' }) => {
   const { t } = useTranslation('inspections');
   const navigation = useNavigation();
   const draft = useSetAsideDrafts('InspectionForm').find(({ route }) => route.params.site === site);
@@ -19,7 +19,7 @@ export const InspectButton = ({ site, order, ticket }) => {
   const params = draft?.route.params ?? { site, order, ticket };
   return (
     <Button
-      kind="outline"
+      kind={kind}
       icon="inspect"
       label={t((draft && 'continue') || (order ? 'inspectVisit' : 'inspect'))}
       onPress={() => navigation.navigate('InspectionForm', params)}

@@ -6,8 +6,7 @@ import { usePhotos } from '#hooks/thread/useThread';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { PhotoTile } from './PhotoTile.jsx';
-import { TileGrid } from './Tiles.jsx';
-import { COLUMNS } from './Tiles.styles.js';
+import { TileGrid, useTilesInRow } from './Tiles.jsx';
 
 const PhotoRow = ({ record: { job, photos } }) => (
   <TileGrid>
@@ -20,7 +19,7 @@ const PhotoRow = ({ record: { job, photos } }) => (
 const AllPhotos = ({ job }) => {
   const { t } = useTranslation('thread');
   const list = usePhotos(job);
-  const records = chunksOf(COLUMNS, [...list.records].reverse()).map((photos, index) => ({
+  const records = chunksOf(useTilesInRow(), [...list.records].reverse()).map((photos, index) => ({
     id: String(index),
     job,
     photos,

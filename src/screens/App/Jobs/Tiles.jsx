@@ -7,6 +7,7 @@ import { Spinner } from '#components/atoms/Spinner';
 import { Text } from '#components/atoms/Text';
 import { Touchable } from '#components/atoms/Touchable';
 import { useBusy } from '#hooks/app/useFeedback';
+import { useHasRoomForTable } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Tiles.styles.js';
 
@@ -28,11 +29,14 @@ export const PictureTile = ({ source, label, onPress, onError, children }) => {
   );
 };
 
-/** Three columns of tiles. With `onAdd(source)`, they end with one for the camera and one for the library. */
+export const useTilesInRow = () => (useHasRoomForTable() ? 5 : 3);
+
+/** Rows of tiles. With `onAdd(source)`, they end with one for the camera and one for the library. */
 export const TileGrid = ({ group, onAdd, isLoading, children }) => {
   const { t } = useTranslation('thread');
   const { styles, theme } = useStyles(stylesFor);
   const [run, isBusy] = useBusy();
+  const width = `${(100 / useTilesInRow()).toFixed(2)}%`;
 
   const adders = (onAdd ? ['camera', 'library'] : []).map((source) => (
     <Touchable
@@ -59,7 +63,7 @@ export const TileGrid = ({ group, onAdd, isLoading, children }) => {
   return (
     <View style={styles.grid}>
       {Children.toArray([children, adders, awaited]).map((tile) => (
-        <View key={tile.key} style={styles.cell}>
+        <View key={tile.key} style={[styles.cell, { width }]}>
           {tile}
         </View>
       ))}

@@ -1,9 +1,7 @@
-export const COLUMNS = 3;
-
 export const stylesFor = ({ colors, radius, space, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   // In a card on a narrow phone, a third would cut off the word on a photo.
-  cell: { width: `${(100 / COLUMNS).toFixed(2)}%`, minWidth: 96, padding: space.xs },
+  cell: { minWidth: 96, padding: space.xs },
   tile: {
     aspectRatio: 1,
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { Card } from '#components/atoms/Card';
 import { IconButton } from '#components/atoms/IconButton';
 import { Stack } from '#components/atoms/Layout';
 import { Spinner } from '#components/atoms/Spinner';
+import { Text } from '#components/atoms/Text';
 import { ActionBar } from '#components/molecules/ActionBar';
 import { SearchField } from '#components/molecules/SearchField';
 import { RecordList } from '#components/organisms/RecordList';
@@ -31,7 +32,10 @@ const NewcomerCard = ({ record: person }) => {
   );
   return (
     <Card>
-      <PersonRow id={person.id} detail={person.email ?? person.username} aside={action}>
+      <PersonRow id={person.id} detail={null} aside={action}>
+        <Text variant="small" color="quiet" numberOfLines={1}>
+          {person.email ?? person.username}
+        </Text>
         {state && <JoiningMark state={state} />}
       </PersonRow>
     </Card>

@@ -85,6 +85,6 @@ export const DeclineButton = ({ order }) => {
     showToast(t('declined.title'));
   };
   return (
-    <Button kind="outline" icon="away" label={t('cannotCome')} onPress={() => attempt(decline)} />
+    <Button kind="plain" icon="away" label={t('cannotCome')} onPress={() => attempt(decline)} />
   );
 };

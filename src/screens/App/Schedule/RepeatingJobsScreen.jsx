@@ -13,7 +13,8 @@ import { useNames } from '#hooks/directory/useDirectory';
 import { useSchedule } from '#hooks/schedule/useSchedule';
 import { buildingOf } from '#i18n/describeSchedule';
 import { Screen } from '#screens/App/Shared/Screen';
-import { SeriesCard } from './SeriesCard.jsx';
+import { useHasRoomForTable } from '#themes/useColumn';
+import { SeriesCard, SeriesHeadings } from './SeriesCard.jsx';
 
 const VIEWS = {
   current: ({ state }) => state !== 'ended',
@@ -27,6 +28,7 @@ export const RepeatingJobsScreen = ({ navigation }) => {
   const { filters, setFilter, searchBox, onClearFilters } = useFilters({ view: 'current' });
   const { schedule, ...list } = useSchedule();
   const nameOf = useNames();
+  const isTable = useHasRoomForTable();
   const create =
     isManager(useUser()) && (() => navigation.navigate('OrderForm', { repeats: true }));
 
@@ -47,6 +49,7 @@ export const RepeatingJobsScreen = ({ navigation }) => {
 
   return (
     <Screen
+      wide={isTable}
       title={t('repeatingJobs')}
       below={<SearchField label={t('searchSeries')} {...searchBox} />}
       add={create && { label: t('newSeries'), onPress: create }}
@@ -62,6 +65,7 @@ export const RepeatingJobsScreen = ({ navigation }) => {
       <RecordList
         list={{ ...list, records }}
         Item={SeriesCard}
+        header={isTable && records.length > 0 && <SeriesHeadings />}
         filters={filters}
         onClearFilters={onClearFilters}
         empty={{

@@ -44,7 +44,7 @@ export const OrderSignature = ({ order, photos, checklist }) => {
   const open = () => navigation.navigate('SignatureForm', { id: order.id });
 
   if (!order.signature)
-    return canSign && <Button kind="outline" icon="signature" label={t('add')} onPress={open} />;
+    return canSign && <Button kind="plain" icon="signature" label={t('add')} onPress={open} />;
   return (
     <Section title={t('title')} action={canSign && { label: t('again'), onPress: open }}>
       <Signed order={order} photoList={photos} checklist={checklist} />

@@ -15,10 +15,11 @@ import { useBuilding, useNames } from '#hooks/directory/useDirectory';
 import { useOpenJob } from '#hooks/schedule/useOpenJob';
 import { describeSome } from '#i18n/describeSchedule';
 import { toneOf } from '#themes/tones';
+import { useHasRoomForTable } from '#themes/useColumn';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './WeekDay.styles.js';
 
-const JobCard = ({ entry: { job, isNoShow }, person }) => {
+const JobCard = ({ entry: { job, isNoShow }, person, isTableRow }) => {
   const { t } = useTranslation('board');
   const { styles } = useStyles(stylesFor);
   const [format, nameOf, open] = [useFormat(), useNames(), useOpenJob()];
@@ -40,11 +41,13 @@ const JobCard = ({ entry: { job, isNoShow }, person }) => {
     <Card
       testID="week-job"
       stripe={job.status}
-      style={styles.job}
+      style={[styles.job, isTableRow && styles.cells]}
       onPress={canOpen ? () => open(job) : undefined}
     >
-      <Text strong>{building}</Text>
-      <Row wrap style={{ rowGap: 0 }}>
+      <Text strong style={isTableRow && styles.building}>
+        {building}
+      </Text>
+      <Row wrap style={[{ rowGap: 0 }, isTableRow && styles.times]}>
         <Text variant="small">{format.hours(job)}</Text>
         {job.status !== 'scheduled' && (
           <Text strong variant="small" color={toneOf(job.status)}>
@@ -56,14 +59,16 @@ const JobCard = ({ entry: { job, isNoShow }, person }) => {
           </Text>
         )}
       </Row>
-      <Text variant="caption" color="quiet">
-        {[job.title, ...details].filter(Boolean).join(' · ')}
-      </Text>
-      {warnings.filter(Boolean).map((warning) => (
-        <Text key={warning} strong variant="caption" color="red">
-          {warning}
+      <Stack style={isTableRow && styles.details}>
+        <Text variant="caption" color="quiet">
+          {[job.title, ...details].filter(Boolean).join(' · ')}
         </Text>
-      ))}
+        {warnings.filter(Boolean).map((warning) => (
+          <Text key={warning} strong variant="caption" color="red">
+            {warning}
+          </Text>
+        ))}
+      </Stack>
     </Card>
   );
 };
@@ -90,10 +95,11 @@ const DateMark = ({ day }) => {
   );
 };
 
-/** One day of a person's week: a row on a phone, and a column in a table. */
+/** One day of a person's week: a row, or a column where there is room for seven. */
 export const WeekDay = ({ day, entries, isAway, isTooFar, person, isColumn, isPartial }) => {
   const { t } = useTranslation('board');
   const { styles } = useStyles(stylesFor);
+  const isTableRow = useHasRoomForTable() && !isColumn;
   const Frame = isColumn ? Stack : Row;
   return (
     <Frame gap="sm" {...(isColumn ? { grow: true } : { top: true })}>
@@ -113,7 +119,7 @@ export const WeekDay = ({ day, entries, isAway, isTooFar, person, isColumn, isPa
           </Row>
         )}
         {entries.map((entry) => (
-          <JobCard key={entry.id} entry={entry} person={person} />
+          <JobCard key={entry.id} {...{ entry, person, isTableRow }} />
         ))}
       </Stack>
     </Frame>

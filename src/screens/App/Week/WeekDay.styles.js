@@ -8,6 +8,10 @@ export const stylesFor = ({ colors, radius, space, touch }) => ({
   },
   today: { backgroundColor: colors.primary },
   job: { paddingLeft: space.md, paddingRight: space.sm, paddingVertical: space.sm },
+  cells: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: touch },
+  building: { flex: 2 },
+  times: { width: 150 },
+  details: { flex: 3 },
   free: {
     minHeight: touch,
     paddingHorizontal: space.md,

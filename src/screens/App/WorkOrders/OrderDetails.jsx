@@ -50,9 +50,8 @@ const OrderTimes = ({ order }) => {
         <ListRow
           icon="done"
           label={t('completedAt')}
-          title={[format.moment(completed_at), length && format.length(length)]
-            .filter(Boolean)
-            .join(' · ')}
+          title={format.moment(completed_at)}
+          detail={length && format.length(length)}
         />
       )}
       {cancel_reason && (
@@ -97,7 +96,7 @@ export const OrderDetails = ({ order, signature }) => {
       <OrderTickets order={order} />
       {!timesLead && <CrewTimes order={order} />}
       {signature}
-      {order.started_at && <InspectButton site={order.site_id} order={order.id} />}
+      {order.started_at && <InspectButton kind="plain" site={order.site_id} order={order.id} />}
       <DeclineButton order={order} />
       {canCancelOrder(user, order) && <CancelOrder order={order} />}
     </>

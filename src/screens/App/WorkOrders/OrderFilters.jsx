@@ -28,7 +28,7 @@ const DateChip = ({ filters: { from, before }, jumpTo }) => {
   return <Chip icon="calendar" label={label} selected={Boolean(day)} onPress={pick} />;
 };
 
-/** They wrap, so that every filter in force is in sight. Field staff get the few that they need. */
+/** Field staff get the few that they need. */
 export const OrderFilters = ({ filters, setFilters, jumpTo }) => {
   const { t } = useTranslation('board');
   const user = useUser();
@@ -65,8 +65,12 @@ export const OrderFilters = ({ filters, setFilters, jumpTo }) => {
     />
   );
 
+  // The row wraps while one of its later filters is in force, so that none acts out of sight.
+  const { due, from, before, client, site, assignee } = filters;
+  const wrap = [due, from, before, client, site, assignee !== user.id && assignee].some(Boolean);
+
   return (
-    <ChipRow wrap>
+    <ChipRow wrap={wrap}>
       <ChipChoices
         label={t('workOrders:whose')}
         options={[{ value: user.id, label: t('workOrders:mine') }, { label: t('workOrders:all') }]}
