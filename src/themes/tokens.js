@@ -5,7 +5,6 @@ const brand = {
   onHeaderQuiet: '#C9D8E8',
   doneOnHeader: '#7BE0A3',
   headerWell: 'rgba(255, 255, 255, 0.12)',
-  toast: '#263445',
   viewer: '#000000',
   scrim: 'rgba(6, 14, 24, 0.66)',
 };
@@ -25,6 +24,7 @@ export const schemes = {
       quiet: '#4B5563',
       danger: '#B42318',
       onDanger: '#FFFFFF',
+      toast: '#263445',
     },
     tones: {
       blue: { tint: '#DCEAFB', text: '#123F73', solid: '#2F74C0' },
@@ -48,12 +48,13 @@ export const schemes = {
       quiet: '#A7B0BD',
       danger: '#FF9C92',
       onDanger: '#45100B',
+      toast: '#3A4A5F',
     },
     tones: {
-      blue: { tint: '#17365A', text: '#CBE1FA', solid: '#5B9DE4' },
-      amber: { tint: '#4A3509', text: '#FCE3A4', solid: '#F5B83D' },
-      green: { tint: '#153F28', text: '#BDEBCD', solid: '#46B877' },
-      red: { tint: '#571E19', text: '#FDD2CD', solid: '#F2695D' },
+      blue: { tint: '#17365A', text: '#B9D7F9', solid: '#5B9DE4' },
+      amber: { tint: '#4A3509', text: '#FAD67E', solid: '#F5B83D' },
+      green: { tint: '#153F28', text: '#9BE3B5', solid: '#46B877' },
+      red: { tint: '#571E19', text: '#FFB4AB', solid: '#F2695D' },
       grey: { tint: '#2E3846', text: '#D9DEE6', solid: '#748092' },
     },
   },

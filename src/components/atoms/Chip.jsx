@@ -7,7 +7,7 @@ import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** One of a set of choices or, with an `icon` after its label, a button. `dot` is a state to show the colour of. */
-export const Chip = ({ label, selected, icon, dot, role = 'radio', onPress }) => {
+export const Chip = ({ label, selected, icon, dot, narrow, role = 'radio', onPress }) => {
   const { styles, theme } = useStyles(stylesFor);
   const ink = selected ? 'onPrimary' : 'text';
   return (
@@ -16,7 +16,7 @@ export const Chip = ({ label, selected, icon, dot, role = 'radio', onPress }) =>
       style={styles.target}
       {...(!icon && { role, 'aria-checked': selected })}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, narrow && styles.narrow, selected && styles.selected]}>
         {dot && (
           <View
             style={[

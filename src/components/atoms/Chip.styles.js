@@ -12,6 +12,8 @@ export const stylesFor = ({ colors, radius, space, touch }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Its gap lies inside its target, so that seven fit across a phone.
+  narrow: { paddingHorizontal: space.xs, marginRight: space.xs },
   dot: { width: space.sm, height: space.sm, borderRadius: radius.pill },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
 });

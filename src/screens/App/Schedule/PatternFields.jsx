@@ -6,24 +6,33 @@ import { ChoiceField, optionsOf } from '#components/molecules/ChoiceField';
 import { FieldFrame } from '#components/molecules/FieldFrame';
 import { PickerField } from '#components/molecules/PickerField';
 import { MONTHS_APART, MONTH_DAYS, partsOf } from '#domain/schedule/recurrence';
+import { chunksOf } from '#domain/shared/values';
 import { isAfterMidnight } from '#domain/time/workingDays';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { WEEK, describeMonthDay } from '#i18n/describeSchedule';
+
+// Where seven do not fit on a line, they break in the middle and leave no day alone.
+const HALF_WEEKS = chunksOf(4, WEEK);
 
 export const WeekdayChips = ({ value, onChange }) => {
   const { t } = useTranslation('workOrders');
   const toggle = (day) =>
     onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
   return (
-    <Row wrap style={{ rowGap: 0 }}>
-      {WEEK.map((day) => (
-        <Chip
-          key={day}
-          role="checkbox"
-          label={t(`weekday.${day}`)}
-          selected={value.includes(day)}
-          onPress={() => toggle(day)}
-        />
+    <Row wrap gap="none">
+      {HALF_WEEKS.map((days) => (
+        <Row key={days[0]} gap="none">
+          {days.map((day) => (
+            <Chip
+              key={day}
+              narrow
+              role="checkbox"
+              label={t(`weekday.${day}`)}
+              selected={value.includes(day)}
+              onPress={() => toggle(day)}
+            />
+          ))}
+        </Row>
       ))}
     </Row>
   );

@@ -48,7 +48,7 @@ const buttonsFor = (user, { order, photos, checklist }) => {
   ) : (
     <>
       {isHere && <LeaveButton large kind="outline" icon={null} order={order} />}
-      <CompleteButton large grow icon="done" {...completion} />
+      <CompleteButton large grow icon={isHere ? null : 'done'} {...completion} />
     </>
   );
 };
