@@ -1,4 +1,5 @@
 import { hasMissedStart } from '../jobs/orderStatus.js';
+import { wasDone } from '../jobs/outcomes.js';
 import { isAwaited } from '../jobs/visits.js';
 import { groupBy } from '../shared/values.js';
 import { MINUTE } from '../time/durations.js';
@@ -41,7 +42,7 @@ const stateOf = ({ job, findings, isNoShow, delay }, today) => {
   }
   if (job.status === 'in_progress') return delay > GRACE ? 'overrunning' : 'underWay';
   if (findings.length > 0) return 'toCheck';
-  return job.status === 'completed' ? 'done' : 'cancelled';
+  return wasDone(job) ? 'done' : 'cancelled';
 };
 
 export const entryOf = (job, { sites, today }, now) => {
@@ -74,7 +75,7 @@ export const boardOf = (jobs, schedule, now) => {
   return {
     entries,
     counts: Object.fromEntries([...byState].map(([state, { length }]) => [state, length])),
-    done: owed.filter(({ status }) => status === 'completed').length,
+    done: owed.filter(wasDone).length,
     running: owed.filter(({ status }) => status === 'in_progress').length,
     total: owed.length,
   };

@@ -1,21 +1,20 @@
 import { tasksOf } from '../jobs/checklist.js';
 import { plannedLengthOf } from '../jobs/orderTimes.js';
+import { isTooShort, wasDone } from '../jobs/outcomes.js';
 import { startDistanceOf, wasStartedFarAway } from '../jobs/startPosition.js';
-import { flagsOf } from '../jobs/visitFlags.js';
+import { flagsOf, workedSpanOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
 import { wasWorkedAnyway } from '../jobs/visits.js';
 import { without } from '../shared/values.js';
-
-const LEAST_SHARE_OF_PLAN = 0.5;
 
 const ifCompleted = (find) => (order) => order.status === 'completed' && find(order);
 
 // Each gives the facts for its words, or nothing.
 const FINDERS = {
   short: ifCompleted((order) => {
-    const planned = plannedLengthOf(order);
-    const took = order.completed_at - order.started_at;
-    return took < planned * LEAST_SHARE_OF_PLAN && { took, planned };
+    const { started_at, completed_at } = workedSpanOf(order);
+    const took = completed_at - started_at;
+    return isTooShort(took, order) && { took, planned: plannedLengthOf(order) };
   }),
   unticked: ifCompleted((order) => {
     const count = tasksOf(order).length - (order.lines_done ?? 0);
@@ -25,7 +24,7 @@ const FINDERS = {
   flagged: (order, { now }) => visitsOf(order).some((visit) => flagsOf(visit, now).length > 0),
   far: (order, { site }) =>
     wasStartedFarAway(order, site) && { metres: startDistanceOf(order, site) },
-  workedAnyway: wasWorkedAnyway,
+  workedAnyway: (order) => wasWorkedAnyway(order) && !wasDone(order),
 };
 
 /** A look is enough for these. Flagged times have to be accepted or corrected. */

@@ -1,6 +1,6 @@
-import { OUTCOMES } from '../hours/buildings.js';
 import { COLUMNS, clockChangeIn, totalOf } from '../hours/hours.js';
 import { inHours, stretchesOf, timeIn } from '../hours/stretches.js';
+import { OUTCOMES } from '../jobs/outcomes.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { isOpen } from '../jobs/visits.js';
 import { isInSpan, latestOf } from '../schedule/spans.js';

@@ -1,3 +1,5 @@
+import { madeAt } from '../changes/tapTimes.js';
+import { workedSpanOf } from '../jobs/visitFlags.js';
 import { titleIn } from '../reporting/categories.js';
 import { suppliesOf } from '../reporting/supplies.js';
 import { languageSpokenBy, wordingOf } from '../scope/wording.js';
@@ -24,7 +26,7 @@ export const ticketTableOf = (tickets, { t, nameOf, placeOf, momentOf, zone }) =
       priority: t(`common:priorities.${ticket.priority}`),
       assignee: nameOf(ticket.assignee_id),
       reportedBy: nameOf(ticket.created_by),
-      reported: momentOf(ticket.created_at),
+      reported: momentOf(madeAt(ticket)),
       due: momentOf(ticket.due_at),
       resolved: momentOf(ticket.resolved_at),
       zone,
@@ -47,8 +49,8 @@ export const orderTableOf = (orders, { t, nameOf, placeOf, momentOf, zone }) =>
       crew: order.assignee_ids.map(nameOf).join('; '),
       start: momentOf(order.scheduled_start),
       end: momentOf(order.scheduled_end),
-      started: momentOf(order.started_at),
-      completed: momentOf(order.completed_at),
+      started: momentOf(workedSpanOf(order).started_at),
+      completed: momentOf(workedSpanOf(order).completed_at),
       zone,
     })),
     { t },

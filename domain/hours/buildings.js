@@ -1,19 +1,18 @@
 import { plannedLengthOf } from '../jobs/orderTimes.js';
+import { OUTCOMES, outcomeOf } from '../jobs/outcomes.js';
 import { flagsOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
-import { isAwaited } from '../jobs/visits.js';
 import { placeIdOf } from '../schedule/jobs.js';
 import { sumOf } from '../shared/sums.js';
-import { groupBy } from '../shared/values.js';
+import { groupBy, without } from '../shared/values.js';
 import { stretchesOf, timeIn } from './stretches.js';
 
-export const OUTCOMES = ['done', 'missed', 'closed', 'cancelled', 'open'];
 export const TALLIED = ['scheduled', ...OUTCOMES, 'planned', 'worked', 'flagged'];
 
 /** The fields of an order that a tally needs. */
 export const TALLIED_FROM = [
   ...['client_id', 'site_id', 'status', 'cancel_reason', 'scheduled_start', 'scheduled_end'],
-  ...['due_at', 'assignee_ids', 'covers', 'visits'],
+  ...['due_at', 'assignee_ids', 'usual_ids', 'covers', 'visits'],
 ];
 
 /**
@@ -25,17 +24,15 @@ export const TALLIED_FROM = [
  * @property {number} flagged How many visits are in doubt, and so may be missing from that.
  */
 
-export const outcomeOf = ({ status, cancel_reason, due_at, visits }, now) => {
-  if (status === 'completed') return 'done';
-  if (status === 'cancelled')
-    return ['missed', 'closed'].includes(cancel_reason) ? cancel_reason : 'cancelled';
-  return due_at < now && isAwaited({ status, visits }) ? 'missed' : 'open';
-};
-
-// Someone who is away with no stand-in is off the crew, but was planned for.
+// Someone who is away was planned for, and a stand-in only if they are on the usual crew too.
 const plannedTimeOf = (order) => {
-  const unfilled = (order.covers ?? []).filter(({ stand_in_id }) => !stand_in_id).length;
-  return plannedLengthOf(order) * Math.max(1, order.assignee_ids.length + unfilled);
+  const covers = order.covers ?? [];
+  const guests = without(
+    covers.map(({ stand_in_id }) => stand_in_id),
+    order.usual_ids ?? [],
+  );
+  const places = without(order.assignee_ids, guests).length + covers.length;
+  return plannedLengthOf(order) * Math.max(1, places);
 };
 
 /** A Tally for each building among some orders, with its `client_id` and `site_id`. */

@@ -31,13 +31,13 @@ const spanOf = (visits) => ({
 
 const isInDoubt = (visit) => isOpen(visit) || flagsOf(visit).length > 0;
 
-/** When a completed job was done: as Start and Complete were tapped, until its time is put right. */
+const wasCorrected = ({ corrections }) => corrections.some(({ type }) => type === 'corrected');
+
+/** When a job was worked: as Start and Complete were tapped, until a completed one's time is put right. */
 export const workedSpanOf = (order) => {
-  const visits = visitsOf(order).filter(hasTime);
-  const wasCorrected = order.visits.some(({ corrections }) =>
-    corrections.some(({ type }) => type === 'corrected'),
-  );
-  return wasCorrected && visits.length > 0 && !visits.some(isInDoubt)
+  const isPutRight = order.completed_at && order.visits.some(wasCorrected);
+  const visits = isPutRight ? visitsOf(order).filter(hasTime) : [];
+  return visits.length > 0 && !visits.some(isInDoubt)
     ? spanOf(visits)
     : pick(order, ['started_at', 'completed_at']);
 };

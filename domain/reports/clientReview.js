@@ -1,7 +1,8 @@
 import { madeAt } from '../changes/tapTimes.js';
-import { OUTCOMES, outcomeOf, tallyByBuilding } from '../hours/buildings.js';
+import { tallyByBuilding } from '../hours/buildings.js';
 import { failuresOf, isFixed } from '../inspections/followUps.js';
 import { averageOf, inOrder, resultOf } from '../inspections/scores.js';
+import { OUTCOMES, outcomeOf } from '../jobs/outcomes.js';
 import { isSupplyRequest } from '../reporting/supplies.js';
 import { sumsOf } from '../shared/sums.js';
 import { groupBy, mapValues } from '../shared/values.js';

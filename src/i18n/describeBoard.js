@@ -1,4 +1,6 @@
 import { clashesOf } from '#domain/board/board';
+import { wasDone } from '#domain/jobs/outcomes';
+import { workedSpanOf } from '#domain/jobs/visitFlags';
 import { hasTime } from '#domain/jobs/visits';
 import { missingFrom } from '#domain/schedule/jobs';
 import { unique } from '#domain/shared/values';
@@ -17,9 +19,10 @@ export const peopleOn = ({ assignee_ids, visits }) =>
   unique([...assignee_ids, ...visits.filter(hasTime).map(({ user_id }) => user_id)]);
 
 /** When a job was really worked, or null if it has not begun. */
-export const describeRealTimes = (t, format, { status, started_at, completed_at }) => {
+export const describeRealTimes = (t, format, job) => {
+  const { started_at, completed_at } = workedSpanOf(job);
   if (!started_at) return null;
-  return status === 'in_progress'
+  return job.status === 'in_progress'
     ? t('board:since', { time: format.time(started_at) })
     : format.hours({ scheduled_start: started_at, scheduled_end: completed_at });
 };
@@ -42,7 +45,7 @@ export const describeRemarks = (t, format, nameOf, { job, state, findings, isNoS
   return [
     isLate && t('board:late', { length }),
     state === 'overrunning' && t('board:over', { length }),
-    job.cancel_reason && t(`workOrders:cancelReason.${job.cancel_reason}`),
+    job.cancel_reason && !wasDone(job) && t(`workOrders:cancelReason.${job.cancel_reason}`),
     job.status === 'scheduled' && naming('board:without', missingFrom(job)),
     naming(
       'board:doubleBooked',

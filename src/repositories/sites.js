@@ -17,6 +17,13 @@ export const siteOperations = {
     changeOperation(site, 'edit', values),
     guideOperations.edit(context, site, guide, values),
   ],
+  /** Of all the `sites`, makes those with these `ids` a person's to supervise, and no others. */
+  supervise: (context, person, sites, ids) =>
+    sites
+      .filter(({ id, supervisor_id }) => ids.includes(id) !== (supervisor_id === person.id))
+      .map((site) =>
+        changeOperation(site, 'edit', { supervisor_id: ids.includes(site.id) ? person.id : null }),
+      ),
   moveTo: (context, site, position) => changeOperation(site, 'edit', position),
   archive: (context, site, archived) => changeOperation(site, 'archive', { archived }),
 };

@@ -198,3 +198,27 @@ test('the migration keeps every line a task and every tick on its line, and make
     ['gym', 'tasha', gym.started_at, false],
   ]);
 });
+
+const toldToDana = async () => (await company.notificationsOf(dana)).map(({ body }) => body);
+
+test('whoever closed a job as missed hears when its work comes in', async () => {
+  const order = await jobFor([ana]);
+  await company.update(order, {
+    status: 'cancelled',
+    cancel_reason: 'missed',
+    changed_by: { status: dana.id },
+  });
+  await send(ana, order, [ago(4), ago(2)]);
+  assert.deepEqual(await toldToDana(), [
+    'Test field did work on the job that you closed as missed. Check their time',
+  ]);
+});
+
+test('whoever made an order from a ticket hears that it is completed, unless they did that', async () => {
+  const { id: ticket_id } = await company.ticket(dana);
+  for (const worker of [ana, dana])
+    await send(worker, await jobFor([worker], { ticket_id }), [ago(4), ago(2)]);
+  assert.deepEqual(await toldToDana(), [
+    'Test field completed it. Resolve its ticket if nothing is left to do',
+  ]);
+});

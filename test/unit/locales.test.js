@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
+import { dateFormatFor } from '../../functions/src/shared/wording.js';
 
 const flatten = (words, prefix = '') =>
   Object.entries(words).flatMap(([key, value]) =>
@@ -25,3 +26,8 @@ for (const path of FILES) {
     assert.deepEqual(shapeOf(path.replace('locales/en', 'locales/es')), shapeOf(path));
   });
 }
+
+test('a Spanish notification tells the time as the app does', () => {
+  const evening = Date.parse('2027-01-11T18:00Z');
+  assert.match(dateFormatFor({ language: 'es' }).moment(evening, 'UTC'), /\b6:00\sp\.\s?m\./);
+});

@@ -1,4 +1,5 @@
 import { tasksOf } from '../../../domain/jobs/checklist.js';
+import { hasTime, wasWorkedAnyway } from '../../../domain/jobs/visits.js';
 import { tell } from '../notifications/announce.js';
 
 const story = (event, to, facts) => ({
@@ -36,12 +37,34 @@ const unseenLines = (before, after) => {
   });
 };
 
+const workedThoughMissed = (before, after) => {
+  const closer = after.changed_by?.status;
+  const isNews = before.cancel_reason === 'missed' && !wasWorkedAnyway(before);
+  // Time that a supervisor adds is no surprise.
+  const visit = after.visits.find((each) => hasTime(each) && each.corrections.length === 0);
+  if (!closer || !isNews || !visit) return [];
+  return story('workedThoughMissed', [closer], { occasion: 'worked', actorId: visit.user_id });
+};
+
+/** Its ticket stays open until someone resolves it. */
+const doneForTicket = (before, { status, ticket_id, created_by, changed_by }) => {
+  if (!ticket_id || status !== 'completed' || before.status === status) return [];
+  return story('doneForTicket', [created_by], {
+    occasion: 'for ticket',
+    actorId: changed_by?.status,
+  });
+};
+
 /** Tells of what was added to an order's record that its people could not have seen coming. */
 export const announceRecord = async (server, { before, after }) => {
   // An order that still awaits the migration has no visits.
   if (!before?.visits) return;
-  const stories = [corrections, movedByFormerCrew, unseenLines].flatMap((find) =>
-    find(before, after),
-  );
+  const stories = [
+    corrections,
+    movedByFormerCrew,
+    unseenLines,
+    workedThoughMissed,
+    doneForTicket,
+  ].flatMap((find) => find(before, after));
   await Promise.all(stories.map((each) => tell(server, { record: after, ...each })));
 };

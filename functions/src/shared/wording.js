@@ -25,7 +25,8 @@ const FORMS = {
 };
 
 const formatOf = remembering(
-  (language, form, timeZone) => new Intl.DateTimeFormat(language, { ...FORMS[form], timeZone }),
+  (lng, form, timeZone) =>
+    new Intl.DateTimeFormat(i18n.t('locale', { lng }), { ...FORMS[form], timeZone }),
 );
 
 /** Ways to write a time in a person's language. Each takes `(time, timeZone)`. */

@@ -23,6 +23,7 @@ import { Heading } from '#screens/App/Shared/Heading';
 import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { ShortList } from '#screens/App/Shared/ShortList';
+import { SupervisedSites } from '#screens/App/Sites/SupervisedSites';
 
 const OpenWork = ({ person }) => {
   const { t } = useTranslation('directory');
@@ -53,6 +54,7 @@ const Details = ({ person }) => {
         <ListRow icon="key" label={t('account:username')} title={person.username} />
       )}
       {payrollId && <ListRow icon="position" label={t('payrollId')} title={payrollId} />}
+      {isDesk && person.active && isManager(person) && <SupervisedSites person={person} />}
       {isDesk && (
         <ListRow
           icon="calendar"

@@ -5,7 +5,7 @@ import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { hasMissedStart, isFinal } from '#domain/jobs/orderStatus';
 import { canCancelOrder, isOnCrew } from '#domain/jobs/permissions';
-import { timeOnSiteOf } from '#domain/jobs/visitFlags';
+import { timeOnSiteOf, workedSpanOf } from '#domain/jobs/visitFlags';
 import { wasWorkedAnyway } from '#domain/jobs/visits';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
@@ -28,7 +28,8 @@ const OrderTimes = ({ order }) => {
   const openSeries = isDeskStaff(useUser())
     ? () => navigation.navigate('Series', { id: order.series_id })
     : undefined;
-  const { started_at, completed_at, cancel_reason } = order;
+  const { cancel_reason } = order;
+  const { started_at, completed_at } = workedSpanOf(order);
   const length = completed_at && timeOnSiteOf(order);
 
   return (
@@ -84,7 +85,7 @@ export const OrderDetails = ({ order, signature }) => {
           tone="amber"
           icon="clock"
           title={t('worked.title')}
-          body={t(`worked.${order.status}`)}
+          body={t(`worked.${order.status}`, { context: order.cancel_reason })}
         />
       )}
       {order.ticket_id && <FromTicket order={order} />}
