@@ -1,6 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { collectionOf, idOf } from '#domain/records/paths';
 import { searchFor, searchTextOf } from '#domain/records/search';
+import { oncePerObject } from '#domain/shared/remembering';
 import { pick, unique } from '#domain/shared/values';
 
 /**
@@ -17,6 +18,7 @@ import { pick, unique } from '#domain/shared/values';
  * @property {string} [keep] A name under which its records stay on the phone unasked.
  * @property {string} [followedBy] The time that dates the changes worth hearing, if not `updated_at`.
  * @property {boolean} [seldomChanges] This directory is not worth asking after at every launch.
+ * @property {{ name: string, action: string, values: object }} [servedBy] The call that gives its pages.
  * @property {boolean} [isTotals] Only its count is wanted, with the total of the field `sum`.
  */
 
@@ -26,11 +28,7 @@ export const DIRECTORY = 'directory';
 export const recordSpec = (path) => ({ path: collectionOf(path), id: idOf(path) });
 
 // Every mounted list looks itself up at each change, and hashing would be most of that work.
-const keys = new WeakMap();
-export const keyOf = (spec) => {
-  if (!keys.has(spec)) keys.set(spec, hashKey([spec.path, spec.keep ?? spec]));
-  return keys.get(spec);
-};
+export const keyOf = oncePerObject((spec) => hashKey([spec.path, spec.keep ?? spec]));
 
 const ordered = (compare) => (value, bound) => value != null && compare(value, bound);
 

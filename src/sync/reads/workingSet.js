@@ -1,3 +1,4 @@
+import { oncePerObject } from '#domain/shared/remembering';
 import { same } from '#domain/shared/values';
 import { HOUR } from '#domain/time/durations';
 import { stoppable } from '#utils/pacing';
@@ -14,7 +15,7 @@ const LONGEST_REST = 12 * HOUR;
 export const keepWorkingSet = ({ planAt, threadsOf, reads, copy, ...services }) => {
   const clock = stoppable(services.clock);
   const watching = new Map();
-  const partsByRecord = new WeakMap();
+  const partsOf = oncePerObject(threadsOf);
 
   // A list that is bounded by the date moves on with it.
   const replan = () => {
@@ -32,11 +33,6 @@ export const keepWorkingSet = ({ planAt, threadsOf, reads, copy, ...services }) 
     const isResting = isRead(list) && Math.abs(clock.now() - list.cursor.upTo) < LONGEST_REST;
     if (isResting) clock.after(HOUR, () => followOnceDue(spec));
     else reads.follow(spec);
-  };
-
-  const partsOf = (record) => {
-    if (!partsByRecord.has(record)) partsByRecord.set(record, threadsOf(record));
-    return partsByRecord.get(record);
   };
 
   replan();
