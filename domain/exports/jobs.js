@@ -1,4 +1,5 @@
 import { madeAt } from '../changes/tapTimes.js';
+import { wasDone } from '../jobs/outcomes.js';
 import { workedSpanOf } from '../jobs/visitFlags.js';
 import { titleIn } from '../reporting/categories.js';
 import { suppliesOf } from '../reporting/supplies.js';
@@ -45,7 +46,13 @@ export const orderTableOf = (orders, { t, nameOf, placeOf, momentOf, zone }) =>
       ...order,
       ...placeOf(order),
       status: t(`common:status.${order.status}`),
-      reason: order.cancel_reason && t(`workOrders:cancelReason.${order.cancel_reason}`),
+      reason:
+        order.cancel_reason &&
+        t(
+          wasDone(order)
+            ? 'workOrders:worked.title'
+            : `workOrders:cancelReason.${order.cancel_reason}`,
+        ),
       crew: order.assignee_ids.map(nameOf).join('; '),
       start: momentOf(order.scheduled_start),
       end: momentOf(order.scheduled_end),

@@ -48,7 +48,8 @@ test('a job that was closed as missed counts as done once a supervisor passes it
   job.tap(supervisor, NOW, 'acceptVisit', job.order().visits[0]);
   assert.deepEqual(counts(), { done: 1, missed: 0, onBoard: 1 });
   assert.equal(boardWith(job.order()).entries[0].state, 'done');
-  assert.equal(job.order().status, 'cancelled');
+  const { Status, Reason } = exported(orderTableOf, job.order());
+  assert.deepEqual([Status, Reason], ['Cancelled', 'Work was done']);
 
   correct(job, { arrived_at: START, left_at: START + 15 * MINUTE });
   assert.deepEqual(counts(), { done: 0, missed: 1, onBoard: 0 });
