@@ -11,6 +11,9 @@ import { exportWebApp, serveWebApp } from './webApp.js';
 const SHARDS = availableParallelism() > 2 ? 3 : 2;
 const shardFlag = (name) => (process.env.TEST_SHARD ? [`${name}=${process.env.TEST_SHARD}`] : []);
 
+// A test's emulator ends before Java's optimising compiler has paid for itself.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 let backend;
 const needBackend = () => (backend ??= startBackend(addresses, { portSetting: 'TEST_PORT' }));
 

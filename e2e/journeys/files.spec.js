@@ -69,13 +69,11 @@ test('a certificate is found, previewed, kept offline and shared with no signal'
   await phone.tapText(file.name);
   await phone.tap('Preview');
   await expect(phone.page.getByTitle(file.name)).toBeVisible();
-  const sharing = phone.page.waitForEvent('download');
+  // By its name, because a browser with no PDF viewer downloads the preview too.
+  const isShared = (download) => download.suggestedFilename() === 'Liability-insurance.pdf';
+  const sharing = phone.page.waitForEvent('download', isShared);
   await phone.tap('Share');
-  const shared = await sharing;
-  expect([shared.suggestedFilename(), await readFile(await shared.path())]).toEqual([
-    'Liability-insurance.pdf',
-    bytes,
-  ]);
+  expect(await readFile(await (await sharing).path())).toEqual(bytes);
 
   await company.update(file, { field_visible: false });
   await phone.regainSignal();

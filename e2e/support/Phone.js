@@ -215,7 +215,14 @@ export class Phone {
 
   async signOut(confirmation = 'Sign out') {
     await this.openFromMore('Profile');
-    await this.tap('Sign out');
+    // While a change is still on its way, the question is another one.
+    await expect(async () => {
+      if (await this.sheet().isVisible()) await this.confirm('Close');
+      await this.tap('Sign out');
+      await expect(this.sheet().getByRole('button', named(confirmation))).toBeVisible({
+        timeout: 2000,
+      });
+    }).toPass({ timeout: 30_000 });
     await this.confirm(confirmation);
     await expect(this.button('Sign in')).toBeVisible();
   }
