@@ -104,6 +104,7 @@ const showStates = async (phone, t, shoot, company) => {
   await shoot(phone, 'offline-photos');
   await phone.tap(t('workOrders:start'));
   await phone.sees(t('visits:leave'));
+  await untilStill(phone);
   for (const line of [0, 1, 2, 3]) await phone.press(phone.page.getByRole('checkbox').nth(line));
   await shoot(phone, 'offline-at-work');
   await shoot(phone, 'offline-waiting', '/waiting');
