@@ -49,12 +49,11 @@ export const useCandidates = (wanted) => {
 
   const sites = unique(wanted.flatMap(({ site_id }) => site_id ?? []));
   const done = useLiveList(lastDoneAt(sites), { isWanted: sites.length > 0 });
-  const [history, workedDays, staff] = [done.records, worked.records, useStaff().records];
+  const [history, workedDays, people] = [done.records, worked.records, useStaff().records];
   const isLoading = running.isLoading || worked.isLoading || (sites.length > 0 && done.isLoading);
   const isWaiting = !useHasLasted(isLoading, 2 * SECOND) && isLoading;
   const candidates = useMemo(() => {
     if (isWaiting) return null;
-    const people = staff.filter(({ active }) => active);
     const soon = wanted.filter(({ day }) => day <= last_day);
     const longWeeks = longWeeksWith(soon, people, {
       ...schedule,
@@ -63,6 +62,6 @@ export const useCandidates = (wanted) => {
       week_starts_on,
     });
     return candidatesFor(wanted, people, { jobs, history, schedule, longWeeks });
-  }, [isWaiting, wanted, staff, jobs, workedDays, history, schedule, last_day, week_starts_on]);
+  }, [isWaiting, wanted, people, jobs, workedDays, history, schedule, last_day, week_starts_on]);
   return { candidates, schedule };
 };
