@@ -9,6 +9,7 @@ import { disk } from '#services/disk';
 import { fileViewer } from '#services/fileViewer';
 import { connectFirebase, createBackend } from '#services/firebase/backend';
 import { imageCache } from '#services/imageCache';
+import { neverFailing } from '#services/neverFailing';
 import { printer } from '#services/printer';
 import { createPushGateway } from '#services/pushGateway';
 import { secureStorage } from '#services/secureStorage';
@@ -18,7 +19,8 @@ import { createApp } from './src/createApp.jsx';
 
 const connect = () => {
   const { company, firebase, sentryDsn } = readSettings(Constants.expoConfig?.extra);
-  const persistence = getReactNativePersistence(secureStorage);
+  const crashReports = startCrashReports(sentryDsn);
+  const persistence = getReactNativePersistence(neverFailing(secureStorage, crashReports.capture));
   const backend = createBackend(connectFirebase({ config: firebase, persistence }));
   return {
     ...commonServices,
@@ -26,11 +28,11 @@ const connect = () => {
     backend,
     background,
     biometrics,
+    crashReports,
     disk,
     fileViewer,
     imageCache,
     printer,
-    crashReports: startCrashReports(sentryDsn),
     mediaStore: createSignedMediaStore({ backend, disk }),
     pushGateway: createPushGateway({ ...commonServices, backend }),
   };

@@ -5,13 +5,17 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import * as Location from 'expo-location';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { Linking, Platform } from 'react-native';
 import { camera } from '#services/camera';
 import { startCrashReports } from '#services/crashReports';
 import { fileViewer } from '#services/fileViewer';
 import { location } from '#services/location';
+import { neverFailing } from '#services/neverFailing';
 import { otherApps } from '#services/otherApps';
 import { secureStorage } from '#services/secureStorage';
+import { addresses } from '../support/addresses.js';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -40,6 +44,19 @@ test('a long session is stored under Firebase’s key, and a failed write leaves
   expect(await secureStorage.getItem(key)).toBe(session);
   await secureStorage.removeItem(key);
   expect(jest.requireMock('expo-secure-store').values.size).toBe(0);
+});
+
+test('a keychain that cannot be read is reported, and Auth starts signed out', async () => {
+  const [fault, report] = [new Error('Could not decrypt the value.'), jest.fn()];
+  const unreadable = { ...secureStorage, getItem: () => Promise.reject(fault) };
+  const app = initializeApp({ apiKey: 'key', projectId: addresses.projectId });
+  const persistence = getReactNativePersistence(neverFailing(unreadable, report));
+  const auth = initializeAuth(app, { persistence });
+  connectAuthEmulator(auth, addresses.urlOf('auth'), { disableWarnings: true });
+  await auth.authStateReady();
+  expect(auth.currentUser).toBeNull();
+  expect(report).toHaveBeenCalledWith(fault);
+  await deleteApp(app);
 });
 
 test.each([
