@@ -1,3 +1,4 @@
+import { blankVisitOf } from '../../domain/jobs/visits.js';
 import { dayAfter } from '../../domain/schedule/spans.js';
 import { MINUTE } from '../../domain/time/durations.js';
 import { workingDayOf, workingDayStart } from '../../domain/time/workingDays.js';
@@ -27,9 +28,11 @@ const SITES = {
   'juniper-garden': ['Garden building', '2600 W Diversey Ave', 41.9322, -87.6928],
   'prairie-hyde': ['Hyde Park branch', '1500 E 53rd St', 41.7996, -87.5893],
   'northfield-gym': ['Gymnasium', '5650 N Pulaski Rd', 41.9841, -87.7289],
+  'prairie-uptown': ['Uptown branch', '4700 N Broadway', 41.9672, -87.6588],
 };
 
-// In minutes: when each `starts`, from now, how `late` it began, and how long it `took`.
+// In minutes: when each `starts`, from now, how `late` it began, and how long it `took` or its
+// cleaner `stayed` without completing it.
 const NIGHT = [
   { site: 'prairie-pilsen', by: 'yolanda', starts: 50, declined_ids: ['yolanda'] },
   { site: 'elmwood-north', by: 'darnell', starts: -40, start_missed: true },
@@ -46,6 +49,7 @@ const NIGHT = [
   { site: 'juniper-garden', by: 'marek', starts: -45, late: 4, start_lat: 41.9441 },
   { site: 'prairie-hyde', by: 'darnell', starts: -230, late: 1, took: 109 },
   { site: 'northfield-gym', by: 'grace', starts: 70 },
+  { site: 'prairie-uptown', by: 'grace', starts: -290, late: 2, stayed: 108 },
 ];
 
 /** A job in each of the Board's states at `now`. Around 04:00 they are kept inside that working day. */
@@ -54,11 +58,15 @@ export const nightAt = (now) => {
   const today = workingDayOf(zone, now);
   const [from, to] = [today, dayAfter(today)].map((day) => workingDayStart(zone, day));
 
-  return NIGHT.map(({ site, by, starts, late, took, ...facts }, index) => {
+  return NIGHT.map(({ site, by, starts, late, took, stayed, ...facts }, index) => {
     const wanted = Math.round((now + starts * MINUTE) / ROUNDING) * ROUNDING;
     const scheduled_start = Math.min(Math.max(wanted, from), to - ROUNDING);
     const started_at = wanted + late * MINUTE;
     const [, , start_lat, start_lng] = SITES[site];
+    const visit = {
+      ...blankVisitOf(by, { id: site, visits: [] }),
+      ...{ arrived_at: started_at, left_at: started_at + stayed * MINUTE, ended_by: 'leave' },
+    };
     return {
       ...placeAt(site),
       id: site,
@@ -72,6 +80,7 @@ export const nightAt = (now) => {
       ...(late && { start_lat: start_lat + 0.0002, start_lng }),
       ...(took && { status: 'completed', lines_done: LINES.length }),
       ...(took && { completed_at: started_at + took * MINUTE }),
+      ...(stayed && { visits: [visit] }),
       ...facts,
     };
   });

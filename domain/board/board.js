@@ -1,6 +1,6 @@
 import { hasMissedStart } from '../jobs/orderStatus.js';
 import { wasDone } from '../jobs/outcomes.js';
-import { isAwaited } from '../jobs/visits.js';
+import { isAwaited, lastLeftAt } from '../jobs/visits.js';
 import { groupBy } from '../shared/values.js';
 import { MINUTE } from '../time/durations.js';
 import { findingsOf } from './findings.js';
@@ -19,7 +19,7 @@ import { findingsOf } from './findings.js';
 
 /** The worst first. */
 export const STATES = [
-  ...['needsCover', 'noStart', 'overrunning', 'toCheck'],
+  ...['needsCover', 'noStart', 'unfinished', 'overrunning', 'toCheck'],
   ...['underWay', 'toCome', 'done', 'cancelled'],
 ];
 
@@ -40,7 +40,10 @@ const stateOf = ({ job, findings, isNoShow, delay }, today) => {
     if (job.needsCover && job.day >= today) return 'needsCover';
     return isNoShow ? 'noStart' : 'toCome';
   }
-  if (job.status === 'in_progress') return delay > GRACE ? 'overrunning' : 'underWay';
+  if (job.status === 'in_progress') {
+    if (delay <= GRACE) return 'underWay';
+    return lastLeftAt(job) ? 'unfinished' : 'overrunning';
+  }
   if (findings.length > 0) return 'toCheck';
   return wasDone(job) ? 'done' : 'cancelled';
 };

@@ -1,12 +1,13 @@
 import { number, object } from 'yup';
 import { UNCHANGED, applied } from '../changes/outcomes.js';
+import { isFinal } from '../jobs/orderStatus.js';
 import { isManager } from '../people/roles.js';
 import { CHECKABLE, wasChecked } from './findings.js';
 
 export const checkable = (findings) => findings.filter(({ name }) => CHECKABLE.includes(name));
 
-export const canMarkChecked = ({ state, findings }) =>
-  state === 'toCheck' && checkable(findings).length > 0;
+/** A job that is still open has to be finished or cancelled first. */
+export const canMarkChecked = ({ job, findings }) => isFinal(job) && checkable(findings).length > 0;
 
 /** Notes the findings that a supervisor saw, and how many of each, so that a later one still shows. */
 export const markChecked = {

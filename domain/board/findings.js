@@ -1,8 +1,9 @@
 import { tasksOf } from '../jobs/checklist.js';
+import { isFinal } from '../jobs/orderStatus.js';
 import { plannedLengthOf } from '../jobs/orderTimes.js';
-import { isTooShort, wasDone } from '../jobs/outcomes.js';
+import { isTooShort, wasDone, workedSpanOf } from '../jobs/outcomes.js';
 import { startDistanceOf, wasStartedFarAway } from '../jobs/startPosition.js';
-import { flagsOf, workedSpanOf } from '../jobs/visitFlags.js';
+import { flagsOf } from '../jobs/visitFlags.js';
 import { visitsOf } from '../jobs/visitRecords.js';
 import { wasWorkedAnyway } from '../jobs/visits.js';
 import { without } from '../shared/values.js';
@@ -30,8 +31,8 @@ const FINDERS = {
 /** A look is enough for these. Flagged times have to be accepted or corrected. */
 export const CHECKABLE = without(Object.keys(FINDERS), ['flagged']);
 
-export const wasChecked = ({ checked_findings }, { name, count = 1 }) =>
-  count <= (checked_findings?.[name] ?? 0);
+export const wasChecked = (order, { name, count = 1 }) =>
+  isFinal(order) && count <= (order.checked_findings?.[name] ?? 0);
 
 /** What a supervisor has yet to look at in an order, each as `{ name, ...facts }`. */
 export const findingsOf = (order, site, now) =>

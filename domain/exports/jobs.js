@@ -1,6 +1,5 @@
 import { madeAt } from '../changes/tapTimes.js';
-import { wasDone } from '../jobs/outcomes.js';
-import { workedSpanOf } from '../jobs/visitFlags.js';
+import { wasDone, workedSpanOf } from '../jobs/outcomes.js';
 import { titleIn } from '../reporting/categories.js';
 import { suppliesOf } from '../reporting/supplies.js';
 import { languageSpokenBy, wordingOf } from '../scope/wording.js';

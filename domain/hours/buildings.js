@@ -12,7 +12,7 @@ export const TALLIED = ['scheduled', ...OUTCOMES, 'planned', 'worked', 'flagged'
 /** The fields of an order that a tally needs. */
 export const TALLIED_FROM = [
   ...['client_id', 'site_id', 'status', 'cancel_reason', 'scheduled_start', 'scheduled_end'],
-  ...['due_at', 'assignee_ids', 'usual_ids', 'covers', 'visits'],
+  ...['due_at', 'started_at', 'assignee_ids', 'usual_ids', 'covers', 'visits'],
 ];
 
 /**

@@ -1,5 +1,6 @@
+import { pick } from '../shared/values.js';
 import { plannedLengthOf } from './orderTimes.js';
-import { timeOnSiteOf } from './visitFlags.js';
+import { timeOnSiteOf, visitedSpanOf } from './visitFlags.js';
 import { hasTime, isAwaited } from './visits.js';
 
 const LEAST_SHARE_OF_PLAN = 0.5;
@@ -7,6 +8,10 @@ const LEAST_SHARE_OF_PLAN = 0.5;
 export const OUTCOMES = ['done', 'missed', 'closed', 'cancelled', 'open'];
 
 export const isTooShort = (length, order) => length < plannedLengthOf(order) * LEAST_SHARE_OF_PLAN;
+
+/** Whoever closed it knew of no start. */
+export const wasClosedAsNoShow = ({ cancel_reason, started_at }) =>
+  cancel_reason === 'missed' && !started_at;
 
 // Its crew was at work with no signal, and a supervisor has since passed their time.
 const wasDoneAfterAll = (order) => {
@@ -17,7 +22,15 @@ const wasDoneAfterAll = (order) => {
 
 /** Whether an order counts as done on the Board, for billing and to its client. */
 export const wasDone = (order) =>
-  order.status === 'completed' || (order.cancel_reason === 'missed' && wasDoneAfterAll(order));
+  order.status === 'completed' || (wasClosedAsNoShow(order) && wasDoneAfterAll(order));
+
+const wasCorrected = ({ corrections }) => corrections.some(({ type }) => type === 'corrected');
+
+/** When a job was worked: as Start and Complete were tapped, unless a supervisor has settled its time. */
+export const workedSpanOf = (order) => {
+  const isSettled = order.completed_at ? order.visits.some(wasCorrected) : wasDone(order);
+  return (isSettled && visitedSpanOf(order)) || pick(order, ['started_at', 'completed_at']);
+};
 
 /** One of `OUTCOMES`. */
 export const outcomeOf = (order, now) => {

@@ -36,6 +36,12 @@ export const openVisitOf = (userId, order) => visitsBy(userId, order).find(isOpe
 /** Nobody has come to it yet. */
 export const isAwaited = ({ status, visits }) => status === 'scheduled' && !visits.some(hasTime);
 
+/** When the last person went, or null if nobody came or someone is still there. */
+export const lastLeftAt = ({ visits }) =>
+  visits.some(hasTime) && !visits.some(isOpen)
+    ? Math.max(...visits.map(({ left_at }) => left_at))
+    : null;
+
 /** Someone worked on it, though its status does not say so. */
 export const wasWorkedAnyway = ({ status, visits }) =>
   ['scheduled', 'cancelled'].includes(status) && visits.some(hasTime);

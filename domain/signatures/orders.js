@@ -18,15 +18,18 @@ export const orderFingerprints = ({ order, checklist, photos }) => [
     .map(({ id, corrections }) => fingerprint(id, corrections.length)),
 ];
 
-/** An order's signature, which also covers earlier ticks and photos that had yet to reach the signer's phone. */
-export const signatureOnOrder = ({ order: { signature }, checklist, photos }) => {
+/** An order's signature, which also covers crewmates' earlier ticks and photos that had yet to reach its phone. */
+export const signatureOnOrder = ({ order: { signature, changed_by }, checklist, photos }) => {
   if (!signature) return null;
   const { covers, signed_at } = signature;
+  // That phone showed all of its own user's work, so no clock is asked about that.
+  const wasUnseen = (by, at) => by !== changed_by?.signature && at < signed_at;
   const wasTickedUnseen = (line) =>
-    line.ticks.some(({ at }) => at < signed_at) &&
+    line.ticks.some(({ by, at }) => wasUnseen(by, at)) &&
     covers.includes(linePrint({ ...line, ticks: [] }));
   const wasAddedUnseen = (photo) =>
-    madeAt(photo) < signed_at && !covers.some((print) => idIn(print) === photo.id);
+    wasUnseen(photo.uploaded_by, madeAt(photo)) &&
+    !covers.some((print) => idIn(print) === photo.id);
   return {
     ...signature,
     covers: [

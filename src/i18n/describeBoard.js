@@ -1,7 +1,6 @@
 import { clashesOf } from '#domain/board/board';
-import { wasDone } from '#domain/jobs/outcomes';
-import { workedSpanOf } from '#domain/jobs/visitFlags';
-import { hasTime } from '#domain/jobs/visits';
+import { wasDone, workedSpanOf } from '#domain/jobs/outcomes';
+import { hasTime, lastLeftAt } from '#domain/jobs/visits';
 import { missingFrom } from '#domain/schedule/jobs';
 import { unique } from '#domain/shared/values';
 import { daysBetween } from '#domain/time/calendar';
@@ -22,9 +21,10 @@ export const peopleOn = ({ assignee_ids, visits }) =>
 export const describeRealTimes = (t, format, job) => {
   const { started_at, completed_at } = workedSpanOf(job);
   if (!started_at) return null;
-  return job.status === 'in_progress'
+  const end = completed_at ?? lastLeftAt(job);
+  return job.status === 'in_progress' && !end
     ? t('board:since', { time: format.time(started_at) })
-    : format.hours({ scheduled_start: started_at, scheduled_end: completed_at });
+    : format.hours({ scheduled_start: started_at, scheduled_end: end });
 };
 
 export const describeFinding = (t, format, { name, count, took = 0, planned = 0, metres = 0 }) =>

@@ -1,4 +1,5 @@
-import { flagsOf, timeOnSiteOf, workedSpanOf } from '#domain/jobs/visitFlags';
+import { workedSpanOf } from '#domain/jobs/outcomes';
+import { flagsOf, timeOnSiteOf } from '#domain/jobs/visitFlags';
 import { visitsOf } from '#domain/jobs/visitRecords';
 import { hasTime, lengthOf, visitsBy } from '#domain/jobs/visits';
 import { PHOTO_PHASES, takenAt } from '#domain/kinds/photos';

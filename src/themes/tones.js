@@ -9,6 +9,7 @@ const STATES_BY_TONE = {
 const BOARD_TONES = {
   needsCover: 'red',
   noStart: 'red',
+  unfinished: 'amber',
   overrunning: 'amber',
   toCheck: 'amber',
   underWay: 'blue',

@@ -14,6 +14,7 @@ import { spanFrom } from '../../domain/schedule/spans.js';
 import { wantedOn } from '../../domain/schedule/wanted.js';
 import { HOUR } from '../../domain/time/durations.js';
 import { momentIn } from '../../domain/time/zones.js';
+import { describeRealTimes, describeRemarks } from '../../src/i18n/describeBoard.js';
 import { boardLists } from '../../src/repositories/board.js';
 import { irregularOrders, ordersBegunOn } from '../../src/repositories/schedule.js';
 import { rowsAmong } from '../../src/sync/copy/querySpec.js';
@@ -30,6 +31,12 @@ const shift = (id, start, facts) =>
   anOrder({ id, scheduled_start: at(start), scheduled_end: at(start) + 2 * HOUR, ...facts });
 const begun = (time) => ({ status: 'in_progress', started_at: at(time) });
 const worked = (from, to) => ({ status: 'completed', started_at: at(from), completed_at: at(to) });
+const leftAt = (time) => {
+  const job = openJob({ scheduled_start: at('18:00') });
+  job.tap(cleaner, at('18:00'), 'start');
+  job.tap(cleaner, at(time), 'leave');
+  return { ...begun('18:00'), visits: job.order().visits };
+};
 
 const boardAt = (now, orders, records = []) => {
   const schedule = scheduleOf(records, { zone, now });
@@ -49,6 +56,7 @@ test('a night is listed worst first, and only its own jobs count as done', () =>
     shift('underWay', '20:00', begun('20:05')),
     shift('toCheck', '18:00', worked('18:00', '18:20')),
     shift('overrunning', '18:00', begun('18:00')),
+    shift('unfinished', '18:00', leftAt('19:40')),
     shift('noStart', '20:30'),
     shift('needsCover', '23:00', { assignee_ids: [] }),
     shift('last night', '01:00', worked('01:00', '03:00')),
@@ -57,7 +65,7 @@ test('a night is listed worst first, and only its own jobs count as done', () =>
     entries.map(({ id, state }) => [id, state]),
     STATES.map((state) => [state, state]),
   );
-  assert.deepEqual([done, total], [2, 7]);
+  assert.deepEqual([done, total], [2, 8]);
 });
 
 test('a job closed as missed still counts against the night', () => {
@@ -71,6 +79,16 @@ test('a start or an end is late after ten minutes, and an early start brings the
   const running = ['underWay', 'overrunning'];
   assert.deepEqual(statesOf(shift('a', '18:00', begun('18:30')), '20:10', '20:11'), running);
   assert.deepEqual(statesOf(shift('a', '18:00', begun('17:00')), '19:10', '19:11'), running);
+});
+
+test('a job that everyone has left is not overrunning, and shows when they went', () => {
+  const order = shift('a', '18:00', leftAt('19:40'));
+  assert.equal(stateAt('20:10', order), 'underWay');
+  const [entry] = boardAt(at('23:00'), [order]).entries;
+  const format = { hours: Object.values, length: String };
+  assert.equal(entry.state, 'unfinished');
+  assert.deepEqual(describeRemarks(String, format, String, entry), []);
+  assert.deepEqual(describeRealTimes(String, format, order), [at('18:00'), at('19:40')]);
 });
 
 test('the jobs of someone who has left need cover', () => {

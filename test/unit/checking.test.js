@@ -51,3 +51,15 @@ test('flagged times stay to check, because payroll waits for them', () => {
   assert.deepEqual(shown(job.order()), ['toCheck', 'flagged']);
   assert.equal(canMarkChecked(entryFor(job.order())), false);
 });
+
+test('a job that is still open cannot be checked away', () => {
+  const job = openJob({ scheduled_start: START });
+  job.tap(cleaner, START, 'start');
+  const order = { ...job.order(), status: 'scheduled', started_at: null };
+  assert.equal(canMarkChecked(entryFor(order)), false);
+  // It was checked while its site was closed, and the closure has been removed since.
+  assert.deepEqual(shown({ ...order, checked_findings: { workedAnyway: 1 } }), [
+    'toCheck',
+    'workedAnyway',
+  ]);
+});

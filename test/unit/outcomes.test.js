@@ -48,11 +48,20 @@ test('a job that was closed as missed counts as done once a supervisor passes it
   job.tap(supervisor, NOW, 'acceptVisit', job.order().visits[0]);
   assert.deepEqual(counts(), { done: 1, missed: 0, onBoard: 1 });
   assert.equal(boardWith(job.order()).entries[0].state, 'done');
-  const { Status, Reason } = exported(orderTableOf, job.order());
+  const { Status, Reason, Started, Completed } = exported(orderTableOf, job.order());
   assert.deepEqual([Status, Reason], ['Cancelled', 'Work was done']);
+  assert.deepEqual([Started, Completed], [START, END]);
 
   correct(job, { arrived_at: START, left_at: START + 15 * MINUTE });
   assert.deepEqual(counts(), { done: 0, missed: 1, onBoard: 0 });
+});
+
+test('a job that was seen to start, and was cancelled as missed all the same, stays missed', () => {
+  const job = openJob(SHIFT);
+  job.tap(cleaner, START, 'start');
+  job.tap(supervisor, END + HOUR, 'cancel', 'missed');
+  correct(job, { arrived_at: START, left_at: END });
+  assert.deepEqual(pick(tallyOf(job.order()), ['done', 'missed']), { done: 0, missed: 1 });
 });
 
 test('the Board and the export go by a job’s corrected times', () => {

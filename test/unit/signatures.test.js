@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { describeChange, judgeChange } from '../../domain/changes/judging.js';
 import { inspectionFingerprints } from '../../domain/inspections/sheet.js';
 import { checklistOf } from '../../domain/jobs/checklist.js';
-import { orderFingerprints } from '../../domain/signatures/orders.js';
+import { orderFingerprints, signatureOnOrder } from '../../domain/signatures/orders.js';
 import {
   DRAWING_LENGTH,
   changesSince,
@@ -68,11 +68,29 @@ test('a crewmate’s tick or photo from before a signature is no change, however
     ...{ id: caption, caption, phase: 'after', picture: 'data:,' },
     ...{ taken_at: FINISH - HOUR, tapped_at: signature.signed_at + gap, created_at: FINISH + HOUR },
   }));
+  const signed = { signature, changed_by: { signature: cleaner.id } };
   const markedWith = (checklist) =>
-    reportOn({ checklist, signature }, { photos }).match(/\w+(?= <span class="changed">Changed)/g);
+    reportOn({ checklist, ...signed }, { photos }).match(/\w+(?= <span class="changed">Changed)/g);
   const [mop, dust] = order.checklist;
   assert.deepEqual(markedWith([mop, dust]), ['Later']);
   assert.deepEqual(markedWith([mop, { ...dust, text: 'Rust' }]), ['Rust', 'Later']);
+});
+
+test('what the signature’s taker adds afterwards is a change, whatever their clock said', () => {
+  const order = anOrder({ checklist: 'Mop' });
+  const signature = signatureOver(
+    orderFingerprints({ order, checklist: checklistOf(order, []), photos: [] }),
+  );
+  const [{ id: line_id }, at] = [order.checklist[0], signature.signed_at - MINUTE];
+  const changedBy = (by) => {
+    const job = {
+      order: { ...order, signature, changed_by: { signature: cleaner.id } },
+      checklist: checklistOf(order, [{ line_id, by, at, undone_at: null }]),
+      photos: [{ id: 'photo', uploaded_by: by, tapped_at: at, created_at: at }],
+    };
+    return changesSince(signatureOnOrder(job), orderFingerprints(job)).ids;
+  };
+  assert.deepEqual([changedBy('crewmate'), changedBy(cleaner.id)], [[], [line_id, 'photo']]);
 });
 
 test('a signature lands late, but never takes the place of one that its sender did not see', () => {

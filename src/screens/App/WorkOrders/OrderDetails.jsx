@@ -4,8 +4,9 @@ import { Callout } from '#components/molecules/Callout';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
 import { hasMissedStart, isFinal } from '#domain/jobs/orderStatus';
+import { wasClosedAsNoShow, wasDone, workedSpanOf } from '#domain/jobs/outcomes';
 import { canCancelOrder, isOnCrew } from '#domain/jobs/permissions';
-import { timeOnSiteOf, workedSpanOf } from '#domain/jobs/visitFlags';
+import { timeOnSiteOf } from '#domain/jobs/visitFlags';
 import { wasWorkedAnyway } from '#domain/jobs/visits';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
@@ -66,6 +67,19 @@ const OrderTimes = ({ order }) => {
   );
 };
 
+const WorkedCallout = ({ order }) => {
+  const { t } = useTranslation('workOrders');
+  const standing = (wasDone(order) && 'done') || (wasClosedAsNoShow(order) && 'noShow');
+  return (
+    <Callout
+      tone={standing === 'done' ? 'green' : 'amber'}
+      icon="clock"
+      title={t('worked.title')}
+      body={t(`worked.${standing || order.status}`)}
+    />
+  );
+};
+
 export const OrderDetails = ({ order, signature }) => {
   const { t } = useTranslation('workOrders');
   const user = useUser();
@@ -80,14 +94,7 @@ export const OrderDetails = ({ order, signature }) => {
       {hasMissedStart(order) && (
         <Callout tone="amber" title={t('missed.title')} body={t('missed.body')} />
       )}
-      {wasWorkedAnyway(order) && (
-        <Callout
-          tone="amber"
-          icon="clock"
-          title={t('worked.title')}
-          body={t(`worked.${order.status}`, { context: order.cancel_reason })}
-        />
-      )}
+      {wasWorkedAnyway(order) && <WorkedCallout order={order} />}
       {order.ticket_id && <FromTicket order={order} />}
       <FromInspection job={order} />
       <OrderTimes order={order} />
