@@ -9,7 +9,13 @@ import { boundsOf } from '../time/periods.js';
 import { calendarDateIn } from '../time/zones.js';
 import { tableOf } from './tables.js';
 
-// Each takes the `sheet` that tables.js describes.
+// Each takes the `sheet` that tables.js describes. Those with a row a person need `payrollIds` on it.
+
+const personOf = (id, { nameOf, payrollIds }) => ({
+  personId: id,
+  person: nameOf(id),
+  payrollId: payrollIds.get(id),
+});
 
 /** A row a person and week. Differences from approved weeks have rows of their own. */
 export const payrollTableOf = ({ period, lines, flagged }, sheet) => {
@@ -20,7 +26,7 @@ export const payrollTableOf = ({ period, lines, flagged }, sheet) => {
   });
   const rowOf = ({ user_id, isApproved, carried_from, ...line }, figures, visits = []) => ({
     ...line,
-    ...sheet.personOf(user_id),
+    ...personOf(user_id, sheet),
     ...mapValues(figures, inHours),
     entry: t(carried_from ? 'exports:carried' : 'exports:worked'),
     approval: t(isApproved ? 'hours:approved' : 'hours:notApproved'),
@@ -70,7 +76,7 @@ export const visitTableOf = ({ period, parts, visits }, everyVisit, sheet) => {
     const state = visit.updated_at > approval?.at ? 'changedSince' : 'approved';
     const correction = visit.corrections.at(-1);
     return {
-      ...sheet.personOf(visit.user_id),
+      ...personOf(visit.user_id, sheet),
       ...sheet.placeOf(visit),
       title: visit.title,
       day: sheet.dayOf(visit.dated_at),

@@ -14,8 +14,8 @@ export const tableOf = (columns, rows, { t, sortedBy = [] }) => {
 
 /** How an export writes people, places and times. It also carries `t`, `zone` and `now`. */
 export const sheetFor = (directories, { t, zone, now }) => {
-  const [staff, personnel, clients, sites] = ['staff', 'personnel', 'clients', 'sites'].map(
-    (name) => indexById(directories[name]),
+  const [staff, clients, sites] = ['staff', 'clients', 'sites'].map((name) =>
+    indexById(directories[name]),
   );
   const nameOf = (id) => {
     const person = staff.get(id);
@@ -25,11 +25,6 @@ export const sheetFor = (directories, { t, zone, now }) => {
   return {
     ...{ t, zone, now, nameOf, dayOf },
     momentOf: (at) => (at ? `${dayOf(at)} ${clockTimeIn(zone, at)}` : null),
-    personOf: (id) => ({
-      personId: id,
-      person: nameOf(id),
-      payrollId: personnel.get(id)?.payroll_id,
-    }),
     placeOf: ({ client_id, site_id }) => ({
       client: clients.get(client_id)?.name,
       site: sites.get(site_id)?.name,

@@ -1,5 +1,5 @@
 import { ROLES } from '#domain/people/roles';
-import { unique } from '#domain/shared/values';
+import { unique, without } from '#domain/shared/values';
 import { appQueriesOf, serverQueries } from './listedQueries.js';
 
 const EQUALITIES = ['==', 'in'];
@@ -13,6 +13,7 @@ const sortedBy = (direction) => (fieldPath) => ({
 /**
  * All of a query that decides its index: `{ collectionGroup, queryScope, matched, sorted }`. The
  * last two hold index fields: those that must have a value, in any order, and then the sort.
+ * Every index ends with the id, so that is in neither.
  */
 const shapeOf = ({ path, group, orderBy = [], sum }, filters) => {
   const fieldsWhere = (isWanted) =>
@@ -28,9 +29,9 @@ const shapeOf = ({ path, group, orderBy = [], sum }, filters) => {
     queryScope: group ? 'COLLECTION_GROUP' : 'COLLECTION',
     matched: [
       ...arrays.map((fieldPath) => ({ fieldPath, arrayConfig: 'CONTAINS' })),
-      ...equal.map(sortedBy('asc')),
+      ...without(equal, ['id']).map(sortedBy('asc')),
     ],
-    sorted: unique(sorts.filter(Boolean)).map(sortedBy(direction)),
+    sorted: without(unique(sorts.filter(Boolean)), ['id']).map(sortedBy(direction)),
   };
 };
 

@@ -1,5 +1,6 @@
 import { newDeletionRequest } from '#domain/kinds/profiles';
-import { equalTo } from './filters.js';
+import { chunksOf } from '#domain/shared/values';
+import { equalTo, mostValuesIn } from './filters.js';
 
 export const pendingDeletions = {
   path: 'deletionRequests',
@@ -8,6 +9,12 @@ export const pendingDeletions = {
 };
 
 export const personnelList = { path: 'personnel', orderBy: ['payroll_id', 'asc'] };
+
+/** The lists that between them hold the personnel records of some people. */
+export const personnelOf = (ids) => {
+  const all = { path: 'personnel', where: [], orderBy: ['id', 'asc'] };
+  return chunksOf(mostValuesIn(all), ids).map((id) => ({ ...all, where: equalTo({ id }) }));
+};
 
 export const adminLog = { path: 'adminLog', orderBy: ['created_at', 'desc'] };
 

@@ -124,5 +124,6 @@ test('former staff are listed while they are away, and phones are told once one 
   await company.db.recursiveDelete(company.db.collection('hints'));
   for (const action of ['startDeletion', 'completeDeletion']) await act(action);
   assert.equal(await listedName(), 'Former employee');
-  assert.equal((await company.all('hints', ['about', '==', 'formerStaff/0'])).length, 1);
+  for (const path of ['formerStaff/0', leaver.path])
+    assert.equal((await company.all('hints', ['about', '==', path])).length, 1, path);
 });

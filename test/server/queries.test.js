@@ -5,7 +5,7 @@ import { monthOf, workingBoundsOf } from '../../domain/time/periods.js';
 import { created } from '../../functions/src/shared/firestore.js';
 import { appQueriesOf } from '../../scripts/indexes/listedQueries.js';
 import { unlistedQueriesIn } from '../../scripts/indexes/unlistedQueries.js';
-import { adminLog } from '../../src/repositories/administration.js';
+import { adminLog, personnelOf } from '../../src/repositories/administration.js';
 import { ordersIn, outlinesIn } from '../../src/repositories/periods.js';
 import { ticketList } from '../../src/repositories/tickets.js';
 import { readWhole } from '../../src/sync/reads/whole.js';
@@ -58,6 +58,16 @@ test('a period’s outlines are those of its orders, over several pages, and for
     found.orders.map((order) => outlineOf(order, { withLines: true })),
   );
   await assert.rejects(readWhole(staff.field.api.reader, { outlines }), { code: 'forbidden' });
+});
+
+test('records are found by their ids, however many are asked for', async () => {
+  for (const id of ['p0', 'p30', 'other']) await company.set(`personnel/${id}`, { payroll_id: id });
+  const specs = personnelOf(Array.from({ length: 31 }, (_, at) => `p${at}`));
+  const pages = await Promise.all(specs.map((spec) => staff.office.api.reader.page(spec)));
+  assert.deepEqual(
+    pages.flat().map(({ id }) => id),
+    ['p0', 'p30'],
+  );
 });
 
 test('the server finds a title by a word’s start, and field staff find only their own', async () => {

@@ -19,10 +19,10 @@ const directories = {
     { id: 'ana', full_name: 'Ana Peña' },
     { id: 'bo', full_name: '=Bo' },
   ],
-  personnel: [{ id: 'ana', payroll_id: 'A-7' }],
   clients: [{ id: 'harbor', name: '@Harbor' }],
   sites: [{ id: 'tower', name: '-Tower', notes: 'Door 4411' }],
 };
+const payrollIdOf = (id, payroll_id) => ({ id, path: `personnel/${id}`, payroll_id });
 
 const readerOf = (records, beforePage = () => {}) => {
   const all = (spec) =>
@@ -48,7 +48,7 @@ const exported = async (file, records, scope = { period }, language = 'en') => {
     zone,
     now: at('2026-03-25 12:00'),
   });
-  const read = (specs) => readWhole(readerOf(records), specs);
+  const read = (specs) => readWhole(readerOf([payrollIdOf('ana', 'A-7'), ...records]), specs);
   return csvOf((await EXPORT_FILES[file]({ read, sheet, directories, ...scope })).table);
 };
 const cellsIn = (text, ...columns) =>
@@ -66,6 +66,23 @@ test('payroll has a row a person and week, says that it is not approved, and kee
     'A-7 | Ana Peña | 2026-03-01 | 2 | Not approved | 0',
     'A-7 | Ana Peña | 2026-03-08 | 5 | Not approved | 0',
   ]);
+});
+
+test('payroll reads the payroll ids of all whom it names, and no others', async () => {
+  const personnel = Array.from({ length: 100 }, (_, at) => payrollIdOf(`p${at}`, `P-${at}`));
+  const working = personnel.slice(0, 31);
+  const theirs = working.map(({ id }) => aVisit(id, '2026-03-10 18:00', '2026-03-10 20:00'));
+  const paths = [];
+  const read = async (specs) => {
+    const found = await readWhole(readerOf([...personnel, ...theirs]), specs);
+    paths.push(...Object.values(found).flatMap((records) => records.map(({ path }) => path)));
+    return found;
+  };
+  assert.deepEqual(
+    cellsIn(await exported('payroll', [], { period, read }), 'Payroll id').sort(),
+    working.map(({ payroll_id }) => payroll_id).sort(),
+  );
+  assert.equal(paths.filter((path) => collectionOf(path) === 'personnel').length, 31);
 });
 
 test('payroll counts each flagged visit once, in its own week', async () => {

@@ -61,7 +61,7 @@ test('a report that waits to be sent is named in its sender’s language', () =>
 });
 
 test('an exported request says what it asks for', () => {
-  const directories = { staff: [], personnel: [], clients: [], sites: [] };
+  const directories = { staff: [], clients: [], sites: [] };
   const ticket = request([{ ...supply('soap', 3), name_es: 'jabón' }, supply('liners', 1)]);
   const rowIn = (language) =>
     ticketTableOf([ticket], sheetFor(directories, { t: appWordsIn(language), zone: 'UTC' }))[1];

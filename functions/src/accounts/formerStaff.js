@@ -39,9 +39,9 @@ export const keepFormerStaff = ({ db }, { before, after }) =>
 export const listFormerStaff = ({ db }) =>
   relist(db, () => readAll(db.collection('profiles').where('active', '==', false)));
 
-/** Takes an erased person's details off the pages, on phones that hold one too. */
+/** Takes an erased person's details off the pages, and off phones that hold one or the profile. */
 export const relistErased = async ({ db }, person) => {
   await relistPerson(db, person);
-  for (const { path } of await db.collection('formerStaff').listDocuments())
+  for (const { path } of [person, ...(await db.collection('formerStaff').listDocuments())])
     await hint(db, path, { roles: ROLES });
 };

@@ -1,10 +1,15 @@
-import { adminLog, pendingDeletions, personnelList } from '#repositories/administration';
+import {
+  adminLog,
+  pendingDeletions,
+  personnelList,
+  personnelOf,
+} from '#repositories/administration';
 import { formerStaffPages } from '#repositories/profiles';
 import { matching } from '../samples.js';
 
 export const app = (user) => [
   formerStaffPages,
-  ...(user.role === 'field' ? [] : [personnelList]),
+  ...(user.role === 'field' ? [] : [personnelList, ...personnelOf(['p'])]),
   ...(user.role === 'admin' ? [adminLog, pendingDeletions] : []),
 ];
 

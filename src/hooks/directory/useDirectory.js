@@ -11,6 +11,7 @@ import { useCopy } from '#hooks/data/useSources';
 import { clientDirectory, clientOperations } from '#repositories/clients';
 import { allProfiles, formerStaffPages, staffDirectory } from '#repositories/profiles';
 import { siteDirectory, siteOperations } from '#repositories/sites';
+import { withPeople } from './withPeople.js';
 
 const useAlphabetical = (list, name) => {
   const records = useMemo(
@@ -67,19 +68,8 @@ export const useNames = () => {
 /** Gives `withNames(write)`, which resolves with `write(nameOf)` once all whom it names are read. */
 export const useWithNames = () => {
   const { t } = useTranslation();
-  const { reads, copy, link } = useWorkspace();
-  return async (write) => {
-    const lacking = new Set();
-    const nameOf = (id) => {
-      const person = copy.find(`profiles/${id}`);
-      if (id && !person) lacking.add(`profiles/${id}`);
-      return nameFrom(t, person);
-    };
-    const draft = write(nameOf);
-    if (lacking.size === 0 || !link.get().online) return draft;
-    await Promise.all([...lacking].map(reads.readRecord));
-    return write(nameOf);
-  };
+  const workspace = useWorkspace();
+  return (write) => withPeople((personOf) => write((id) => nameFrom(t, personOf(id))), workspace);
 };
 
 export const usePlace = ({ client_id, site_id }) => {

@@ -4,8 +4,15 @@ import { orderTableOf, ticketTableOf } from '#domain/exports/jobs';
 import { tallyByBuilding } from '#domain/hours/buildings';
 import { partsOf, payrollOf } from '#domain/hours/payroll';
 import { approvalQueriesFor } from '#domain/hours/queries';
+import { unique } from '#domain/shared/values';
+import { personnelList, personnelOf } from '#repositories/administration';
 import { outlinesIn, ticketsReportedIn } from '#repositories/periods';
 import { readHours, readHoursOf } from './readHours.js';
+
+const readPayrollIds = async (read, specs) => {
+  const personnel = Object.values(await read({ ...specs })).flat();
+  return new Map(personnel.map(({ id, payroll_id }) => [id, payroll_id]));
+};
 
 const ofHours =
   (tableFor) =>
@@ -14,7 +21,10 @@ const ofHours =
       ? readHoursOf(read, sheet.zone, personId)
       : readHours(read, sheet.zone, period, shown));
     const payroll = payrollOf(found.period, found, sheet);
-    return { table: tableFor(payroll, found.visits, sheet), isApproved: payroll.isApproved };
+    const ids = unique([...payroll.lines, ...found.visits].map(({ user_id }) => user_id));
+    const payrollIds = await readPayrollIds(read, personnelOf(ids));
+    const table = tableFor(payroll, found.visits, { ...sheet, payrollIds });
+    return { table, isApproved: payroll.isApproved };
   };
 
 /**
@@ -49,8 +59,8 @@ export const EXPORT_FILES = {
   },
 
   clients: ({ directories, sheet }) => ({ table: clientTableOf(directories, sheet.t) }),
-  staff: ({ directories: { staff, personnel }, sheet }) => {
-    const payrollIds = new Map(personnel.map(({ id, payroll_id }) => [id, payroll_id]));
+  staff: async ({ read, directories: { staff }, sheet }) => {
+    const payrollIds = await readPayrollIds(read, [personnelList]);
     return { table: staffTableOf({ staff, payrollIds }, sheet.t) };
   },
 };

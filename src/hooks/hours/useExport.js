@@ -4,36 +4,12 @@ import { useApp } from '#context/AppContext';
 import { useWorkspace } from '#context/WorkspaceContext';
 import { csvOf } from '#domain/exports/csv';
 import { sheetFor } from '#domain/exports/tables';
-import { withFormerStaff } from '#domain/kinds/formerStaff';
 import { useCompanyZone } from '#hooks/app/useCompany';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useWholeReader } from '#hooks/data/useWholeRead';
 import { useShareMade } from '#hooks/files/useFileBytes';
-import { personnelList } from '#repositories/administration';
-import { clientDirectory } from '#repositories/clients';
-import { formerStaffPages, staffDirectory } from '#repositories/profiles';
-import { siteDirectory } from '#repositories/sites';
-import { isRead } from '#sync/copy/lists';
 import { EXPORT_FILES } from './exportFiles.js';
-
-/** Gives `read(options)`. The phone's own directory serves only while it is whole and live. */
-const useDirectoryReader = () => {
-  const { copy, reads } = useWorkspace();
-  const readWhole = useWholeReader();
-  return async (options) => {
-    const kept = { staff: staffDirectory, clients: clientDirectory, sites: siteDirectory };
-    const [held, lacking] = [{}, { personnel: personnelList, pages: formerStaffPages }];
-    for (const [name, spec] of Object.entries(kept)) {
-      const list = copy.listOf(spec);
-      if (reads.isLive(spec) && isRead(list)) held[name] = copy.rowsOf(list);
-      else lacking[name] = spec;
-    }
-    const { staff, pages, ...others } = { ...held, ...(await readWhole(lacking, options)) };
-    // Someone who has only just left may not be listed yet.
-    const profiles = [...copy.known('profiles').values(), ...staff];
-    return { ...others, staff: withFormerStaff(profiles, pages) };
-  };
-};
+import { readDirectories } from './readDirectories.js';
 
 /**
  * `share(file, scope)` makes one of the EXPORT_FILES from the server's records, and opens the share
@@ -43,14 +19,14 @@ export const useExport = () => {
   const { t } = useTranslation('exports');
   const { disk } = useApp().services;
   const [zone, readWhole, shareMade] = [useCompanyZone(), useWholeReader(), useShareMade()];
-  const readDirectories = useDirectoryReader();
+  const workspace = useWorkspace();
   const [run, isBusy] = useBusy();
   const [progress, setProgress] = useState(null);
   const running = useRef(null);
   useEffect(() => () => running.current?.abort(), []);
 
   const make = async (file, scope, signal) => {
-    const directories = await readDirectories({ signal });
+    const directories = await readDirectories((specs) => readWhole(specs, { signal }), workspace);
     const sheet = sheetFor(directories, { t, zone, now: Date.now() });
     const read = (specs) => readWhole(specs, { signal, onProgress: setProgress });
     const { table, isApproved } = await EXPORT_FILES[file]({ read, sheet, directories, ...scope });

@@ -1,5 +1,6 @@
 import { serverWordOf } from '#domain/records/search';
 import { isTimeField } from '#domain/records/stored';
+import { unique } from '#domain/shared/values';
 import { sortFieldsOf } from '#sync/copy/querySpec';
 
 /** Turns specs into queries for either of Firestore's SDKs, whose values do not mix. */
@@ -11,7 +12,10 @@ export const createQueries = (sdk, db) => {
     return new sdk.Timestamp(seconds, Math.round((value - seconds * 1000) * 1000) * 1000);
   };
 
-  const filterOf = ([field, operator, value]) => sdk.where(field, operator, valueOf(field, value));
+  const nameOf = (field) => (field === 'id' ? sdk.documentId() : field);
+
+  const filterOf = ([field, operator, value]) =>
+    sdk.where(nameOf(field), operator, valueOf(field, value));
 
   const unsorted = ({ path, where = [], anyOf = [], search = '' }) => {
     const word = serverWordOf(search);
@@ -25,13 +29,11 @@ export const createQueries = (sdk, db) => {
 
   const sourceOf = (spec, { after, limit } = {}) => {
     if (spec.id) return sdk.doc(db, spec.path, spec.id);
-    const fields = sortFieldsOf(spec);
+    const fields = unique([...sortFieldsOf(spec), 'id']);
     return sdk.query(
       unsorted(spec),
-      ...[...fields, sdk.documentId()].map((field) => sdk.orderBy(field, spec.orderBy[1])),
-      ...(after
-        ? [sdk.startAfter(...fields.map((field) => valueOf(field, after[field])), after.id)]
-        : []),
+      ...fields.map((field) => sdk.orderBy(nameOf(field), spec.orderBy[1])),
+      ...(after ? [sdk.startAfter(...fields.map((field) => valueOf(field, after[field])))] : []),
       ...(limit ? [sdk.limit(limit)] : []),
     );
   };
