@@ -1,7 +1,7 @@
 import { pick } from '../shared/values.js';
 import { plannedLengthOf } from './orderTimes.js';
 import { timeOnSiteOf, visitedSpanOf } from './visitFlags.js';
-import { hasTime, isAwaited } from './visits.js';
+import { hasTime, isAwaited, lastLeftAt } from './visits.js';
 
 const LEAST_SHARE_OF_PLAN = 0.5;
 
@@ -26,10 +26,14 @@ export const wasDone = (order) =>
 
 const wasCorrected = ({ corrections }) => corrections.some(({ type }) => type === 'corrected');
 
-/** When a job was worked: as Start and Complete were tapped, unless a supervisor has settled its time. */
+const wasLeftUnfinished = (order) => order.completed_at > Math.max(order.due_at, lastLeftAt(order));
+
+/** When a job was worked: as Start and Complete were tapped, unless its visits are known to be truer. */
 export const workedSpanOf = (order) => {
-  const isSettled = order.completed_at ? order.visits.some(wasCorrected) : wasDone(order);
-  return (isSettled && visitedSpanOf(order)) || pick(order, ['started_at', 'completed_at']);
+  const goesByVisits = order.completed_at
+    ? order.visits.some(wasCorrected) || wasLeftUnfinished(order)
+    : wasDone(order);
+  return (goesByVisits && visitedSpanOf(order)) || pick(order, ['started_at', 'completed_at']);
 };
 
 /** One of `OUTCOMES`. */

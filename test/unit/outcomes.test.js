@@ -79,6 +79,18 @@ test('the Board and the export go by a job’s corrected times', () => {
   });
 });
 
+test('a job that was left unfinished, and is completed days later, ended when its crew left', () => {
+  const job = openJob(SHIFT);
+  const left = START + 20 * MINUTE;
+  job.tap(cleaner, START, 'start');
+  job.tap(cleaner, left, 'leave');
+  job.tap(supervisor, NOW, 'complete', PHOTOS);
+  assert.deepEqual(boardWith(job.order()).entries[0].findings, [
+    { name: 'short', took: 20 * MINUTE, planned: 2 * HOUR },
+  ]);
+  assert.equal(exported(orderTableOf, job.order()).Completed, left);
+});
+
 test('a ticket that waited for a signal is exported with the time that it was written', () => {
   const ticket = aTicket({ tapped_at: START, sent_at: END, created_at: END });
   assert.equal(exported(ticketTableOf, ticket).Reported, START);
