@@ -65,3 +65,16 @@ test('someone taken off a job and put back while offline gets what was said mean
   await rig.settle();
   assert.deepEqual(rig.idsIn(comments), ['c0']);
 });
+
+test('a thread that is asked for whole before its first answer waits for it, but not for ever', async () => {
+  const rig = await createCopyRig(supervisor, [order, ...many(40, aComment)]);
+  const unanswered = assert.rejects(rig.reads.readRest(comments), { code: 'needsConnection' });
+  await rig.clock.pass(HOUR);
+  await unanswered;
+
+  const reading = rig.reads.readRest(comments);
+  rig.reads.follow(comments);
+  await rig.clock.pass(SECOND);
+  await reading;
+  assert.equal(rig.idsIn(comments).length, 40);
+});

@@ -104,7 +104,7 @@ export const useFollowedList = (input, { isWanted = true } = {}) => {
   useEffect(() => (more ? reads.keepFilled(spec, wanted) : undefined), [reads, spec, wanted, more]);
 
   const readAll = async () => {
-    if (!copy.listOf(spec) || (edge && !isOnline)) throw new Problem('needsConnection');
+    if (!isOnline && (edge || !copy.listOf(spec))) throw new Problem('needsConnection');
     await reads.readRest(spec);
     const [held, pending] = [copy.known(spec.path), outbox.ledger.pendingIn(spec.path)];
     return listView({ spec, held, pending, actor: user });

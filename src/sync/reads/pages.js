@@ -1,10 +1,14 @@
+import { Problem } from '#domain/shared/Problem';
 import { same } from '#domain/shared/values';
+import { SECOND } from '#domain/time/durations';
 import { edgeOf, keyOf } from '../copy/querySpec.js';
 
 export const PAGE_SIZE = 30;
 
+const PATIENCE = 15 * SECOND;
+
 /** Lists that are read a page at a time, and filled again when rows leave them. */
-export const createPages = ({ reader, copy, feeds, requests }) => {
+export const createPages = ({ reader, copy, feeds, requests, clock }) => {
   const shortfallOf = (spec, wanted) => {
     const list = copy.listOf(spec);
     return list?.edge ? wanted - copy.rowsOf(list).length : 0;
@@ -26,6 +30,18 @@ export const createPages = ({ reader, copy, feeds, requests }) => {
     }
   };
 
+  const untilAnswered = (spec) =>
+    new Promise((resolve, reject) => {
+      const end = (settle) => {
+        stops.forEach((stop) => stop());
+        settle();
+      };
+      const stops = [
+        copy.subscribe(() => copy.listOf(spec) && end(resolve)),
+        clock.after(PATIENCE, () => end(() => reject(new Problem('needsConnection')))),
+      ];
+    });
+
   const keepFilled = (spec, wanted, isStale = () => false) =>
     requests.stand(keyOf(spec), {
       isDue: () => isStale() || shortfallOf(spec, wanted()) > 0,
@@ -39,8 +55,11 @@ export const createPages = ({ reader, copy, feeds, requests }) => {
     /** Keeps `wanted()` rows in a list that something else keeps true. */
     keepFilled,
 
-    /** Reads on to the end of a list. */
-    readRest: (spec) => fill(spec, () => Infinity),
+    /** Reads on to the end of a list, whose first page may still be on its way. */
+    readRest: async (spec) => {
+      if (!copy.listOf(spec)) await untilAnswered(spec);
+      await fill(spec, () => Infinity);
+    },
 
     /** Keeps the first `wanted()` rows of a list equal to the server's. */
     browse: (spec, wanted = () => spec.limit ?? PAGE_SIZE) => {

@@ -126,7 +126,7 @@ const Inspection = ({ inspection }) => {
         grow
         icon="share"
         label={t('review:share')}
-        busy={isBusy || photos.isLoading}
+        busy={isBusy}
         onPress={() => run(share)}
       />
     </ActionBar>

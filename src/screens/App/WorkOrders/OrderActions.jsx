@@ -20,7 +20,7 @@ const ReportButton = ({ order, photos, checklist }) => {
       grow
       icon="share"
       label={t('report.share')}
-      busy={isBusy || photos.isLoading || checklist.isLoading}
+      busy={isBusy}
       onPress={() => run(share)}
     />
   );
