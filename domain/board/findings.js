@@ -8,6 +8,8 @@ import { visitsOf } from '../jobs/visitRecords.js';
 import { wasWorkedAnyway } from '../jobs/visits.js';
 import { without } from '../shared/values.js';
 
+export const checksOn = (order) => (isFinal(order) && order.checked_findings) || [];
+
 const ifCompleted = (find) => (order) => order.status === 'completed' && find(order);
 
 // Each gives the facts for its words, or nothing.
@@ -21,7 +23,11 @@ const FINDERS = {
     const count = tasksOf(order).length - (order.lines_done ?? 0);
     return count > 0 && { count };
   }),
-  ticket: ({ ticket_ids = [] }) => ticket_ids.length > 0 && { count: ticket_ids.length },
+  ticket: (order) => {
+    const linked = (order.ticket_ids ?? []).map((id) => `tickets/${id}`);
+    const paths = without(linked, checksOn(order));
+    return paths.length > 0 && { count: paths.length, paths };
+  },
   flagged: (order, { now }) => visitsOf(order).some((visit) => flagsOf(visit, now).length > 0),
   far: (order, { site }) =>
     wasStartedFarAway(order, site) && { metres: startDistanceOf(order, site) },
@@ -31,13 +37,14 @@ const FINDERS = {
 /** A look is enough for these. Flagged times have to be accepted or corrected. */
 export const CHECKABLE = without(Object.keys(FINDERS), ['flagged']);
 
-export const wasChecked = (order, { name, count = 1 }) =>
-  isFinal(order) && count <= (order.checked_findings?.[name] ?? 0);
+const wasChecked = (order, name) => CHECKABLE.includes(name) && checksOn(order).includes(name);
+
+/** What `checked_findings` holds of a finding: its name, or the paths of its tickets. */
+export const keysOf = ({ name, paths = [name] }) => paths;
 
 /** What a supervisor has yet to look at in an order, each as `{ name, ...facts }`. */
 export const findingsOf = (order, site, now) =>
   Object.entries(FINDERS).flatMap(([name, find]) => {
     const facts = find(order, { site, now });
-    const finding = { name, ...facts };
-    return facts && !wasChecked(order, finding) ? finding : [];
+    return facts && !wasChecked(order, name) ? { name, ...facts } : [];
   });

@@ -1,4 +1,4 @@
-import { markChecked } from '../board/checking.js';
+import { markChecked, unmarkChecked } from '../board/checking.js';
 import { editAction, loggedEdit } from '../changes/actions.js';
 import { borrowedPhotosOf } from '../files/borrowedPhotos.js';
 import { withVouching } from '../guides/vouching.js';
@@ -79,5 +79,6 @@ export const workOrders = {
     edit: notingOwnChanges(edit),
     decline,
     markChecked,
+    unmarkChecked,
   }),
 };

@@ -1,4 +1,5 @@
 import { clashesOf } from '#domain/board/board';
+import { checksOn } from '#domain/board/findings';
 import { wasDone, workedSpanOf } from '#domain/jobs/outcomes';
 import { hasTime, lastLeftAt } from '#domain/jobs/visits';
 import { missingFrom } from '#domain/schedule/jobs';
@@ -52,7 +53,7 @@ export const describeRemarks = (t, format, nameOf, { job, state, findings, isNoS
       clashesOf(job).map(({ user_id }) => user_id),
     ),
     ...findings.map((finding) => describeFinding(t, format, finding)),
-    job.checked_findings && findings.length === 0 && t('board:checked.mark'),
+    checksOn(job).length > 0 && findings.length === 0 && t('board:checked.mark'),
   ].filter(Boolean);
 };
 

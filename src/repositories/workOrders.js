@@ -123,6 +123,7 @@ export const orderOperations = {
     changeOperation(order, 'move', { status: 'completed' }, { refs: [photo.path] }),
 
   markChecked: (context, order, findings) => changeOperation(order, 'markChecked', findings),
+  unmarkChecked: (context, order, findings) => changeOperation(order, 'unmarkChecked', findings),
   acceptVisit: (context, order, { id, user_id }) =>
     changeOperation(order, 'acceptVisit', { visit_id: id, user_id }),
   correctVisit: (context, order, values) => changeOperation(order, 'correctVisit', values),

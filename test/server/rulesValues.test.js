@@ -164,7 +164,7 @@ const FORGERIES = {
     { started_at: 1 },
     { visits: [{ user_id: 'x' }] },
     { lines_done: 5 },
-    { checked_findings: { short: 1 } },
+    { checked_findings: ['short'] },
   ],
   'tickets/t/photos': [{ upload_state: 'uploaded' }, { storage_key: 'files/other' }],
   series: [{ made_days: ['2099-01-01'] }, { changes: [{}] }, { pauses: [{}] }, { copy_id: 'c' }],

@@ -44,12 +44,49 @@ test('a job that is marked as checked is done, until there is more to look at', 
   ]);
 });
 
+test('only the tickets that came after a check are new, even if an earlier one was unlinked', () => {
+  const job = hurriedJob([cleaner.id]);
+  job.tap(supervisor, NOW, 'markChecked', entryFor(job.order()).findings);
+  const newAmong = (...ticket_ids) => entryFor({ ...job.order(), ticket_ids }).findings[0]?.count;
+  assert.equal(newAmong('leak', 'complaint'), 1);
+  assert.equal(newAmong('leak', 'complaint', 'light'), 2);
+  assert.equal(newAmong('complaint'), 1);
+});
+
+test('a check is taken back with no signal, and both are logged', () => {
+  const job = hurriedJob([cleaner.id]);
+  const [before, phone] = [shown(job.order()), job.offline()];
+  phone.tap(supervisor, NOW, 'markChecked', entryFor(phone.order()).findings);
+  phone.tap(supervisor, NOW, 'unmarkChecked');
+  assert.deepEqual(shown(phone.order()), before);
+  assert.deepEqual(
+    job.receive(phone).map(({ activity }) => activity.type),
+    ['checked', 'unchecked'],
+  );
+  assert.deepEqual(shown(job.order()), before);
+});
+
+test('undoing one check leaves another standing, and is for supervisors', () => {
+  const job = hurriedJob([cleaner.id]);
+  const [earlier, ...slip] = entryFor(job.order()).findings;
+  job.tap(supervisor, NOW, 'markChecked', [earlier]);
+  job.tap(supervisor, NOW, 'markChecked', slip);
+  assert.deepEqual(
+    [cleaner, clerk, supervisor, supervisor].map(
+      (who) => job.tap(who, NOW, 'unmarkChecked', slip).outcome,
+    ),
+    ['refused', 'refused', 'applied', 'unchanged'],
+  );
+  assert.deepEqual(shown(job.order()), ['toCheck', 'unticked', 'ticket']);
+});
+
 test('flagged times stay to check, because payroll waits for them', () => {
   const job = hurriedJob([cleaner.id, 'absent']);
   assert.equal(canMarkChecked(entryFor(job.order())), true);
   job.tap(supervisor, NOW, 'markChecked', entryFor(job.order()).findings);
   assert.deepEqual(shown(job.order()), ['toCheck', 'flagged']);
   assert.equal(canMarkChecked(entryFor(job.order())), false);
+  assert.ok(shown({ ...job.order(), checked_findings: ['flagged'] }).includes('flagged'));
 });
 
 test('a job that is still open cannot be checked away', () => {
@@ -58,7 +95,7 @@ test('a job that is still open cannot be checked away', () => {
   const order = { ...job.order(), status: 'scheduled', started_at: null };
   assert.equal(canMarkChecked(entryFor(order)), false);
   // It was checked while its site was closed, and the closure has been removed since.
-  assert.deepEqual(shown({ ...order, checked_findings: { workedAnyway: 1 } }), [
+  assert.deepEqual(shown({ ...order, checked_findings: ['workedAnyway'] }), [
     'toCheck',
     'workedAnyway',
   ]);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '#components/atoms/IconButton';
 import { PickerSheet } from '#components/organisms/PickerSheet';
 import { useSheet } from '#context/SheetContext';
-import { canMarkChecked, checkable } from '#domain/board/checking';
+import { canMarkChecked, checkable, isMarkedChecked } from '#domain/board/checking';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { showToast, useAttempt } from '#hooks/app/useFeedback';
@@ -47,8 +47,11 @@ export const BoardActions = ({ schedule, children }) => {
     const remarks = checkable(findings)
       .map((each) => describeFinding(t, format, each))
       .join(' · ');
-    if (await confirm('board:checked', { building, remarks }))
-      await orders.markChecked(job, findings);
+    if (!(await confirm('board:checked', { building, remarks }))) return;
+    await orders.markChecked(job, findings);
+    // The row moves down among the done, perhaps out of sight.
+    const onPress = () => attempt(() => orders.unmarkChecked(job, findings));
+    showToast(t('checked.done'), { action: { label: t('tasks:undo'), onPress } });
   };
 
   const buttonsFor = (entry) => {
@@ -74,6 +77,11 @@ export const BoardActions = ({ schedule, children }) => {
         icon: 'check',
         label: t('checked.button', { building }),
         onPress: () => attempt(() => markChecked(entry, building)),
+      },
+      isMarkedChecked(entry) && {
+        icon: 'undo',
+        label: t('checked.undo', { building }),
+        onPress: () => attempt(() => orders.unmarkChecked(job)),
       },
       reachable.length > 0 && {
         icon: 'phone',
