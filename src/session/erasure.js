@@ -1,4 +1,6 @@
+import { isDeskStaff } from '#domain/people/roles';
 import { unique } from '#domain/shared/values';
+import { discardGuidesOf } from '#sync/drafts';
 
 // Unsent work and drafts outlive a sign-out under their author's id. An admin's draft of someone's
 // details names that person too.
@@ -18,7 +20,7 @@ export const removeWorkOf = async ({ storage, disk }, id) => {
 };
 
 /** Phones are shared, so whoever is signed in asks after the others who have left work here. */
-export const removeWorkOfErased = async (services, user) => {
+export const checkOnAbsentAuthors = async (services, user) => {
   const { storage, backend } = services;
   const people = unique((await storage.getAllKeys()).flatMap(peopleIn));
   for (const id of people.filter((each) => each !== user.id)) {
@@ -26,5 +28,7 @@ export const removeWorkOfErased = async (services, user) => {
     // With no signal, it is asked again at the next start.
     const profile = await backend.writer.read(`profiles/${id}`).catch(() => null);
     if (profile?.erased) await removeWorkOf(services, id);
+    else if (profile && !(profile.active && isDeskStaff(profile)))
+      await discardGuidesOf(storage, { id });
   }
 };

@@ -2,9 +2,10 @@ import pLimit from 'p-limit';
 import { addressOfLogin } from '#domain/people/signIn';
 import { Problem } from '#domain/shared/Problem';
 import { createStore } from '#utils/observable';
+import { discardGuidesOf } from '#sync/drafts';
 import { clearWorkspaces, openWorkspace } from '#sync/workspace';
 import { workingSetOf } from '#repositories/workingSet';
-import { removeWorkOf, removeWorkOfErased } from './erasure.js';
+import { checkOnAbsentAuthors, removeWorkOf } from './erasure.js';
 
 const PROFILE_KEY = 'session';
 
@@ -23,8 +24,6 @@ export const createSession = (services) => {
   };
 
   const end = async (endedBy = null) => {
-    // To a phone that was off at the time, a deactivation looks like an expiry.
-    if (endedBy) await state.get().workspace.drafts.discardGuides().catch(report);
     await close();
     await storage.removeItem(PROFILE_KEY);
     // Not awaited: on a dead link Auth takes a minute to start, and signs out after that.
@@ -35,6 +34,7 @@ export const createSession = (services) => {
   };
 
   const dismiss = async ({ id, erased }) => {
+    await state.get().workspace.drafts.discardGuides().catch(report);
     await end('inactive');
     if (erased) await removeWorkOf(services, id);
   };
@@ -58,7 +58,7 @@ export const createSession = (services) => {
     });
     crashReports.identify(user.id);
     state.set({ isReady: true, workspace, endedBy: null });
-    removeWorkOfErased(services, user).catch(report);
+    checkOnAbsentAuthors(services, user).catch(report);
   };
 
   // On a full disk the session still opens, so that unsent work can go and make room.
@@ -75,7 +75,7 @@ export const createSession = (services) => {
       await authenticate();
       try {
         const profile = await backend.writer.read(`profiles/${auth.userId()}`);
-        if (!profile?.active) throw new Problem('inactive');
+        if (!profile?.active) throw new Problem('inactive', { isDeactivated: true });
         await remember(profile);
         await open(profile);
         // Any later call does the same, so this one may fail.
@@ -85,6 +85,15 @@ export const createSession = (services) => {
         throw error;
       }
     });
+
+  // To a phone that was off at the time, a deactivation looked like an expiry.
+  const signInWithPassword = ({ login, password }) => {
+    const email = addressOfLogin(login);
+    return signIn(() => auth.signInWithPassword(email, password)).catch(async (error) => {
+      if (error.details?.isDeactivated) await discardGuidesOf(storage, { email }).catch(report);
+      throw error;
+    });
+  };
 
   // A refused code may have been spent by this very form, on a try whose reply was lost.
   const join = (values) => {
@@ -119,8 +128,7 @@ export const createSession = (services) => {
       );
     },
 
-    signInWithPassword: ({ login, password }) =>
-      signIn(() => auth.signInWithPassword(addressOfLogin(login), password)),
+    signInWithPassword,
     join: (values) => signIn(() => join(values)),
     signInWithCode: (values) =>
       signIn(async () => auth.signInWithToken((await backend.call('redeemCode', values)).token)),

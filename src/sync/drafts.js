@@ -25,6 +25,21 @@ const holdsGuide = ({ seen = {} }) =>
   Object.keys(seen).some((path) => kindNameOf(path) === 'guides');
 
 /**
+ * Discards the drafts that show a building's codes, of an author who is not signed in. A refused
+ * sign-in tells only their e-mail, and not their id.
+ */
+export const discardGuidesOf = async (storage, { id, email }) => {
+  for (const key of (await storage.getAllKeys()).filter((each) => each.startsWith('draft/'))) {
+    const draft = await storage
+      .getItem(key)
+      .then(JSON.parse)
+      .catch(() => null);
+    const isTheirs = id ? key.startsWith(prefixOf(id)) : draft?.email === email;
+    if (draft && isTheirs && holdsGuide(draft)) await storage.removeItem(key);
+  }
+};
+
+/**
  * What a user has typed or photographed on an open screen and not yet saved, kept in case the system
  * ends the app. A draft belongs to a route, and holds:
  *   values     what has been entered in its form
@@ -83,7 +98,8 @@ export const openDrafts = async ({ user, outbox, storage, disk, clock, report })
   const keep = ({ name, params }, patch) => {
     const route = { name, params };
     const key = keyOf(route);
-    drafts.set(key, { openedAt: clock.now(), ...of(route), ...patch, route, role: user.role });
+    const { role, email } = user;
+    drafts.set(key, { openedAt: clock.now(), ...of(route), ...patch, route, role, email });
     return store(key);
   };
 

@@ -66,7 +66,7 @@ test('deactivation makes rules and every callable refuse the old token, and can 
   for (const name of STAFF_CALLABLES)
     await assert.rejects(api.call(name, {}), { code: 'permission-denied' });
   await assert.rejects(api.writer.read(admin.path), { code: 'permission-denied' });
-  await assert.rejects(backendOf(person), { code: 'inactive' });
+  await assert.rejects(backendOf(person), { code: 'inactive', details: { isDeactivated: true } });
   assert.deepEqual(await company.all('deviceTokens'), []);
 
   await act('reactivate', person);

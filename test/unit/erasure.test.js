@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { removeWorkOfErased } from '../../src/session/erasure.js';
+import { checkOnAbsentAuthors } from '../../src/session/erasure.js';
 import { draftKeyOf } from '../../src/sync/drafts.js';
 import { openUpgradedPhone } from '../support/format1.js';
+import { clerk } from '../support/records.js';
 
 const danaStartsAfterErasureOf = (id, phone) => {
-  const writer = { read: async (path) => ({ erased: path === `profiles/${id}` }) };
+  const writer = { read: async (path) => (path === `profiles/${id}` ? { erased: true } : clerk) };
   const backend = { writer, auth: { ready: async () => {} } };
-  return removeWorkOfErased({ ...phone, backend }, { id: 'dana' });
+  return checkOnAbsentAuthors({ ...phone, backend }, { id: 'dana' });
 };
 
 test('a deleted person’s drafts, unsent work and photos leave a shared phone, and nobody else’s', async () => {

@@ -26,7 +26,8 @@ const REFUSALS = [
 
 const explained = (request) =>
   withDeadline(request).catch((error) => {
-    throw error.code in PROBLEMS ? new Problem(PROBLEMS[error.code]) : error;
+    const isDeactivated = error.code === 'auth/user-disabled';
+    throw error.code in PROBLEMS ? new Problem(PROBLEMS[error.code], { isDeactivated }) : error;
   });
 
 export const createAuth = (auth) => ({
