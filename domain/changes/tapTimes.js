@@ -8,9 +8,12 @@ const USUAL_WAIT = 14 * DAY;
 // No work waits this long for a signal, so a tap that claims to have has a wrong date.
 export const LONGEST_WAIT = 180 * DAY;
 
-/** How far behind a phone's clock is, from what it read as it sent a request. Nought if near enough. */
+/**
+ * How far behind a phone's clock is, from what it read as it sent a request. Nought if near enough,
+ * or if that reading is not known.
+ */
 export const clockErrorOf = (sentAt, now) =>
-  Math.abs(now - sentAt) > CLOCK_TOLERANCE ? now - sentAt : 0;
+  Math.abs(now - (sentAt ?? now)) > CLOCK_TOLERANCE ? now - sentAt : 0;
 
 export const isFromWrongClock = ({ sent_at, created_at }) =>
   clockErrorOf(sent_at, created_at) !== 0;

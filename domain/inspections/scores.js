@@ -4,8 +4,8 @@ import { DAY } from '../time/durations.js';
 import { calendarDateIn } from '../time/zones.js';
 
 /**
- * All that a trend needs of an inspection.
- * @typedef {{ id: string, at: number, score: ?number, is_void?: true }} Result
+ * All that a trend needs of an inspection. Its `revision` rises when it is voided or restored.
+ * @typedef {{ id: string, at: number, score: ?number, is_void?: true, revision?: number }} Result
  */
 
 const [GOOD, FAIR] = [90, 75];
@@ -36,6 +36,7 @@ export const resultOf = (inspection) => ({
   at: Math.round(madeAt(inspection)),
   score: tallyOf(inspection.areas).score,
   ...(inspection.voided && { is_void: true }),
+  ...(inspection.void_log && { revision: inspection.void_log.length }),
 });
 
 /** Each result once, from the earliest. */
@@ -43,15 +44,15 @@ export const inOrder = (results) => uniqueById(results).sort((a, b) => a.at - b.
 
 const standing = (results) => results.filter(({ is_void }) => !is_void);
 
+const laterOf = (a, b) => ((b.revision ?? 0) > (a.revision ?? 0) ? b : a);
+
 /**
  * What a building's scorecard keeps: the year up to its latest inspection. A void one stays, marked,
  * so that older news of it cannot bring it back.
  */
 export const keptResults = (results) => {
   const all = inOrder(
-    [...groupBy(results, ({ id }) => id).values()].map(
-      (versions) => versions.find(({ is_void }) => is_void) ?? versions[0],
-    ),
+    [...groupBy(results, ({ id }) => id).values()].map((versions) => versions.reduce(laterOf)),
   );
   const latest = standing(all).at(-1) ?? all.at(-1);
   return all.filter(({ at }) => at > latest.at - REMEMBERED);

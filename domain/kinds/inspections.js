@@ -2,7 +2,7 @@ import { object } from 'yup';
 import * as field from '../input/fields.js';
 import { followUp } from '../inspections/followingUp.js';
 import { areasField, ratedLinesOf } from '../inspections/sheet.js';
-import { makeVoid } from '../inspections/voiding.js';
+import { makeVoid, restore } from '../inspections/voiding.js';
 import { crewField } from '../jobs/crew.js';
 import { deskStaff, peopleIn } from '../records/readers.js';
 import { signatureSchema } from '../signatures/signature.js';
@@ -30,7 +30,7 @@ export const inspections = {
   refersTo: { client_id: 'clients', site_id: 'sites' },
   entityType: 'inspection',
   isFinal: () => true,
-  actions: { followUp, makeVoid },
+  actions: { followUp, makeVoid, restore },
 };
 
 /** The server's digest of a site's inspections, under the site's id: `{ client_id, site_id, results }`. */

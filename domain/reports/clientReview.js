@@ -43,14 +43,10 @@ export const concernsClient = (ticket) => !isSupplyRequest(ticket);
 const wasOwed = (order, now) =>
   !order.inspection_id && (order.scheduled_start <= now || order.status === 'completed');
 
-const EVER = { from: -Infinity, to: Infinity };
-
-const countedOf = ({ orders, tickets, inspections }, { from, to }, now) => ({
+const countedOf = ({ orders, tickets, inspections }, now) => ({
   orders: orders.filter((order) => wasOwed(order, now)),
   tickets: tickets.filter(concernsClient),
-  inspections: inspections.filter(
-    (each) => !each.voided && madeAt(each) >= from && madeAt(each) < to,
-  ),
+  inspections: inspections.filter(({ voided }) => !voided),
 });
 
 const figuresOf = ({ orders, tickets, inspections }, { namedIds, now }) => {
@@ -72,8 +68,8 @@ const figuresOf = ({ orders, tickets, inspections }, { namedIds, now }) => {
  * The Figures `overall`, and those of its `buildings`, each with its `site`. Work that is at none of
  * the client's `sites` comes last, with no site, so that the buildings add up.
  */
-export const reviewOf = (read, { sites, bounds = EVER, namedIds = [], now }) => {
-  const records = countedOf(read, bounds, now);
+export const reviewOf = (read, { sites, namedIds = [], now }) => {
+  const records = countedOf(read, now);
   const siteIds = new Set(sites.map(({ id }) => id));
   const bySite = mapValues(records, (all) =>
     groupBy(all, ({ site_id }) => (siteIds.has(site_id) ? site_id : undefined)),

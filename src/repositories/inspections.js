@@ -1,9 +1,7 @@
-import { LONGEST_WAIT } from '#domain/changes/tapTimes';
 import { TALLIED_FROM } from '#domain/hours/buildings';
-import { boundsOf, checkedPeriod } from '#domain/time/periods';
 import { changeOperation, createOperation } from '#sync/outbox/operations';
 import { equalTo } from './filters.js';
-import { between, ordersIn } from './periods.js';
+import { madeIn, ordersIn } from './periods.js';
 
 // Only desk staff may make these queries. A `place` is `{ site_id }`, `{ client_id }` or neither.
 
@@ -24,22 +22,22 @@ export const scorecardsAt = (place) => ({
 
 /** All that a client's report is made from. Of a ticket, it holds only what may be printed. */
 export const reviewSources = (zone, period, client_id) => {
-  const { from, to } = boundsOf(zone, checkedPeriod(period));
-  const arrivedBy = (end) => ({
-    where: [...equalTo({ client_id }), ...between('created_at', { from, to: end }).where],
+  const { where, made } = madeIn(zone, period);
+  const theirs = {
+    made,
+    where: [...equalTo({ client_id }), ...where],
     orderBy: ['created_at', 'desc'],
-  });
+  };
   return {
     orders: { ...ordersIn(zone, period, client_id), only: [...TALLIED_FROM, 'inspection_id'] },
     tickets: {
       path: 'tickets',
-      ...arrivedBy(to),
+      ...theirs,
       only: ['number', 'title', 'category', 'site_id', 'status', ...WHEN_MADE, 'resolved_at'],
     },
     inspections: {
       path,
-      // One made in the period may have waited for a signal.
-      ...arrivedBy(to + LONGEST_WAIT),
+      ...theirs,
       only: ['site_id', 'areas', 'follow_ups', 'voided', ...WHEN_MADE],
     },
   };
@@ -62,4 +60,5 @@ export const inspectionOperations = {
     changeOperation(inspection, 'followUp', values, about(site)),
   makeVoid: (context, site, inspection, values) =>
     changeOperation(inspection, 'makeVoid', values, about(site)),
+  restore: (context, site, inspection) => changeOperation(inspection, 'restore', {}, about(site)),
 };

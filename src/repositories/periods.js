@@ -1,3 +1,4 @@
+import { LONGEST_WAIT } from '#domain/changes/tapTimes';
 import { OUTLINES_A_PAGE } from '#domain/hours/outlines';
 import { boundsOf, checkedPeriod, workingBoundsOf } from '#domain/time/periods';
 
@@ -35,7 +36,10 @@ export const outlinesIn = (zone, period, { withLines = false } = {}) => ({
   },
 });
 
-export const ticketsReportedIn = (zone, period) => ({
-  path: 'tickets',
-  ...between('created_at', boundsOf(zone, checkedPeriod(period))),
-});
+/** What was made in a period may have waited for a signal, so later arrivals are read too. */
+export const madeIn = (zone, period) => {
+  const made = boundsOf(zone, checkedPeriod(period));
+  return { ...between('created_at', { from: made.from, to: made.to + LONGEST_WAIT }), made };
+};
+
+export const ticketsReportedIn = (zone, period) => ({ path: 'tickets', ...madeIn(zone, period) });

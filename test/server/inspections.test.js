@@ -106,7 +106,7 @@ test('one order takes every failure, and puts right those that its crew ticks', 
   await comesTo(inspection, statesOf, ['fixed', 'fixed']);
 });
 
-test('a void inspection is marked on its scorecard, and its crew is told', async () => {
+test('an inspection that is voided or restored is marked on its scorecard, and its crew is told', async () => {
   const maria = await company.person('field');
   const inspection = await inspect(['fail'], { crew_ids: [maria.id] });
   const voidBy = ({ api }) => api.change(inspection, 'makeVoid', { reason: 'Wrong building' });
@@ -120,5 +120,16 @@ test('a void inspection is marked on its scorecard, and its crew is told', async
   await eventually(async () => {
     const bodies = (await company.notificationsOf(maria)).map(({ body }) => body);
     assert.match(bodies.join(), /Test supervisor voided an inspection/);
+  });
+
+  await supervisor.api.change(await company.read(inspection.path), 'restore');
+  await comesTo(
+    { path: `scorecards/${inspection.site_id}` },
+    ({ results }) => results.map(({ score, is_void = false }) => [score, is_void]),
+    [[0, false]],
+  );
+  await eventually(async () => {
+    const bodies = (await company.notificationsOf(maria)).map(({ body }) => body);
+    assert.match(bodies.join(), /Test supervisor restored an inspection/);
   });
 });

@@ -32,6 +32,7 @@ test('desk staff create their own inspections, well formed, and nobody else does
     { areas: [] },
     { score: 100 },
     { voided: { by: 'admin', reason: 'Wrong building' } },
+    { void_log: [] },
     { follow_ups: [{ line_id: '0-0', state: 'fixed' }] },
     { signature: signatureOver([], { name: '' }) },
     { signature: signatureOver([], { drawing: '<svg>' }) },

@@ -4,9 +4,11 @@ import { requestFor } from '../../dev/demo/supplies.js';
 import { reviewOf } from '../../domain/reports/clientReview.js';
 import { pick } from '../../domain/shared/values.js';
 import { DAY, HOUR } from '../../domain/time/durations.js';
-import { quarterOf } from '../../domain/time/periods.js';
+import { boundsOf, quarterOf } from '../../domain/time/periods.js';
 import { clientReport } from '../../src/reports/clientReport.js';
 import { reviewSources } from '../../src/repositories/inspections.js';
+import { rowsAmong } from '../../src/sync/copy/querySpec.js';
+import { readWhole } from '../../src/sync/reads/whole.js';
 import { anInspection } from '../support/inspections.js';
 import { aTicket, anOrder } from '../support/records.js';
 import { FINISH as now, reportContextIn, visitOf } from '../support/reports.js';
@@ -78,21 +80,42 @@ test('a void inspection is left out', () => {
   assert.deepEqual([score, results.length], [100, 1]);
 });
 
-test('an inspection belongs to the period in which it was made, whatever its phone’s clock read', () => {
-  const bounds = { from: now - 30 * DAY, to: now };
-  const inspections = Object.entries({
-    'sent late': [now - HOUR, now + DAY, now + DAY],
-    'fast clock': [now + 9 * DAY, now + 9 * DAY, now - DAY],
-    'slow clock': [now - DAY, now - DAY, now + DAY],
-  }).map(([id, [tapped_at, sent_at, created_at]]) => ({
-    ...anInspection(['pass']),
-    ...{ id, tapped_at, sent_at, created_at },
-  }));
-  const { results } = reviewOf({ ...records, inspections }, { sites, bounds, now }).overall;
-  assert.deepEqual(
-    results.map(({ id }) => id),
-    ['fast clock', 'sent late'],
-  );
+const QUARTER = quarterOf('2026-11-30');
+const { from: START, to: END } = boundsOf('UTC', QUARTER);
+
+/** The quarter's figures, from what the report reads of some stored records. */
+const figuresFrom = async (stored) => {
+  const reader = { page: async (spec) => rowsAmong(stored[spec.path] ?? [], spec) };
+  const read = await readWhole(reader, reviewSources('UTC', QUARTER, 'c'));
+  return reviewOf(read, { sites, namedIds: read.tickets.map(({ id }) => id), now }).overall;
+};
+
+test('a ticket or inspection belongs to the period in which it was made, whatever its phone’s clock read', async () => {
+  const made = Object.entries({
+    'made before': [START - HOUR, START + HOUR, START + HOUR],
+    'sent late': [END - HOUR, END + DAY, END + DAY],
+    'fast clock': [END + 9 * DAY, END + 9 * DAY, END - DAY],
+    'slow clock': [END - DAY, END - DAY, END + DAY],
+  }).map(([id, [tapped_at, sent_at, created_at]]) => ({ id, tapped_at, sent_at, created_at }));
+  const copiesOf = (record) => made.map((facts) => ({ ...record, ...facts, client_id: 'c' }));
+  const { results, named } = await figuresFrom({
+    inspections: copiesOf(anInspection(['pass'])),
+    tickets: copiesOf(aTicket()),
+  });
+  for (const counted of [results, named]) {
+    assert.deepEqual(
+      counted.map(({ id }) => id),
+      ['fast clock', 'sent late'],
+    );
+  }
+});
+
+test('the time to resolve runs from the tap, also for a follow-up, which no phone sent', async () => {
+  const times = { tapped_at: START, created_at: START + 5 * HOUR, resolved_at: START + 6 * HOUR };
+  for (const sending of [{ sent_at: times.created_at }, {}]) {
+    const tickets = [aTicket({ client_id: 'c', ...times, ...sending })];
+    assert.equal((await figuresFrom({ tickets })).tickets.usualTime, 6 * HOUR);
+  }
 });
 
 test('the PDF names only the chosen tickets, and holds nothing meant for staff', () => {

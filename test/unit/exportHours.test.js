@@ -178,6 +178,17 @@ test('every heading has its words in both languages, and no file holds a site’
   }
 });
 
+test('a month’s tickets are those made in it, whenever they were sent', async () => {
+  const tickets = Object.entries({
+    February: ['2026-02-28 23:00', '2026-03-01 06:00'],
+    March: ['2026-03-31 23:00', '2026-04-01 06:00'],
+    April: ['2026-04-01 01:00', '2026-04-01 06:00'],
+  }).map(([title, [tapped, sent]]) =>
+    aTicket({ id: title, title, tapped_at: at(tapped), sent_at: at(sent), created_at: at(sent) }),
+  );
+  assert.deepEqual(cellsIn(await exported('tickets', tickets), 'Title'), ['March']);
+});
+
 const many = () =>
   Array.from({ length: 1000 }, (_, n) => aVisit('ana', n * HOUR + 1, n * HOUR + 2));
 const everyVisit = { visits: { path: 'visits', orderBy: ['dated_at', 'asc'] } };

@@ -149,11 +149,52 @@ test('its inspector or an admin voids an inspection, once, and then nothing more
   assert.equal(followUp(supervisor, after).reason, 'voided');
 });
 
+const planOf = (action, seen, { record = seen, actor = clerk } = {}) =>
+  judgeChange(describeChange(seen, action, { reason: 'Wrong' }), { record, actor, at: 2 });
+const afterAll = (record, ...actions) =>
+  actions.reduce((each, action) => ({ ...each, ...planOf(action, each).patch }), record);
+
+test('whoever may void an inspection brings it back, and each turn is logged', () => {
+  const voided = afterAll(anInspection(['fail'], { created_by: clerk.id }), 'makeVoid');
+  assert.deepEqual(
+    [clerk, personWith('admin'), supervisor, cleaner].map(
+      (actor) => planOf('restore', voided, { actor }).outcome,
+    ),
+    ['applied', 'applied', 'refused', 'refused'],
+  );
+  const restored = afterAll(voided, 'restore');
+  assert.deepEqual(restored.void_log, [
+    { by: clerk.id, at: 2, reason: 'Wrong' },
+    { by: clerk.id, at: 2, reason: null },
+  ]);
+  assert.equal(followUp(supervisor, restored).outcome, 'applied');
+  assert.deepEqual(
+    [restored, afterAll(restored, 'makeVoid')].map(
+      (record) => planOf('restore', voided, { record }).outcome,
+    ),
+    ['unchanged', 'conflict'],
+  );
+});
+
+test('a score follows the last voiding or restoring, in whatever order they are heard', () => {
+  const first = anInspection(['pass'], { created_by: clerk.id });
+  const voided = afterAll(first, 'makeVoid');
+  const restored = afterAll(voided, 'restore');
+  const again = afterAll(restored, 'makeVoid');
+  const countAfter = (held, ...heard) => {
+    const results = heard.reduce((kept, each) => keptResults([...kept, resultOf(each)]), []);
+    return countedResults([{ site_id: 's', results }], [held]).length;
+  };
+  assert.equal(countAfter(restored, first, voided), 1);
+  assert.equal(countAfter(voided, restored, voided, first), 1);
+  assert.equal(countAfter(restored, again, restored, first, voided), 0);
+});
+
 test('the same results count whichever inspections a phone holds, and a void one never does', () => {
   const [old, kept, wrong] = Object.entries({ old: 1, kept: 400, wrong: 401 }).map(([id, day]) =>
     anInspection(['pass'], { id, created_at: day * DAY }),
   );
-  const voided = { ...wrong, voided: { by: supervisor.id } };
+  const voided = afterAll({ ...wrong, created_by: clerk.id }, 'makeVoid');
   const counted = (onCard, held) =>
     countedResults([{ site_id: 's', results: keptResults(onCard.map(resultOf)) }], held).map(
       ({ id }) => id,

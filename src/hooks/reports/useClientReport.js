@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApp } from '#context/AppContext';
 import { reviewOf } from '#domain/reports/clientReview';
-import { boundsOf } from '#domain/time/periods';
 import { useCompanyFormat } from '#hooks/app/useCompanyFormat';
 import { useWholeRead } from '#hooks/data/useWholeRead';
 import { useSites } from '#hooks/directory/useDirectory';
@@ -18,10 +17,9 @@ export const useClientReport = (client, period) => {
   const reading = useWholeRead(reviewSources(company.zone, period, client.id));
   const { records } = reading;
   const sites = useSites().records.filter(({ client_id }) => client_id === client.id);
-  const bounds = useMemo(() => boundsOf(company.zone, period), [company.zone, period]);
   const figures = useMemo(
-    () => records && reviewOf(records, { sites: [], bounds, now: clock.now() }).overall,
-    [records, bounds, clock],
+    () => records && reviewOf(records, { sites: [], now: clock.now() }).overall,
+    [records, clock],
   );
 
   return {
@@ -31,7 +29,7 @@ export const useClientReport = (client, period) => {
       const now = clock.now();
       return share(`${t('name')} ${client.name} ${period.first_day}`, clientReport, {
         ...{ client, now, periodName: format.period(period) },
-        ...reviewOf(records, { sites, bounds, namedIds, now }),
+        ...reviewOf(records, { sites, namedIds, now }),
       });
     },
   };

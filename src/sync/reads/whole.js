@@ -1,3 +1,4 @@
+import { madeAt } from '#domain/changes/tapTimes';
 import { Problem } from '#domain/shared/Problem';
 import { sumsOf } from '#domain/shared/sums';
 import { pick } from '#domain/shared/values';
@@ -5,7 +6,9 @@ import { edgeOf } from '../copy/querySpec.js';
 
 const PAGE = 400;
 
-const readList = async (reader, { only, limit = PAGE, ...spec }, { signal, note }) => {
+const wasMadeIn = ({ from, to }, record) => madeAt(record) >= from && madeAt(record) < to;
+
+const readList = async (reader, { only, made, limit = PAGE, ...spec }, { signal, note }) => {
   const found = new Map();
   let [after, expected] = [null, null];
   do {
@@ -21,13 +24,13 @@ const readList = async (reader, { only, limit = PAGE, ...spec }, { signal, note 
   // A record can move from a page that is yet to be read to one that has been.
   if (found.size < expected && found.size < (await reader.totals(spec)).count)
     throw new Problem('readIncomplete');
-  return [...found.values()].filter(({ deleted }) => !deleted);
+  return [...found.values()].filter((each) => !each.deleted && (!made || wasMadeIn(made, each)));
 };
 
 /**
  * Every record of each named spec, from the server, or else an error: never a part. Nothing goes
- * into the copy, and a spec's `only` lists the fields worth holding. `onProgress({ read, total })`
- * is called after each page.
+ * into the copy. A spec's `only` lists the fields worth holding, and its `made` keeps the records
+ * that were made within those bounds. `onProgress({ read, total })` is called after each page.
  */
 export const readWhole = async (reader, specs, { onProgress, signal } = {}) => {
   const progress = new Map();

@@ -32,7 +32,7 @@ import { AreaCard } from './AreaCard.jsx';
 import { Failures } from './Failures.jsx';
 import { Remarks } from './Remarks.jsx';
 import { RATING_ICONS, ScoreSummary } from './Score.jsx';
-import { VoidButton, VoidCallout } from './Voiding.jsx';
+import { VoidButton, VoidCallout, VoidLog } from './Voiding.jsx';
 
 const ChangedMark = () => (
   <Fact icon="warning" tone="amber">
@@ -140,7 +140,7 @@ const Inspection = ({ inspection }) => {
           title={site?.name ?? t('one')}
           below={client?.name}
         />
-        {voided ? <VoidCallout voided={voided} /> : <ScoreSummary areas={areas} />}
+        {voided ? <VoidCallout {...{ inspection, site }} /> : <ScoreSummary areas={areas} />}
         {notes && <Text selectable>{notes}</Text>}
         {changes.ids.includes('notes') && <ChangedMark />}
         <Failures inspection={inspection} photosOf={photosOf} />
@@ -155,6 +155,7 @@ const Inspection = ({ inspection }) => {
           </Section>
         )}
         <Background inspection={inspection} />
+        <VoidLog inspection={inspection} />
         <VoidButton inspection={inspection} site={site} />
       </Page>
     </Screen>
