@@ -42,7 +42,7 @@ test('a search of a scrolled list opens at the top', async ({ company, phoneOf }
   const phone = await phoneOf(priya);
   await phone.openFromMore('Clients');
   await phone.sees('Client 10');
-  await expect.poll(() => phone.countRows()).toBeGreaterThan(15);
+  await phone.scrollsThrough(20);
   await expect(phone.text('Client 10')).not.toBeInViewport();
   await phone.page.getByRole('searchbox').fill('client');
   await expect(phone.text('Client 10')).toBeInViewport();

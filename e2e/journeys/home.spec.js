@@ -66,7 +66,7 @@ for (const [role, { many, counts }] of Object.entries(ROLES)) {
     const phone = await phoneOf(me);
     for (const name of counts) {
       await phone.tap(name);
-      expect(await phone.countRows(), name).toBe(Number(name.split(': ')[1]));
+      await phone.scrollsThrough(Number(name.split(': ')[1]), name);
       await phone.back();
     }
   });

@@ -122,7 +122,7 @@ test('the list pages, and its search and filters find what is not loaded', async
   await phone.pick('Closed', 'On hold');
   await phone.sees('Nothing matches');
   await phone.tap('Clear filters');
-  expect(await phone.countRows()).toBe(35);
+  await phone.scrollsThrough(35);
 });
 
 test('Save tapped twice on a ticket whose photo fails twice makes one ticket, number and photo', async ({

@@ -206,7 +206,7 @@ test('an open list follows many orders cancelled at once, and changes made while
   );
   const phone = await phoneOf(dana);
   await phone.openTab('Work Orders');
-  expect(await phone.countRows()).toBe(15);
+  await phone.scrollsThrough(15);
 
   const batch = company.db.batch();
   others.forEach(({ path }) =>

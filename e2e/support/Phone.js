@@ -3,6 +3,7 @@ import { PASSWORD } from '../../dev/demo/seeder.js';
 import { readWebFile } from '../../scripts/webApp.js';
 import { DOUBLE_TAP } from '../../src/components/atoms/doubleTap.js';
 import { addresses } from '../../test/support/addresses.js';
+import { addLag } from './lag.js';
 
 const APP_URL = addresses.urlOf('app');
 
@@ -29,6 +30,13 @@ const mayBeUnderFinger = (control, reach) => {
   const [x, y] = [left + width / 2, top + height / 2];
   const isInView = control.contains(document.elementFromPoint(x, y));
   return !isInView || Math.hypot(x - lastTap.x, y - lastTap.y) < reach + 2;
+};
+
+const readAndScroll = (list) => {
+  const rows = [...list.querySelectorAll('[data-testid=row]')].map((row) => row.textContent);
+  const top = list.scrollTop;
+  list.scrollTop += list.clientHeight;
+  return { rows, hasMore: list.scrollTop !== top || !!list.querySelector('[role=progressbar]') };
 };
 
 /** One phone, driven as its user would drive it. */
@@ -58,6 +66,7 @@ export class Phone {
       { hidePanel: true, pushPermission: 'denied', ...switches },
     );
     await context.addInitScript(noteTaps);
+    if (process.env.TEST_LAG) await context.addInitScript(addLag, Number(process.env.TEST_LAG));
     return new this(await context.newPage());
   }
 
@@ -144,23 +153,21 @@ export class Phone {
     await this.page.mouse.up();
   }
 
-  /** Scrolls a list to its very end, and counts the different rows that went by. */
-  async countRows() {
+  /** Scrolls a list to its very end, and expects `count` different rows to go by. */
+  async scrollsThrough(count, message) {
     const list = this.all('list');
+    // Until then it shows what the phone happens to hold, and the rest may come in above.
+    await expect(list).toHaveAttribute('aria-busy', 'false');
     const seen = new Set();
-    for (let idle = 0; idle < 3;) {
+    let idleSteps = 0;
+    const step = async () => {
       const before = seen.size;
-      (await this.rows().allTextContents()).forEach((row) => seen.add(row));
-      const hasMoved = await list.evaluate((element) => {
-        const top = element.scrollTop;
-        element.scrollTop += element.clientHeight;
-        return element.scrollTop !== top;
-      });
-      const isLoading = (await list.getByRole('progressbar').count()) > 0;
-      idle = hasMoved || isLoading || seen.size > before ? 0 : idle + 1;
-      await this.page.waitForTimeout(60);
-    }
-    return seen.size;
+      const { rows, hasMore } = await list.evaluate(readAndScroll);
+      rows.forEach((row) => seen.add(row));
+      idleSteps = hasMore || seen.size > before ? 0 : idleSteps + 1;
+      return { rows: seen.size, isAtEnd: idleSteps >= 3 };
+    };
+    await expect.poll(step, { message, intervals: [60] }).toEqual({ rows: count, isAtEnd: true });
   }
 
   async pick(label, option) {

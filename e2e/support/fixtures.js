@@ -24,12 +24,14 @@ export const test = base.extend({
   ],
 
   /** `phoneOf(person, options)` gives a phone, signed in if there is a person. None may log an error. */
-  phoneOf: async ({ browser }, provide) => {
+  phoneOf: async ({ browser, company }, provide) => {
     const phones = [];
     await provide(async (person, options) => {
       const phone = await Phone.open(browser, options);
       phones.push(phone);
-      await (person ? phone.signIn(person) : phone.page.goto('/'));
+      // What the test has set up is whole only once the server has reacted to it.
+      await Promise.all([phone.page.goto('/'), company.caughtUp()]);
+      if (person) await phone.signIn(person);
       return phone;
     });
     const errors = phones.flatMap((phone) => phone.errors);
