@@ -1,5 +1,6 @@
 import { CHANNELS } from './domain/notifications/links.js';
 import manifest from './package.json' with { type: 'json' };
+import { withBackgroundLaunch } from './plugins/withBackgroundLaunch.js';
 import { withConnectionLimits } from './plugins/withConnectionLimits.js';
 import { withLargerStorage } from './plugins/withLargerStorage.js';
 import { withoutDocumentBackups } from './plugins/withoutDocumentBackups.js';
@@ -26,7 +27,7 @@ const reasons = english.ios;
 const build = manifest.version.split('.').reduce((sum, part) => sum * 1000 + parseInt(part), 0);
 
 const withOwnPlugins = (config) =>
-  withLargerStorage(withConnectionLimits(withoutDocumentBackups(config)));
+  withLargerStorage(withConnectionLimits(withoutDocumentBackups(withBackgroundLaunch(config))));
 
 export default () =>
   withOwnPlugins({

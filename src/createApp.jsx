@@ -1,4 +1,5 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect } from 'react';
 import { Breakdown } from '#components/organisms/ErrorBoundary';
 import { AppContext } from '#context/AppContext';
 import { convertPhone } from '#conversions/phone';
@@ -29,6 +30,9 @@ const start = async ({ services, preferences, session, push }) => {
   await session.start();
 };
 
+// A hook, because after a launch in the background iOS puts the splash up with the first screen.
+const useSplashUntil = (opening) => useEffect(() => void opening.finally(hideAsync), [opening]);
+
 /**
  * Builds the root component from the services that `connect` returns. `Extra` is drawn over the
  * app, with access to its contexts.
@@ -46,12 +50,14 @@ export const createApp = (connect, Extra) => {
   preventAutoHideAsync();
   const opening = start(app).catch(app.services.report);
   createBackgroundSending(app).start(opening);
-  opening.finally(hideAsync);
 
-  const Brightshift = () => (
-    <AppContext value={app}>
-      <App>{Extra && <Extra />}</App>
-    </AppContext>
-  );
+  const Brightshift = () => {
+    useSplashUntil(opening);
+    return (
+      <AppContext value={app}>
+        <App>{Extra && <Extra />}</App>
+      </AppContext>
+    );
+  };
   return Brightshift;
 };

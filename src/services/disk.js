@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 import { Problem } from '#domain/shared/Problem';
 
 // Names are relative, because the documents folder moves when iOS updates the app.
@@ -69,6 +70,8 @@ export const disk = {
   upload: async (uri, url, { headers, onProgress, signal }) => {
     const { status } = await new File(uri).upload(url, {
       httpMethod: 'PUT',
+      // iOS's background session outlasts leaving the app, but may put off what starts after that.
+      sessionType: AppState.currentState === 'background' ? 'foreground' : 'background',
       headers,
       signal,
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),

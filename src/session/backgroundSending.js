@@ -17,25 +17,25 @@ export const createBackgroundSending = ({
   session,
   services: { background, lifecycle, report },
 }) => {
-  const inTurn = pLimit(1);
+  // A run takes its turn among the requests to start and stop runs, so none is stopped midway.
+  const runs = pLimit(1);
+  const reminders = pLimit(1);
   let presence = 'launched';
   let situation = null;
   let stopWatchingOutbox;
 
+  const remind = () =>
+    background.remindAfter(REMIND_AFTER, {
+      title: i18n.t('sync:reminder.title'),
+      body: i18n.t('sync:reminder.body'),
+    });
+
   const ARRANGEMENTS = {
-    inFront: () => background.withdrawReminder(),
-    left: () =>
-      Promise.all([
-        background.startRuns(),
-        background.remindAfter(REMIND_AFTER, {
-          title: i18n.t('sync:reminder.title'),
-          body: i18n.t('sync:reminder.body'),
-        }),
-      ]),
-    launched: () => {},
-    // In this order, because stopping the runs may end the one that is doing this.
-    sent: () => background.withdrawReminder().then(background.stopRuns),
-    signedOut: () => background.stopRuns(),
+    inFront: () => [reminders(background.withdrawReminder)],
+    left: () => [reminders(remind), runs(background.startRuns)],
+    launched: () => [],
+    sent: () => [reminders(background.withdrawReminder), runs(background.stopRuns)],
+    signedOut: () => [runs(background.stopRuns)],
   };
 
   const outbox = () => session.get().workspace?.outbox;
@@ -49,18 +49,19 @@ export const createBackgroundSending = ({
   const arrange = () => {
     if (!session.get().isReady || situation === situationNow()) return;
     situation = situationNow();
-    inTurn(ARRANGEMENTS[situation]).catch(report);
+    Promise.all(ARRANGEMENTS[situation]()).catch(report);
   };
 
   return {
     /** `opening` resolves once the stored session, if there is one, is open. */
     start: (opening) => {
-      background.onRun(async () => {
+      const run = async () => {
         await opening;
         await outbox()?.drain();
-        await inTurn(() => {});
+        await reminders(() => {});
         return !outbox()?.ledger.size();
-      });
+      };
+      background.onRun(() => runs(run));
       session.subscribe(() => {
         stopWatchingOutbox?.();
         stopWatchingOutbox = outbox()?.ledger.subscribe(arrange);

@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+import { reloadAppAsync } from 'expo';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
@@ -17,6 +18,7 @@ import { otherApps } from '#services/otherApps';
 import { secureStorage } from '#services/secureStorage';
 import { addresses } from '../support/addresses.js';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-image-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
@@ -91,6 +93,25 @@ test('a denied camera is never launched, and a failed pending result recovers no
   await expect(camera.take()).rejects.toMatchObject({ code: 'cameraDenied' });
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
   expect(await camera.recover()).toEqual([]);
+});
+
+test('Android restarts the app for a pick only while one that outlived its screens is open', async () => {
+  let answer;
+  ImagePicker.launchImageLibraryAsync
+    .mockResolvedValue({ canceled: true })
+    .mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  const first = camera.choose({});
+  await camera.recover();
+  expect(reloadAppAsync).not.toHaveBeenCalled();
+  expect(await camera.choose({})).toEqual([]);
+  expect(reloadAppAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+
+  reloadAppAsync.mockClear();
+  answer({ assets: [{ uri: 'late.jpg' }] });
+  expect(await first).toEqual(['late.jpg']);
+  await camera.recover();
+  await camera.choose({});
+  expect(reloadAppAsync).not.toHaveBeenCalled();
 });
 
 test('a location fix that hangs gives way to a recent one, or to none', async () => {

@@ -1,14 +1,21 @@
+import { act, render } from '@testing-library/react-native';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
+import { hideAsync } from 'expo-splash-screen';
+import { Platform, Settings } from 'react-native';
 import { possibleKeysOf } from '#domain/files/thumbnails';
 import { HOUR } from '#domain/time/durations';
 import { background } from '#services/background';
 import { commonServices } from '#services/common';
+import { LAUNCH_FLAG } from '#services/launchFlag';
 import { createSignal } from '#utils/observable';
 import { createApp } from '../../src/createApp.jsx';
 import { JOB_CHECKLIST, workWholeJob } from '../support/backlog.js';
 import { createRig } from '../support/outboxRig.js';
 import { anOrder, cleaner } from '../support/records.js';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hideAsync: jest.fn() }));
+jest.mock('../../src/App.jsx', () => ({ App: () => null }));
 
 const { Success, Failed } = BackgroundTask.BackgroundTaskResult;
 const { registered } = jest.requireMock('expo-background-task');
@@ -16,7 +23,16 @@ const { tasks } = jest.requireMock('expo-task-manager');
 
 const order = anOrder({ checklist: JOB_CHECKLIST });
 const inert = new Proxy({}, { get: () => async () => null });
-const runTask = () => [...tasks.values()][0]();
+
+const runTask = async () => {
+  const wasRegistered = registered.size;
+  const result = await [...tasks.values()][0]();
+  // iOS is never told of the end of a task that was unregistered while it ran.
+  expect(registered.size).toBe(wasRegistered);
+  await new Promise(setImmediate);
+  await new Promise(setImmediate);
+  return result;
+};
 
 // The system's own lists, which outlive the app.
 const scheduled = new Map();
@@ -43,9 +59,10 @@ const phoneWithUnsentJob = async () => {
   rig.failWhen('unavailable');
 
   const { storage, disk, clock, server } = rig;
+  let Root;
   const launch = () => {
     const presence = createSignal();
-    createApp(() => ({
+    Root = createApp(() => ({
       ...commonServices,
       ...{ storage, disk, clock, background, camera: inert, imageCache: inert, pushGateway: inert },
       lifecycle: { onChange: presence.subscribe },
@@ -68,7 +85,11 @@ const phoneWithUnsentJob = async () => {
       await clock.pass();
     };
   };
-  return { ...rig, launch, regainSignal: () => rig.failWhen(null, () => false) };
+  const open = () => {
+    render(<Root />);
+    return act(() => clock.pass());
+  };
+  return { ...rig, launch, open, regainSignal: () => rig.failWhen(null, () => false) };
 };
 
 test('a launch in the background sends the stored outbox, with no screen and no listener', async () => {
@@ -134,6 +155,27 @@ test('a launch in the background keeps the reminder that an earlier life of the 
   expect(await runTask()).toBe(Failed);
   expect([...scheduled.values()]).toMatchObject([{ content: { title: 'From before' } }]);
 });
+
+test('opening the app after a launch in the background takes the splash screen away', async () => {
+  const { launch, open } = await phoneWithUnsentJob();
+  launch();
+  await runTask();
+  hideAsync.mockClear();
+  await open();
+  expect(hideAsync).toHaveBeenCalled();
+});
+
+if (Platform.OS === 'ios') {
+  test('the app’s code is started with no screen only while there is work to send', async () => {
+    const { launch, regainSignal } = await phoneWithUnsentJob();
+    Settings.set({ [LAUNCH_FLAG]: null });
+    await launch()(false);
+    expect(Settings.get(LAUNCH_FLAG)).toBe(true);
+    regainSignal();
+    await runTask();
+    expect(Settings.get(LAUNCH_FLAG)).toBe(false);
+  });
+}
 
 test('leaving with everything sent asks for nothing', async () => {
   const { launch, regainSignal } = await phoneWithUnsentJob();

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 import { disk } from '#services/disk';
 
 jest.mock('expo-file-system', () => {
@@ -57,6 +58,15 @@ test('an upload is a PUT with the signed headers, and a refusal comes back as it
     'https://store.example/a',
     expect.objectContaining({ httpMethod: 'PUT', headers }),
   );
+});
+
+test.each([
+  ['active', 'background'],
+  ['background', 'foreground'],
+])('an upload that starts in the %s state takes iOS’s %s session', async (state, sessionType) => {
+  AppState.currentState = state;
+  await disk.upload('file:///a', 'https://store.example/a', {});
+  expect(File.prototype.upload.mock.lastCall[1]).toMatchObject({ sessionType });
 });
 
 test('the camera’s photo is found by its time, and nothing picked outlasts a sign-out', async () => {

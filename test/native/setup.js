@@ -54,9 +54,17 @@ jest.mock('expo-background-task', () => {
       if (!require('expo-task-manager').tasks.has(name)) throw new Error('Task is not defined.');
       registered.set(name, options);
     },
-    unregisterTaskAsync: async (name) => registered.delete(name),
+    unregisterTaskAsync: async (name) => {
+      // The real one first asks the phone whether the task is registered.
+      await new Promise(setImmediate);
+      registered.delete(name);
+    },
   };
 });
+jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () => ({
+  getConstants: () => ({ settings: {} }),
+  setValues: () => {},
+}));
 
 // With the limits that the real store documents.
 jest.mock('expo-secure-store', () => {

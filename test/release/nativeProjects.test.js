@@ -5,6 +5,7 @@ import manifest from '../../package.json' with { type: 'json' };
 import { runExpo } from '../../scripts/expo.js';
 import english from '../../src/i18n/locales/en/permissions.json' with { type: 'json' };
 import spanish from '../../src/i18n/locales/es/permissions.json' with { type: 'json' };
+import { LAUNCH_FLAG } from '../../src/services/launchFlag.js';
 
 const config = JSON.parse(runExpo('config', '--type', 'introspect', '--json'));
 const { ios, android } = config._internal.modResults;
@@ -93,6 +94,13 @@ describe('the generated sources', () => {
     assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false/);
     assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<true/);
     assert.doesNotMatch(read('android/app/src/main/AndroidManifest.xml'), /usesCleartextTraffic/);
+  });
+
+  test('iOS starts the app’s code with no scene, once its factory exists, if work is unsent', () => {
+    assert.match(
+      read('ios/Brightshift/AppDelegate.swift'),
+      new RegExp(`let factory = .+forKey: "${LAUNCH_FLAG}".+initializeReactHost`, 's'),
+    );
   });
 
   test('iOS leaves the documents folder out of backups at every launch', () => {

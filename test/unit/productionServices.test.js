@@ -81,10 +81,13 @@ test('an Android push has no topic, and a quiet push no sound on either platform
 });
 
 test('only a token that is gone for good counts as dead', async () => {
-  for (const error of ['Unregistered', 'Requested entity was not found.', 'NotRegistered']) {
+  const fromApns = ['Unregistered', 'ExpiredToken'];
+  for (const error of [...fromApns, 'Requested entity was not found.', 'NotRegistered']) {
     assert.equal((await relay(push, failedWith(error))).outcome, 'dead');
   }
-  await assert.rejects(relay(push, failedWith('BadDeviceToken')), /BadDeviceToken/);
+  for (const message of ['BadDeviceToken', 'ExpiredProviderToken']) {
+    await assert.rejects(relay(push, failedWith(message)), { message });
+  }
   await assert.rejects(relay(push, { counts: 0 }), /does not send to ios/);
   await assert.rejects(relay(push, {}, 503), /503/);
 });

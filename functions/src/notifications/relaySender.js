@@ -2,7 +2,7 @@ import { SECOND } from '../../../domain/time/durations.js';
 import { CHANNELS } from '../../../domain/notifications/links.js';
 
 // BadDeviceToken is left out: a relay set to the wrong APNs environment gives it for good tokens.
-const DEAD_TOKEN = /Unregistered|NotRegistered|Requested entity was not found/i;
+const DEAD_TOKEN = /Unregistered|ExpiredToken|NotRegistered|Requested entity was not found/i;
 
 const forIos = ({ badge, silent, collapseKey }, appId) => ({
   platform: 1,
