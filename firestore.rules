@@ -74,7 +74,7 @@ service cloud.firestore {
     }
 
     function isAtClientsSite(data) {
-      return data.site_id == null
+      return data.get('site_id', null) == null
         || (isId(data.site_id) && stored('sites', data.site_id).client_id == data.client_id);
     }
 
@@ -276,10 +276,12 @@ service cloud.firestore {
     function isNewFile(data, id) {
       return isNew(data, id, 'uploaded_by', ['name', 'category', 'client_id', 'person_id', 'expires_on',
           'person_left', 'field_visible', 'reader_id', 'rfp_id', 'bid_id', 'mime', 'extension', 'size_bytes',
-          'storage_key', 'upload_state', 'original_id', 'replaces_id', 'successor_id', 'superseded'], [])
+          'storage_key', 'upload_state', 'original_id', 'replaces_id', 'successor_id', 'superseded'],
+          ['site_id'])
         && isPendingMedia(data, 'files/' + id) && isText(data.name, 255)
         && (data.extension == null || data.extension.matches('[a-z0-9]{1,10}'))
         && data.category in ['contract', 'certificate', 'document'] && maybeDay(data.expires_on)
+        && (data.rfp_id == null ? isAtClientsSite(data) : data.get('site_id', null) == null)
         && (data.person_id == null ? isFiledInFolder(data) : isFiledAboutSomeone(data))
         && [data.original_id, data.replaces_id, data.successor_id, data.superseded, data.person_left]
           == [id, null, null, false, false];

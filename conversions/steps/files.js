@@ -11,6 +11,7 @@ const staysVisible = ({ field_visible, from_field, category }) =>
   field_visible && !(from_field && category === 'contract');
 
 const convertFields = ({ from_field, ...file }, path) => ({
+  site_id: null,
   person_id: null,
   person_left: false,
   reader_id: from_field ? file.uploaded_by : null,
@@ -38,9 +39,9 @@ const asRenewal = ({ path, values, ...operation }) => ({
 });
 
 /**
- * A file gains `person_id`, `person_left`, `reader_id`, `original_id` and `extension`. Its versions
- * are linked past deleted ones and hidden with the latest, and it takes its RFP's client. A renewal
- * was a create and a change, and is now one change.
+ * A file gains `site_id`, `person_id`, `person_left`, `reader_id`, `original_id` and `extension`. Its
+ * versions are linked past deleted ones and hidden with the latest, and it takes its RFP's client. A
+ * renewal was a create and a change, and is now one change.
  */
 export const files = {
   server: {

@@ -91,6 +91,7 @@ const FILES = [
     name: 'How the lobby should look.jpg',
     category: 'document',
     client_id: 'harbor',
+    site_id: 'harbor-tower',
     room: 'lobby',
   },
   { id: 'scope', name: 'Scope of work.pdf', category: 'document', rfp_id: 'library' },

@@ -26,6 +26,7 @@ export const FILE_CATEGORIES = ['contract', 'certificate', 'document'];
 const filing = object({
   category: field.choice(FILE_CATEGORIES, 'document'),
   client_id: field.reference(),
+  site_id: field.reference(),
   person_id: field.reference(),
   field_visible: field.flag(true),
 });
@@ -61,7 +62,9 @@ const filingIn = (values) =>
 
 const isSoundlyFiled = (file) =>
   !(isAlwaysHidden(file) && file.field_visible) &&
-  !(file.person_id && (file.client_id || file.rfp_id));
+  !(file.person_id && (file.client_id || file.rfp_id)) &&
+  // An RFP takes its files with it to another client.
+  !(file.site_id && file.rfp_id);
 
 const readVersions = ({ record }) => ({
   versions: { path: 'files', where: { original_id: record.original_id } },
@@ -77,7 +80,9 @@ const canRefile = (person, file, { values, related }) => {
 };
 
 /** A plan that patches a version, and files all the others as it is then filed. */
-const refiling = (patch, { record, related }) => {
+const refiling = (wanted, { record, related }) => {
+  const leavesClient = differingFields(record, wanted).includes('client_id');
+  const patch = { ...(leavesClient && { site_id: null }), ...wanted };
   const shared = filingIn(patch);
   if (!isSoundlyFiled({ ...record, ...shared })) return refused('invalid');
   const filingOf = (version) =>
@@ -90,7 +95,12 @@ const refiling = (patch, { record, related }) => {
   return applied({ ...patch, ...filingOf(record) }, { writes });
 };
 
-const edit = editAction({ schema: fileDetailsSchema, allowed: canRefile, planFor: refiling });
+const edit = editAction({
+  schema: fileDetailsSchema,
+  allowed: canRefile,
+  linked: [['client_id', 'site_id']],
+  planFor: refiling,
+});
 
 // The successor is made by the change that links it, so the loser of a race leaves nothing behind.
 const renew = {
@@ -158,6 +168,7 @@ export const files = {
   readers: FILE_READERS,
   refersTo: {
     client_id: 'clients',
+    site_id: 'sites',
     rfp_id: 'rfps',
     bid_id: (id, { rfp_id }) => `rfps/${rfp_id}/bids/${id}`,
   },

@@ -31,6 +31,12 @@ export const fileList = (
   };
 };
 
+/** By id, which needs no index of its own. They are few enough for the phone to sort. */
+export const filesAtSite = (user, site_id) => {
+  const { where, ...current } = fileList(user, {});
+  return { ...current, where: [...where, ...equalTo({ site_id })], orderBy: ['id', 'asc'] };
+};
+
 /** The hidden files that a user reads all the same. Field staff's folders do not count them. */
 export const ownHiddenFiles = (user) => ({
   path: 'files',

@@ -102,6 +102,51 @@ test('a cleaner reaches no hidden file through a version of their own', async ()
   assert.deepEqual(await readersOf(hidden), DESK);
 });
 
+const placeOf = async ({ path }) => {
+  const { client_id, site_id } = await company.read(path);
+  return [client_id, site_id];
+};
+const aSiteOf = async (client_id) => ({
+  client_id,
+  site_id: (await company.site(staff.priya, { id: client_id })).id,
+});
+
+test('a file may name only one of its own client’s sites, and none if it is on an RFP', async () => {
+  const [tower, school] = [await aSiteOf('harbor'), await aSiteOf('elmwood')];
+  const plan = await createAs(staff.maria, tower);
+  assert.deepEqual(await placeOf(plan), ['harbor', tower.site_id]);
+  for (const wrong of [{ client_id: 'elmwood' }, { client_id: null }, { rfp_id: 'r' }])
+    assert.equal(await createAs(staff.priya, { ...tower, ...wrong }), false);
+
+  const rfp = await company.rfp(staff.priya, { client_id: 'harbor' });
+  const terms = await upload(staff.priya, { client_id: 'harbor', rfp_id: rfp.id });
+  const answers = [
+    await act(staff.priya, plan, 'edit', { site_id: school.site_id }),
+    await act(staff.priya, terms, 'edit', tower),
+    await sendRenewal(staff.priya, await upload(staff.priya, tower), { site_id: school.site_id }),
+  ];
+  assert.deepEqual(
+    answers.map(({ reason }) => reason),
+    ['invalid', 'invalid', 'invalid'],
+  );
+  await act(staff.priya, plan, 'edit', { client_id: 'elmwood' });
+  assert.deepEqual(await placeOf(plan), ['elmwood', null]);
+});
+
+test('a file’s versions share its site, and leave it when they go to another client', async () => {
+  const tower = await aSiteOf('harbor');
+  const first = await upload(staff.priya, tower);
+  const second = await renew(staff.priya, first);
+  assert.deepEqual(await placeOf(second), ['harbor', tower.site_id]);
+
+  // From a phone that has not heard of the site.
+  const [stale, moved] = [{ ...second, site_id: null }, { client_id: 'elmwood' }];
+  assert.equal((await act(staff.priya, stale, 'edit', moved)).outcome, 'conflict');
+  const third = await renew(staff.priya, stale, moved);
+  for (const version of [first, second, third])
+    assert.deepEqual(await placeOf(version), ['elmwood', null]);
+});
+
 test('when two people renew one file at once, there is one current version', async () => {
   const old = await upload(staff.dana);
   const answers = await Promise.all(

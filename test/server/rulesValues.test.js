@@ -219,6 +219,7 @@ const OPTIONAL = {
   ],
   'rfps/r/bids': ['notes'],
   sites: ['supervisor_id'],
+  files: ['site_id'],
 };
 
 for (const collection of Object.keys(CASES)) {
@@ -233,7 +234,7 @@ for (const collection of Object.keys(CASES)) {
   });
 }
 
-for (const collection of ['tickets', 'workOrders', 'series']) {
+for (const collection of ['tickets', 'workOrders', 'series', 'files']) {
   test(`a new record in ${collection} can be only at a site of its own client`, async () => {
     const verdicts = [];
     for (const client_id of ['c', 'other']) {

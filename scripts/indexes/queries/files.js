@@ -1,5 +1,11 @@
 import { isField } from '#domain/people/roles';
-import { fileList, filesAboutPeople, folderList, ownHiddenFiles } from '#repositories/files';
+import {
+  fileList,
+  filesAboutPeople,
+  filesAtSite,
+  folderList,
+  ownHiddenFiles,
+} from '#repositories/files';
 import { A_DAY, combinations, matching } from '../samples.js';
 
 const PLACES = [
@@ -18,6 +24,7 @@ export const app = (user) => [
       fileList(user, { ...place, ...filters }),
     ),
   ),
+  filesAtSite(user, 's'),
   isField(user) ? ownHiddenFiles(user) : filesAboutPeople,
   folderList(user, ['company', 'client']),
 ];

@@ -8,7 +8,13 @@ import { groupBy, unique } from '#domain/shared/values';
 import { useActions } from '#hooks/data/useActions';
 import { useCount, useHeldRecords, useLiveList, usePagedList } from '#hooks/data/useList';
 import { useCopy } from '#hooks/data/useSources';
-import { fileList, fileOperations, folderList, ownHiddenFiles } from '#repositories/files';
+import {
+  fileList,
+  fileOperations,
+  filesAtSite,
+  folderList,
+  ownHiddenFiles,
+} from '#repositories/files';
 import { matcherOf } from '#sync/copy/querySpec';
 
 /** A kept version that has been renewed is still listed, until the new one is kept in its place. */
@@ -22,6 +28,24 @@ export const useFiles = (filters) => {
     .map((id) => held.get(id))
     .filter((file) => file?.superseded && matcherOf(spec)({ ...file, superseded: false }));
   return standIns.length > 0 ? { ...list, records: [...standIns, ...list.records] } : list;
+};
+
+/** All of a site's own files, the newest first. */
+export const useSiteFiles = (siteId) => {
+  const list = useLiveList(filesAtSite(useWorkspace().user, siteId));
+  return { ...list, records: [...list.records].sort((a, b) => b.created_at - a.created_at) };
+};
+
+const SIFTED_AT_ONCE = 12;
+
+/** A client's newest files that name no site. It reads on until it has found the `wanted` number. */
+export const useClientWideFiles = (client, wanted) => {
+  const list = useFiles({ client, limit: SIFTED_AT_ONCE });
+  const { records: read, more, loadMore } = list;
+  const records = read.filter(({ site_id }) => !site_id);
+  const isShort = more && records.length < wanted;
+  useEffect(() => void (isShort && loadMore()), [isShort, loadMore, read.length]);
+  return { ...list, records };
 };
 
 export const useFileCount = (filters) => useCount(fileList(useWorkspace().user, filters));

@@ -15,6 +15,7 @@ import { FILE_CATEGORIES } from '#domain/kinds/files';
 import { isField } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { useCollectFiles } from '#hooks/media/useAttachments';
+import { SiteField } from '#screens/App/Jobs/PlaceFields';
 import { useClientOptions } from '#screens/App/Shared/options';
 import { PersonField } from '#screens/App/Shared/PersonField';
 import { FileSources, PickedFile } from './FileSources.jsx';
@@ -86,6 +87,9 @@ export const DetailFields = ({ rfpId, renewing, isEarlierVersion }) => {
       field_visible: values.field_visible && usualVisibilityOf(patch),
     });
 
+  const chooseClient = (client_id) =>
+    client_id !== values.client_id && setValues({ ...values, client_id, site_id: null });
+
   const name = <TextField name="name" label={t('name')} />;
   const expiry = (
     <CalendarDateField
@@ -125,8 +129,10 @@ export const DetailFields = ({ rfpId, renewing, isEarlierVersion }) => {
           hint={t('clientHint')}
           options={clients}
           emptyText={t('directory:noClientsToPick')}
+          onChange={chooseClient}
         />
       )}
+      {!rfpId && <SiteField hint={t('siteHint')} />}
       {!rfpId && (
         <PersonField
           optional
@@ -134,7 +140,7 @@ export const DetailFields = ({ rfpId, renewing, isEarlierVersion }) => {
           label={t('about')}
           hint={t('aboutHint')}
           isEligible={({ id }) => canFileAbout(user, id)}
-          onChange={(person_id) => refile({ person_id, client_id: null })}
+          onChange={(person_id) => refile({ person_id, client_id: null, site_id: null })}
         />
       )}
       <Visibility rfpId={rfpId} />

@@ -52,12 +52,22 @@ const EditForm = ({ file }) => {
   );
 };
 
-const UploadForm = ({ renewing, params: { client, rfp, person, name, category, notice } }) => {
+const UploadForm = ({
+  renewing,
+  params: { client, site, rfp, person, name, category, notice },
+}) => {
   const { t } = useTranslation('files');
   const { create, renew } = useFileActions();
   const asking = useExpiryQuestion();
   const client_id = useKnown('rfps', rfp)?.client_id ?? client;
-  const origin = renewing ?? { client_id, rfp_id: rfp, person_id: person, name, category };
+  const origin = renewing ?? {
+    client_id,
+    site_id: site,
+    rfp_id: rfp,
+    person_id: person,
+    name,
+    category,
+  };
   const schema = renewing?.expires_on ? datedUploadSchema : uploadSchema;
 
   const save = ({ picked, ...details }) =>

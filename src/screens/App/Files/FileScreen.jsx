@@ -11,7 +11,7 @@ import { useUser } from '#hooks/account/useAccount';
 import { useBusy } from '#hooks/app/useFeedback';
 import { useFormat } from '#hooks/app/useFormat';
 import { useRemoval } from '#hooks/app/useRemoval';
-import { useNames } from '#hooks/directory/useDirectory';
+import { useNames, usePlace } from '#hooks/directory/useDirectory';
 import { useFileBytes } from '#hooks/files/useFileBytes';
 import { useFileActions } from '#hooks/files/useFiles';
 import { Heading } from '#screens/App/Shared/Heading';
@@ -67,6 +67,7 @@ const File = ({ file }) => {
   const canManage = canManageFile(useUser(), file);
   const folder = folderOf(file);
   const folderName = useFolderName(folder.kind, folder.owner_id);
+  const { site } = usePlace(file);
   const fewReaders = file.reader_id
     ? t('notFieldBut', { name: nameOf(file.reader_id) })
     : t('notField');
@@ -110,6 +111,7 @@ const File = ({ file }) => {
           ) : (
             <ListRow icon="folder" label={t('folder')} title={folderName} />
           )}
+          {site && <ListRow icon="site" label={t('directory:site')} title={site.name} />}
           <ListRow
             icon={file.field_visible ? 'visible' : 'hidden'}
             label={t('whoSees')}

@@ -11,7 +11,6 @@ import { RowGroup } from '#components/molecules/Section';
 import { isDeskStaff } from '#domain/people/roles';
 import { useUser } from '#hooks/account/useAccount';
 import { usePlace } from '#hooks/directory/useDirectory';
-import { LinkedFiles } from '#screens/App/Files/LinkedFiles';
 import { SiteScores } from '#screens/App/Inspections/PlaceScores';
 import { DirectionsButton } from '#screens/App/Jobs/PlaceGroup';
 import { Heading } from '#screens/App/Shared/Heading';
@@ -19,6 +18,7 @@ import { RecordGate } from '#screens/App/Shared/RecordGate';
 import { Screen } from '#screens/App/Shared/Screen';
 import { NoticesAbout } from '#screens/App/Waiting/NoticeCard';
 import { GuideRow } from './GuideLinks.jsx';
+import { SiteFiles } from './SiteFiles.jsx';
 import { SiteRoutines } from './SiteRoutines.jsx';
 import { SiteWork } from './SiteWork.jsx';
 import { SupervisorRow, useSupervisor } from './SupervisorRow.jsx';
@@ -97,7 +97,7 @@ const Site = ({ site }) => {
           <SiteRoutines site={site} />
           <SiteWork site={site} />
           {!site.archived && !client?.archived && <NewWork site={site} />}
-          <LinkedFiles title={t('sites:files')} filters={{ client: site.client_id }} />
+          <SiteFiles site={site} />
         </Deferred>
       </Page>
     </Screen>
