@@ -149,6 +149,27 @@ test('a list is read again when more has changed than its feed carries', async (
   );
 });
 
+test('a list is read again only if that much changed between its page and its feed’s first answer', async () => {
+  const rig = await createCopyRig(supervisor, tickets(100));
+  const { reader } = rig.services.backend;
+  const { watch } = reader;
+  reader.watch = (...inputs) => rig.clock.after(3 * SECOND, () => watch(...inputs));
+  for (const at of many(12, (each) => each)) {
+    rig.server.create(anOrder({ id: `o${at}`, created_by: 'other' }));
+    await rig.settle();
+  }
+  await rig.readsOf(() => rig.reads.browse(orderList(supervisor, {})));
+  assert.equal(await rig.readsOf(rig.settle), 12);
+
+  await rig.readsOf(() => rig.reads.browse(open));
+  tickets(25).forEach(({ path }) => rig.server.write(path, { status: 'resolved' }));
+  await rig.settle();
+  assert.deepEqual(
+    rig.idsIn(open),
+    many(30, (at) => `t${at + 25}`),
+  );
+});
+
 /** The 150th is asked for before the rest, and commits after them. */
 const importOutOfOrder = async (rig, make, meanwhile) => {
   const requestedAt = rig.clock.now() - SECOND;

@@ -10,7 +10,7 @@ const nameOf = (path) => PREFIX + path;
  * A feed is a listener on a collection's latest changes, which keeps its pages and counts true at
  * the price of one read a change. When more changes than it carries, they are all read again.
  */
-export const createFeeds = ({ user, copy, listeners, clock, advance }) => {
+export const createFeeds = ({ user, reader, copy, listeners, clock, advance }) => {
   const cursors = new Map();
   const rechecks = new Map();
 
@@ -26,23 +26,26 @@ export const createFeeds = ({ user, copy, listeners, clock, advance }) => {
     });
   };
 
-  const hear = (path, records, askedAt) => {
+  const hear = (path, records, askedAt, openedAt) => {
     const before = cursors.get(path);
     const cursor = advance(before ?? START, records);
     copy.receive(records, askedAt);
     cursors.set(path, cursor);
     const oldest = records[FEED_SIZE - 1]?.updated_at;
-    if (oldest > before?.newest) copy.expire(path);
+    // Pages are asked for as a feed opens, which the wait for its first answer places in time.
+    const opening = Math.max(reader.pastServerTime(), cursor.newest - (clock.now() - openedAt));
+    if (oldest > (before?.newest ?? opening)) copy.expire(path);
     if (oldest > (before ?? cursor).upTo) expireOnceSettled(path);
   };
 
   const planFor = (path) => {
     // Nothing is known of what changed before a feed's first answer.
     if (!cursors.has(path)) copy.expire(path);
+    const openedAt = clock.now();
     return {
       spec: changesOf(user, path, cursors.get(path)),
       range: { limit: FEED_SIZE },
-      onRecords: (records, askedAt) => hear(path, records, askedAt),
+      onRecords: (records, askedAt) => hear(path, records, askedAt, openedAt),
     };
   };
 
