@@ -8,12 +8,12 @@ const PATIENCE = 10 * SECOND;
 const RECONNECT_INTERVAL = 2 * PATIENCE;
 
 /**
- * Whether the server can be heard. A phone can have bars and no way out, so the one witness is a
- * listener that is live; anything that casts doubt on it makes it connect again. Its states:
+ * Whether the server can be heard. A phone can have bars and no way out, so the only witnesses are a
+ * live listener and an answered request; any doubt makes the listener connect again. Its states:
  *   starting  nothing is known yet, and the user is shown no warning
  *   live      the listener hears the server
- *   down      it does not, and connects again every so often
- *   silent    down, and a request went unanswered too, so the next answer is worth a try at once
+ *   answered  it does not yet, but a request has just had an answer
+ *   down      neither, and the listener connects again every so often
  */
 export const openLink = async ({ network, reader, storage, clock }) => {
   const shown = createStore({
@@ -23,6 +23,8 @@ export const openLink = async ({ network, reader, storage, clock }) => {
   const cameOnline = createSignal();
   let state;
   let hasNetwork = true;
+  // How often the link has come or gone. A request from before the last time says nothing of it now.
+  let changes = 0;
   let cancelTimer = () => {};
 
   const enter = (next, delay, onTimeout) => {
@@ -31,16 +33,29 @@ export const openLink = async ({ network, reader, storage, clock }) => {
     cancelTimer = clock.after(delay, onTimeout);
   };
 
+  const show = (next) => {
+    const hasChanged = next.online !== shown.get().online;
+    if (hasChanged) changes += 1;
+    shown.set(next);
+    if (hasChanged && next.online) cameOnline.emit();
+  };
+
   const beLive = () => {
     enter('live', MINUTE, beLive);
-    shown.set({ online: true, syncedAt: clock.now() });
+    show({ online: true, syncedAt: clock.now() });
     // Only a label depends on this, so a full disk may lose it.
     storage.setItem(SYNCED_AT_KEY, String(clock.now())).catch(() => {});
   };
 
+  const beAnswered = () => {
+    enter('answered', RECONNECT_INTERVAL, reconnect);
+    if (!shown.get().online) reader.reconnect();
+    show({ online: true });
+  };
+
   const goDown = () => {
-    enter(state === 'silent' ? 'silent' : 'down', RECONNECT_INTERVAL, reconnect);
-    shown.set({ online: false });
+    enter('down', RECONNECT_INTERVAL, reconnect);
+    show({ online: false });
   };
 
   // Left alone, Firestore's listeners take up to a minute to come back.
@@ -55,6 +70,7 @@ export const openLink = async ({ network, reader, storage, clock }) => {
   const stopWatching = network.onChange((connected) => {
     if (connected === hasNetwork) return;
     hasNetwork = connected;
+    changes += 1;
     if (connected) reconnect();
     else goDown();
   });
@@ -65,16 +81,18 @@ export const openLink = async ({ network, reader, storage, clock }) => {
     onOnline: cameOnline.subscribe,
 
     setLive: (isLive) => {
-      const before = state;
-      if (!isLive) goDown();
-      else if (before !== 'live') beLive();
-      if (isLive && ['down', 'silent'].includes(before)) cameOnline.emit();
+      if (isLive && state !== 'live') beLive();
+      if (!isLive && state !== 'answered') goDown();
     },
 
-    /** Tells the link how a request went. */
-    setAnswered: (wasAnswered) => {
-      if (state === (wasAnswered ? 'silent' : 'live')) reconnect();
-      if (!shown.get().online) state = wasAnswered ? 'down' : 'silent';
+    /** Gives the function to call with whether a request that sets out now was answered. */
+    noteRequest: () => {
+      const changesAtStart = changes;
+      return (wasAnswered) => {
+        if (changes !== changesAtStart) return;
+        if (wasAnswered && state !== 'live') beAnswered();
+        if (!wasAnswered && ['live', 'answered'].includes(state)) reconnect();
+      };
     },
 
     retry: () => !shown.get().online && reconnect(),

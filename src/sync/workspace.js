@@ -36,7 +36,7 @@ export const openWorkspace = async ({ user, services, workingSet, onProfile }) =
     defaultOptions: { queries: { networkMode: 'always', retry: 1 } },
   });
   const [outbox, downloads] = await Promise.all([
-    openOutbox({ ...parts, copy, onAnswered: link.setAnswered }),
+    openOutbox({ ...parts, copy, onRequest: link.noteRequest }),
     openDownloads({ ...parts, copy, reads }),
   ]);
 

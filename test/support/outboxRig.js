@@ -74,7 +74,7 @@ export const createRig = async (...records) => {
         clock,
         backend,
         mediaStore,
-        onAnswered: (wasAnswered) => rig.answers.push(wasAnswered),
+        onRequest: () => (wasAnswered) => rig.answers.push(wasAnswered),
         report: (error) => rig.reports.push(error),
       }),
     );

@@ -17,9 +17,9 @@ const DRAW_FIRST = 100;
 
 /**
  * One user's unsent work: stored before it is shown, and kept until the server has answered.
- * `onAnswered` hears whether each request got an answer.
+ * `onRequest` is called as each request sets out, and what it returns hears whether it was answered.
  */
-export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }) => {
+export const openOutbox = async ({ user, copy, onRequest, limits, ...services }) => {
   const { storage, disk, clock, newId, report } = services;
   const userId = user.id;
   const send = createSender({ ...services, userId });
@@ -53,6 +53,7 @@ export const openOutbox = async ({ user, copy, onAnswered, limits, ...services }
   };
 
   const attempt = async (batch, controls) => {
+    const onAnswered = onRequest?.();
     const answer = await send(batch, controls);
     if (isClosed) return answer.verdicts;
     onAnswered?.(!answer.verdicts.includes(UNREACHABLE));
