@@ -60,6 +60,8 @@ export const createFormat = ({ t, currency, timeZone }) => {
     shortDate: (at) => (isSameYear(at, Date.now()) ? dayOfYear : date)(at),
     due: (at) => (isWholeDay(at) ? day(at) : moment(at)),
     money: (amount) => (Number.isInteger(amount) ? whole : exact).format(amount),
+    // iOS has no `formatToParts`.
+    currencyMark: whole.format(0).replace(/[\d\s]/g, ''),
     size: formatSize,
     distance: (metres) =>
       metres < MILE / 10

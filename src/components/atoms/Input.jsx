@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useStyles } from '#themes/useStyles';
 import { stylesFor } from './Input.styles.js';
+import { Text } from './Text.jsx';
 
-export const Input = ({ label, lines, error, button, onBlur, ...props }) => {
+export const Input = ({ label, lines, error, prefix, button, onBlur, ...props }) => {
   const { styles, theme } = useStyles(stylesFor);
   const [isFocused, setFocused] = useState(false);
 
@@ -14,6 +15,11 @@ export const Input = ({ label, lines, error, button, onBlur, ...props }) => {
 
   return (
     <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      {prefix && (
+        <Text color="quiet" style={styles.prefix}>
+          {prefix}
+        </Text>
+      )}
       <TextInput
         aria-label={label}
         multiline={Boolean(lines)}
@@ -23,6 +29,7 @@ export const Input = ({ label, lines, error, button, onBlur, ...props }) => {
         onBlur={leave}
         style={[
           styles.input,
+          prefix && styles.afterPrefix,
           lines && [
             styles.lines,
             { minHeight: theme.touch + (lines - 1) * theme.type.body.lineHeight },

@@ -23,5 +23,7 @@ export const stylesFor = ({ colors, radius, space, touch, type }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  prefix: { alignSelf: 'center', paddingLeft: space.md },
+  afterPrefix: { paddingLeft: space.xs },
   lines: { maxHeight: 220, paddingTop: 14, paddingBottom: space.xs, textAlignVertical: 'top' },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { array } from 'yup';
 import { IconButton } from '#components/atoms/IconButton';
 import { Stack } from '#components/atoms/Layout';
+import { AmountField } from '#components/molecules/AmountField';
 import { CalendarDateField } from '#components/molecules/CalendarDateField';
 import { ChoiceField } from '#components/molecules/ChoiceField';
 import { FieldFrame } from '#components/molecules/FieldFrame';
@@ -59,7 +60,7 @@ const BidForm = ({ rfp, bid, isFromNotice }) => {
       onSave={(values) => save(rfp, bid, values)}
       removal={bid && canDeleteBid(user, bid, { parent: rfp }) && removal}
     >
-      <TextField name="amount" label={t('amount')} keypad="amount" />
+      <AmountField name="amount" label={t('amount')} />
       <ChoiceField
         name="status"
         label={t('statusField')}

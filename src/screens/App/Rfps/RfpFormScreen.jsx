@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { AmountField } from '#components/molecules/AmountField';
 import { CalendarDateField } from '#components/molecules/CalendarDateField';
 import { ChoiceField } from '#components/molecules/ChoiceField';
 import { MomentField } from '#components/molecules/MomentField';
@@ -45,7 +46,7 @@ const Fields = () => {
         hint={t('walkthroughHint')}
       />
       <CalendarDateField name="issued_on" label={t('issued')} />
-      <TextField optional name="est_value" label={t('value')} keypad="amount" />
+      <AmountField optional name="est_value" label={t('value')} />
       <PersonField name="owner_id" label={t('owner')} isEligible={isDeskStaff} />
       <ChoiceField
         name="stage"
