@@ -83,25 +83,27 @@ const aDisk = () => ({
 const openApp = async (
   path,
   user,
-  { storage = createMemoryStorage(), disk = aDisk(), camera } = {},
+  { storage = createMemoryStorage(), disk = aDisk(), camera, call } = {},
 ) => {
   if (user) await storage.setItem('session', JSON.stringify(user));
   const reader = {
     page: jest.fn(async (spec) => answer(spec)),
     totals: async (spec) => ({ count: answer(spec).length, sum: 0 }),
     pastServerTime: () => 0,
-    watch: (spec, range, { onRecords }) => {
+    watch: jest.fn((spec, range, { onRecords }) => {
       Promise.resolve().then(() => onRecords(answer(spec)));
       return () => {};
-    },
+    }),
   };
   const services = {
     ...commonServices,
     ...{ storage, disk, fileViewer, clock: createManualClock(), newId: randomUUID },
     camera: { compress: async (uri) => uri, ...camera },
+    documents: { choose: async () => ({ name: 'Clients.csv', uri: 'file:///Clients.csv' }) },
     company: { name: 'Acme Cleaning', zone: 'America/Chicago', currency: 'USD' },
     backend: {
       reader,
+      call,
       auth: { ...doesNothing('ready', 'onChange', 'signOut'), userId: () => null },
     },
     crashReports: { capture: jest.fn(), identify: () => {} },
@@ -171,6 +173,29 @@ const tap = async (name) => {
   fireEvent.press(screen.getByRole('button', { name }));
   await settle();
 };
+
+test.each([
+  ['edit/rfp', 'Estimated value'],
+  ['edit/bid/x', 'Amount'],
+])('%s shows the currency’s mark, apart from its field’s label and value', async (path, label) => {
+  await openApp(path, me);
+  expect(screen.getByText('$')).toBeOnTheScreen();
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('');
+});
+
+test('an import goes on while its chunks are answered, though the listeners drop out', async () => {
+  const names = Array.from({ length: 101 }, (_, at) => `Mill ${at}`);
+  const disk = { ...aDisk(), bytesOf: async () => Buffer.from(['Client', ...names].join('\n')) };
+  const call = jest.fn(async (name, { rows }) => {
+    for (const [, , { onLive }] of backend.reader.watch.mock.calls) onLive(false);
+    return { states: rows.map(() => 'added') };
+  });
+  const { backend } = await openApp('import/clients', me, { disk, call });
+  await tap('Choose file');
+  await tap('Import 101');
+  expect(screen.getByText('Added: 101')).toBeOnTheScreen();
+  expect(call).toHaveBeenCalledTimes(2);
+});
 
 test('a denied camera offers the library instead', async () => {
   const take = () => Promise.reject(new Problem('cameraDenied'));

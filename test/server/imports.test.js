@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Query } from 'firebase-admin/firestore';
+import { Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
 import { importRows } from '../../functions/src/imports/importRows.js';
 import { staffOf } from '../support/calls.js';
 import { openCompany } from '../support/company.js';
@@ -96,17 +96,45 @@ test('a chunk reads the same however much is there, and still finds what was typ
   await direct.company.site(office, bank, { name: 'Vault', address: '1 Main St' });
 
   const queries = t.mock.method(Query.prototype, 'get');
+  const lookups = t.mock.method(Firestore.prototype, 'getAll');
   const reads = [];
   for (let chunk = 0; chunk < 4; chunk += 1) {
-    queries.mock.resetCalls();
+    [queries, lookups].forEach(({ mock }) => mock.resetCalls());
     await importDirectly(
       Array.from({ length: 100 }, (_, at) =>
         siteRow(at % 2 ? 'Bank' : `Client ${chunk} ${at}`, `Site ${chunk} ${at}`),
       ),
     );
     const answers = await Promise.all(queries.mock.calls.map(({ result }) => result));
-    reads.push(answers.reduce((sum, { size }) => sum + Math.max(size, 1), 0));
+    const lookedUp = lookups.mock.calls.flatMap((call) => call.arguments).length;
+    reads.push(answers.reduce((sum, { size }) => sum + Math.max(size, 1), lookedUp));
   }
-  assert.deepEqual(reads.slice(1), [201, 201, 201]);
+  assert.deepEqual(reads.slice(1), [58, 58, 58]);
   assert.deepEqual(await importDirectly([siteRow('Bank', 'Vault')]), ['present']);
+});
+
+test('a chunk is one commit, so a failure leaves none of it and the next try adds it all', async (t) => {
+  await direct.company.reset();
+  const rows = ['North', 'South'].map((name) => ({
+    client: { name: 'Mill' },
+    site: { name, address: '1 Main St', notes: `${name} door` },
+  }));
+  const commits = t.mock.method(WriteBatch.prototype, 'commit');
+  commits.mock.mockImplementationOnce(() => Promise.reject(new Error('Cut off')));
+  await assert.rejects(importDirectly(rows), /Cut off/);
+  assert.deepEqual(await importDirectly(rows), ['added', 'added']);
+  assert.equal(commits.mock.callCount(), 2);
+  const notes = (await direct.company.all('guides')).map((guide) => guide.notes);
+  assert.deepEqual(notes.sort(), ['North door', 'South door']);
+});
+
+test('a record that was imported and then renamed is left alone, and the rest of its chunk is added', async () => {
+  await direct.company.reset();
+  await importDirectly([siteRow('Mill', 'North')]);
+  const [site] = await direct.company.all('sites');
+  await direct.company.update(site, { name: 'Annex' });
+  const states = await importDirectly([siteRow('Mill', 'North'), siteRow('Mill', 'South')]);
+  const names = (await direct.company.all('sites')).map(({ name }) => name);
+  assert.deepEqual(states, ['present', 'added']);
+  assert.deepEqual(names.sort(), ['Annex', 'South']);
 });

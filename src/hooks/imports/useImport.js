@@ -66,15 +66,13 @@ export const useImport = (layout, existing) => {
     );
 
   // Rows change state chunk by chunk, so after a failure this sends only what is left.
-  const send = async () => {
+  const sendWaiting = async (backend) => {
     const waiting = preview.rows.filter(({ state }) => state === 'new');
     const complete = layout.completerOf?.(waiting.map(({ values }) => values));
     while (waiting.length > 0 && !hasLeft.current) {
       const chunk = waiting.splice(0, layout.chunkSize);
       const rows = chunk.map(({ values }) => complete?.(values) ?? values);
-      const { states } = await call((backend) =>
-        backend.call('importRows', { kind: layout.name, rows }),
-      );
+      const { states } = await backend.call('importRows', { kind: layout.name, rows });
       replaceRows(
         chunk.map((row, at) => ({
           ...row,
@@ -99,7 +97,7 @@ export const useImport = (layout, existing) => {
     chooseOwner: (owner) => revise({ owner }),
     chooseMeaning,
     answerTwins,
-    send,
+    send: () => call(sendWaiting),
     shareTemplate,
   };
 };
