@@ -51,12 +51,23 @@ const functions = createFunctions({
 const isEmptied = async ({ ref }) =>
   (await ref.firestore.collection('profiles').limit(1).get()).empty;
 
+let lastEventId = null;
+
+// The emulator delivers one event at a time, in order. A test's marker goes back to the end of that
+// queue until nothing has come before it, so once it is gone, what triggers set off is done too.
+const passMarker = (marker) =>
+  marker.get('behind') === lastEventId
+    ? marker.ref.delete()
+    : marker.ref.set({ behind: lastEventId });
+
 export const app = {
   ...functions,
   afterRecord: onDocumentWritten('{collection}/{id}', async (event) => {
-    const { after } = event.data;
-    // Events are taken in turn, so a test knows that those before a marker are done once it is gone.
-    if (event.params.collection === 'queueMarkers') return after.exists && after.ref.delete();
+    const { before, after } = event.data;
+    // Only the emulator tells of deleting what was never there.
+    if (!before.exists && !after.exists) return null;
+    if (event.params.collection === 'queueMarkers') return after.exists && passMarker(after);
+    lastEventId = event.id;
     // Emptying the emulator deletes every record, and each would leave a hint in the next test.
     if (!after.exists && (await isEmptied(after))) return null;
     return functions.afterRecord.run(event);

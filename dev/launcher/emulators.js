@@ -41,6 +41,8 @@ export const startEmulators = async (addresses, host) => {
         // Each request that runs at the same time as another starts a whole new process.
         FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: '90',
+        // Or it lists the functions through a random port from 8000 to 9000, which another set may want.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: folder,
         NO_UPDATE_NOTIFIER: '1',
         npm_config_offline: 'true',
       },

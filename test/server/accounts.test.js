@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { DEMO_COMPANY } from '../../dev/company.js';
 import { staffFormEdit } from '../../domain/kinds/profiles.js';
+import { SECOND } from '../../domain/time/durations.js';
 import { ADMIN_ACTIONS, administer } from '../../functions/src/accounts/administer.js';
 import { backendOf, staffOf } from '../support/calls.js';
-import { eventually, openCompany } from '../support/company.js';
+import { openCompany } from '../support/company.js';
 
 const company = openCompany();
 await company.reset();
@@ -138,17 +140,15 @@ test('a failed e-mail leaves an invitation that can be sent again', async () => 
 });
 
 test('a mail server that hangs is given up on in seconds, and the person shows as having no invitation', async () => {
-  const mailer = { send: () => new Promise(() => {}) };
+  // Timers fire in the order that they are due, however slow the machine is.
+  const mailer = { send: () => pause(20 * SECOND) };
   const request = {
     action: 'invite',
     user_id: randomUUID(),
     values: inviteOf('hung@test.example'),
   };
-  let answer;
-  administer({ ...company, company: DEMO_COMPANY, mailer }, request, admin).then(
-    (given) => (answer = given),
-  );
-  await eventually(() => assert.equal(answer?.mailProblem, 'mailFailed'), Date.now() + 20_000);
+  const answer = await administer({ ...company, company: DEMO_COMPANY, mailer }, request, admin);
+  assert.equal(answer.mailProblem, 'mailFailed');
   assert.equal((await company.read(`profiles/${request.user_id}`)).invitation, 'unsent');
 });
 

@@ -53,9 +53,8 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
   await company.task(person, { title: 'Private errand', due_at: Date.now() });
   await company.set(`deviceTokens/${user_id}_a`, { user_id, token: 'their-push-token' });
   await company.set(`deletionRequests/${user_id}`, { user_id, status: 'pending' });
-  await eventually(async () =>
-    assert.equal((await company.db.collectionGroup('deliveries').get()).size, 4),
-  );
+  await company.caughtUp();
+  assert.equal((await company.db.collectionGroup('deliveries').get()).size, 4);
   const heard = (await company.notificationsOf(admin)).map(({ body }) => body);
   assert.ok(heard.includes('Zelda Quintanilla asked for their data to be deleted'));
 
@@ -88,7 +87,11 @@ test('a deletion that failed halfway is run again, and leaves no trace of the pe
   );
   assert.equal((await company.read(`deletionRequests/${user_id}`)).status, 'pending');
   await api.call('administer', request);
+  await company.caughtUp();
 
+  // Phones are told the avatar's path, so that they drop the picture.
+  const [{ path: hint }] = await company.all('hints', ['about', '==', avatar.path]);
+  await company.db.doc(hint).delete();
   assert.deepEqual(await tracesLeft(), []);
   assert.deepEqual(await company.all('notifications'), []);
   assert.equal((await company.read(`deletionRequests/${user_id}`)).status, 'completed');
@@ -103,6 +106,7 @@ test('an admin starts a deletion only for someone who has left, and it frees the
   const act = (action) => api.call('administer', { action, user_id: leaver.id });
   await assert.rejects(act('startDeletion'), { code: 'personActive' });
   for (const action of ['deactivate', 'startDeletion', 'completeDeletion']) await act(action);
+  await company.caughtUp();
   assert.ok(!(await everything()).includes('wilmer.pena'));
 });
 
@@ -123,6 +127,7 @@ test('former staff are listed while they are away, and phones are told once one 
 
   await company.db.recursiveDelete(company.db.collection('hints'));
   for (const action of ['startDeletion', 'completeDeletion']) await act(action);
+  await company.caughtUp();
   assert.equal(await listedName(), 'Former employee');
   for (const path of ['formerStaff/0', leaver.path])
     assert.equal((await company.all('hints', ['about', '==', path])).length, 1, path);

@@ -6,6 +6,7 @@ import { eventually, openCompany } from '../support/company.js';
 import { areaRated } from '../support/inspections.js';
 
 const company = openCompany();
+await company.reset();
 const { field, supervisor } = await staffOf(company);
 const client = await company.client(supervisor);
 

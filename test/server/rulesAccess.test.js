@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { serverTimestamp } from 'firebase/firestore';
+import { serverTimestamp } from 'firebase/firestore/lite';
 import { collectionOf, idOf } from '../../domain/records/paths.js';
 import { newRecordFields } from '../../domain/records/registry.js';
 import { LEAST_INPUT } from '../support/records.js';

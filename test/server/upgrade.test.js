@@ -30,14 +30,11 @@ test('a migration tells nobody, though triggers hear its writes and phones can',
     ),
   );
 
-  // An ordinary write to a converted record is told, so by then the migration's would have been.
+  // An ordinary write to a converted record is told.
   await company.update({ path: 'tickets/salt' }, { assignee_id: 'linh' });
-  const told = async () =>
-    (await company.all('notifications'))
-      .filter(({ path }) => !oldRecord(path))
-      .map(({ user_id }) => user_id);
-  await eventually(async () => assert.ok((await told()).length >= 2));
-  assert.deepEqual((await told()).sort(), ['linh', 'samuel']);
+  await company.caughtUp();
+  const told = (await company.all('notifications')).filter(({ path }) => !oldRecord(path));
+  assert.deepEqual(told.map(({ user_id }) => user_id).sort(), ['linh', 'samuel']);
 });
 
 const sendAllOf = async (id, phone, uploaded) => {
@@ -91,6 +88,7 @@ test('work queued by version 1.1.0 all arrives after the upgrade', async () => {
   const notices = phone.valuesUnder('outbox/').filter(({ loss }) => loss);
   const uploaded = new Set();
   for (const id of PHONE_USERS) await sendAllOf(id, phone, uploaded);
+  await company.caughtUp();
 
   assert.deepEqual(phone.valuesUnder('outbox/'), notices);
   for (const { path, media } of old.valuesUnder('outbox/')) {
@@ -101,10 +99,8 @@ test('work queued by version 1.1.0 all arrives after the upgrade', async () => {
     }
   }
   for (const [path, fields] of Object.entries(EFFECTS)) {
-    await eventually(async () => {
-      const record = await company.read(path);
-      assert.deepEqual(record, { ...record, ...fields });
-    });
+    const record = await company.read(path);
+    assert.deepEqual(record, { ...record, ...fields });
   }
 
   const { title, assignee_ids } = ruleOn(await company.read('series/porter'), '2027-01-20');

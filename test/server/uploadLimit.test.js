@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_UPLOAD_BYTES } from '../../domain/files/media.js';
-import { DAY } from '../../domain/time/durations.js';
+import { DAY, MINUTE } from '../../domain/time/durations.js';
 import { spendAllowance } from '../../functions/src/media/allowance.js';
 import { signMedia } from '../../functions/src/media/signMedia.js';
+import { waitOutDayChange } from '../support/dayChange.js';
 import { openDirectServer } from '../support/directServer.js';
 import { LEAST_INPUT } from '../support/records.js';
 
@@ -21,6 +22,7 @@ const ask = (person, { path }) =>
   );
 
 test('of 60 uploads of 25 MB, one person gets 40 today and the rest on another day', async () => {
+  await waitOutDayChange(MINUTE);
   const [cleaner, colleague] = await Promise.all([
     company.person('field'),
     company.person('field'),

@@ -44,7 +44,7 @@ export const openCompany = (projectId = addresses.projectId) => {
       ),
     );
 
-  /** Waits until the triggers have worked through all that has been written so far. */
+  /** Waits until the triggers have worked through all that has been written, by them too. */
   const caughtUp = async () => {
     if (projectId !== addresses.projectId) return;
     const marker = await db.collection('queueMarkers').add({});
@@ -52,7 +52,7 @@ export const openCompany = (projectId = addresses.projectId) => {
       async () => {
         if ((await marker.get()).exists) throw new Error('The triggers are still behind.');
       },
-      Date.now() + 2 * MINUTE,
+      Date.now() + 5 * MINUTE,
     );
   };
 

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import * as sdk from 'firebase/firestore';
+import { initializeApp } from 'firebase/app';
+import * as sdk from 'firebase/firestore/lite';
 import { toStored } from '../../domain/records/stored.js';
 import { createQueries } from '../../src/services/firebase/queries.js';
 import { addresses } from './addresses.js';
@@ -24,6 +25,14 @@ const isAllowed = (request) =>
     (error) => (error.code === 'permission-denied' ? false : Promise.reject(error)),
   );
 
+// The lite SDK, as for the app's own writes and pages: the full one reads through a stream that can break.
+const connectAs = (projectId, uid) => {
+  const db = sdk.getFirestore(initializeApp({ projectId }, `${projectId} ${uid}`));
+  const login = uid === 'signed-out' ? {} : { mockUserToken: { sub: uid } };
+  sdk.connectFirestoreEmulator(db, addresses.host, addresses.ports.firestore, login);
+  return db;
+};
+
 /** A project with the rules and no triggers. `as(uid)` gives requests that answer true or false. */
 export const openRules = async (projectId) => {
   setLogLevel('silent');
@@ -32,21 +41,13 @@ export const openRules = async (projectId) => {
     port: addresses.ports.firestore,
     rules: readFileSync('firestore.rules', 'utf8'),
   };
-  const environment = await initializeTestEnvironment({ projectId, firestore });
+  await initializeTestEnvironment({ projectId, firestore });
   const company = openCompany(projectId);
   await company.reset();
   const databases = new Map();
 
   const as = (uid) => {
-    if (!databases.has(uid)) {
-      databases.set(
-        uid,
-        (uid === 'signed-out'
-          ? environment.unauthenticatedContext()
-          : environment.authenticatedContext(uid)
-        ).firestore(),
-      );
-    }
+    if (!databases.has(uid)) databases.set(uid, connectAs(projectId, uid));
     const db = databases.get(uid);
     const set = (path, fields, raw) =>
       isAllowed(

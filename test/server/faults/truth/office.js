@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { SECOND } from '../../../../domain/time/durations.js';
 import { reactToWrite } from '../../../../functions/src/records/reactions.js';
 
@@ -6,19 +5,17 @@ const times = (length, make) => Promise.all(Array.from({ length }, make));
 
 /** Everyone but the phones' users, and the server itself. It seeds the company, and gives its deeds. */
 export const openOffice = async ({ company, server }, staff, world) => {
-  const { oneOf } = world;
+  const { oneOf, newId } = world;
   const clerk = await company.person('office');
   const ids = staff.map(({ id }) => id);
   const events = [];
 
   const traced = (collection, facts) => {
-    const id = randomUUID();
+    const id = newId();
     return { id, canary: `${collection}/${id}`, ...facts };
   };
   const inOrderMade = async (collection) =>
-    (await company.all(collection))
-      .filter(({ canary }) => canary)
-      .sort((a, b) => a.created_at - b.created_at);
+    (await company.all(collection)).filter(({ canary }) => canary);
   const any = async (collection) => oneOf(await inOrderMade(collection));
 
   const write = async (before, change) => {

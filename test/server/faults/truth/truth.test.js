@@ -1,18 +1,22 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { register } from 'node:module';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import * as fc from 'fast-check';
+import { MINUTE } from '../../../../domain/time/durations.js';
 import { bindActions } from '../../../../src/repositories/actions.js';
 import { commentOperations } from '../../../../src/repositories/comments.js';
 import { taskOperations } from '../../../../src/repositories/tasks.js';
 import { ticketOperations } from '../../../../src/repositories/tickets.js';
 import { eventually } from '../../../support/company.js';
+import { waitOutDayChange } from '../../../support/dayChange.js';
 import { openDirectServer } from '../../../support/directServer.js';
 import { checkScreens, checkStorage, checkWorkingSet } from './checks.js';
-import { createLivePhone } from './livePhone.js';
 import { openOffice } from './office.js';
 import { screensOf } from './screens.js';
+
+register('../../../support/phoneTransport.js', import.meta.url);
+const { createLivePhone } = await import('./livePhone.js');
 
 const SEED = Number(process.env.SEED ?? 2027);
 const ROUNDS = Math.ceil(Number(process.env.OPS ?? 80) / 40);
@@ -33,8 +37,11 @@ const createDice = (seed) => {
 
 const { oneOf, shuffled } = createDice(SEED);
 const faultDice = createDice(SEED + 1);
+let lastId = 1_000_000;
 const world = {
   oneOf,
+  // They sort in the order made, so that a seed picks the same records in every run.
+  newId: () => `r${(lastId += 1)}`,
   errors: [],
   isCalm: true,
   needsAMinute: false,
@@ -46,8 +53,11 @@ const screenNamesOf = (phone) => Object.keys(screensOf(phone.workspace().user));
 
 const tapOn = (collection, builders, tap) => (phone) => {
   const { user, outbox, copy } = phone.workspace();
-  const record = oneOf([...copy.known(collection).values()]);
-  return record && tap(bindActions(builders, { user, newId: randomUUID, add: outbox.add }), record);
+  const held = copy.known(collection);
+  const record = held.get(oneOf([...held.keys()].sort()));
+  return (
+    record && tap(bindActions(builders, { user, newId: world.newId, add: outbox.add }), record)
+  );
 };
 
 const navigate = (phone) => phone.show(screenNamesOf(phone).filter(() => oneOf([true, false])));
@@ -66,6 +76,7 @@ const ON_A_PHONE = [
 const checkOnceQuiet = async (phone, company) => {
   phone.setCut(false);
   await eventually(() => assert.equal(phone.workspace().outbox.ledger.size(), 0));
+  await company.caughtUp();
   // Before the other screens open, because their answers would put much right.
   await eventually(() => checkStorage(phone, company));
   await eventually(() => checkWorkingSet(phone));
@@ -77,6 +88,8 @@ const checkOnceQuiet = async (phone, company) => {
 };
 
 test(`through outages, restarts and the office’s changes, phones come to show the truth (seed ${SEED})`, async (context) => {
+  // The working set moves on with the day.
+  await waitOutDayChange(3 * MINUTE);
   const backend = openDirectServer();
   const { company } = backend;
   await company.reset();
@@ -86,6 +99,7 @@ test(`through outages, restarts and the office’s changes, phones come to show 
     ),
   );
   const deeds = Object.values(await openOffice(backend, staff, world));
+  await company.caughtUp();
   const phones = await Promise.all(staff.map((person) => createLivePhone(person, world)));
   context.after(() => Promise.all(phones.map((phone) => phone.close())));
   const checkAll = () => Promise.all(phones.map((phone) => checkOnceQuiet(phone, company)));
