@@ -45,6 +45,7 @@ test('an admin rejects one request and completes the next, leaving "Former emplo
   await phone.sees('Your last request was rejected: Return your keys first');
 
   await requestDeletion(phone);
+  await phone.sees('Pending');
   await phone.tapText('Not given');
   await phone.type('Phone', '312 555 0177');
   await phone.hasStored('312 555 0177');

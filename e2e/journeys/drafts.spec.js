@@ -41,7 +41,7 @@ test('a discarded form stays discarded, and its photo leaves the disk', async ({
   await phone.back();
   await phone.confirm('Discard');
   await expect.poll(phone.filesOnDisk).toEqual([]);
-  expect(await phone.stored()).not.toContain('draft/');
+  await expect.poll(phone.stored).not.toContain('draft/');
 });
 
 test('a resumed edit is measured against the record as its user first saw it', async ({

@@ -87,19 +87,19 @@ test('a cold start with no signal opens work that was never opened, with its sit
   const [dana, maria] = [await company.person('supervisor'), await company.person('field')];
   const site = await company.site(dana, await company.client(dana));
   const place = { client_id: site.client_id, site_id: site.id };
-  await company.comment(
+  const onTicket = await company.comment(
     dana,
     await company.ticket(dana, { ...place, assignee_id: maria.id }),
     'Bring a wrench',
   );
-  await company.comment(
+  const onOrder = await company.comment(
     dana,
     await company.order(dana, { ...place, assignee_ids: [maria.id], checklist: 'Mop the stairs' }),
     'Use the side door',
   );
   const phone = await phoneOf(maria);
-  for (const words of ['Bring a wrench', 'Use the side door', site.address])
-    await phone.hasStored(words);
+  // By path, because their words are in notifications too.
+  for (const { path } of [onTicket, onOrder]) await phone.hasStored(path);
 
   await phone.loseSignal();
   await phone.launch('/');

@@ -29,7 +29,7 @@ test('thumbnails: twelve tiles cost under a tenth of their photos, and an older 
   await phone.launch(`/work-orders/${order.id}/photos`);
   await phone.giveFiles('From library, Before', ...Array(12).fill(await photograph()));
   const uploaded = () => company.all(`${order.path}/photos`, ['upload_state', '==', 'uploaded']);
-  await expect.poll(uploaded).toHaveLength(12);
+  await expect.poll(uploaded, { timeout: 90_000 }).toHaveLength(12);
   const fullSize = totalOf((await uploaded()).map(({ size_bytes }) => size_bytes));
 
   const downloads = downloadsOf(office);

@@ -44,6 +44,7 @@ test('a resolution note outlives a push, a restart and the closing of its ticket
   await expect(phone.control('heading', 'Broken lock')).toBeVisible();
   await phone.back();
   await seesNote();
+  await phone.hasStored('New washer');
   await phone.launch('/');
   await seesNote();
 

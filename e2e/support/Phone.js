@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { PASSWORD } from '../../dev/demo/seeder.js';
 import { readWebFile } from '../../scripts/webApp.js';
 import { DOUBLE_TAP } from '../../src/components/atoms/doubleTap.js';
+import { workingSetOf } from '../../src/repositories/workingSet.js';
+import { keyOf } from '../../src/sync/copy/querySpec.js';
 import { addresses } from '../../test/support/addresses.js';
 import { addLag } from './lag.js';
 
@@ -33,11 +35,14 @@ const mayBeUnderFinger = (control, reach) => {
 };
 
 const readAndScroll = (list) => {
-  const rows = [...list.querySelectorAll('[data-testid=row]')].map((row) => row.textContent);
+  const rows = [...list.querySelectorAll('[data-testid=row]')].map(({ id }) => id);
   const top = list.scrollTop;
   list.scrollTop += list.clientHeight;
   return { rows, hasMore: list.scrollTop !== top || !!list.querySelector('[role=progressbar]') };
 };
+
+const unstoredAmong = (names) =>
+  names.filter((name) => !Object.keys(localStorage).some((key) => key.endsWith(name)));
 
 /** One phone, driven as its user would drive it. */
 export class Phone {
@@ -269,4 +274,12 @@ export class Phone {
     );
 
   hasStored = (words) => expect.poll(this.stored).toContain(words);
+
+  /** Waits for what a sign-in brings unasked: its user's own lists, and the directories. */
+  async hasStoredWorkingSet() {
+    const user = await this.page.evaluate(() => JSON.parse(localStorage.session));
+    const specs = Object.values(workingSetOf(user).planAt(Date.now())).flat();
+    const lacking = () => this.page.evaluate(unstoredAmong, specs.map(keyOf));
+    await expect.poll(lacking, { intervals: [50] }).toEqual([]);
+  }
 }

@@ -31,7 +31,10 @@ export const test = base.extend({
       phones.push(phone);
       // What the test has set up is whole only once the server has reacted to it.
       await Promise.all([phone.page.goto('/'), company.caughtUp()]);
-      if (person) await phone.signIn(person);
+      if (person) {
+        await phone.signIn(person);
+        await phone.hasStoredWorkingSet();
+      }
       return phone;
     });
     const errors = phones.flatMap((phone) => phone.errors);

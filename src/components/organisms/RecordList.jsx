@@ -37,7 +37,7 @@ const Cell = ({ Item, heading, record, dense }) => {
       <SectionTitle title={heading} />
     </Stack>
   ) : (
-    <Stack testID="row" style={!dense && styles.row}>
+    <Stack testID="row" id={record.id} style={!dense && styles.row}>
       <Item record={record} />
     </Stack>
   );
