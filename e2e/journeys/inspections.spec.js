@@ -154,6 +154,7 @@ test('signature: a client signs an order and an inspection, and each PDF marks w
   await phone.tick('Dust');
   await phone.tap('Complete job');
   await phone.regainSignal();
+  await phone.doesNotSee(/^Offline/);
   await expect
     .poll(() => company.read(order.path))
     .toMatchObject({ status: 'completed', signature: { name: 'Joan <Mercer>' } });
