@@ -57,6 +57,9 @@ const RECORDS = [
     areas: areasFrom({ title: 'Lobby', checklist }).map(withRestPassed),
   }),
   built('files/x', { expires_on: '2001-01-01', upload_state: 'uploaded' }),
+  ...Object.entries({ plan: 'x', annex: 'other', terms: null }).map(([id, site_id]) =>
+    built(`files/${id}`, { id, name: `${id}.pdf`, client_id: 'x', site_id }),
+  ),
   ...['tickets/x/comments/x', 'tasks/x', 'clients/x', 'rfps/x', 'rfps/x/bids/x'].map((path) =>
     built(path),
   ),
@@ -195,6 +198,15 @@ test('an import goes on while its chunks are answered, though the listeners drop
   await tap('Import 101');
   expect(screen.getByText('Added: 101')).toBeOnTheScreen();
   expect(call).toHaveBeenCalledTimes(2);
+});
+
+test('a site shows its own files, then its client’s but no other site’s, and an upload names it', async () => {
+  await openApp('sites/x', me);
+  const names = screen.getAllByText(/\.pdf$/).map(({ props }) => props.children);
+  expect(names).toEqual(['plan.pdf', 'terms.pdf']);
+  await tap('Upload file');
+  const site = RECORDS.find(({ path }) => path === 'sites/x');
+  expect(screen.getByRole('button', { name: /^Site\W/ })).toHaveTextContent(site.name);
 });
 
 test('a denied camera offers the library instead', async () => {
