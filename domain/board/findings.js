@@ -12,6 +12,14 @@ export const checksOn = (order) => (isFinal(order) && order.checked_findings) ||
 
 const ifCompleted = (find) => (order) => order.status === 'completed' && find(order);
 
+const UNTICKED = 'unticked/';
+
+// A late tick makes them fewer, which is nothing new to look at.
+const hasCheckedAsMany = (order, count) =>
+  checksOn(order).some(
+    (key) => key.startsWith(UNTICKED) && Number(key.slice(UNTICKED.length)) >= count,
+  );
+
 // Each gives the facts for its words, or nothing.
 const FINDERS = {
   short: ifCompleted((order) => {
@@ -21,12 +29,12 @@ const FINDERS = {
   }),
   unticked: ifCompleted((order) => {
     const count = tasksOf(order).length - (order.lines_done ?? 0);
-    return count > 0 && { count };
+    return count > 0 && !hasCheckedAsMany(order, count) && { count, keys: [UNTICKED + count] };
   }),
   ticket: (order) => {
     const linked = (order.ticket_ids ?? []).map((id) => `tickets/${id}`);
-    const paths = without(linked, checksOn(order));
-    return paths.length > 0 && { count: paths.length, paths };
+    const keys = without(linked, checksOn(order));
+    return keys.length > 0 && { count: keys.length, keys };
   },
   flagged: (order, { now }) => visitsOf(order).some((visit) => flagsOf(visit, now).length > 0),
   far: (order, { site }) =>
@@ -39,8 +47,8 @@ export const CHECKABLE = without(Object.keys(FINDERS), ['flagged']);
 
 const wasChecked = (order, name) => CHECKABLE.includes(name) && checksOn(order).includes(name);
 
-/** What `checked_findings` holds of a finding: its name, or the paths of its tickets. */
-export const keysOf = ({ name, paths = [name] }) => paths;
+/** What `checked_findings` holds of a finding: its name, or of one that can grow, what was seen. */
+export const keysOf = ({ name, keys = [name] }) => keys;
 
 /** What a supervisor has yet to look at in an order, each as `{ name, ...facts }`. */
 export const findingsOf = (order, site, now) =>

@@ -1,20 +1,27 @@
 import { object } from 'yup';
-import { UNCHANGED, applied, conflict } from '../changes/outcomes.js';
+import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
 import * as field from '../input/fields.js';
 import { isAdmin, isDeskStaff } from '../people/roles.js';
 
 export const voidingSchema = object({ reason: field.requiredText(500) });
 
 // A supervisor cannot be rid of a poor score that someone else gave their building.
-export const canVoid = (person, inspection) =>
+const hasSay = (person, inspection) =>
   isAdmin(person) || (isDeskStaff(person) && inspection.created_by === person.id);
 
-/** Each voiding and restoring, from the earliest, as `{ by, at, reason }`. A restoring has no reason. */
+/**
+ * Each voiding and restoring, from the earliest, as `{ by, by_admin, at, reason }`. A restoring has
+ * no reason.
+ */
 export const voidLogOf = ({ void_log }) => void_log ?? [];
+
+/** Only an admin undoes what an admin did. */
+export const canVoidOrRestore = (person, inspection) =>
+  voidLogOf(inspection).at(-1)?.by_admin ? isAdmin(person) : hasSay(person, inspection);
 
 const voidingAction = (schema) => ({
   schema,
-  allowed: canVoid,
+  allowed: hasSay,
   describe: (inspection, input = {}) => ({
     fields: ['voided'],
     values: schema.validateSync(input, { stripUnknown: true }),
@@ -24,7 +31,8 @@ const voidingAction = (schema) => ({
     if (Boolean(record.voided) === Boolean(reason)) return UNCHANGED;
     const log = voidLogOf(record);
     if (log.length !== seen.revision) return conflict(record, ['voided']);
-    const entry = { by: actor.id, at, reason };
+    if (!canVoidOrRestore(actor, record)) return refused('forbidden');
+    const entry = { by: actor.id, by_admin: isAdmin(actor), at, reason };
     return applied({ voided: reason ? entry : null, void_log: [...log, entry] });
   },
 });

@@ -53,6 +53,18 @@ test('only the tickets that came after a check are new, even if an earlier one w
   assert.equal(newAmong('complaint'), 1);
 });
 
+test('a checked job comes back when more of its lines are unticked than were seen', () => {
+  const job = hurriedJob([cleaner.id]);
+  const check = () => job.tap(supervisor, NOW, 'markChecked', entryFor(job.order()).findings);
+  job.tap(cleaner, NOW, 'tick', job.checklist().tasks[0]);
+  check();
+  job.tap(cleaner, NOW, 'untick', job.checklist().tasks[0]);
+  assert.deepEqual(shown(job.order()), ['toCheck', 'unticked']);
+  assert.equal(entryFor(job.order()).findings[0].count, 2);
+  check();
+  assert.deepEqual(shown(job.order()), ['done']);
+});
+
 test('a check is taken back with no signal, and both are logged', () => {
   const job = hurriedJob([cleaner.id]);
   const [before, phone] = [shown(job.order()), job.offline()];

@@ -144,7 +144,12 @@ test('its inspector or an admin voids an inspection, once, and then nothing more
     ['applied', 'applied', 'refused', 'refused'],
   );
   const after = { ...record, ...planFor(clerk).patch };
-  assert.deepEqual(after.voided, { by: clerk.id, at: 2, reason: 'Wrong building' });
+  assert.deepEqual(after.voided, {
+    by: clerk.id,
+    by_admin: false,
+    at: 2,
+    reason: 'Wrong building',
+  });
   assert.equal(planFor(clerk, after).outcome, 'unchanged');
   assert.equal(followUp(supervisor, after).reason, 'voided');
 });
@@ -164,8 +169,8 @@ test('whoever may void an inspection brings it back, and each turn is logged', (
   );
   const restored = afterAll(voided, 'restore');
   assert.deepEqual(restored.void_log, [
-    { by: clerk.id, at: 2, reason: 'Wrong' },
-    { by: clerk.id, at: 2, reason: null },
+    { by: clerk.id, by_admin: false, at: 2, reason: 'Wrong' },
+    { by: clerk.id, by_admin: false, at: 2, reason: null },
   ]);
   assert.equal(followUp(supervisor, restored).outcome, 'applied');
   assert.deepEqual(
@@ -174,6 +179,23 @@ test('whoever may void an inspection brings it back, and each turn is logged', (
     ),
     ['unchanged', 'conflict'],
   );
+});
+
+test('only an admin undoes what an admin has decided of an inspection', () => {
+  const admin = personWith('admin');
+  const byAdmin = (record, action) => ({
+    ...record,
+    ...planOf(action, record, { actor: admin }).patch,
+  });
+  const outcomesOf = (action, record) =>
+    [clerk, admin].map((actor) => planOf(action, record, { actor }).outcome);
+  const first = anInspection(['fail'], { created_by: clerk.id });
+  const voided = byAdmin(first, 'makeVoid');
+  assert.deepEqual(outcomesOf('restore', voided), ['refused', 'applied']);
+  const restored = byAdmin(afterAll(first, 'makeVoid'), 'restore');
+  assert.deepEqual(outcomesOf('makeVoid', restored), ['refused', 'applied']);
+  // An inspector who asked for the same with no signal has lost nothing.
+  assert.equal(planOf('makeVoid', first, { record: voided }).outcome, 'unchanged');
 });
 
 test('a score follows the last voiding or restoring, in whatever order they are heard', () => {

@@ -3,7 +3,7 @@ import { Button } from '#components/atoms/Button';
 import { Callout } from '#components/molecules/Callout';
 import { ListRow } from '#components/molecules/ListRow';
 import { RowGroup } from '#components/molecules/Section';
-import { canVoid, voidLogOf, voidingSchema } from '#domain/inspections/voiding';
+import { canVoidOrRestore, voidLogOf, voidingSchema } from '#domain/inspections/voiding';
 import { useUser } from '#hooks/account/useAccount';
 import { useConfirm } from '#hooks/app/useConfirm';
 import { useAttempt } from '#hooks/app/useFeedback';
@@ -27,7 +27,7 @@ export const VoidCallout = ({ inspection, site }) => {
       icon="cancel"
       title={t('void.notice')}
       body={t('void.story', { name: nameOf(by), day: format.date(at), reason })}
-      actions={[canVoid(user, inspection) && { label: t('restore.button'), onPress }]}
+      actions={[canVoidOrRestore(user, inspection) && { label: t('restore.button'), onPress }]}
     />
   );
 };
@@ -56,7 +56,7 @@ export const VoidLog = ({ inspection }) => {
 export const VoidButton = ({ inspection, site }) => {
   const { t } = useTranslation('inspections');
   const { makeVoid } = useInspectionActions();
-  const isOffered = canVoid(useUser(), inspection) && !inspection.voided;
+  const isOffered = canVoidOrRestore(useUser(), inspection) && !inspection.voided;
   const ask = usePrompt(isOffered && `voiding ${inspection.id}`, {
     ...t('void.question', { returnObjects: true }),
     schema: voidingSchema,
