@@ -68,12 +68,10 @@ export const createMediaIntake = ({ user, camera, disk, storage, clock, newId, r
 
     /** Hands the pictures that `pick` gives to `onPhoto`. With no target they are not recovered. */
     collectPhotos: async (pick, onPhoto, target) => {
-      if (target) {
-        const openPick = JSON.stringify({ ...target, openedAt: clock.now() });
-        await storage.setItem(openPickKey, openPick).catch(() => {
-          throw new Problem('storageFull');
-        });
-      }
+      const openPick = JSON.stringify({ ...target, openedAt: clock.now() });
+      await storage.setItem(openPickKey, openPick).catch(() => {
+        throw new Problem('storageFull');
+      });
       try {
         await storePhotos(await pick(), onPhoto);
       } finally {
@@ -89,6 +87,11 @@ export const createMediaIntake = ({ user, camera, disk, storage, clock, newId, r
       // Forgotten first, or a picture too large to decode would end the app at every launch.
       await storage.removeItem(openPickKey);
       const uris = await picturesLeftSince(openedAt);
+      // With no target the picker is still asked, or it would stay stuck or give these to a later job.
+      if (Object.keys(target).length === 0) {
+        await Promise.all(uris.map(removeOriginal));
+        return;
+      }
       await storePhotos(
         uris,
         (photo) => onPhoto(photo, target),

@@ -64,6 +64,20 @@ for (const isRemembered of [true, false]) {
   });
 }
 
+test('a pick with no target that outlives the app is ended, and its photo reaches no later job', async () => {
+  const { intakeOf, camera, clock, shoot, onDisk, recoveredFor } = aPhone();
+  intakeOf(cleaner).collectPhotos(never, assert.fail);
+  await clock.pass();
+  const pending = [shoot('portrait')];
+  camera.recover = async () => pending.splice(0);
+  assert.deepEqual(await recoveredFor(cleaner), []);
+  assert.deepEqual([pending, onDisk()], [[], []]);
+
+  intakeOf(cleaner).collectPhotos(never, assert.fail, TARGET);
+  await clock.pass();
+  assert.deepEqual(await recoveredFor(cleaner), []);
+});
+
 test('a pick that format 1 stored, with no time, still finds its job', async () => {
   const { camera, storage, shoot, recoveredFor } = aPhone();
   await storage.setItem(`camera/${cleaner.id}`, JSON.stringify(TARGET));
