@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { register } from 'node:module';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import * as fc from 'fast-check';
@@ -11,11 +10,12 @@ import { ticketOperations } from '../../../../src/repositories/tickets.js';
 import { eventually } from '../../../support/company.js';
 import { waitOutDayChange } from '../../../support/dayChange.js';
 import { openDirectServer } from '../../../support/directServer.js';
+import { listenOverHttp } from '../../../support/phoneTransport.js';
 import { checkScreens, checkStorage, checkWorkingSet } from './checks.js';
 import { openOffice } from './office.js';
 import { screensOf } from './screens.js';
 
-register('../../../support/phoneTransport.js', import.meta.url);
+listenOverHttp();
 const { createLivePhone } = await import('./livePhone.js');
 
 const SEED = Number(process.env.SEED ?? 2027);
