@@ -2,6 +2,7 @@ import { object } from 'yup';
 import { UNCHANGED, applied, conflict, refused } from '../changes/outcomes.js';
 import * as field from '../input/fields.js';
 import { isAdmin, isDeskStaff } from '../people/roles.js';
+import { same } from '../shared/values.js';
 
 export const voidingSchema = object({ reason: field.requiredText(500) });
 
@@ -19,18 +20,21 @@ export const voidLogOf = ({ void_log }) => void_log ?? [];
 export const canVoidOrRestore = (person, inspection) =>
   voidLogOf(inspection).at(-1)?.by_admin ? isAdmin(person) : hasSay(person, inspection);
 
+// A phone counts its own unsent turn, whose place someone else's may have taken.
+const lastTurnOf = (log) => ({ revision: log.length, by: log.at(-1)?.by ?? null });
+
 const voidingAction = (schema) => ({
   schema,
   allowed: hasSay,
   describe: (inspection, input = {}) => ({
     fields: ['voided'],
     values: schema.validateSync(input, { stripUnknown: true }),
-    seen: { revision: voidLogOf(inspection).length },
+    seen: lastTurnOf(voidLogOf(inspection)),
   }),
   plan: ({ record, values: { reason = null }, seen, actor, at }) => {
     if (Boolean(record.voided) === Boolean(reason)) return UNCHANGED;
     const log = voidLogOf(record);
-    if (log.length !== seen.revision) return conflict(record, ['voided']);
+    if (!same(lastTurnOf(log), seen)) return conflict(record, ['voided']);
     if (!canVoidOrRestore(actor, record)) return refused('forbidden');
     const entry = { by: actor.id, by_admin: isAdmin(actor), at, reason };
     return applied({ voided: reason ? entry : null, void_log: [...log, entry] });

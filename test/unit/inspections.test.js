@@ -198,6 +198,14 @@ test('only an admin undoes what an admin has decided of an inspection', () => {
   assert.equal(planOf('makeVoid', first, { record: voided }).outcome, 'unchanged');
 });
 
+test('taking back one’s own voiding with no signal does not take back someone else’s', () => {
+  const actor = personWith('admin');
+  const first = anInspection(['fail'], { created_by: clerk.id });
+  const onPhone = { ...first, ...planOf('makeVoid', first, { actor }).patch };
+  const record = afterAll(first, 'makeVoid');
+  assert.equal(planOf('restore', onPhone, { record, actor }).outcome, 'conflict');
+});
+
 test('a score follows the last voiding or restoring, in whatever order they are heard', () => {
   const first = anInspection(['pass'], { created_by: clerk.id });
   const voided = afterAll(first, 'makeVoid');
