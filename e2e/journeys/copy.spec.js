@@ -32,7 +32,7 @@ test('a file that the office hides leaves a cleaner’s phone, with no screen sh
   await phone.openFromMore('Files');
   await phone.tapText('Company');
   await phone.tapText(file.name);
-  await phone.hasStored(file.name);
+  for (const words of [file.name, 'folders/field-']) await phone.hasStored(words);
   await phone.launch('/');
 
   await company.update(file, { field_visible: false });

@@ -8,9 +8,15 @@ export const addLag = (most) => {
     await lag();
     const reply = await fetch(resource, options);
     if (!reply.body || reply.status === 204) return reply;
+    // Each part's wait begins as it arrives, or a listener's many parts would add theirs up.
+    const timed = new TransformStream(
+      { transform: (part, stream) => stream.enqueue({ part, due: lag() }) },
+      {},
+      { highWaterMark: Infinity },
+    );
     const late = new TransformStream({
-      transform: (part, stream) => lag().then(() => stream.enqueue(part)),
+      transform: ({ part, due }, stream) => due.then(() => stream.enqueue(part)),
     });
-    return new Response(reply.body.pipeThrough(late), reply);
+    return new Response(reply.body.pipeThrough(timed).pipeThrough(late), reply);
   };
 };
