@@ -71,8 +71,7 @@ export const openLink = async ({ network, reader, storage, clock }) => {
     if (connected === hasNetwork) return;
     hasNetwork = connected;
     changes += 1;
-    if (connected) reconnect();
-    else goDown();
+    reconnect();
   });
 
   return {

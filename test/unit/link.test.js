@@ -81,3 +81,10 @@ test('an answer from before the signal went does not bring it back, but a later 
   request(true);
   assert.equal(link.get().online, true);
 });
+
+test('losing the signal ends the listeners’ connection, whose last words would read as live', async () => {
+  const { link, network, events } = await open();
+  link.setLive(true);
+  network.emit(false);
+  assert.deepEqual([link.get().online, events], [false, ['reconnect']]);
+});
